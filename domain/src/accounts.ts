@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { faulting } from './faults';
+import { emailField, idField, timestampField } from './fields';
+import { membershipSchema } from './members';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const signInStartSchema = z.object({ email: emailField });
+
+export const signInVerifySchema = z.object({
+  email: emailField,
+  code: z
+    .string()
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), faulting('not_sign_in_code')),
+});
+
+export const userSchema = z.object({ id: idField, email: z.string() });
+export type User = z.infer<typeof userSchema>;
+
+const accountSchema = z.object({ user: userSchema, memberships: z.array(membershipSchema) });
+export type Account = z.infer<typeof accountSchema>;
+
+export const signedInSchema = accountSchema.extend({ token: z.string() });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const meSchema = accountSchema.extend({ now: timestampField });
+export type Me = z.infer<typeof meSchema>;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { idField, MAX_INTEGER, nameField, textField, timestampField } from './fields';
+import { amountField, amountSchema } from './money';
+import { uploadUrlField } from './photos';
+
+const categoryFieldsSchema = z.object({ name: nameField, sort: z.int().min(-MAX_INTEGER).max(MAX_INTEGER) });
+
+export const categoryDraftSchema = categoryFieldsSchema.partial({ sort: true }).extend({ id: idField.optional() });
+export type CategoryDraft = z.infer<typeof categoryDraftSchema>;
+
+export const categoryChangeSchema = categoryFieldsSchema.partial();
+export type CategoryChange = z.infer<typeof categoryChangeSchema>;
+
+export const categorySchema = z.object({ id: idField, business_id: idField, name: z.string(), sort: z.int() });
+export type Category = z.infer<typeof categorySchema>;
+
+export const productFieldsSchema = z.object({
+  name: nameField,
+  description: textField(500),
+  price: amountField(1, 9_999_999),
+  category_id: idField.nullable(),
+  photo_url: uploadUrlField.nullable(),
+  available: z.boolean(),
+});
+
+export const productDraftSchema = productFieldsSchema.extend({
+  id: idField.optional(),
+  description: productFieldsSchema.shape.description.default(''),
+  category_id: productFieldsSchema.shape.category_id.default(null),
+  photo_url: productFieldsSchema.shape.photo_url.default(null),
+  available: productFieldsSchema.shape.available.default(true),
+});
+export type ProductDraft = z.infer<typeof productDraftSchema>;
+
+export const productChangeSchema = productFieldsSchema.partial();
+export type ProductChange = z.infer<typeof productChangeSchema>;
+
+export const productSchema = z.object({
+  id: idField,
+  business_id: idField,
+  category_id: idField.nullable(),
+  name: z.string(),
+  description: z.string(),
+  price: amountSchema,
+  photo_url: z.string().nullable(),
+  available: z.boolean(),
+  deleted_at: timestampField.nullable(),
+});
+export type Product = z.infer<typeof productSchema>;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+export const ERRORS = {
+  invalid: { status: 400, message: 'The request is not valid' },
+  unauthenticated: { status: 401, message: 'Sign in to continue' },
+  forbidden: { status: 403, message: 'This role may not do that' },
+  not_found: { status: 404, message: 'Not found' },
+  order_changed: { status: 409, message: 'Order changed elsewhere' },
+  pickup_required: { status: 409, message: 'The rider must pick the order up first' },
+  order_not_ready: { status: 409, message: 'The order is not ready yet' },
+  rider_unavailable: { status: 409, message: 'The rider is not available' },
+  rider_busy: { status: 409, message: 'The rider has another delivery' },
+  no_open_assignment: { status: 409, message: 'Location is taken only during a delivery' },
+  proof_closed: { status: 409, message: 'This delivery takes no photo now' },
+  thread_read_only: { status: 409, message: 'This chat is read-only' },
+  id_reused: { status: 409, message: 'That id belongs to another record' },
+  price_changed: { status: 409, message: 'The total is not the expected one' },
+  owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },
+  open_orders: { status: 409, message: 'The business has unfinished orders' },
+  too_large: { status: 413, message: 'The request is too large' },
+  unsupported_image: { status: 415, message: 'The file is not a whole JPEG, PNG or WebP image' },
+  outside_coverage: { status: 422, message: 'The address is outside coverage' },
+  business_closed: { status: 422, message: 'The business is closed' },
+  below_minimum: { status: 422, message: 'The subtotal is below the minimum order' },
+  product_unavailable: { status: 422, message: 'A product is not available' },
+  promotion_not_applicable: { status: 422, message: 'The promotion does not apply' },
+  invite_invalid: { status: 422, message: 'The invite code is wrong, used or expired' },
+  rate_limited: { status: 429, message: 'Too many requests' },
+  internal: { status: 500, message: 'The server failed' },
+  unavailable: { status: 503, message: 'The server cannot do that right now' },
+} as const;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export const errorBodySchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+interface RefusalDetails {
+  message?: string;
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+/** A request that a rule turns down. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: RefusalDetails = {}
+  ) {
+    super(details.message ?? ERRORS[code].message);
+  }
+}
+
+/** What a rule says about a step: why not, or `null` for yes. The app words it as a hint; the server throws it. */
+export type Objection = ErrorCode | null;
+
+export function refuseOn(objection: Objection): void {
+  if (objection) throw new Refusal(objection);
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import type { ErrorBody } from './errors';
+import { idField } from './fields';
+import type { AssignmentWithOrder, Order } from './orders';
+import { fixSchema, type RiderLocation } from './riders';
+import { messageDraftSchema, readMarkSchema, type Message, type Side, type Thread } from './threads';
+
+/** The close code of a socket whose session or membership has ended. */
+export const CLOSE_SESSION_ENDED = 4401;
+
+export interface ReadReceipt {
+  thread_id: string;
+  side: Side;
+  seq: number;
+  read_at: string;
+}
+
+export interface ServerEvents {
+  ready: { now: string };
+  pong: { now: string };
+  'order.new': Order;
+  'order.updated': Order;
+  'assignment.created': AssignmentWithOrder;
+  'rider.location': RiderLocation;
+  'message.new': Message;
+  'message.read': ReadReceipt;
+}
+
+export type ServerEvent = { [Type in keyof ServerEvents]: { type: Type; data: ServerEvents[Type] } }[keyof ServerEvents];
+
+export const clientEventSchemas = {
+  'message.send': messageDraftSchema.extend({ thread_id: idField }),
+  'message.read': readMarkSchema.extend({ thread_id: idField }),
+  'rider.location': fixSchema,
+  ping: z.object({}).optional(),
+};
+
+export type ClientEvents = { [Type in keyof typeof clientEventSchemas]: z.infer<(typeof clientEventSchemas)[Type]> };
+
+export interface Acks {
+  'message.send': Message;
+  'message.read': Thread;
+  'rider.location': Record<string, never>;
+  ping: Record<string, never>;
+}
+
+export type FrameRef = string | number;
+
+export type ServerFrame =
+  ServerEvent | { type: 'ack'; ref: FrameRef; data: Acks[keyof Acks] } | { type: 'error'; ref?: FrameRef; data: ErrorBody['error'] };

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { faulting } from './faults';
+
+export const idField = z.guid().toLowerCase();
+export const timestampField = z.iso.datetime({ offset: true });
+
+export const pointShape = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const codePointCount = (value: string): number => Array.from(value).length;
+
+// PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
+const isStorable = (value: string): boolean => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
+
+/** Trimmed text that may be empty. */
+export const textField = (max: number) =>
+  z
+    .string()
+    .trim()
+    .refine(value => value.length <= max || (value.length <= 2 * max && codePointCount(value) <= max), {
+      ...faulting('too_long', max),
+      abort: true,
+    })
+    .refine(isStorable, faulting('not_text'))
+    .meta({ maxLength: max });
+
+export const requiredText = (max: number) => textField(max).refine(value => value !== '', { ...faulting('required'), abort: true });
+
+/** Text that is `null` when left blank. */
+export const blankableText = (max: number) =>
+  textField(max)
+    .transform(value => value || null)
+    .nullable();
+
+export const nameField = requiredText(80);
+export const addressField = requiredText(300);
+export const reasonField = requiredText(300);
+
+export const emailField = requiredText(254)
+  .toLowerCase()
+  .refine(value => z.regexes.html5Email.test(value) && /@.+\../.test(value), faulting('not_email'));
+
+export const phoneDigits = (phone: string): string => phone.replace(/\D/g, '');
+
+export const phoneField = requiredText(40).refine(
+  value => /^[+\d\s().\-–/]+$/.test(value) && phoneDigits(value).length >= 3,
+  faulting('not_phone')
+);
+
+/** A whole number, sent as a number or typed into a form or query string. */
+export const wholeNumberField = (min: number, max: number) =>
+  z.preprocess(
+    (value: number | string) => (typeof value === 'string' && value.trim() !== '' ? Number(value.replace(',', '.')) : value),
+    z.int().min(min).max(max)
+  );
+
+/** The largest value of a PostgreSQL `integer`. */
+export const MAX_INTEGER = 2_147_483_647;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { faulting } from './faults';
+
+/** Takes `9`, `9:00`, `9.00` and `9h00` alike, and gives `09:00`. Midnight may be written `24:00`. */
+function padTime(typed: string): string {
+  const [, hour, minute = '00'] = /^(\d{1,2})[:.,h]?(\d{2})?$/i.exec(typed.replace(/\s/g, '')) ?? [];
+  return hour ? `${hour.padStart(2, '0')}:${minute}`.replace('24:00', '00:00') : typed;
+}
+
+export const timeOfDayField = z
+  .string()
+  .overwrite(padTime)
+  .refine(time => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), faulting('not_time'));
+
+/** Weekday 0 is Sunday. */
+export const openingWindowSchema = z.object({ weekday: z.int().min(0).max(6), open: timeOfDayField, close: timeOfDayField });
+export type OpeningWindow = z.infer<typeof openingWindowSchema>;
+
+export const weeklyHoursSchema = z.object({ items: z.array(openingWindowSchema).max(70) });
+
+const DAY_MINUTES = 24 * 60;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+const minuteOfDay = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const wrap = (minutes: number, period: number): number => (minutes + period) % period;
+
+/** A window includes its opening minute and excludes its closing one. It may run past midnight; equal times mean 24 hours. */
+export function windowCovers({ weekday: openingDay, open, close }: OpeningWindow, weekday: number, minute: number): boolean {
+  const length = wrap(minuteOfDay(close) - minuteOfDay(open), DAY_MINUTES) || DAY_MINUTES;
+  return wrap((weekday - openingDay) * DAY_MINUTES + minute - minuteOfDay(open), WEEK_MINUTES) < length;
+}

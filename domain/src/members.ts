@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { idField, nameField, requiredText, timestampField } from './fields';
+import { HOUR_MS } from './time';
+
+export const ROLES = ['owner', 'staff', 'rider'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** The roles that work the counter, and share the shop's side of every chat. */
+export const SHOP_ROLES = ['owner', 'staff'] as const satisfies readonly Role[];
+
+export const membershipSchema = z.object({
+  id: idField,
+  user_id: z.string().nullable(),
+  business_id: idField,
+  business_name: z.string(),
+  role: z.enum(ROLES),
+  display_name: z.string(),
+  active: z.boolean(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const memberChangeSchema = z.object({ active: z.boolean(), display_name: nameField }).partial();
+export type MemberChange = z.infer<typeof memberChangeSchema>;
+
+export const ownershipTransferSchema = z.object({ membership_id: idField });
+
+export const INVITE_CODE_LENGTH = 6;
+export const INVITE_LIFETIME_MS = 48 * HOUR_MS;
+
+export const inviteDraftSchema = z.object({ role: z.enum(['staff', 'rider']) });
+
+export const inviteSchema = inviteDraftSchema.extend({
+  code: z.string(),
+  business_id: idField,
+  expires_at: timestampField,
+  used_by: z.string().nullable(),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteRedemptionSchema = z.object({
+  code: requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase()),
+  display_name: nameField,
+});
+export type InviteRedemption = z.infer<typeof inviteRedemptionSchema>;

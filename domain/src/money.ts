@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { faulting, type FieldFault } from './faults';
+
+/** An amount as it travels: a string with two decimals. Arithmetic is done on integer cents. */
+export type Amount = string;
+export const amountSchema = z.string().regex(/^\d+\.\d{2}$/);
+
+/** The most that `numeric(10,2)` holds. */
+export const MAX_CENTS = 9_999_999_999;
+
+export const centsOf = (amount: Amount): number => Number(amount.replace('.', ''));
+
+export const amountOf = (cents: number): Amount => `${Math.trunc(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+
+/** Whole-number division that rounds half up. */
+export const divideRounded = (dividend: number, divisor: number): number => Math.floor((2 * dividend + divisor) / (2 * divisor));
+
+function readCents(typed: string): number | FieldFault {
+  if (typed === '') return { fault: 'required' };
+  const parts = /^(-?)(\d*)(?:[.,](\d{0,2}))?$/.exec(typed);
+  if (!parts || !/\d/.test(typed)) return { fault: /^\d[\d., ]*$/.test(typed) ? 'ambiguous_amount' : 'not_amount' };
+  const [, sign, whole, fraction = ''] = parts;
+  return Number(`${sign}${whole}${fraction.padEnd(2, '0')}`);
+}
+
+/** Takes `1.5`, `"1,50"` and `" 1.50 "` alike, and gives the canonical `"1.50"`. */
+export const amountField = (minCents = 0, maxCents = MAX_CENTS) =>
+  z.union([z.string(), z.number()]).transform((input, context): Amount => {
+    const refuse = ({ fault, limit }: FieldFault): never => {
+      context.issues.push({ code: 'custom', input, ...faulting(fault, limit) });
+      return z.NEVER;
+    };
+    const cents = readCents(String(input).trim());
+    if (typeof cents !== 'number') return refuse(cents);
+    if (cents < minCents) return refuse({ fault: 'too_small', limit: amountOf(minCents) });
+    if (cents > maxCents) return refuse({ fault: 'too_big', limit: amountOf(maxCents) });
+    return amountOf(cents);
+  });

@@ -1,0 +1,43 @@
+import { isOpenAssignment } from './assignments';
+import type { Objection } from './errors';
+import type { Order, OrderStatus } from './orders';
+import { MINUTE_MS } from './time';
+
+export type OrderState = Pick<Order, 'status' | 'finished_at'>;
+
+/** Who may make each move from which status. Pickup and delivery belong to an assignment: see delivery-flow.ts. */
+const MOVES: Record<'shop' | 'customer', Partial<Record<OrderStatus, OrderStatus>>> = {
+  shop: { accepted: 'new', rejected: 'new', ready: 'accepted' },
+  customer: { cancelled: 'new' },
+};
+
+export function objectionToMove(order: OrderState, to: OrderStatus, by: keyof typeof MOVES): Objection {
+  return order.finished_at === null && MOVES[by][to] === order.status ? null : 'order_changed';
+}
+
+export const isFinalStatus = (status: OrderStatus): boolean => status === 'delivered' || status === 'rejected' || status === 'cancelled';
+
+/** Accepted and not yet finished: the span in which an order can be assigned, or closed as not delivered. */
+export const isUnderway = (order: OrderState): boolean => order.status !== 'new' && order.finished_at === null;
+
+/** A closed order keeps its last status, as no transition leads anywhere else. */
+export const isClosedUndelivered = (order: OrderState): boolean => order.finished_at !== null && !isFinalStatus(order.status);
+
+export function needsRider(order: OrderState & Pick<Order, 'assignment'>): boolean {
+  return isUnderway(order) && !isOpenAssignment(order.assignment) && (order.assignment !== null || order.status !== 'accepted');
+}
+
+export const BOARD_TABS = ['new', 'active', 'done'] as const;
+export type BoardTab = (typeof BOARD_TABS)[number];
+
+export function boardTabOf(order: OrderState): BoardTab {
+  if (order.finished_at !== null) return 'done';
+  return order.status === 'new' ? 'new' : 'active';
+}
+
+export const REPEAT_ALERT_MS = 10 * MINUTE_MS;
+
+/** How many repeat alerts a waiting order has earned: one for every ten minutes that it has stayed new. */
+export function repeatAlertsDue(order: Pick<Order, 'status' | 'created_at'>, now: number): number {
+  return order.status === 'new' ? Math.max(0, Math.floor((now - Date.parse(order.created_at)) / REPEAT_ALERT_MS)) : 0;
+}

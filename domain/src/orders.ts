@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { assignmentSchema } from './assignments';
+import { idField, reasonField, textField, timestampField, wholeNumberField } from './fields';
+import { amountSchema } from './money';
+import { pageQuerySchema } from './paging';
+
+export const ORDER_STATUSES = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const quoteSchema = z.object({
+  subtotal: amountSchema,
+  discount: amountSchema,
+  fee: amountSchema,
+  total: amountSchema,
+  promotion_id: idField.nullable(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+export const orderItemSchema = z.object({
+  id: idField,
+  order_id: idField,
+  product_id: idField,
+  name_snapshot: z.string(),
+  unit_price: amountSchema,
+  qty: z.int(),
+  note: z.string().nullable(),
+  options: z.array(z.string()),
+});
+export type OrderItem = z.infer<typeof orderItemSchema>;
+
+export const orderSchema = quoteSchema.extend({
+  id: idField,
+  number: z.int(),
+  business_id: idField,
+  customer_name: z.string(),
+  customer_phone: z.string().nullable(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  instructions: z.string().nullable(),
+  items: z.array(orderItemSchema),
+  status: z.enum(ORDER_STATUSES),
+  prep_minutes: z.int().nullable(),
+  reject_reason: z.string().nullable(),
+  close_reason: z.string().nullable(),
+  /** The latest one; for a rider, their own latest. */
+  assignment: assignmentSchema.nullable(),
+  created_at: timestampField,
+  accepted_at: timestampField.nullable(),
+  delivered_at: timestampField.nullable(),
+  finished_at: timestampField.nullable(),
+  /** Grows with every change to the order or its assignments. */
+  version: z.int(),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderWithHistorySchema = orderSchema.extend({ assignments: z.array(assignmentSchema) });
+export type OrderWithHistory = z.infer<typeof orderWithHistorySchema>;
+
+export const assignmentWithOrderSchema = assignmentSchema.extend({ order: orderSchema });
+export type AssignmentWithOrder = z.infer<typeof assignmentWithOrderSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend({
+  status: z
+    .string()
+    .transform(list => list.split(',').map(status => status.trim()))
+    .pipe(z.array(z.enum(ORDER_STATUSES)).max(ORDER_STATUSES.length))
+    .optional(),
+  finished: z.stringbool().optional(),
+  q: textField(40).optional(),
+});
+export type OrderQuery = z.infer<typeof orderQuerySchema>;
+
+export const MIN_PREP_MINUTES = 5;
+export const MAX_PREP_MINUTES = 120;
+
+export const acceptanceSchema = z.object({ prep_minutes: wholeNumberField(MIN_PREP_MINUTES, MAX_PREP_MINUTES) });
+export const rejectionSchema = z.object({ reject_reason: reasonField });
+
+export const transitionSchema = z.discriminatedUnion('to', [
+  acceptanceSchema.extend({ to: z.literal('accepted') }),
+  rejectionSchema.extend({ to: z.literal('rejected') }),
+  z.object({ to: z.enum(ORDER_STATUSES).exclude(['accepted', 'rejected']) }),
+]);
+export type Transition = z.infer<typeof transitionSchema>;
+
+export const closingSchema = z.object({ reason: reasonField });
+
+export const orderLinkSchema = z.object({ link: z.string() });

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { requiredText } from './fields';
+import { HOUR_MS } from './time';
+
+export const MAX_PHOTO_BYTES = 1_000_000;
+export const MAX_PHOTO_EDGE_PX = 1600;
+export const MAX_UPLOAD_PIXELS = 25_000_000;
+export const UNATTACHED_UPLOAD_LIFETIME_MS = 48 * HOUR_MS;
+
+export const uploadQuerySchema = z.object({ purpose: z.enum(['proof', 'product']) });
+export type UploadPurpose = z.infer<typeof uploadQuerySchema>['purpose'];
+
+/** The `url` of an upload. Whose upload it is, the server checks. */
+export const uploadUrlField = requiredText(200);
+
+export const uploadSchema = z.object({ url: z.string(), bytes: z.int(), width: z.int(), height: z.int() });
+export type Upload = z.infer<typeof uploadSchema>;

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+export const appConfigSchema = z.object({ mapbox_token: z.string().nullable(), demo: z.boolean() });
+export type AppConfig = z.infer<typeof appConfigSchema>;
+
+// Only names from the app's own code fit, so that nothing a user typed, and no id, can travel here.
+const codeNameField = z.string().regex(/^[A-Za-z_]{1,40}$/);
+const countField = z.int().min(1).max(10_000);
+
+export const diagnosticsSchema = z.object({
+  platform: z.enum(['ios', 'android', 'web']),
+  screens: z
+    .array(z.object({ screen: codeNameField, count: countField }))
+    .max(50)
+    .default([]),
+  errors: z
+    .array(z.object({ screen: codeNameField, kind: codeNameField, count: countField }))
+    .max(50)
+    .default([]),
+});
+export type Diagnostics = z.infer<typeof diagnosticsSchema>;

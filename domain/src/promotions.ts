@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { faulting, type FieldFault } from './faults';
+import { blankableText, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
+import { amountField, amountSchema, centsOf } from './money';
+import { isoTime } from './time';
+
+export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
+export type PromotionKind = (typeof PROMOTION_KINDS)[number];
+
+const MIN_PERCENT = 1;
+const MAX_PERCENT = 90;
+
+export const promotionCodeField = blankableText(40);
+
+const instantField = timestampField
+  .transform(time => isoTime(Date.parse(time)))
+  // An offset can push the first or last day of the calendar outside the four-digit years.
+  .refine(time => /^\d/.test(time), faulting('not_date'));
+
+const promotionFieldsSchema = z.object({
+  title: nameField,
+  kind: z.enum(PROMOTION_KINDS),
+  value: amountField(),
+  min_order: amountField(),
+  code: promotionCodeField,
+  starts_at: instantField,
+  ends_at: instantField,
+  max_uses: wholeNumberField(1, MAX_INTEGER).nullable(),
+  active: z.boolean(),
+});
+
+function valueFault(kind: PromotionKind, hundredths: number): FieldFault | null {
+  if (kind === 'fixed' && hundredths === 0) return { fault: 'too_small', limit: '0.01' };
+  if (kind === 'percent' && hundredths < MIN_PERCENT * 100) return { fault: 'too_small', limit: MIN_PERCENT };
+  if (kind === 'percent' && hundredths > MAX_PERCENT * 100) return { fault: 'too_big', limit: MAX_PERCENT };
+  return null;
+}
+
+/** A whole promotion. A change is valid when the stored promotion, with the change laid over it, passes this too. */
+export const promotionDraftSchema = promotionFieldsSchema
+  .extend({
+    id: idField.optional(),
+    value: promotionFieldsSchema.shape.value.default('0.00'),
+    min_order: promotionFieldsSchema.shape.min_order.default('0.00'),
+    code: promotionFieldsSchema.shape.code.default(null),
+    max_uses: promotionFieldsSchema.shape.max_uses.default(null),
+    active: promotionFieldsSchema.shape.active.default(true),
+  })
+  .superRefine(({ kind, value, starts_at, ends_at }, context) => {
+    const params = valueFault(kind, centsOf(value));
+    if (params) context.addIssue({ code: 'custom', path: ['value'], params });
+    if (ends_at <= starts_at) context.addIssue({ code: 'custom', path: ['ends_at'], ...faulting('ends_before_start') });
+  });
+export type PromotionDraft = z.infer<typeof promotionDraftSchema>;
+
+export const promotionChangeSchema = promotionFieldsSchema.partial();
+export type PromotionChange = z.infer<typeof promotionChangeSchema>;
+
+export const promotionSchema = z.object({
+  id: idField,
+  business_id: idField,
+  title: z.string(),
+  kind: z.enum(PROMOTION_KINDS),
+  /** A percentage or an amount, with two decimals either way. */
+  value: amountSchema,
+  min_order: amountSchema,
+  code: z.string().nullable(),
+  starts_at: timestampField,
+  ends_at: timestampField,
+  max_uses: z.int().nullable(),
+  uses: z.int(),
+  active: z.boolean(),
+});
+export type Promotion = z.infer<typeof promotionSchema>;
+
+export type PromotionPhase = 'active' | 'scheduled' | 'ended';
+
+/** A promotion that is switched off or used up counts as ended. */
+export function promotionPhase({ active, uses, max_uses, starts_at, ends_at }: Promotion, now: number): PromotionPhase {
+  if (!active || now >= Date.parse(ends_at) || (max_uses !== null && uses >= max_uses)) return 'ended';
+  return now < Date.parse(starts_at) ? 'scheduled' : 'active';
+}

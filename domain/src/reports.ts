@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { faulting } from './faults';
+import { idField } from './fields';
+import { amountSchema } from './money';
+import { DAY_MS } from './time';
+
+const MAX_REPORT_DAYS = 731;
+
+/** Dates in the business's time zone, both included. */
+export const reportRangeSchema = z
+  .object({ from: z.iso.date(), to: z.iso.date() })
+  .refine(({ from, to }) => from <= to, { ...faulting('ends_before_start'), path: ['to'] })
+  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_REPORT_DAYS * DAY_MS, {
+    ...faulting('range_too_long', MAX_REPORT_DAYS),
+    path: ['to'],
+  });
+export type ReportRange = z.infer<typeof reportRangeSchema>;
+
+export const reportSchema = z.object({
+  orders: z.int(),
+  delivered: z.int(),
+  rejected: z.int(),
+  revenue: amountSchema,
+  average_ticket: amountSchema,
+  rejection_rate: z.number(),
+  per_day: z.array(z.object({ date: z.iso.date(), orders: z.int() })),
+  top_products: z.array(z.object({ product_id: idField, name: z.string(), qty: z.int(), revenue: amountSchema })),
+  /** Orders by `[weekday][hour]`; weekday 0 is Sunday. */
+  heatmap: z.array(z.array(z.int())),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+/** The business's wall clock, for an app that does no time-zone arithmetic of its own. */
+export const businessDaySchema = z.object({ today: z.iso.date() });

@@ -1,0 +1,50 @@
+// What the separate customer app sends and gets.
+import { z } from 'zod';
+import { businessSchema } from './business';
+import { categorySchema, productSchema } from './catalog';
+import { addressField, blankableText, idField, nameField, phoneField, pointShape } from './fields';
+import { openingWindowSchema } from './hours';
+import { amountField } from './money';
+import { orderSchema } from './orders';
+import { promotionCodeField } from './promotions';
+
+const lineSchema = z.object({
+  product_id: idField,
+  qty: z.int().min(1).max(999),
+  note: blankableText(300).default(null),
+  options: z.array(nameField).max(20).default([]),
+});
+
+export const quoteRequestSchema = z.object({
+  business_id: idField,
+  ...pointShape,
+  items: z.array(lineSchema).min(1).max(200),
+  promotion_code: promotionCodeField.default(null),
+});
+export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
+
+export const orderRequestSchema = quoteRequestSchema.extend({
+  id: idField,
+  customer_name: nameField,
+  customer_phone: phoneField,
+  address: addressField,
+  instructions: blankableText(500).default(null),
+  expected_total: amountField().optional(),
+});
+export type OrderRequest = z.infer<typeof orderRequestSchema>;
+
+export const placedOrderSchema = z.object({ order: orderSchema, token: z.string(), thread_id: idField, link: z.string() });
+export type PlacedOrder = z.infer<typeof placedOrderSchema>;
+
+export const listedBusinessSchema = businessSchema.extend({ hours: z.array(openingWindowSchema), open_now: z.boolean() });
+export type ListedBusiness = z.infer<typeof listedBusinessSchema>;
+
+export const storefrontSchema = listedBusinessSchema.extend({ categories: z.array(categorySchema), products: z.array(productSchema) });
+export type Storefront = z.infer<typeof storefrontSchema>;
+
+/** The answer of `GET /customer/order`: all that the order page needs. */
+export const trackedOrderSchema = orderSchema.extend({ thread_id: idField, business: businessSchema });
+export type TrackedOrder = z.infer<typeof trackedOrderSchema>;
+
+/** The order page in the web build. Its token follows as the fragment, which a browser sends to no server. */
+export const ORDER_PAGE_PATH = '/app/order';

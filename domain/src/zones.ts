@@ -1,0 +1,69 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { kinks } from '@turf/kinks';
+import { z } from 'zod';
+import { faulting } from './faults';
+import { idField, nameField, pointShape, type Point } from './fields';
+import { amountField, amountSchema } from './money';
+
+export const MIN_ZONE_POINTS = 3;
+export const MAX_ZONE_POINTS = 50;
+
+type Position = [lng: number, lat: number];
+
+const geoJsonPolygonSchema = z.object({
+  type: z.literal('Polygon'),
+  coordinates: z.array(z.array(z.tuple([pointShape.lng, pointShape.lat]))),
+});
+export type Polygon = z.infer<typeof geoJsonPolygonSchema>;
+
+export const cornersOf = ({ coordinates: [ring = []] }: Polygon): Point[] => ring.slice(0, -1).map(([lng, lat]) => ({ lat, lng }));
+
+export const polygonOf = (corners: readonly Point[]): Polygon => ({
+  type: 'Polygon',
+  coordinates: [[...corners, ...corners.slice(0, 1)].map(({ lat, lng }): Position => [lng, lat])],
+});
+
+const isOneClosedRing = ({ coordinates: [ring, ...holes] }: Polygon): boolean =>
+  ring !== undefined && holes.length === 0 && String(ring[0]) === String(ring.at(-1));
+
+// A corner tapped twice makes an edge of no length, which `kinks` would take for a crossing.
+const distinctCorners = (polygon: Polygon): Point[] =>
+  cornersOf(polygon).filter((corner, index, all) => corner.lat !== all.at(index - 1)?.lat || corner.lng !== all.at(index - 1)?.lng);
+
+function enclosesArea(polygon: Polygon): boolean {
+  const [a, b, ...others] = distinctCorners(polygon);
+  return !!a && !!b && others.some(c => Math.abs((b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng)) > 1e-14);
+}
+
+export const polygonField = geoJsonPolygonSchema
+  .refine(isOneClosedRing, { ...faulting('not_polygon'), abort: true })
+  .refine(polygon => cornersOf(polygon).length >= MIN_ZONE_POINTS, { ...faulting('too_few', MIN_ZONE_POINTS), abort: true })
+  .refine(polygon => cornersOf(polygon).length <= MAX_ZONE_POINTS, { ...faulting('too_many', MAX_ZONE_POINTS), abort: true })
+  .refine(enclosesArea, { ...faulting('not_polygon'), abort: true })
+  .refine(polygon => kinks(polygonOf(distinctCorners(polygon))).features.length === 0, faulting('crosses_itself'));
+
+export const zoneFieldsSchema = z.object({ name: nameField, polygon: polygonField, fee: amountField(), min_order: amountField() });
+
+export const zoneDraftSchema = zoneFieldsSchema.extend({ id: idField.optional(), min_order: amountField().default('0.00') });
+export type ZoneDraft = z.infer<typeof zoneDraftSchema>;
+
+export const zoneChangeSchema = zoneFieldsSchema.partial();
+export type ZoneChange = z.infer<typeof zoneChangeSchema>;
+
+export const zoneSchema = z.object({
+  id: idField,
+  business_id: idField,
+  name: z.string(),
+  polygon: geoJsonPolygonSchema,
+  fee: amountSchema,
+  min_order: amountSchema,
+});
+export type Zone = z.infer<typeof zoneSchema>;
+
+export const zoneLookupSchema = z.object(pointShape);
+export const zoneTermsSchema = z.object({ zone_id: idField, fee: amountSchema, min_order: amountSchema });
+
+/** The first zone that holds the point, its edge included. Pass the zones oldest first. */
+export function zoneAt<Z extends Pick<Zone, 'polygon'>>(zones: readonly Z[], { lat, lng }: Point): Z | undefined {
+  return zones.find(zone => booleanPointInPolygon([lng, lat], zone.polygon));
+}

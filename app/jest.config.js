@@ -1,0 +1,17 @@
+const UNCOMPILED_PACKAGES =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify/flash-list|gifted-charts-core|uuid';
+
+const phone = platform => ({
+  displayName: platform,
+  rootDir: __dirname,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES})`],
+});
+
+// Services are plain TypeScript, so their tests run in Node against the real server.
+const services = { displayName: 'app', rootDir: __dirname, testMatch: ['**/*.test.ts'], transform: { '\\.ts$': '@swc/jest' } };
+
+module.exports = { testTimeout: 30_000, projects: [phone('ios'), phone('android'), services] };

@@ -1,0 +1,5 @@
+module.exports = {
+  // zustand's ES build reads import.meta, which a classic script cannot.
+  presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]],
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

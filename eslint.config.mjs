@@ -39,6 +39,10 @@ const zones = [
   forbid('app', 'server', 'The app and the server share only the domain.'),
   forbid('server', 'app', 'The app and the server share only the domain.'),
   forbid('app/components', ['app/services', 'app/stores'], 'A component takes props and gives callbacks.'),
+  {
+    ...forbid('app/components', 'app/hooks', 'A component takes props and gives callbacks.'),
+    except: ['./usePalette.ts', './useFormats.ts'],
+  },
 ];
 
 const refuseImports = (regex, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] });

@@ -1,0 +1,38 @@
+// The entry of every npm script. It installs what is missing, and only then loads code that has dependencies.
+import { pathToFileURL } from 'node:url';
+import { installIfNeeded } from './install.mjs';
+import { inProject } from './paths.mjs';
+
+const [command, ...options] = process.argv.slice(2);
+
+const build = async names => (await import('./build.mjs')).build(names);
+
+/** In this process, so that signals reach the server. It reads the same arguments. */
+async function startServer() {
+  await build();
+  await import(pathToFileURL(inProject('dist/server/cli.js')));
+}
+
+async function bench() {
+  await build();
+  const { runTool } = await import('./tools.mjs');
+  await runTool('tsx', ['bench/run.ts', ...options], { stdio: 'inherit' });
+}
+
+const COMMANDS = {
+  serve: startServer,
+  demo: startServer,
+  build: () => build(options),
+  test: async () => (await import('./test.mjs')).test(options),
+  hooks: async () => console.log((await import('husky')).default() || 'Git hooks are on.'),
+  bench,
+};
+
+try {
+  installIfNeeded();
+  await COMMANDS[command]();
+} catch (error) {
+  console.error(error.message);
+  if (command === 'test') console.log('0 passed, 1 failed');
+  process.exitCode = 1;
+}

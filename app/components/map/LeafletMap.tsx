@@ -1,0 +1,36 @@
+'use dom';
+
+import 'leaflet/dist/leaflet.css';
+import './leaflet-map.css';
+import type { DOMProps } from 'expo/dom';
+import { useEffect, useRef, type CSSProperties } from 'react';
+import { LeafletScene } from './LeafletScene';
+import type { MapSurfaceProps } from './mapProps';
+
+/** Expo asks that a DOM component be its file's default export. */
+export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }): React.JSX.Element {
+  const { accessibilityLabel, isInteractive, palette } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const scene = useRef<LeafletScene>(null);
+
+  useEffect(() => {
+    const opened = new LeafletScene(container.current!, isInteractive);
+    scene.current = opened;
+    return () => opened.close();
+  }, [isInteractive]);
+
+  useEffect(() => scene.current?.show(props));
+
+  const colours = {
+    '--map-ground': palette.tones.neutral.ground,
+    '--map-surface': palette.surface,
+    '--map-ink': palette.text,
+    '--map-line': palette.outline,
+  } as CSSProperties;
+
+  return (
+    <div className="map-frame" style={colours}>
+      <div ref={container} role="group" aria-label={accessibilityLabel} />
+    </div>
+  );
+}

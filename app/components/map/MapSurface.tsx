@@ -1,0 +1,68 @@
+// The map on iOS. Android and the web have twins.
+import type { Point } from '@merchant-delivery/domain/fields';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Marker, Polygon, UrlTile, type LatLng } from 'react-native-maps';
+import { SvgXml } from 'react-native-svg';
+import { areaLook, FIT_PADDING, MARKER_SIZE, markerLook, MAX_ZOOM, TILE_SIZE } from './mapLook';
+import type { MapSurfaceProps } from './mapProps';
+
+/** About 300 m: the view never closes in further than this round a point. */
+const STREET_LEVEL_DEGREES = 0.003;
+
+const coordinateOf = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
+const pointOf = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
+
+export function MapSurface(props: MapSurfaceProps): React.JSX.Element {
+  const { markers, areas, palette, tileUrl, isInteractive, onPress, onMarkerDrag } = props;
+  const map = useRef<MapView>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  const focusJson = JSON.stringify(props.focus);
+  useEffect(() => {
+    const focus: Point[] = JSON.parse(focusJson);
+    const reach = focus.flatMap(({ lat, lng }) => [-1, 1].map(side => coordinateOf({ lat: lat + side * STREET_LEVEL_DEGREES, lng })));
+    if (isLaidOut && reach.length > 0) map.current?.fitToCoordinates(reach, { edgePadding: FIT_PADDING, animated: false });
+  }, [focusJson, isLaidOut]);
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={props.accessibilityLabel}
+      userInterfaceStyle={palette.isDark ? 'dark' : 'light'}
+      showsScale
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onLayout={() => setIsLaidOut(true)}
+      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.(pointOf(nativeEvent.coordinate))}
+    >
+      {tileUrl !== null && <UrlTile key={tileUrl} urlTemplate={tileUrl} tileSize={TILE_SIZE} maximumZ={MAX_ZOOM} shouldReplaceMapContent />}
+      {areas
+        .filter(area => area.corners.length > 1)
+        .map(area => {
+          const { stroke, fill, width } = areaLook(area, palette);
+          return (
+            <Polygon key={area.id} coordinates={area.corners.map(coordinateOf)} strokeColor={stroke} fillColor={fill} strokeWidth={width} />
+          );
+        })}
+      {markers.map(({ id, kind, point, label, isDraggable }) => {
+        const { svg, anchorY } = markerLook(kind, palette);
+        return (
+          <Marker
+            key={id}
+            coordinate={coordinateOf(point)}
+            centerOffset={{ x: 0, y: MARKER_SIZE / 2 - anchorY }}
+            accessibilityLabel={label}
+            draggable={isDraggable}
+            onDragEnd={({ nativeEvent }) => onMarkerDrag?.(id, pointOf(nativeEvent.coordinate))}
+          >
+            <SvgXml xml={svg} />
+          </Marker>
+        );
+      })}
+    </MapView>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Point } from '@merchant-delivery/domain/fields';
+import type { Palette } from '../../utils/theme';
+
+export interface MapMarker {
+  id: string;
+  kind: 'store' | 'destination' | 'rider' | 'corner';
+  point: Point;
+  label: string;
+  isDraggable?: boolean;
+}
+
+export interface MapArea {
+  id: string;
+  corners: Point[];
+  isMuted?: boolean;
+}
+
+/** What each platform's map is given. Plain data and functions alone, since on Android it crosses into a web view. */
+export interface MapSurfaceProps {
+  accessibilityLabel: string;
+  markers: MapMarker[];
+  areas: MapArea[];
+  focus: Point[];
+  isInteractive: boolean;
+  onPress?: (point: Point) => void;
+  onMarkerDrag?: (id: string, point: Point) => void;
+  /** A template with `{z}`, `{x}` and `{y}`, or `null` for a plain ground. */
+  tileUrl: string | null;
+  palette: Palette;
+}

@@ -1,0 +1,8 @@
+import { deviceStorage } from './deviceStorage';
+import type { TokenVault } from './TokenVault';
+
+export const keychain: TokenVault = {
+  read: () => deviceStorage.read<string>('token'),
+  write: token => deviceStorage.write('token', token),
+  clear: () => deviceStorage.remove('token'),
+};

@@ -1,0 +1,86 @@
+import { ERRORS, type ErrorBody } from '@merchant-delivery/domain/errors';
+import { MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { CallFailure } from '../../utils/failure';
+
+const TIMEOUT_MS = 10 * SECOND_MS;
+
+export interface Credentials {
+  token: string;
+  membershipId?: string;
+}
+
+type Query = Record<string, string | number | boolean | null | undefined>;
+
+/** An answer that is not this API's, such as a proxy's error page, counts as none. */
+export function failureFrom(error: ErrorBody['error'] | undefined): CallFailure {
+  return error && error.code in ERRORS ? new CallFailure(error.code, error.fields) : new CallFailure('no_answer');
+}
+
+/** The server's HTTP API, for one caller. Every failure is a `CallFailure`. */
+export class ApiClient {
+  /** For what loads a private file by itself, such as an image. */
+  readonly headers: Record<string, string>;
+
+  constructor(
+    private readonly baseUrl: string,
+    credentials: Credentials | null,
+    private readonly onOutcome?: (failure: CallFailure | null) => void
+  ) {
+    this.headers = {
+      ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
+      ...(credentials?.membershipId && { 'X-Membership-Id': credentials.membershipId }),
+    };
+  }
+
+  urlOf(path: string): string {
+    return this.baseUrl + path;
+  }
+
+  get<Answer>(url: string, params?: Query): Promise<Answer> {
+    return this.request({ method: 'GET', url, params });
+  }
+
+  /** Every page of a list. */
+  async getAll<Item>(url: string, params?: Query): Promise<Item[]> {
+    const items: Item[] = [];
+    let cursor: string | null = null;
+    do {
+      const page: Page<Item> = await this.get(url, { ...params, limit: MAX_PAGE_LIMIT, cursor });
+      items.push(...page.items);
+      cursor = page.next;
+    } while (cursor);
+    return items;
+  }
+
+  post<Answer = void>(url: string, data: unknown = {}): Promise<Answer> {
+    return this.request({ method: 'POST', url, data });
+  }
+
+  put<Answer>(url: string, data: unknown): Promise<Answer> {
+    return this.request({ method: 'PUT', url, data });
+  }
+
+  patch<Answer>(url: string, data: unknown): Promise<Answer> {
+    return this.request({ method: 'PATCH', url, data });
+  }
+
+  delete(url: string): Promise<void> {
+    return this.request({ method: 'DELETE', url });
+  }
+
+  async request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+    try {
+      const headers = { ...this.headers, ...config.headers };
+      const { data } = await axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
+      this.onOutcome?.(null);
+      return data;
+    } catch (error) {
+      if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) throw error;
+      const failure = failureFrom(error.response?.data?.error);
+      this.onOutcome?.(failure);
+      throw failure;
+    }
+  }
+}

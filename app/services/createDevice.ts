@@ -1,0 +1,84 @@
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { Platform } from 'react-native';
+import * as Passkeys from 'react-native-passkeys';
+import { speakLanguage } from '../locales/i18n';
+import { deviceStorage } from '../repositories/deviceStorage';
+import { keychain } from '../repositories/keychain';
+import type { LocalRepository } from '../repositories/LocalRepository';
+import { tolerate } from '../utils/failure';
+import { serverUrl } from '../utils/host';
+import { AlertService } from './alerts/AlertService';
+import { watchSoundLock } from './alerts/soundLock';
+import { Speaker } from './alerts/Speaker';
+import { ToastService } from './alerts/ToastService';
+import { ApiClient } from './api/ApiClient';
+import { watchForeground } from './device/foreground';
+import { onNetworkChange } from './device/network';
+import { DiagnosticsService } from './diagnostics/DiagnosticsService';
+import type { ChannelHost } from './live/Channel';
+import { openSocket } from './live/openSocket';
+import { ServerClock } from './live/ServerClock';
+import { PreferenceService } from './preferences/PreferenceService';
+import { LocalPushService } from './push/LocalPushService';
+import type { PushService } from './push/PushService';
+import { AccountService } from './session/AccountService';
+import { SessionService } from './session/SessionService';
+
+const DIAGNOSTICS_EVERY_MS = 5 * MINUTE_MS;
+
+/** The services that last as long as the app runs, whoever is signed in. */
+export interface Device extends ChannelHost {
+  push: PushService;
+  preferences: PreferenceService;
+  diagnostics: DiagnosticsService;
+  session: SessionService;
+  account: AccountService;
+  /** Holds one folder for each membership, which goes when the membership or the session does. */
+  memberCaches: LocalRepository;
+}
+
+/** The composition root: the one place where services meet the platform's adapters. */
+export function createDevice(): Device {
+  const clock = new ServerClock();
+  const foreground = watchForeground();
+  const push = new LocalPushService();
+  const preferences = new PreferenceService(deviceStorage);
+  const alerts = new AlertService(push, new Speaker(), preferences);
+  const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
+  const diagnostics = new DiagnosticsService(new ApiClient(serverUrl, null), platform);
+  const memberCaches = deviceStorage.folder('members');
+  const session = new SessionService({
+    serverUrl,
+    vault: keychain,
+    storage: deviceStorage,
+    clock,
+    forgetAllBut: membershipIds => memberCaches.clear(membershipIds),
+  });
+
+  speakLanguage(null);
+  preferences.store.subscribe(({ language }) => speakLanguage(language));
+  watchSoundLock(isLocked => alerts.setSoundLocked(isLocked));
+  alerts.checkPermission().catch(tolerate);
+  setInterval(() => diagnostics.flush(), DIAGNOSTICS_EVERY_MS);
+  foreground.subscribe(({ isInFront }) => {
+    // The user may come back from the system's settings with another permission.
+    if (isInFront) alerts.checkPermission().catch(tolerate);
+    else diagnostics.flush();
+  });
+
+  return {
+    serverUrl,
+    openSocket,
+    onNetworkChange,
+    foreground,
+    clock,
+    push,
+    preferences,
+    alerts,
+    toasts: new ToastService(),
+    diagnostics,
+    session,
+    account: new AccountService(session, Passkeys),
+    memberCaches,
+  };
+}

@@ -1,0 +1,42 @@
+import type { Membership } from '@merchant-delivery/domain/members';
+import { BusinessService } from './business/BusinessService';
+import { createChatServices, type ChatServices } from './chat/createChatServices';
+import type { Device } from './createDevice';
+import { createDeliveryServices, type DeliveryServices } from './delivery/createDeliveryServices';
+import { Channel, type ChannelParts } from './live/Channel';
+import { NewOrderAlarm } from './orders/NewOrderAlarm';
+import { OrderBoardService } from './orders/OrderBoardService';
+import { OrderService } from './orders/OrderService';
+import { createShopServices, type ShopServices } from './shop/createShopServices';
+
+/** The services and data of one membership. Switching makes a new one, so nothing of one shop can show in another. */
+export interface Workspace extends ChannelParts {
+  membership: Pick<Membership, 'id' | 'role' | 'business_id'>;
+  business: BusinessService;
+  orders: OrderService;
+  board: OrderBoardService;
+  chat: ChatServices;
+  delivery: DeliveryServices;
+  shop: ShopServices;
+  /** Connects, and returns the function that disconnects. */
+  run(): () => void;
+}
+
+export function createWorkspace(device: Device, token: string, membership: Workspace['membership']): Workspace {
+  const { session, memberCaches } = device;
+  const channel = new Channel(device, { token, membershipId: membership.id }, memberCaches.folder(membership.id), () => session.recheck());
+  const { parts } = channel;
+  // The role may have changed while the socket was down.
+  parts.live.on('resync', () => void session.recheck());
+
+  const business = new BusinessService(parts);
+  const orders = new OrderService(parts);
+  const board = new OrderBoardService(parts, orders);
+  const chat = createChatServices(parts, membership);
+  const delivery = createDeliveryServices(parts, membership, orders);
+  const shop = createShopServices(parts, membership, business, session);
+  const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders)];
+
+  const run = (): (() => void) => channel.run([business, orders, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);
+  return { ...parts, membership, business, orders, board, chat, delivery, shop, run };
+}

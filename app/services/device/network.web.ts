@@ -1,0 +1,5 @@
+export function onNetworkChange(listener: () => void): () => void {
+  const subscription = new AbortController();
+  for (const event of ['online', 'offline']) window.addEventListener(event, listener, { signal: subscription.signal });
+  return () => subscription.abort();
+}

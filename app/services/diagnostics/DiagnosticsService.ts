@@ -1,0 +1,38 @@
+import { diagnosticsSchema, type Diagnostics } from '@merchant-delivery/domain/platform';
+import { tolerate } from '../../utils/failure';
+import type { ApiClient } from '../api/ApiClient';
+
+/** Counts screens and errors by their names in the code, and sends them with no token, id or text of the user's. */
+export class DiagnosticsService {
+  private screens: Diagnostics['screens'] = [];
+  private errors: Diagnostics['errors'] = [];
+  private screen = 'Start';
+
+  constructor(
+    private readonly anonymousApi: ApiClient,
+    private readonly platform: Diagnostics['platform']
+  ) {}
+
+  countScreen(screen: string): void {
+    if (screen === this.screen) return;
+    this.screen = screen;
+    const tally = this.screens.find(entry => entry.screen === screen);
+    if (tally) tally.count++;
+    else this.screens.push({ screen, count: 1 });
+  }
+
+  countError(kind: string): void {
+    const tally = this.errors.find(entry => entry.screen === this.screen && entry.kind === kind);
+    if (tally) tally.count++;
+    else this.errors.push({ screen: this.screen, kind, count: 1 });
+  }
+
+  flush(): void {
+    const { platform, screens, errors } = this;
+    if (screens.length + errors.length === 0) return;
+    this.screens = [];
+    this.errors = [];
+    const { data } = diagnosticsSchema.safeParse({ platform, screens, errors });
+    if (data) this.anonymousApi.post('/diagnostics', data).catch(tolerate);
+  }
+}

@@ -1,0 +1,74 @@
+import type { LocalRepository } from '../../repositories/LocalRepository';
+import { failedWith, tolerate } from '../../utils/failure';
+import type { AlertService } from '../alerts/AlertService';
+import type { ToastService } from '../alerts/ToastService';
+import { ApiClient, type Credentials } from '../api/ApiClient';
+import type { ForegroundStore } from '../device/foreground';
+import { LiveSocket } from './LiveSocket';
+import type { ServerClock } from './ServerClock';
+
+/** A service that lives as long as its channel. `start` restores its cache and subscribes; the socket opens after that. */
+export interface LiveService {
+  start(): Promise<void>;
+  /** Socket listeners end by themselves; this is for timers and other subscriptions. */
+  stop?(): void;
+}
+
+/** What a channel takes from the device. */
+export interface ChannelHost {
+  serverUrl: string;
+  openSocket: (url: string, token: string) => WebSocket;
+  onNetworkChange: (listener: () => void) => () => void;
+  foreground: ForegroundStore;
+  clock: ServerClock;
+  alerts: AlertService;
+  toasts: ToastService;
+}
+
+/** What a service takes from its channel. */
+export interface ChannelParts extends Pick<ChannelHost, 'foreground' | 'clock' | 'alerts' | 'toasts'> {
+  api: ApiClient;
+  live: LiveSocket;
+  cache: LocalRepository;
+}
+
+/** One caller's line to the server: a member's, or a customer's on the order page. */
+export class Channel {
+  readonly parts: ChannelParts;
+
+  constructor(
+    private readonly host: ChannelHost,
+    credentials: Credentials,
+    cache: LocalRepository,
+    onRefused: () => void
+  ) {
+    const { serverUrl, openSocket, foreground, clock, alerts, toasts } = host;
+    const socketUrl = `${serverUrl.replace(/^http/, 'ws')}/ws${credentials.membershipId ? `?membership_id=${credentials.membershipId}` : ''}`;
+    const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
+    live.on('refused', onRefused);
+    const api = new ApiClient(serverUrl, credentials, failure => {
+      if (failedWith(failure, 'unauthenticated', 'forbidden')) onRefused();
+    });
+    this.parts = { api, live, cache, foreground, clock, alerts, toasts };
+  }
+
+  /** Starts the services and then the socket. Returns the function that ends them all. */
+  run(services: readonly LiveService[]): () => void {
+    const { live, cache, foreground, alerts } = this.parts;
+    let isEnded = false;
+    const starting = Promise.all(services.map(service => service.start().catch(tolerate)));
+    void starting.then(() => isEnded || live.start());
+    const unsubscribes = [
+      foreground.subscribe(({ isInFront }) => isInFront && live.wake()),
+      this.host.onNetworkChange(() => live.reconnect()),
+    ];
+    return () => {
+      isEnded = true;
+      cache.seal();
+      live.stop();
+      alerts.silence();
+      unsubscribes.forEach(unsubscribe => unsubscribe());
+      void starting.then(() => services.forEach(service => service.stop?.()));
+    };
+  }
+}

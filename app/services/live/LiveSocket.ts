@@ -1,0 +1,175 @@
+import {
+  CLOSE_SESSION_ENDED,
+  type Acks,
+  type ClientEvents,
+  type FrameRef,
+  type ServerEvents,
+  type ServerFrame,
+} from '@merchant-delivery/domain/events';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { EventEmitter } from 'eventemitter3';
+import { createStore } from 'zustand/vanilla';
+import { CallFailure } from '../../utils/failure';
+import { failureFrom } from '../api/ApiClient';
+import type { ServerClock } from './ServerClock';
+
+const PING_EVERY_MS = 15 * SECOND_MS;
+const ANSWER_WITHIN_MS = 10 * SECOND_MS;
+const FIRST_RETRY_MS = SECOND_MS / 2;
+const LONGEST_RETRY_MS = 8 * SECOND_MS;
+
+/** `connecting` is the first try only, which is no reason yet for an offline banner. */
+export type LiveStatus = 'connecting' | 'online' | 'offline';
+
+interface LiveEvents extends ServerEvents {
+  /** Events reach this socket from now on, and earlier ones may have been missed: refetch. */
+  resync: undefined;
+  /** The session or membership may have ended. A browser hides why a handshake failed, so any failed one counts. */
+  refused: undefined;
+}
+
+interface PendingRequest {
+  resolve: (data: never) => void;
+  reject: (failure: CallFailure) => void;
+  timer: ReturnType<typeof setTimeout>;
+}
+
+/** One socket that stays connected: it pings, takes silence for death, and retries with backoff. */
+export class LiveSocket {
+  readonly store = createStore<{ status: LiveStatus }>(() => ({ status: 'connecting' }));
+  private readonly events = new EventEmitter();
+  private readonly pending = new Map<FrameRef, PendingRequest>();
+  private socket: WebSocket | null = null;
+  /** The one thing that is due next: a retry, a ping, or giving up on an answer. */
+  private timer?: ReturnType<typeof setTimeout>;
+  private lastRef = 0;
+  private retries = 0;
+  private isStopped = true;
+
+  constructor(
+    private readonly open: () => WebSocket,
+    private readonly clock: ServerClock
+  ) {}
+
+  get isOnline(): boolean {
+    return this.store.getState().status === 'online';
+  }
+
+  start(): void {
+    this.isStopped = false;
+    this.connect();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.events.removeAllListeners();
+    this.hangUp();
+  }
+
+  on<Type extends keyof LiveEvents>(type: Type, listener: (data: LiveEvents[Type]) => void): () => void {
+    this.events.on(type, listener);
+    return () => this.events.off(type, listener);
+  }
+
+  /** Sends a frame and waits for its ack. Nothing is queued: offline, it fails at once. */
+  request<Type extends keyof Acks>(type: Type, data: ClientEvents[Type]): Promise<Acks[Type]> {
+    return new Promise((resolve, reject) => {
+      if (!this.isOnline) throw new CallFailure('no_answer');
+      const ref = String(++this.lastRef);
+      const timer = setTimeout(() => this.settle(ref)?.reject(new CallFailure('no_answer')), ANSWER_WITHIN_MS);
+      this.pending.set(ref, { resolve, reject, timer });
+      this.socket?.send(JSON.stringify({ type, data, ref }));
+    });
+  }
+
+  /** For a return to the foreground, when the socket may have died or missed events while the app slept. */
+  wake(): void {
+    if (this.isOnline) {
+      this.ping();
+      this.events.emit('resync');
+    } else if (!this.socket && !this.isStopped) {
+      this.connect();
+    }
+  }
+
+  /** For a change of network, which a socket does not survive, though it may take long to notice. */
+  reconnect(): void {
+    if (this.isStopped) return;
+    this.hangUp();
+    this.connect();
+  }
+
+  private connect(): void {
+    const socket = this.open();
+    socket.onmessage = ({ data }: MessageEvent<string>) => this.receive(JSON.parse(data) as ServerFrame);
+    socket.onclose = ({ code }) => {
+      const mayBeRefused = code === CLOSE_SESSION_ENDED || !this.isOnline;
+      this.retryLater();
+      if (mayBeRefused) this.events.emit('refused');
+    };
+    // Every error is followed by `close`.
+    socket.onerror = () => {};
+    this.socket = socket;
+    this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
+  }
+
+  private receive(frame: ServerFrame): void {
+    switch (frame.type) {
+      case 'ack':
+        return this.settle(frame.ref)?.resolve(frame.data as never);
+      case 'error':
+        return this.settle(frame.ref ?? '')?.reject(failureFrom(frame.data));
+      case 'ready':
+        this.heard(frame.data.now);
+        this.retries = 0;
+        this.store.setState({ status: 'online' });
+        this.events.emit('resync');
+        return;
+      case 'pong':
+        return this.heard(frame.data.now);
+      default:
+        this.events.emit(frame.type, frame.data);
+    }
+  }
+
+  private heard(serverNow: string): void {
+    this.clock.sync(serverNow);
+    this.schedule(PING_EVERY_MS, () => this.ping());
+  }
+
+  private ping(): void {
+    this.socket?.send(JSON.stringify({ type: 'ping', data: {} }));
+    this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
+  }
+
+  private retryLater(): void {
+    this.hangUp();
+    const backoffMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.retries++);
+    // The jitter keeps a restarted server from meeting all of its apps in the same instant.
+    this.schedule(backoffMs * (0.5 + Math.random() / 2), () => this.connect());
+  }
+
+  private hangUp(): void {
+    clearTimeout(this.timer);
+    if (this.socket) {
+      this.socket.onmessage = null;
+      this.socket.onclose = null;
+      this.socket.close();
+      this.socket = null;
+    }
+    this.store.setState({ status: 'offline' });
+    for (const ref of this.pending.keys()) this.settle(ref)?.reject(new CallFailure('no_answer'));
+  }
+
+  private settle(ref: FrameRef): PendingRequest | undefined {
+    const request = this.pending.get(ref);
+    clearTimeout(request?.timer);
+    this.pending.delete(ref);
+    return request;
+  }
+
+  private schedule(delayMs: number, task: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(task, delayMs);
+  }
+}

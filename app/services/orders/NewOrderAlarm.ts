@@ -1,0 +1,58 @@
+import { repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { t } from 'i18next';
+import { itemCountOf } from '../../utils/orderStanding';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { OrderService } from './OrderService';
+
+const CHECK_EVERY_MS = 5 * SECOND_MS;
+
+/** Rings for each order that waits, however the app learnt of it, and stops when any device has handled it. */
+export class NewOrderAlarm implements LiveService {
+  /** For each waiting order, the repeat that was last rung; 0 is its arrival. */
+  private readonly rung = new Map<string, number>();
+  private timer?: ReturnType<typeof setInterval>;
+  private unsubscribes: (() => void)[] = [];
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'alerts' | 'clock'>,
+    private readonly orders: OrderService
+  ) {}
+
+  async start(): Promise<void> {
+    const check = (): void => this.check();
+    this.timer = setInterval(check, CHECK_EVERY_MS);
+    this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.onJump(check)];
+  }
+
+  stop(): void {
+    clearInterval(this.timer);
+    this.unsubscribes.forEach(unsubscribe => unsubscribe());
+    for (const orderId of this.rung.keys()) this.dismiss(orderId);
+  }
+
+  private check(): void {
+    const { orders, load } = this.orders.store.getState();
+    // A cached order may long have been handled.
+    if (load === 'cached') return;
+    for (const orderId of this.rung.keys()) if (orders[orderId]?.status !== 'new') this.dismiss(orderId);
+    for (const order of Object.values(orders)) if (order.status === 'new') this.ringIfDue(order);
+  }
+
+  private ringIfDue(order: Order): void {
+    const repeat = repeatAlertsDue(order, this.parts.clock.now());
+    if (repeat <= (this.rung.get(order.id) ?? -1)) return;
+    this.rung.set(order.id, repeat);
+    this.parts.alerts.ring({
+      title: t(repeat === 0 ? 'orders.alertNew' : 'orders.alertWaiting', { number: order.number }),
+      body: `${order.customer_name} · ${t('orders.itemCount', { count: itemCountOf(order) })}`,
+      target: { screen: 'OrderDetail', orderId: order.id },
+    });
+  }
+
+  private dismiss(orderId: string): void {
+    this.rung.delete(orderId);
+    this.parts.alerts.dismiss({ screen: 'OrderDetail', orderId });
+  }
+}

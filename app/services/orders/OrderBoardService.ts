@@ -1,0 +1,89 @@
+import type { Order } from '@merchant-delivery/domain/orders';
+import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
+import { mirror } from '../../repositories/mirror';
+import { afterFailedLoad } from '../../stores/loadState';
+import { withOrders, type OrderBook, type OrderSearch } from '../../stores/orderStore';
+import { tolerate } from '../../utils/failure';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { OrderService } from './OrderService';
+
+/** Every unfinished order, and the latest finished ones. */
+function worthCaching({ orders }: OrderBook): Order[] {
+  const newestFirst = Object.values(orders).sort((a, b) => b.number - a.number);
+  const finished = newestFirst.filter(order => order.finished_at !== null);
+  return [...newestFirst.filter(order => order.finished_at === null), ...finished.slice(0, DEFAULT_PAGE_LIMIT)];
+}
+
+/** The shop's lists: all unfinished orders, finished ones page by page, and the search among those. */
+export class OrderBoardService implements LiveService {
+  private lastRefresh = 0;
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>,
+    private readonly orders: OrderService
+  ) {}
+
+  private get store(): OrderService['store'] {
+    return this.orders.store;
+  }
+
+  async start(): Promise<void> {
+    const { live, cache } = this.parts;
+    const cached = await cache.read<Order[]>('orders');
+    if (cached) this.store.setState(book => ({ orders: withOrders(book.orders, cached), load: 'cached' }));
+    mirror(this.store, cache, 'orders', book => (book.load === 'fresh' || book.load === 'cached' ? worthCaching(book) : null));
+    live.on('resync', () => void this.refresh());
+  }
+
+  async refresh(): Promise<void> {
+    const turn = ++this.lastRefresh;
+    const before = this.store.getState().orders;
+    try {
+      const [unfinished, finished] = await Promise.all([this.parts.api.getAll<Order>('/orders', { finished: false }), this.finishedPage()]);
+      if (turn === this.lastRefresh) this.replace(before, [...unfinished, ...finished.items], finished.next);
+    } catch (error) {
+      this.store.setState(book => ({ load: afterFailedLoad(book.load) }));
+      tolerate(error);
+    }
+  }
+
+  async loadMoreFinished(): Promise<void> {
+    const { search, nextFinished } = this.store.getState();
+    if (search) return search.next ? this.continueSearch(search) : undefined;
+    if (!nextFinished) return;
+    const { items, next } = await this.finishedPage(nextFinished);
+    if (this.store.getState().nextFinished !== nextFinished) return;
+    this.store.setState(book => ({ orders: withOrders(book.orders, items), nextFinished: next }));
+  }
+
+  async search(typed: string): Promise<void> {
+    const query = typed.trim();
+    const search: OrderSearch | null = query ? { query, ids: [], next: null, load: 'loading' } : null;
+    this.store.setState({ search });
+    if (search) await this.continueSearch(search);
+  }
+
+  private async continueSearch(search: OrderSearch): Promise<void> {
+    const page = await this.finishedPage(search.next, search.query).catch(tolerate);
+    if (this.store.getState().search !== search) return;
+    if (!page) return this.store.setState({ search: { ...search, load: afterFailedLoad(search.load) } });
+    const ids = [...search.ids, ...page.items.map(order => order.id)];
+    this.store.setState(book => ({
+      orders: withOrders(book.orders, page.items),
+      search: { ...search, ids, next: page.next, load: 'fresh' },
+    }));
+  }
+
+  private finishedPage(cursor?: string | null, q?: string): Promise<Page<Order>> {
+    return this.parts.api.get('/orders', { finished: true, cursor, q });
+  }
+
+  /** The fetched lists replace the old ones, but for what is on screen, and what arrived while they were on their way. */
+  private replace(before: OrderBook['orders'], fetched: Order[], nextFinished: string | null): void {
+    this.store.setState(({ orders, search }) => {
+      const wanted = new Set([...fetched.map(order => order.id), ...(search?.ids ?? [])]);
+      const kept = Object.entries(orders).filter(([id, order]) => wanted.has(id) || order !== before[id] || this.orders.isWatched(id));
+      return { orders: withOrders(Object.fromEntries(kept), fetched), nextFinished, load: 'fresh' };
+    });
+  }
+}

@@ -1,0 +1,23 @@
+import type { Account } from '@merchant-delivery/domain/accounts';
+import type { Membership } from '@merchant-delivery/domain/members';
+import type { AppConfig } from '@merchant-delivery/domain/platform';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Session extends Account {
+  token: string;
+  membershipId: string | null;
+}
+
+export interface SessionState {
+  isRestoring: boolean;
+  session: Session | null;
+  config: AppConfig | null;
+  /** Whether the last call outside a membership went unanswered. Inside one, the socket tells. */
+  isUnreachable: boolean;
+}
+
+export const createSessionStore = (): StoreApi<SessionState> =>
+  createStore<SessionState>(() => ({ isRestoring: true, session: null, config: null, isUnreachable: false }));
+
+export const membershipInUse = ({ session }: SessionState): Membership | null =>
+  session?.memberships.find(membership => membership.id === session.membershipId) ?? null;

@@ -1,0 +1,34 @@
+import type { ErrorCode } from '@merchant-delivery/domain/errors';
+import { t } from 'i18next';
+import { log } from './log';
+
+/** `no_answer` leaves open whether the server acted: the request or only its reply may have been lost. */
+export type FailureCode = ErrorCode | 'no_answer';
+
+/** A call that the server refused or did not answer, over HTTP or the socket. */
+export class CallFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    readonly fields: Record<string, string> = {}
+  ) {
+    super(code);
+  }
+}
+
+/** A failure on the device, with a message that is already in the user's language. */
+export class WordedFailure extends Error {}
+
+export const failedWith = (error: unknown, ...codes: FailureCode[]): error is CallFailure =>
+  error instanceof CallFailure && codes.includes(error.code);
+
+export function failureText(error: unknown): string {
+  if (error instanceof CallFailure) return t(`errors.${error.code}`);
+  if (error instanceof WordedFailure) return error.message;
+  log.error(error);
+  return t('errors.unexpected');
+}
+
+/** For background work that the next reconnect does again. Anything but a failed call is a bug, and is logged. */
+export function tolerate(error: unknown): void {
+  if (!(error instanceof CallFailure)) log.error(error);
+}

@@ -1,0 +1,13 @@
+// Where the app finds itself running. The web build has a twin.
+
+/** The server's address, fixed when the phone app is built. */
+export const serverUrl: string = (process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000').replace(/\/+$/, '');
+
+/** The name of the demo page's pane that holds this app, or `null`. */
+export const demoPane: string | null = null;
+
+/** The token of a customer's order link, when the app was opened by one. */
+export const orderLinkToken: string | null = null;
+
+/** Keeps the app's own files on the device, so that it starts offline. A phone app has them already. */
+export async function keepAppOnDevice(): Promise<void> {}

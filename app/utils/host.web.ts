@@ -1,0 +1,16 @@
+import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
+
+export const serverUrl: string = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
+
+// A frame's name outlives its reloads, which its address does not.
+export const demoPane: string | null = window.name.startsWith('pane-') ? window.name : null;
+
+export const orderLinkToken: string | null = window.location.pathname === ORDER_PAGE_PATH ? window.location.hash.slice(1) : null;
+
+// Another order's link differs in its fragment alone, for which a browser loads nothing anew.
+if (orderLinkToken !== null) window.addEventListener('hashchange', () => window.location.reload());
+
+export async function keepAppOnDevice(): Promise<void> {
+  // Browsers offer service workers over HTTPS and on localhost only.
+  await navigator.serviceWorker?.register('/app/sw.js');
+}

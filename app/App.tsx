@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { CrashBoundary } from './components/CrashBoundary';
+import { Glyph, type GlyphName } from './components/Glyph';
+import { KeyboardRoot } from './components/keyboard/keyboardViews';
+import { ServicesContext } from './contexts/ServicesContext';
+import { lazyScreen } from './navigation/lazyScreen';
+import { SessionGate } from './navigation/SessionGate';
+import { ToastLine } from './screens/shell/ToastLine';
+import { createDevice } from './services/createDevice';
+import { orderLinkToken } from './utils/host';
+import { paperThemes } from './utils/theme';
+
+const CustomerOrderScreen = lazyScreen(() => import('./screens/CustomerOrderScreen'));
+
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => <Glyph name={name as GlyphName} color={color} size={size} />,
+};
+
+export function App(): ReactElement {
+  const [services] = useState(() => ({ device: createDevice() }));
+  const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+
+  return (
+    <ServicesContext value={services}>
+      <KeyboardRoot>
+        <PaperProvider theme={theme} settings={paperSettings}>
+          <StatusBar style="auto" />
+          <View style={[styles.app, { backgroundColor: theme.palette.background }]}>
+            <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
+              {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
+              {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
+            </CrashBoundary>
+            <ToastLine />
+          </View>
+        </PaperProvider>
+      </KeyboardRoot>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { usePalette } from '../hooks/usePalette';
+import { fontSize, radius, size, space } from '../utils/theme';
+import { Glyph } from './Glyph';
+import { GlyphButton } from './GlyphButton';
+
+const MAX_QUERY_LENGTH = 40;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { surface, border, text, mutedText } = usePalette();
+  return (
+    <View style={[styles.field, { backgroundColor: surface, borderColor: border }]}>
+      <Glyph name="search" color={mutedText} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={mutedText}
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.input, { color: text }]}
+      />
+      {value !== '' && <GlyphButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, borderRadius: radius.md, borderWidth: 1 },
+  input: { flex: 1, minWidth: 0, minHeight: size.touch, paddingHorizontal: space.xs, fontSize: fontSize.md },
+});

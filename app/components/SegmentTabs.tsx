@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { usePalette } from '../hooks/usePalette';
+import { size, space } from '../utils/theme';
+import { CountBadge } from './CountBadge';
+
+interface SegmentTabsProps<Value extends string> {
+  /** A count is shown plainly, or as a badge when it `isUrgent`. */
+  tabs: readonly { value: Value; label: string; count?: number; isUrgent?: boolean }[];
+  selected: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentTabs<Value extends string>({ tabs, selected, onSelect }: SegmentTabsProps<Value>): ReactElement {
+  const { surface, border, brand, primary, mutedText } = usePalette();
+  return (
+    <View style={[styles.bar, { backgroundColor: surface, borderColor: border }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ value, label, count, isUrgent }) => (
+          <TouchableRipple
+            key={value}
+            role="tab"
+            aria-selected={value === selected}
+            aria-label={count ? `${label}, ${count}` : label}
+            onPress={() => onSelect(value)}
+            style={styles.tab}
+          >
+            <View style={[styles.face, { borderColor: value === selected ? brand : surface }]}>
+              <Text variant="titleSmall" style={[styles.label, { color: value === selected ? primary : mutedText }]}>
+                {count && !isUrgent ? `${label} · ${count}` : label}
+              </Text>
+              {isUrgent && <CountBadge count={count ?? 0} />}
+            </View>
+          </TouchableRipple>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: StyleSheet.hairlineWidth, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column },
+  tab: { flex: 1 },
+  face: {
+    flexGrow: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderBottomWidth: 3,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

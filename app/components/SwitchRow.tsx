@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import type { GlyphName } from './Glyph';
+import { ListRow } from './ListRow';
+import { SwitchMark } from './SwitchMark';
+
+interface SwitchRowProps {
+  title: string;
+  detail?: string;
+  icon?: GlyphName;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElement {
+  return <ListRow {...row} isSwitch isChecked={isOn} onPress={() => onChange(!isOn)} trailing={<SwitchMark isOn={isOn} />} />;
+}

@@ -1,0 +1,25 @@
+import { createContext, useContext } from 'react';
+import type { ChatServices } from '../services/chat/createChatServices';
+import type { Device } from '../services/createDevice';
+import type { Workspace } from '../services/createWorkspace';
+import type { ChannelParts } from '../services/live/Channel';
+
+export interface Services {
+  device: Device;
+  /** There for a member, and for a customer on the order page. */
+  channel?: ChannelParts & { chat: ChatServices };
+  /** There for a member. */
+  workspace?: Workspace;
+}
+
+export const ServicesContext = createContext<Partial<Services>>({});
+
+function useProvided<Name extends keyof Services>(name: Name): NonNullable<Services[Name]> {
+  const provided = useContext(ServicesContext)[name];
+  if (!provided) throw new Error(`No ${name} is provided here`);
+  return provided as NonNullable<Services[Name]>;
+}
+
+export const useDevice = (): Device => useProvided('device');
+export const useChannel = (): NonNullable<Services['channel']> => useProvided('channel');
+export const useWorkspace = (): Workspace => useProvided('workspace');

@@ -1,0 +1,2 @@
+export const useUnreadTotal = (): number => 0;
+export const useOrderUnread = (_orderId: string): number => 0;

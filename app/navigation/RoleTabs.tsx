@@ -1,0 +1,69 @@
+import type { Role } from '@merchant-delivery/domain/members';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { badgeText } from '../components/CountBadge';
+import { Glyph } from '../components/Glyph';
+import { useIsWide } from '../hooks/useIsWide';
+import { useNewOrderCount } from '../hooks/useOrderBoard';
+import { usePalette } from '../hooks/usePalette';
+import { useUnreadTotal } from '../hooks/useUnread';
+import { maySee } from '../utils/screenAccess';
+import { fontSize, size, space } from '../utils/theme';
+import { screenHeader } from './ScreenHeader';
+import { TAB_SCREENS } from './screens';
+import type { TabRoutes } from './types';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const TAB_NAMES = Object.keys(TAB_SCREENS) as (keyof TabRoutes)[];
+
+export function RoleTabs({ role }: { role: Role }): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  const counts: Partial<Record<keyof TabRoutes, number>> = { Orders: useNewOrderCount(), Chats: useUnreadTotal() };
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        header: screenHeader,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        tabBarVariant: isWide ? 'material' : 'uikit',
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.mutedText,
+        tabBarActiveBackgroundColor: isWide ? palette.tones.info.ground : undefined,
+        tabBarStyle: !isWide && { height: size.mainAction + space.xs + bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.accent, color: palette.onAccent }],
+      }}
+    >
+      {TAB_NAMES.filter(name => maySee(role, name)).map(name => {
+        const { icon, component } = TAB_SCREENS[name];
+        const title = t(`screens.${name}`);
+        const count = counts[name];
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title,
+              tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,
+              tabBarBadge: count ? badgeText(count) : undefined,
+              tabBarAccessibilityLabel: count ? `${title}, ${count}` : title,
+            }}
+          />
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: fontSize.xs, lineHeight: fontSize.md },
+  badge: { fontWeight: '700' },
+});

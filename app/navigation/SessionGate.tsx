@@ -1,0 +1,50 @@
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../contexts/ServicesContext';
+import { WorkspaceProvider } from '../contexts/WorkspaceProvider';
+import { useMembership, useSession } from '../hooks/useSession';
+import { tolerate } from '../utils/failure';
+import { keepAppOnDevice } from '../utils/host';
+import { maySee, type ScreenName, type Viewer } from '../utils/screenAccess';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { ViewerStack } from './ViewerStack';
+
+const PRELOAD_AFTER_MS = SECOND_MS / 2;
+
+/** Fetches the rest of the app once the first screen is up, so that every screen opens at once, and offline. */
+async function preloadFor(viewer: Viewer): Promise<void> {
+  for (const [name, { component }] of Object.entries({ ...TAB_SCREENS, ...STACK_SCREENS })) {
+    if (maySee(viewer, name as ScreenName)) await component.preload();
+  }
+  await keepAppOnDevice();
+}
+
+/** Leads to Sign-in, to the first steps, or to the membership in use. */
+export function SessionGate(): ReactElement | null {
+  const { session: sessions, preferences } = useDevice();
+  const isRestoring = useStore(sessions.store, state => state.isRestoring);
+  const session = useSession();
+  const membership = useMembership();
+  const role = membership?.role;
+
+  useEffect(() => {
+    preferences.restore().catch(tolerate);
+    sessions.restore().catch(tolerate);
+  }, [preferences, sessions]);
+
+  useEffect(() => {
+    // What fails to load now is fetched when its screen opens.
+    const timer = role && setTimeout(() => void preloadFor(role).catch(() => {}), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [role]);
+
+  if (isRestoring) return null;
+  if (!session) return <ViewerStack key="visitor" viewer="visitor" />;
+  if (!membership) return <ViewerStack key="newcomer" viewer="newcomer" />;
+  return (
+    <WorkspaceProvider key={`${membership.id} ${role}`} token={session.token} membership={membership}>
+      <ViewerStack viewer={membership.role} />
+    </WorkspaceProvider>
+  );
+}

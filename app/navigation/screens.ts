@@ -1,0 +1,37 @@
+import type { GlyphName } from '../components/Glyph';
+import { lazyScreen, type LazyScreen } from './lazyScreen';
+import type { ScreenProps, StackRoutes, TabRoutes } from './types';
+
+export type StackScreenName = Exclude<keyof StackRoutes, 'Tabs'>;
+
+/** In the order of the tab bar. `path` is the screen's address in the web build. */
+export const TAB_SCREENS: Record<keyof TabRoutes, { path: string; icon: GlyphName; component: LazyScreen }> = {
+  Orders: { path: 'orders', icon: 'receipt-long', component: lazyScreen(() => import('../screens/OrdersScreen')) },
+  RiderHome: { path: 'deliveries', icon: 'delivery-dining', component: lazyScreen(() => import('../screens/RiderHomeScreen')) },
+  Chats: { path: 'chats', icon: 'chat', component: lazyScreen(() => import('../screens/ChatsScreen')) },
+  Catalog: { path: 'catalog', icon: 'storefront', component: lazyScreen(() => import('../screens/CatalogScreen')) },
+  Reports: { path: 'reports', icon: 'bar-chart', component: lazyScreen(() => import('../screens/ReportsScreen')) },
+  More: { path: 'more', icon: 'more-horiz', component: lazyScreen(() => import('../screens/MoreScreen')) },
+};
+
+export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; component: LazyScreen<ScreenProps<Name>> } } = {
+  SignIn: { path: 'sign-in', component: lazyScreen(() => import('../screens/SignInScreen')) },
+  Welcome: { path: 'welcome', component: lazyScreen(() => import('../screens/WelcomeScreen')) },
+  CreateBusiness: { path: 'new-business', component: lazyScreen(() => import('../screens/CreateBusinessScreen')) },
+  Join: { path: 'join', component: lazyScreen(() => import('../screens/JoinScreen')) },
+  OrderDetail: { path: 'orders/:orderId', component: lazyScreen(() => import('../screens/OrderDetailScreen')) },
+  LiveTracking: { path: 'orders/:orderId/tracking', component: lazyScreen(() => import('../screens/LiveTrackingScreen')) },
+  ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },
+  Thread: { path: 'chats/:threadId', component: lazyScreen(() => import('../screens/ThreadScreen')) },
+  ProductEditor: { path: 'product/:productId?', component: lazyScreen(() => import('../screens/ProductEditorScreen')) },
+  Categories: { path: 'categories', component: lazyScreen(() => import('../screens/CategoriesScreen')) },
+  BusinessProfile: { path: 'business', component: lazyScreen(() => import('../screens/BusinessProfileScreen')) },
+  ContactEditor: { path: 'business/contact', component: lazyScreen(() => import('../screens/ContactEditorScreen')) },
+  Hours: { path: 'business/hours', component: lazyScreen(() => import('../screens/HoursScreen')) },
+  Zones: { path: 'business/zones', component: lazyScreen(() => import('../screens/ZonesScreen')) },
+  ZoneEditor: { path: 'business/zone/:zoneId?', component: lazyScreen(() => import('../screens/ZoneEditorScreen')) },
+  Team: { path: 'business/team', component: lazyScreen(() => import('../screens/TeamScreen')) },
+  Promotions: { path: 'promotions', component: lazyScreen(() => import('../screens/PromotionsScreen')) },
+  PromotionEditor: { path: 'promotion/:promotionId?', component: lazyScreen(() => import('../screens/PromotionEditorScreen')) },
+  Settings: { path: 'settings', component: lazyScreen(() => import('../screens/SettingsScreen')) },
+};

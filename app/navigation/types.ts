@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Orders: undefined;
+  RiderHome: undefined;
+  Chats: undefined;
+  Catalog: undefined;
+  Reports: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: undefined;
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CreateBusiness: undefined;
+  Join: undefined;
+  OrderDetail: { orderId: string };
+  LiveTracking: { orderId: string };
+  ConfirmDelivery: { assignmentId: string };
+  Thread: { threadId: string };
+  ProductEditor: { productId?: string } | undefined;
+  Categories: undefined;
+  BusinessProfile: undefined;
+  ContactEditor: undefined;
+  Hours: undefined;
+  Zones: undefined;
+  ZoneEditor: { zoneId?: string } | undefined;
+  Team: undefined;
+  Promotions: undefined;
+  PromotionEditor: { promotionId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

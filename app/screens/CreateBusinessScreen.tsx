@@ -1,0 +1,60 @@
+import { businessContactSchema } from '@merchant-delivery/domain/business';
+import { nameField } from '@merchant-delivery/domain/fields';
+import type { Place } from '@merchant-delivery/domain/places';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
+import { ActionButton } from '../components/ActionButton';
+import { DiscardDialog } from '../components/DiscardDialog';
+import { FormField } from '../components/FormField';
+import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useAccount } from '../hooks/useAccount';
+import { useAction } from '../hooks/useAction';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useSession } from '../hooks/useSession';
+import { ContactFields } from './onboarding/ContactFields';
+import { PinStep, type BusinessDetails } from './onboarding/PinStep';
+
+const detailsSchema = businessContactSchema.extend({ display_name: nameField });
+
+export default function CreateBusinessScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  const email = useSession()?.user.email ?? '';
+  const form = useSchemaForm(detailsSchema, { name: '', category: '', phone: '', email, address: '', display_name: '' });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  // One id for every try, so that a lost reply cannot make two businesses.
+  const [id] = useState(() => uuid());
+  const [found, setFound] = useState<{ details: BusinessDetails; places: [Place, ...Place[]] } | null>(null);
+
+  const locate = useAction(async (details: BusinessDetails) => {
+    const [best, ...others] = await account.findPlaces(details.address);
+    if (best) setFound({ details: { ...details, id }, places: [best, ...others] });
+    else form.setError('address', { message: t('place.notFound') }, { shouldFocus: true });
+  });
+  const submit = form.handleSubmit(details => locate.run(details));
+
+  return (
+    <>
+      {found ? (
+        <PinStep {...found} onBack={() => setFound(null)} />
+      ) : (
+        <Page footer={<ActionButton kind="main" label={t('common.continue')} isLoading={locate.isRunning} onPress={submit} />}>
+          <Panel>
+            <ContactFields control={form.control} />
+            <FormField
+              control={form.control}
+              name="display_name"
+              label={t('welcome.yourName')}
+              hint={t('welcome.yourNameHint')}
+              autoComplete="name"
+            />
+          </Panel>
+        </Page>
+      )}
+      <DiscardDialog {...guard} />
+    </>
+  );
+}

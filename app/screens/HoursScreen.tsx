@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Page } from '../components/Page';
+
+export default function HoursScreen(): ReactElement {
+  return <Page />;
+}

@@ -1,0 +1,38 @@
+import { inviteRedemptionSchema, type InviteRedemption } from '@merchant-delivery/domain/members';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../components/ActionButton';
+import { FormField } from '../components/FormField';
+import { Notice } from '../components/Notice';
+import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useAccount } from '../hooks/useAccount';
+import { useAction } from '../hooks/useAction';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+
+export default function JoinScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  const { control, handleSubmit } = useSchemaForm(inviteRedemptionSchema, { code: '', display_name: '' });
+  const join = useAction((redemption: InviteRedemption) => account.join(redemption), 'inline');
+  const submit = handleSubmit(redemption => join.run(redemption));
+
+  return (
+    <Page>
+      <Panel>
+        <Text variant="bodyLarge">{t('welcome.joinIntro')}</Text>
+        <FormField control={control} name="code" label={t('welcome.inviteCode')} autoCapitalize="characters" autoCorrect={false} />
+        <FormField
+          control={control}
+          name="display_name"
+          label={t('welcome.yourName')}
+          autoComplete="name"
+          onSubmitEditing={() => submit()}
+        />
+        {join.failure !== null && <Notice tone="danger" text={join.failure} />}
+        <ActionButton kind="main" label={t('welcome.join')} isLoading={join.isRunning} onPress={submit} />
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { BOARD_TABS, type BoardTab } from '@merchant-delivery/domain/order-flow';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SearchField } from '../components/SearchField';
+import { SegmentTabs } from '../components/SegmentTabs';
+import { useOrderBoard } from '../hooks/useOrderBoard';
+import { useScreenAwake } from '../hooks/useScreenAwake';
+import { useNow } from '../hooks/useServerTime';
+import { space } from '../utils/theme';
+import { ClosedNotice } from './orders/ClosedNotice';
+import { EmptyBoard } from './orders/EmptyBoard';
+import { OrderTicket } from './orders/OrderTicket';
+import { SetupChecklist } from './orders/SetupChecklist';
+import { AlertNotices } from './shell/AlertNotices';
+
+const TICKET_MIN_WIDTH = 380;
+const NO_ANCHOR = { disabled: true };
+
+export default function OrdersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<BoardTab>('new');
+  const [query, setQuery] = useState('');
+  const board = useOrderBoard(tab, query);
+  const now = useNow(10 * SECOND_MS);
+  const columns = Math.max(1, Math.floor(useWindowDimensions().width / TICKET_MIN_WIDTH));
+  useScreenAwake(useIsFocused());
+
+  const tabs = BOARD_TABS.map(value => ({
+    value,
+    label: t(`orders.tabs.${value}`),
+    count: value === 'done' ? undefined : board.counts[value],
+    isUrgent: value === 'new',
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <SegmentTabs tabs={tabs} selected={tab} onSelect={setTab} />
+      <ClosedNotice />
+      <AlertNotices />
+      {tab === 'done' && (
+        <View style={styles.search}>
+          <SearchField label={t('orders.search')} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlashList
+        key={`${tab} ${columns}`}
+        data={board.orders}
+        numColumns={columns}
+        keyExtractor={order => order.id}
+        renderItem={({ item }) => <OrderTicket order={item} now={now} />}
+        onEndReached={board.loadMore}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}
+        ListFooterComponent={tab === 'new' ? SetupChecklist : null}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  search: { paddingHorizontal: space.md, paddingTop: space.md },
+  list: { padding: space.sm },
+});

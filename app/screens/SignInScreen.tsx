@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyNote } from '../components/EmptyNote';
+import { Page } from '../components/Page';
+import { size } from '../utils/theme';
+import { CodeStep } from './onboarding/CodeStep';
+import { EmailStep } from './onboarding/EmailStep';
+
+export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setCodeSent] = useState(false);
+
+  function showCodeStep(sentTo: string): void {
+    setEmail(sentTo);
+    setCodeSent(true);
+  }
+
+  return (
+    <Page>
+      <View style={styles.form}>
+        <EmptyNote icon="delivery-dining" title={t('account.appName')} hint={t('account.tagline')} />
+        {isCodeSent ? (
+          <CodeStep email={email} onChangeEmail={() => setCodeSent(false)} />
+        ) : (
+          <EmailStep email={email} onSent={showCodeStep} />
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../components/ListRow';
+import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useSession } from '../hooks/useSession';
+import type { ScreenProps } from '../navigation/types';
+import { WaysIn } from './onboarding/WaysIn';
+
+export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <Page>
+      <Panel isFlush title={t('welcome.question')}>
+        <WaysIn />
+      </Panel>
+      <Panel isFlush>
+        <ListRow
+          icon="settings"
+          title={t('screens.Settings')}
+          detail={session?.user.email}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Panel>
+    </Page>
+  );
+}

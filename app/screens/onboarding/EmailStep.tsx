@@ -1,0 +1,38 @@
+import { signInStartSchema } from '@merchant-delivery/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  const form = useSchemaForm(signInStartSchema, { email });
+  const send = useAction((to: string) => account.requestCode(to), 'inline');
+  const passkey = useAction(() => account.signInWithPasskey());
+  const submit = form.handleSubmit(async values => (await send.run(values.email)) && onSent(values.email));
+
+  return (
+    <Panel>
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+      {send.failure !== null && <Notice tone="danger" text={send.failure} />}
+      <ActionButton kind="main" label={t('account.sendCode')} isLoading={send.isRunning} onPress={submit} />
+      <ActionButton kind="plain" icon="key" label={t('account.usePasskey')} isLoading={passkey.isRunning} onPress={passkey.run} />
+    </Panel>
+  );
+}

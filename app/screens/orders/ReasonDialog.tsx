@@ -1,0 +1,44 @@
+import { closingSchema } from '@merchant-delivery/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { FormField } from '../../components/FormField';
+import { PromptDialog } from '../../components/PromptDialog';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+interface ReasonDialogProps {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  readyMadeReasons: string[];
+  onConfirm: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks why an order is turned down or given up: one tap for the usual reasons, or any text. */
+export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onConfirm, onClose }: ReasonDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm(closingSchema, { reason: '' });
+  const action = useAction(onConfirm);
+  const isOffline = useIsOffline();
+  const submit = form.handleSubmit(async ({ reason }) => (await action.run(reason)) && onClose());
+
+  return (
+    <PromptDialog
+      title={title}
+      text={text}
+      onCancel={onClose}
+      confirm={{ label: confirmLabel, isDestructive: true, isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
+    >
+      <ChoiceChips
+        label={t('orders.usualReasons')}
+        choices={readyMadeReasons.map(reason => ({ value: reason, label: reason }))}
+        selected={form.watch('reason')}
+        onSelect={reason => form.setValue('reason', reason, { shouldValidate: true })}
+      />
+      <FormField control={form.control} name="reason" label={t('orders.reason')} />
+    </PromptDialog>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { useChecklist } from '../../hooks/useBusiness';
+import { useMembership } from '../../hooks/useSession';
+import { size, space } from '../../utils/theme';
+
+const STEPS = [
+  { step: 'has_product', screen: 'ProductEditor' },
+  { step: 'has_hours', screen: 'Hours' },
+  { step: 'has_zone', screen: 'ZoneEditor' },
+] as const;
+
+/** What a new owner must do before the shop can take an order. It goes once all is done. */
+export function SetupChecklist(): ReactElement | null {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const checklist = useChecklist();
+  const isOwner = useMembership()?.role === 'owner';
+  if (!isOwner || !checklist || STEPS.every(({ step }) => checklist[step])) return null;
+
+  return (
+    <View style={styles.place}>
+      <Panel isFlush title={t('checklist.title')}>
+        {STEPS.map(({ step, screen }) =>
+          checklist[step] ? (
+            <ListRow key={step} icon="check-circle" title={t(`checklist.${step}`)} detail={t('checklist.done')} />
+          ) : (
+            <ListRow key={step} icon="radio-button-unchecked" title={t(`checklist.${step}`)} onPress={() => navigate(screen)} />
+          )
+        )}
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.sm },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useSession } from '../../hooks/useSession';
+import { WaysIn } from '../onboarding/WaysIn';
+
+export function MembershipsPanel(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const switching = useAction(useAccount().switchTo);
+  return (
+    <Panel isFlush title={t('settings.memberships')}>
+      {session?.memberships.map(membership => (
+        <ListRow
+          key={membership.id}
+          icon="store"
+          title={membership.business_name}
+          detail={t(`roles.${membership.role}`)}
+          isChecked={membership.id === session.membershipId}
+          onPress={() => switching.run(membership)}
+        />
+      ))}
+      <WaysIn />
+    </Panel>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useHasChannel, useIsOffline, useIsUnreachable } from '../../hooks/useConnection';
+
+const banner = (text: string): ReactElement => <Notice isBanner tone="warning" icon="cloud-off" text={text} />;
+
+function SocketDownBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  return useIsOffline() ? banner(t('common.offline')) : null;
+}
+
+function UnreachableBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  return useIsUnreachable() ? banner(t('common.unreachable')) : null;
+}
+
+export const OfflineBanner = (): ReactElement => (useHasChannel() ? <SocketDownBanner /> : <UnreachableBanner />);

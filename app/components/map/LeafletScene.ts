@@ -18,6 +18,7 @@ export class LeafletScene {
   private readonly areas = L.layerGroup();
   private readonly markers = new Map<string, { layer: L.Marker; look: string }>();
   private tiles?: L.TileLayer;
+  private zoomButtons?: L.Control;
   private dragged?: L.Marker;
   private props?: MapSurfaceProps;
   private isMovedByUser = false;
@@ -42,7 +43,6 @@ export class LeafletScene {
     });
     L.gridLayer({ className: 'map-grid', zIndex: 0 }).addTo(this.map);
     L.control.scale({ position: 'topleft', imperial: false }).addTo(this.map);
-    if (isInteractive) L.control.zoom({ position: 'topright' }).addTo(this.map);
     this.areas.addTo(this.map);
     this.map.on('click', ({ latlng }) => this.props?.onPress?.(pointOf(latlng)));
     this.map.on('dragstart zoomstart', () => (this.isMovedByUser = true));
@@ -55,6 +55,7 @@ export class LeafletScene {
     const hasChanged = (key: keyof MapSurfaceProps): boolean => JSON.stringify(props[key]) !== JSON.stringify(before?.[key]);
     if (hasChanged('focus')) this.fit();
     if (hasChanged('tileUrl')) this.showTiles(props);
+    if (hasChanged('zoomLabels')) this.showZoomButtons(props);
     if (hasChanged('areas') || hasChanged('palette')) this.showAreas(props);
     this.showMarkers(props);
   }
@@ -95,6 +96,11 @@ export class LeafletScene {
     this.tiles = L.tileLayer(tileUrl, { tileSize: TILE_SIZE, zoomOffset: -1, maxZoom: MAX_ZOOM, referrerPolicy: 'strict-origin' }).addTo(
       this.map
     );
+  }
+
+  private showZoomButtons({ isInteractive, zoomLabels }: MapSurfaceProps): void {
+    this.zoomButtons?.remove();
+    if (isInteractive) this.zoomButtons = L.control.zoom({ position: 'topright', ...zoomLabels }).addTo(this.map);
   }
 
   private showAreas({ areas, palette }: MapSurfaceProps): void {

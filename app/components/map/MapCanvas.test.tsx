@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import '../../locales/i18n';
 import { paperThemes } from '../../utils/theme';
 import { MapCanvas } from './MapCanvas';
 

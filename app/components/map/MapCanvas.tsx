@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import type { AppTheme } from '../../utils/theme';
+import { usePalette } from '../../hooks/usePalette';
 import { MapboxCredits } from './MapboxCredits';
 import { mapboxTileUrl } from './mapLook';
 import type { MapArea, MapSurfaceProps } from './mapProps';
@@ -18,12 +18,14 @@ interface MapCanvasProps extends Pick<MapSurfaceProps, 'accessibilityLabel' | 'm
 }
 
 export function MapCanvas({ mapboxToken, areas = [], isInteractive = true, style, ...surface }: MapCanvasProps): React.JSX.Element {
-  const { palette } = useTheme<AppTheme>();
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const zoomLabels = { zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') };
   const tileUrl = mapboxToken ? mapboxTileUrl(mapboxToken, palette) : null;
   return (
     <View style={[styles.frame, { backgroundColor: palette.tones.neutral.ground }, style]}>
       <View style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}>
-        <MapSurface {...surface} areas={areas} isInteractive={isInteractive} tileUrl={tileUrl} palette={palette} />
+        <MapSurface {...surface} areas={areas} isInteractive={isInteractive} tileUrl={tileUrl} palette={palette} zoomLabels={zoomLabels} />
       </View>
       {tileUrl !== null && <MapboxCredits palette={palette} />}
     </View>

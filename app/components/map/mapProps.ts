@@ -27,4 +27,5 @@ export interface MapSurfaceProps {
   /** A template with `{z}`, `{x}` and `{y}`, or `null` for a plain ground. */
   tileUrl: string | null;
   palette: Palette;
+  zoomLabels: { zoomInTitle: string; zoomOutTitle: string };
 }

@@ -7,4 +7,12 @@ const config = getDefaultConfig(__dirname);
 config.cacheStores = ({ FileStore }) => [new FileStore({ root: join(__dirname, '../.cache/metro') })];
 config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
 
+// The web build passes the folder of its trimmed icon fonts: see scripts/trim-icons.mjs.
+const { TRIMMED_ICONS } = process.env;
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const [, iconFile] = /\/(?:Fonts|glyphmaps)\/(Material(?:Community)?Icons\.(?:ttf|json))$/.exec(name) ?? [];
+  return context.resolveRequest(context, TRIMMED_ICONS && iconFile ? join(TRIMMED_ICONS, iconFile) : name, platform);
+};
+
 module.exports = config;

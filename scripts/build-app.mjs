@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { runTool } from './tools.mjs';
+import { trimIcons } from './trim-icons.mjs';
 
 const expoExport = (folder, args, env) =>
   runTool('expo', ['export', '--output-dir', folder, ...args], {
@@ -36,7 +37,7 @@ const writeServiceWorker = folder =>
   });
 
 export async function exportWeb(folder) {
-  await expoExport(folder, ['--platform', 'web']);
+  await expoExport(folder, ['--platform', 'web'], { TRIMMED_ICONS: await trimIcons() });
   await rm(join(folder, 'metadata.json'), { force: true });
   await writeServiceWorker(folder);
   const names = await readdir(folder, { recursive: true });

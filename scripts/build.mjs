@@ -26,7 +26,7 @@ async function bundleServer(folder) {
 }
 
 const GEOCODER = 'server/src/features/geocoder';
-const APP_INPUTS = ['package-lock.json', 'app', 'domain/src', 'scripts/build-app.mjs'];
+const APP_INPUTS = ['package-lock.json', 'app', 'domain/src', 'scripts/build-app.mjs', 'scripts/trim-icons.mjs'];
 
 const TARGETS = {
   server: {

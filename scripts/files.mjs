@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { inProject } from './paths.mjs';
 
-const NOT_SOURCE = /^(node_modules|dist|\..*)$|\.(test\.tsx?|tsbuildinfo)$/;
+const NOT_SOURCE = /^(node_modules|dist|tests?|testing|\..*)$|\.(test\.tsx?|tsbuildinfo)$/;
 
 /** The source files at or under a path, relative to the project. */
 export function sourceFiles(path) {

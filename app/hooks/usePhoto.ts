@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useWorkspace } from '../contexts/ServicesContext';
+import type { KeptPhoto } from '../services/photos/photoParts';
+import type { PhotoService } from '../services/photos/PhotoService';
+import type { ShownPhoto } from '../stores/photoStore';
+import { tolerate } from '../utils/failure';
+
+export interface PhotoControls extends ShownPhoto, Pick<PhotoService, 'take' | 'upload' | 'discard'> {
+  /** The gallery opened in place of the camera, and the screen should say why. */
+  isCameraRefused: boolean;
+}
+
+/** Takes and uploads photos, and gives the preview and upload progress of the one that the screen holds. */
+export function usePhoto(held: KeptPhoto | null | undefined): PhotoControls {
+  const { photos } = useWorkspace().delivery;
+  const id = held?.id;
+  useEffect(() => {
+    if (id) photos.show({ id }).catch(tolerate);
+  }, [photos, id]);
+
+  return {
+    ...useStore(photos.store, ({ shown }) => (id ? shown[id] : undefined)),
+    isCameraRefused: useStore(photos.store, state => state.isCameraRefused),
+    take: source => photos.take(source),
+    upload: (photo, purpose) => photos.upload(photo, purpose),
+    discard: photo => photos.discard(photo),
+  };
+}

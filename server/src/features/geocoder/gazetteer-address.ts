@@ -52,7 +52,8 @@ function streetIn(words: string[]): Street | undefined {
   const romance = BEFORE_STREET_NAME.get(words[first] ?? '');
   if (romance && first < words.length - 1) {
     const name = words.findIndex((word, index) => index > first && !LINKING_WORDS.has(word));
-    const houseNumber = words.findIndex((word, index) => index >= name && isHouseNumber(word));
+    // In French the house number comes first, and one that follows is a district's: "Paris 2e".
+    const houseNumber = romance === 'fr' ? -1 : words.findIndex((word, index) => index >= name && isHouseNumber(word));
     // With no number to end it, as in "rue de Lyon Paris", only the name's first word is surely the street's.
     return { start: first, end: houseNumber < 0 ? name + 1 : houseNumber, language: romance };
   }

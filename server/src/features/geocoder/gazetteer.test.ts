@@ -45,6 +45,7 @@ findsFirst('Spanish addresses', {
 
 findsFirst('French addresses', {
   '12 rue de Rivoli, 75004 Paris': /^Paris.*France/,
+  'Rue de la Paix Paris 2e': /^Paris.*France/,
   '5 bis place Bellecour Lyon': /^Lyon/,
   '3 rue Michelet, st etienne': /^Saint-Étienne \(42\)/,
   '8 rue Gabriel Péri, 93200 Saint-Denis': /^Saint-Denis \(93\)/,
@@ -113,6 +114,11 @@ test('namesakes are offered beside the likeliest town, at most five in all', asy
   const labels = await labelsOf('Córdoba');
   expect(labels).toEqual(expect.arrayContaining(['Córdoba, Argentina', 'Córdoba, Andalucía, España']));
   expect(labels).toHaveLength(5);
+});
+
+test('no two places have the same label', async () => {
+  const labels = await labelsOf('San Jose, Philippines');
+  expect(labels.filter(label => label === 'San Jose, Philippines')).toHaveLength(1);
 });
 
 test.each(['', '12345', '?!', 'Qwxzy 5', 'Calle de Toledo 5', 'Qwxzy, España', 'Düsseldorf, France', "'; drop table towns; --q"])(

@@ -136,10 +136,10 @@ export async function findPlaces(text: string): Promise<Place[]> {
     .sort((a, b) => b.score - a.score);
   const lowestScore = (ranked[0]?.score ?? 0) - POINTS.maxLag;
 
-  const places = new Map<number, Place>();
-  for (const { id, label, lat, lng, timezone, country, score } of ranked) {
+  const places = new Map<string, Place>();
+  for (const { label, lat, lng, timezone, country, score } of ranked) {
     if (score < lowestScore || places.size === MAX_PLACES) break;
-    places.set(id, { label, lat, lng, timezone, precision: 'town', country });
+    if (!places.has(label)) places.set(label, { label, lat, lng, timezone, precision: 'town', country });
   }
   return [...places.values()];
 }

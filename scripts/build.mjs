@@ -50,7 +50,7 @@ const TARGETS = {
     ],
     make: file => runTool('tsx', ['-e', `require('./${GEOCODER}/gazetteer-build').buildGazetteer(${JSON.stringify(file)})`]),
   },
-  web: { title: 'the web app (about a minute the first time)', output: 'dist/web', inputs: APP_INPUTS, make: exportWeb },
+  web: { title: 'the web app (up to a minute)', output: 'dist/web', inputs: APP_INPUTS, make: exportWeb },
   phones: { title: 'the iOS and Android script bundles', output: '.cache/phones', inputs: APP_INPUTS, make: exportPhones },
 };
 

@@ -1,10 +1,38 @@
 import type { Role } from '@merchant-delivery/domain/members';
+import { sideOf } from '@merchant-delivery/domain/threads';
+import type { ChatViewer } from '../../stores/transcript';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { Errands } from './Errands';
+import { MessageAlerts } from './MessageAlerts';
+import { OutboxService } from './OutboxService';
+import { ReadingService } from './ReadingService';
+import { ThreadListService } from './ThreadListService';
+import { ThreadService } from './ThreadService';
 
 export interface ChatServices {
+  viewer: ChatViewer;
+  errands: Errands;
+  threads: ThreadService;
+  list: ThreadListService;
+  reading: ReadingService;
+  outbox: OutboxService;
   running: LiveService[];
 }
 
-export function createChatServices(_parts: ChannelParts, _viewer: { id: string; role: Role | 'customer' }): ChatServices {
-  return { running: [] };
+export function createChatServices(parts: ChannelParts, { id, role }: { id: string | null; role: Role | 'customer' }): ChatServices {
+  const viewer = { id, side: sideOf(role) };
+  const errands = new Errands(parts.live);
+  const threads = new ThreadService(parts, errands, viewer.side);
+  const list = new ThreadListService(parts, errands, threads);
+  const reading = new ReadingService(parts, errands, threads);
+  const outbox = new OutboxService(parts, errands, threads);
+  return {
+    viewer,
+    errands,
+    threads,
+    list,
+    reading,
+    outbox,
+    running: [threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],
+  };
 }

@@ -1,0 +1,124 @@
+import { messageDraftSchema, type Message } from '@merchant-delivery/domain/threads';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { v4 as uuid } from 'uuid';
+import { createOutboxStore, type Outgoing } from '../../stores/outboxStore';
+import { CallFailure, failedWith, tolerate } from '../../utils/failure';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { Errands } from './Errands';
+import type { ThreadService } from './ThreadService';
+
+const DOUBLE_TAP_MS = 3 * SECOND_MS;
+
+/** What the user has written and the server does not have: drafts, and messages on their way or failed. Each is on disk at once. */
+export class OutboxService implements LiveService {
+  readonly store = createOutboxStore();
+  private readonly unpins = new Map<string, () => void>();
+  private lastReply = { key: '', tappedAt: 0 };
+  private unsubscribe?: () => void;
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'clock'>,
+    private readonly errands: Errands,
+    private readonly threads: ThreadService
+  ) {}
+
+  async start(): Promise<void> {
+    const { live, cache } = this.parts;
+    this.unsubscribe = this.threads.store.subscribe(() => this.forgetStored());
+    live.on('resync', () => this.store.getState().outgoing.forEach(outgoing => this.lookFor(outgoing)));
+    const [drafts, unsent] = await Promise.all([cache.readAll<[string, string]>('draft/'), cache.readAll<Outgoing>('outgoing/')]);
+    this.store.setState(outbox => ({ drafts: { ...Object.fromEntries(drafts), ...outbox.drafts } }));
+    for (const outgoing of unsent) this.put({ ...outgoing, failure: outgoing.failure ?? 'no_answer' });
+    this.forgetStored();
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+  }
+
+  setDraft(threadId: string, text: string): void {
+    const { cache } = this.parts;
+    this.store.setState(({ drafts }) => ({ drafts: { ...drafts, [threadId]: text } }));
+    (text === '' ? cache.remove(`draft/${threadId}`) : cache.write(`draft/${threadId}`, [threadId, text])).catch(tolerate);
+  }
+
+  /** Takes the draft in the same instant, so that a second tap finds none. */
+  sendDraft(threadId: string): void {
+    const isTaken = this.send(threadId, this.store.getState().drafts[threadId] ?? '');
+    if (isTaken) this.setDraft(threadId, '');
+  }
+
+  sendQuickReply(threadId: string, text: string): void {
+    const reply = { key: `${threadId} ${text}`, tappedAt: performance.now() };
+    const isRepeat = reply.key === this.lastReply.key && reply.tappedAt - this.lastReply.tappedAt < DOUBLE_TAP_MS;
+    this.lastReply = reply;
+    if (!isRepeat) this.send(threadId, text);
+  }
+
+  /** With the same id, so that the server stores it once. */
+  retry(id: string): void {
+    const outgoing = this.find(id);
+    if (outgoing?.failure) void this.transmit(outgoing);
+  }
+
+  discard(id: string): void {
+    if (this.find(id)?.failure) this.forget(id);
+  }
+
+  private find(id: string): Outgoing | undefined {
+    return this.store.getState().outgoing.find(outgoing => outgoing.id === id);
+  }
+
+  private send(thread_id: string, text: string): boolean {
+    const draft = messageDraftSchema.safeParse({ id: uuid(), body: text });
+    if (!draft.success || !this.parts.live.isOnline) return false;
+    const after_seq = this.threads.find(thread_id)?.last_seq ?? 0;
+    void this.transmit({ ...draft.data, thread_id, after_seq, written_at: this.parts.clock.now(), failure: null });
+    return true;
+  }
+
+  private async transmit(outgoing: Outgoing): Promise<void> {
+    const { id, thread_id, body } = outgoing;
+    this.save({ ...outgoing, failure: null });
+    try {
+      this.threads.receive(thread_id, [await this.parts.live.request('message.send', { id, thread_id, body })]);
+    } catch (error) {
+      tolerate(error);
+      if (this.find(id)) this.save({ ...outgoing, failure: error instanceof CallFailure ? error.code : 'internal' });
+      if (failedWith(error, 'thread_read_only')) this.threads.reload(thread_id);
+    }
+  }
+
+  /** Only the reply may have been lost. */
+  private lookFor({ id, thread_id, after_seq }: Outgoing): void {
+    this.errands.run(`outgoing ${id}`, async () => {
+      const since = await this.parts.api.getAll<Message>(`/threads/${thread_id}/messages`, { after: after_seq });
+      if (since.some(message => message.id === id) || !this.threads.find(thread_id)) this.threads.receive(thread_id, since);
+    });
+  }
+
+  private forgetStored(): void {
+    for (const { id, thread_id } of this.store.getState().outgoing) {
+      if (this.threads.logOf(thread_id).findLast(message => message.id === id)) this.forget(id);
+    }
+  }
+
+  private save(outgoing: Outgoing): void {
+    this.parts.cache.write(`outgoing/${outgoing.id}`, outgoing).catch(tolerate);
+    this.put(outgoing);
+  }
+
+  private put(changed: Outgoing): void {
+    if (!this.unpins.has(changed.id)) this.unpins.set(changed.id, this.threads.pin(changed.thread_id));
+    this.store.setState(({ outgoing }) => ({
+      outgoing: [...outgoing.filter(({ id }) => id !== changed.id), changed].sort((a, b) => a.written_at - b.written_at),
+    }));
+  }
+
+  private forget(id: string): void {
+    this.unpins.get(id)?.();
+    this.unpins.delete(id);
+    this.store.setState(outbox => ({ outgoing: outbox.outgoing.filter(outgoing => outgoing.id !== id) }));
+    this.parts.cache.remove(`outgoing/${id}`).catch(tolerate);
+  }
+}

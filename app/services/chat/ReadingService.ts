@@ -1,0 +1,134 @@
+import { DEFAULT_PAGE_LIMIT, MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
+import type { Message, Thread } from '@merchant-delivery/domain/threads';
+import { firstLacking, reachingDownFrom, unbrokenUntil } from '../../stores/messageLog';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { Errands } from './Errands';
+import type { ThreadService } from './ThreadService';
+
+/** Read messages that are loaded above the first unread one. */
+const LEAD_IN = 20;
+
+/** A screen's hold on a thread. */
+export interface Reader {
+  /** The last message that the screen shows, 0 for none, or `null` while another screen covers it. */
+  see(seq: number | null): void;
+  close(): void;
+}
+
+/** Keeps the messages of open threads whole, and tells the server what has been seen. */
+export class ReadingService implements LiveService {
+  private readonly views = new Set<{ threadId: string; seen: number | null }>();
+  /** Until its first pages are in, an open thread's gaps are not worth filling. */
+  private readonly loading: string[] = [];
+  private unsubscribes: (() => void)[] = [];
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'foreground'>,
+    private readonly errands: Errands,
+    private readonly threads: ThreadService
+  ) {}
+
+  async start(): Promise<void> {
+    const { live, foreground } = this.parts;
+    const tendAll = (): void => this.views.forEach(({ threadId }) => this.tend(threadId));
+    this.unsubscribes = [this.threads.store.subscribe(tendAll), foreground.subscribe(tendAll)];
+    live.on('resync', () => this.views.forEach(({ threadId }) => this.threads.reload(threadId)));
+  }
+
+  stop(): void {
+    this.unsubscribes.forEach(unsubscribe => unsubscribe());
+  }
+
+  open(threadId: string): Reader {
+    const view = { threadId, seen: null as number | null };
+    const unpin = this.threads.pin(threadId);
+    this.views.add(view);
+    return {
+      see: seq => {
+        view.seen = seq;
+        this.tend(threadId);
+      },
+      close: () => {
+        this.views.delete(view);
+        unpin();
+      },
+    };
+  }
+
+  isOnScreen(threadId: string): boolean {
+    return this.seenOf(threadId) !== null;
+  }
+
+  /** Fetches what a thread opens on: the messages from just above its first unread one, or else its latest. */
+  async load(threadId: string): Promise<void> {
+    this.loading.push(threadId);
+    try {
+      const [latest] = await Promise.all([this.page(threadId), this.threads.load(threadId)]);
+      const { unread = 0, read_seq = 0 } = this.threads.find(threadId) ?? {};
+      const leadIn = Math.max(0, read_seq - LEAD_IN);
+      const startsTooLate = unread > 0 && (latest[0]?.seq ?? 1) > leadIn + 1;
+      const earlier = startsTooLate ? await this.page(threadId, leadIn, MAX_PAGE_LIMIT) : [];
+      const fetched = [...earlier, ...latest];
+      this.threads.receive(threadId, fetched);
+      const log = reachingDownFrom(this.threads.logOf(threadId), fetched[0]?.seq ?? 0);
+      this.threads.store.setState(({ logs }) => ({ logs: { ...logs, [threadId]: log } }));
+    } finally {
+      this.loading.splice(this.loading.indexOf(threadId), 1);
+      this.tend(threadId);
+    }
+  }
+
+  loadOlder(threadId: string): void {
+    const oldest = this.threads.logOf(threadId)[0]?.seq ?? 1;
+    const after = Math.max(0, oldest - 1 - DEFAULT_PAGE_LIMIT);
+    this.errands.run(`older ${threadId}`, async () => {
+      const isStillOldest = this.threads.logOf(threadId)[0]?.seq === oldest;
+      if (oldest > 1 && isStillOldest) this.threads.receive(threadId, await this.page(threadId, after, oldest - 1 - after));
+    });
+  }
+
+  private tend(threadId: string): void {
+    if (!this.parts.live.isOnline) return;
+    if (this.lacking(threadId) !== null) this.errands.run(`fill ${threadId}`, () => this.fill(threadId));
+    if (this.dueMark(threadId) !== null) this.errands.run(`read ${threadId}`, () => this.markRead(threadId));
+  }
+
+  private lacking(threadId: string): number | null {
+    const thread = this.threads.find(threadId);
+    const isOpen = [...this.views].some(view => view.threadId === threadId) && !this.loading.includes(threadId);
+    const log = this.threads.logOf(threadId);
+    return thread && isOpen ? firstLacking(log, thread, this.threads.side) : null;
+  }
+
+  /** One page. It changes the store, which asks for the next if more is lacking. */
+  private async fill(threadId: string): Promise<void> {
+    const seq = this.lacking(threadId);
+    if (seq !== null) this.threads.receive(threadId, await this.page(threadId, seq - 1, MAX_PAGE_LIMIT));
+  }
+
+  private seenOf(threadId: string): number | null {
+    if (!this.parts.foreground.getState().isInFront) return null;
+    const seen = [...this.views].flatMap(view => (view.threadId === threadId ? (view.seen ?? []) : []));
+    return seen.length > 0 ? Math.max(...seen) : null;
+  }
+
+  /** The other side's last message that is in sight and still unread, with no gap before it. */
+  private dueMark(threadId: string): number | null {
+    const thread = this.threads.find(threadId);
+    if (!thread?.unread) return null;
+    const log = this.threads.logOf(threadId);
+    const limit = Math.min(this.seenOf(threadId) ?? 0, unbrokenUntil(log, thread));
+    const seq = log.findLast(message => message.seq <= limit && message.sender_side !== this.threads.side)?.seq ?? 0;
+    return seq > thread.read_seq ? seq : null;
+  }
+
+  private async markRead(thread_id: string): Promise<void> {
+    const seq = this.dueMark(thread_id);
+    if (seq !== null)
+      await this.threads.fetch(async (): Promise<Thread[]> => [await this.parts.live.request('message.read', { thread_id, seq })]);
+  }
+
+  private async page(threadId: string, after?: number, limit?: number): Promise<Message[]> {
+    return (await this.parts.api.get<Page<Message>>(`/threads/${encodeURIComponent(threadId)}/messages`, { after, limit })).items;
+  }
+}

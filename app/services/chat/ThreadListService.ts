@@ -1,0 +1,96 @@
+import { DEFAULT_PAGE_LIMIT, MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
+import type { Thread } from '@merchant-delivery/domain/threads';
+import { mirror } from '../../repositories/mirror';
+import { afterFailedLoad } from '../../stores/loadState';
+import { latestFirst, type ThreadBook, type ThreadsById } from '../../stores/threadStore';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { Errands } from './Errands';
+import type { ThreadService } from './ThreadService';
+
+const CACHED_LOGS = 20;
+
+type CachedThreads = Pick<ThreadBook, 'threads' | 'logs'>;
+
+const onlyOf = <Value>(byId: Record<string, Value>, threads: readonly Thread[]): Record<string, Value> =>
+  Object.fromEntries(threads.flatMap(({ id }) => (byId[id] ? [[id, byId[id]]] : [])));
+
+/** The list of chats. With it come all unread threads, however old, so that every count can be taken from the store. */
+export class ThreadListService implements LiveService {
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>,
+    private readonly errands: Errands,
+    private readonly threads: ThreadService
+  ) {}
+
+  private get store(): ThreadService['store'] {
+    return this.threads.store;
+  }
+
+  async start(): Promise<void> {
+    const { live, cache } = this.parts;
+    live.on('resync', () => this.refresh());
+    const cached = await cache.read<CachedThreads>('threads');
+    // A screen that opened meanwhile may have fetched something newer.
+    if (cached) {
+      this.store.setState(({ threads, logs }) => ({
+        threads: { ...cached.threads, ...threads },
+        logs: { ...cached.logs, ...logs },
+        load: 'cached',
+      }));
+    }
+    mirror(this.store, cache, 'threads', book => (book.load === 'fresh' || book.load === 'cached' ? this.worthCaching(book) : null));
+  }
+
+  refresh(): void {
+    this.errands.run('list', async () => {
+      const before = this.store.getState().threads;
+      try {
+        const [latest, unread] = await Promise.all([
+          this.loadPage(null),
+          this.threads.fetch(() => this.parts.api.getAll('/threads', { unread: true })),
+        ]);
+        this.keepOnly(new Set([...latest.items, ...unread].map(thread => thread.id)), before, latest.next);
+      } catch (error) {
+        this.store.setState(book => ({ load: afterFailedLoad(book.load) }));
+        throw error;
+      }
+    });
+  }
+
+  loadMore(): void {
+    this.errands.run('more', async () => {
+      const cursor = this.store.getState().next;
+      if (cursor === null) return;
+      const { next } = await this.loadPage(cursor);
+      if (this.store.getState().next === cursor) this.store.setState({ next });
+    });
+  }
+
+  private async loadPage(cursor: string | null): Promise<Page<Thread>> {
+    let page: Page<Thread> = { items: [], next: null };
+    await this.threads.fetch(async () => (page = await this.parts.api.get<Page<Thread>>('/threads', { cursor })).items);
+    return page;
+  }
+
+  /** The fetched list replaces the old one, but for what is in use, and what arrived while it was on its way. */
+  private keepOnly(fetchedIds: Set<string>, before: ThreadsById, next: string | null): void {
+    const { threads, logs } = this.store.getState();
+    const kept = Object.values(threads).filter(
+      thread => fetchedIds.has(thread.id) || thread !== before[thread.id] || this.threads.isPinned(thread)
+    );
+    const keptThreads = onlyOf(threads, kept);
+    const keptLogs = Object.entries(logs).filter(([id]) => id in keptThreads || !(id in threads));
+    this.store.setState({ threads: keptThreads, logs: Object.fromEntries(keptLogs), load: 'fresh', next });
+    for (const { id } of kept) if (!fetchedIds.has(id)) this.threads.reload(id);
+  }
+
+  /** Enough to show the counts, the list and the chats of the moment without a connection. */
+  private worthCaching({ threads, logs }: ThreadBook): CachedThreads {
+    const all = Object.values(threads).sort(latestFirst);
+    const inUse = all.filter(thread => this.threads.isPinned(thread));
+    const listed = all.filter(thread => thread.last_message !== null);
+    const kept = [...inUse, ...listed.filter((thread, index) => thread.unread > 0 || index < DEFAULT_PAGE_LIMIT).slice(0, MAX_PAGE_LIMIT)];
+    const keptLogs = Object.entries(onlyOf(logs, kept)).slice(0, CACHED_LOGS);
+    return { threads: onlyOf(threads, kept), logs: Object.fromEntries(keptLogs.map(([id, log]) => [id, log.slice(-DEFAULT_PAGE_LIMIT)])) };
+  }
+}

@@ -1,0 +1,129 @@
+import type { ReadReceipt } from '@merchant-delivery/domain/events';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { readOnlyAt, type Message, type Side, type Thread } from '@merchant-delivery/domain/threads';
+import { NO_MESSAGES, withMessages, type MessageLog } from '../../stores/messageLog';
+import { afterMessage, afterReceipt, createThreadStore, isBehind, type Advance, type ThreadsById } from '../../stores/threadStore';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { Errands } from './Errands';
+
+/** The one merge for threads and messages. An event is applied where it follows on from what is held; otherwise the thread is fetched. */
+export class ThreadService implements LiveService {
+  readonly store = createThreadStore();
+  /** The ids of threads and orders, once for each screen or unsent message that needs them. */
+  private readonly pinned: string[] = [];
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live'>,
+    private readonly errands: Errands,
+    readonly side: Side
+  ) {}
+
+  async start(): Promise<void> {
+    const { live } = this.parts;
+    live.on('message.new', message => this.receive(message.thread_id, [message]));
+    live.on('message.read', receipt => this.receiveReceipt(receipt));
+    live.on('order.updated', order => this.followOrder(order));
+  }
+
+  stop(): void {
+    this.errands.stop();
+  }
+
+  find(id: string): Thread | undefined {
+    return this.store.getState().threads[id];
+  }
+
+  logOf(id: string): MessageLog {
+    return this.store.getState().logs[id] ?? NO_MESSAGES;
+  }
+
+  /** Keeps a thread, or all of an order's, in the store until the returned function is called. */
+  pin(id: string): () => void {
+    this.pinned.push(id);
+    return () => void this.pinned.splice(this.pinned.indexOf(id), 1);
+  }
+
+  isPinned({ id, order_id }: Thread): boolean {
+    return this.pinned.includes(id) || this.pinned.includes(order_id);
+  }
+
+  /** Runs a call that answers with threads, and merges them. */
+  async fetch(call: () => Promise<Thread[]>): Promise<Thread[]> {
+    const before = this.store.getState().threads;
+    const fetched = await call();
+    this.adopt(fetched, before);
+    return fetched;
+  }
+
+  async load(id: string): Promise<void> {
+    await this.fetch(async () => [await this.parts.api.get<Thread>(`/threads/${encodeURIComponent(id)}`)]);
+  }
+
+  reload(id: string): void {
+    this.errands.run(`thread ${id}`, () => this.load(id));
+  }
+
+  loadOfOrder(orderId: string): Promise<Thread[]> {
+    return this.fetch(() => this.parts.api.getAll('/threads', { order_id: orderId }));
+  }
+
+  /** Takes messages of one thread, in rising `seq`, from an event, an ack or a page. */
+  receive(id: string, messages: readonly Message[]): void {
+    const held = this.find(id);
+    const advance =
+      held &&
+      messages.reduce<Advance>(
+        ({ thread, isExact }, message) => {
+          const next = afterMessage(thread, message, this.side);
+          return { thread: next.thread, isExact: isExact && next.isExact };
+        },
+        { thread: held, isExact: true }
+      );
+    this.commit(id, advance, withMessages(this.logOf(id), messages));
+  }
+
+  private receiveReceipt(receipt: ReadReceipt): void {
+    const { thread_id: id, seq, side, read_at } = receipt;
+    const held = this.find(id);
+    const log = this.logOf(id);
+    // The receipt times its own `seq` for certain. An earlier message may belong to a receipt that went missing.
+    const named = held?.last_message?.seq === seq ? held.last_message : log.find(message => message.seq === seq);
+    const timed = named && named.sender_side !== side && named.read_at === null ? { ...named, read_at } : null;
+    const thread = held && timed ? afterMessage(held, timed, this.side).thread : held;
+    this.commit(id, thread && afterReceipt(thread, log, receipt, this.side), timed ? withMessages(log, [timed]) : log);
+  }
+
+  private commit(id: string, advance: Advance | undefined, log: MessageLog): void {
+    const held = this.store.getState();
+    const threads = advance && advance.thread !== held.threads[id] ? { ...held.threads, [id]: advance.thread } : held.threads;
+    const logs = log === this.logOf(id) ? held.logs : { ...held.logs, [id]: log };
+    if (threads !== held.threads || logs !== held.logs) this.store.setState({ threads, logs });
+    if (!advance?.isExact) this.reload(id);
+  }
+
+  private followOrder({ id, finished_at }: Order): void {
+    if (finished_at === null) return;
+    const read_only_at = readOnlyAt(finished_at);
+    const closing = Object.values(this.store.getState().threads).filter(thread => thread.order_id === id && thread.read_only_at === null);
+    for (const thread of closing) this.commit(thread.id, { thread: { ...thread, read_only_at }, isExact: true }, this.logOf(thread.id));
+  }
+
+  private adopt(fetched: readonly Thread[], before: ThreadsById): void {
+    const threads = { ...this.store.getState().threads };
+    let { logs } = this.store.getState();
+    const overtaken: string[] = [];
+    for (const thread of fetched) {
+      const { id } = thread;
+      const held = threads[id];
+      if (held && held !== before[id] && isBehind(thread, held)) {
+        overtaken.push(id);
+        continue;
+      }
+      // With no event in between, only a server restored from a backup answers with fewer messages. It is right.
+      if (held && thread.last_seq < held.last_seq) logs = { ...logs, [id]: NO_MESSAGES };
+      threads[id] = thread;
+    }
+    this.store.setState({ threads, logs });
+    for (const id of overtaken) this.reload(id);
+  }
+}

@@ -1,0 +1,80 @@
+import type { ReadReceipt } from '@merchant-delivery/domain/events';
+import type { Message, Side, Thread } from '@merchant-delivery/domain/threads';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LoadState } from './loadState';
+import { laterCopy, type MessageLog } from './messageLog';
+
+export type ThreadsById = Record<string, Thread>;
+
+export interface ThreadBook {
+  /** The latest threads, those on screen, and every one with an unread message. */
+  threads: ThreadsById;
+  logs: Record<string, MessageLog>;
+  load: LoadState;
+  /** Leads to threads older than those listed. */
+  next: string | null;
+}
+
+export const createThreadStore = (): StoreApi<ThreadBook> =>
+  createStore<ThreadBook>(() => ({ threads: {}, logs: {}, load: 'loading', next: null }));
+
+/** A thread after an event. Unless it `isExact`, something was missed, and its unread count is a guess. */
+export interface Advance {
+  thread: Thread;
+  isExact: boolean;
+}
+
+export function afterMessage(thread: Thread, message: Message, side: Side): Advance {
+  if (message.seq < thread.last_seq) return { thread, isExact: true };
+  if (message.seq === thread.last_seq) {
+    const last_message = laterCopy(thread.last_message ?? undefined, message);
+    return { thread: last_message === thread.last_message ? thread : { ...thread, last_message }, isExact: true };
+  }
+  const isUnread = message.sender_side !== side && message.seq > thread.read_seq;
+  return {
+    thread: { ...thread, last_message: message, last_seq: message.seq, unread: thread.unread + Number(isUnread) },
+    isExact: message.seq === thread.last_seq + 1,
+  };
+}
+
+export function afterReceipt(thread: Thread, log: MessageLog, { seq, side: reader }: ReadReceipt, side: Side): Advance {
+  const isWithinHeld = seq <= thread.last_seq;
+  if (reader !== side) return { thread: seq > thread.peer_read_seq ? { ...thread, peer_read_seq: seq } : thread, isExact: isWithinHeld };
+  if (seq <= thread.read_seq) return { thread, isExact: true };
+  const rest = log.filter(message => message.seq > seq && message.seq <= thread.last_seq);
+  const unread = rest.filter(message => message.sender_side !== side).length;
+  return { thread: { ...thread, read_seq: seq, unread }, isExact: rest.length === thread.last_seq - seq };
+}
+
+/** Whether an answer was overtaken by events on its way. */
+export const isBehind = (fetched: Thread, held: Thread): boolean =>
+  fetched.last_seq < held.last_seq ||
+  fetched.read_seq < held.read_seq ||
+  fetched.peer_read_seq < held.peer_read_seq ||
+  (fetched.read_only_at === null && held.read_only_at !== null);
+
+export function latestFirst(a: Thread, b: Thread): number {
+  // A thread is listed without a message only when its first one has just failed.
+  const [timeOfA, timeOfB] = [a.last_message?.sent_at ?? '~', b.last_message?.sent_at ?? '~'];
+  return timeOfA === timeOfB ? b.order_number - a.order_number : timeOfA < timeOfB ? 1 : -1;
+}
+
+interface UnreadTally {
+  total: number;
+  byOrder: Map<string, number>;
+}
+
+const tallies = new WeakMap<ThreadsById, UnreadTally>();
+
+/** Counted once for each state of the store, however many cards ask. */
+export function unreadTally(threads: ThreadsById): UnreadTally {
+  const known = tallies.get(threads);
+  if (known) return known;
+  const tally: UnreadTally = { total: 0, byOrder: new Map() };
+  for (const { order_id, unread } of Object.values(threads)) {
+    tally.total += unread;
+    if (unread > 0) tally.byOrder.set(order_id, (tally.byOrder.get(order_id) ?? 0) + unread);
+  }
+  tallies.set(threads, tally);
+  return tally;
+}

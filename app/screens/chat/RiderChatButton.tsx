@@ -1,12 +1,20 @@
 import type { Order } from '@merchant-delivery/domain/orders';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { useOrderThreads } from '../../hooks/useOrderThreads';
+import { ChatButton } from './ChatButton';
 
-export function RiderChatButton({ style }: { order: Order; style?: StyleProp<ViewStyle> }): ReactElement {
+/** A rider has one thread for an order: their own with the shop. */
+export function RiderChatButton({ order, style }: { order: Order; style?: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  return <ActionButton icon="chat" label={t('chat.withShop')} onPress={() => navigate('Tabs', { screen: 'Chats' })} style={style} />;
+  const { threads, open } = useOrderThreads(order);
+  return (
+    <ChatButton
+      label={t('chat.withShop')}
+      unread={threads[0]?.unread}
+      onPress={() => open(order.assignment?.rider_id ?? null)}
+      style={style}
+    />
+  );
 }

@@ -1,0 +1,72 @@
+import { MAX_MESSAGE_LENGTH } from '@merchant-delivery/domain/threads';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { GlyphButton } from '../../components/GlyphButton';
+import { useComposer } from '../../hooks/useComposer';
+import { usePalette } from '../../hooks/usePalette';
+import { fontSize, size, space } from '../../utils/theme';
+import { QuickReplies } from './QuickReplies';
+import type { QuickReply } from './quickRepliesFor';
+import { useComposerField } from './useComposerField';
+
+const COUNTER_FROM = MAX_MESSAGE_LENGTH - 100;
+const LINE_HEIGHT = 22;
+const MOST_LINES = 5;
+const BORDER = 1;
+
+export function Composer({ threadId, replies }: { threadId: string; replies: readonly QuickReply[] }): ReactElement {
+  const { t } = useTranslation();
+  const { background, outline, text, mutedText, error } = usePalette();
+  const { draft, length, isOnline, canSend, setDraft, send, sendQuickReply } = useComposer(threadId);
+  const field = useComposerField(draft, send);
+  const excess = length - MAX_MESSAGE_LENGTH;
+
+  function sendAndStay(): void {
+    send();
+    // In a browser the tap took the focus, and with it the keyboard.
+    field.ref.current?.focus();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {draft === '' && <QuickReplies replies={replies} isDisabled={!isOnline} onSend={sendQuickReply} />}
+      {length >= COUNTER_FROM && (
+        <Text variant="labelMedium" role="status" style={[styles.counter, { color: excess > 0 ? error : mutedText }]}>
+          {[excess > 0 && t('chat.tooLong', { count: excess }), `${length} / ${MAX_MESSAGE_LENGTH}`].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <TextInput
+          {...field}
+          multiline
+          value={draft}
+          onChangeText={setDraft}
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          placeholderTextColor={mutedText}
+          style={[styles.field, { backgroundColor: background, borderColor: outline, color: text }]}
+        />
+        <GlyphButton isFilled icon="send" label={t('chat.send')} onPress={sendAndStay} isDisabled={!canSend} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: space.sm, paddingVertical: space.sm },
+  counter: { paddingHorizontal: space.md, textAlign: 'right' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, paddingHorizontal: space.sm },
+  field: {
+    flex: 1,
+    minHeight: size.touch,
+    maxHeight: size.touch + (MOST_LINES - 1) * LINE_HEIGHT,
+    paddingHorizontal: space.md,
+    paddingVertical: (size.touch - LINE_HEIGHT) / 2 - BORDER,
+    borderWidth: BORDER,
+    borderRadius: size.touch / 2,
+    fontSize: fontSize.md,
+    lineHeight: LINE_HEIGHT,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { MutedText } from '../../components/MutedText';
+import { useFailedMessage } from '../../hooks/useComposer';
+import { useIsOffline } from '../../hooks/useConnection';
+import type { FailureCode } from '../../utils/failure';
+import { space } from '../../utils/theme';
+
+export function FailedActions({ id, failure }: { id: string; failure: FailureCode }): ReactElement {
+  const { t } = useTranslation();
+  const { retry, discard } = useFailedMessage(id);
+  const isOffline = useIsOffline();
+  return (
+    <View style={styles.failed}>
+      <MutedText role="alert" variant="bodySmall" style={styles.reason}>
+        {t(`errors.${failure}`)}
+      </MutedText>
+      <View style={styles.actions}>
+        <ActionButton kind="plain" isDestructive label={t('common.discard')} onPress={discard} />
+        {failure !== 'thread_read_only' && <ActionButton icon="refresh" label={t('common.retry')} onPress={retry} isDisabled={isOffline} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  failed: { alignItems: 'flex-end', gap: space.xs, paddingTop: space.xs },
+  reason: { maxWidth: '85%', textAlign: 'right' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+});

@@ -1,0 +1,65 @@
+import type { Order } from '@merchant-delivery/domain/orders';
+import { isReadOnly, type Thread } from '@merchant-delivery/domain/threads';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { MutedText } from '../../components/MutedText';
+import { Notice } from '../../components/Notice';
+import { useComposer } from '../../hooks/useComposer';
+import { useFormats } from '../../hooks/useFormats';
+import { useNowUntil } from '../../hooks/useServerTime';
+import { useChatSide } from '../../hooks/useTranscript';
+import { dial } from '../../utils/links';
+import { size, space } from '../../utils/theme';
+import { Composer } from './Composer';
+import { quickRepliesFor } from './quickRepliesFor';
+
+interface ThreadFootProps {
+  thread: Thread;
+  order: Order | undefined;
+  /** For a customer to call, once the thread is closed. */
+  shopPhone?: string;
+}
+
+function ClosedFoot({ thread, shopPhone }: Omit<ThreadFootProps, 'order'>): ReactElement {
+  const { t } = useTranslation();
+  const { draft } = useComposer(thread.id);
+  return (
+    <View style={styles.closed}>
+      {draft.trim() !== '' && (
+        <ScrollView tabIndex={0} style={styles.draft}>
+          <MutedText variant="labelMedium">{t('chat.unsentDraft')}</MutedText>
+          <Text variant="bodyLarge" selectable>
+            {draft}
+          </Text>
+        </ScrollView>
+      )}
+      <Notice tone="neutral" icon="lock-outline" text={t('errors.thread_read_only')} />
+      {shopPhone !== undefined && (
+        <ActionButton icon="call" label={t('orderPage.callNumber', { phone: shopPhone })} onPress={() => dial(shopPhone)} />
+      )}
+    </View>
+  );
+}
+
+/** The composer, until the instant at which the thread closes. */
+export function ThreadFoot({ thread, order, shopPhone }: ThreadFootProps): ReactElement {
+  const { t } = useTranslation();
+  const { dateTime } = useFormats();
+  const side = useChatSide();
+  const closesAt = thread.read_only_at;
+  if (isReadOnly(closesAt, useNowUntil(closesAt))) return <ClosedFoot thread={thread} shopPhone={shopPhone} />;
+  return (
+    <>
+      {closesAt !== null && <Notice isBanner tone="neutral" icon="lock-clock" text={t('chat.closesAt', { time: dateTime(closesAt) })} />}
+      <Composer threadId={thread.id} replies={order ? quickRepliesFor(side, thread, order) : []} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  closed: { gap: space.sm, padding: space.md },
+  draft: { maxHeight: 3 * size.touch },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { Glyph } from '../../components/Glyph';
+import { GlyphButton } from '../../components/GlyphButton';
+import { usePalette } from '../../hooks/usePalette';
+import type { ThreadSubject } from '../../hooks/useThreadOrder';
+import { useChatSide } from '../../hooks/useTranscript';
+import { dial } from '../../utils/links';
+import { radius, size, space } from '../../utils/theme';
+import { threadTitle } from '../../utils/threadTitle';
+import { PeerMark, peerOf } from './PeerMark';
+
+/** Who the thread is with. It leads to the order, and can call the customer. */
+export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject; customerPhone: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { primary } = usePalette();
+  const side = useChatSide();
+  const peer = peerOf(thread, side);
+  const orderName = t('orders.named', { number: thread.order_number });
+  const call = (): void => dial(customerPhone ?? '');
+
+  function openOrder(): void {
+    if (side === 'rider') navigate('Tabs', { screen: 'RiderHome' }, { pop: true });
+    else navigate('OrderDetail', { orderId: thread.order_id }, { pop: true });
+  }
+
+  return (
+    <View style={styles.row}>
+      <TouchableRipple
+        borderless
+        role="button"
+        aria-label={`${threadTitle(thread)}, ${t(`chat.peers.${peer}`)}, ${orderName}`}
+        onPress={openOrder}
+        style={styles.link}
+      >
+        <View style={styles.row}>
+          <PeerMark peer={peer} />
+          <View style={styles.texts}>
+            <Text variant="titleMedium" numberOfLines={1}>
+              {threadTitle(thread)}
+            </Text>
+            <View style={styles.order}>
+              <Text variant="labelLarge" numberOfLines={1} style={{ color: primary }}>
+                {orderName}
+              </Text>
+              <Glyph name="chevron-right" color={primary} size={size.smallIcon} />
+            </View>
+          </View>
+        </View>
+      </TouchableRipple>
+      {customerPhone !== null &&
+        // Beside a rider's or the shop's name, a bare phone would seem to call them.
+        (peer === 'customer' ? (
+          <GlyphButton icon="call" label={t('orders.callCustomer')} onPress={call} />
+        ) : (
+          <ActionButton
+            kind="plain"
+            icon="call"
+            label={t('orders.customer')}
+            accessibilityLabel={t('orders.callCustomer')}
+            onPress={call}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  link: { flex: 1, minHeight: size.touch, justifyContent: 'center', borderRadius: radius.md },
+  texts: { flex: 1 },
+  order: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,78 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type RefObject } from 'react';
+import type { TranscriptRow } from '../../stores/transcript';
+
+/** This near to the end counts as at the end. */
+const SLACK = 48;
+
+type List = FlashListRef<TranscriptRow>;
+
+interface ScrollFollower {
+  listRef: RefObject<List | null>;
+  listProps: Pick<FlashListProps<TranscriptRow>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange'>;
+  isAtEnd: boolean;
+  /** To the first message not yet seen, or if there is none to the end. */
+  jump: () => void;
+}
+
+const topOf = (list: List, index: number): number => list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+const bottomOf = (list: List, index: number): number => topOf(list, index) + (list.getLayout(index)?.height ?? 0);
+const isIncoming = (row: TranscriptRow): row is TranscriptRow & { seq: number } => row.state === null;
+
+/**
+ * Keeps a reader who is at the end of the list there as it grows or the keyboard opens, but never scrolls an unseen message
+ * out at the top. Tells `onSee` the last incoming message that has come into sight.
+ */
+export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: number, onSee: (seq: number) => void): ScrollFollower {
+  const listRef = useRef<List>(null);
+  const [isAtEnd, setIsAtEnd] = useState(() => !rows.some(row => isIncoming(row) && row.seq > readSeq));
+  const memory = useRef({ isAtEnd, offset: null as number | null, size: '', seen: 0, sendingId: '' }).current;
+
+  const endOffset = (list: List): number => Math.max(0, bottomOf(list, rows.length - 1) - list.getWindowSize().height);
+
+  function arrive(list: List, offset: number): void {
+    const isNearEnd = offset >= endOffset(list) - SLACK;
+    // A list that has grown under a reader who did not move is followed in a moment.
+    if (isNearEnd || offset !== memory.offset) memory.isAtEnd = isNearEnd;
+    memory.offset = offset;
+    setIsAtEnd(memory.isAtEnd);
+
+    const sightEnd = offset + list.getWindowSize().height + SLACK / 2;
+    const seen = rows.findLast((row, index) => isIncoming(row) && bottomOf(list, index) <= sightEnd)?.seq ?? 0;
+    if (seen !== memory.seen) onSee(seen);
+    memory.seen = seen;
+  }
+
+  function scrollOn(list: List, stopsAtUnread: boolean): void {
+    const firstUnread = stopsAtUnread ? rows.findIndex(row => isIncoming(row) && row.seq > readSeq) : -1;
+    const stop = firstUnread < 0 ? Infinity : Math.max(topOf(list, firstUnread), memory.offset ?? 0);
+    const offset = Math.min(stop, endOffset(list));
+    list.scrollToOffset({ offset, animated: false });
+    memory.isAtEnd = offset === endOffset(list);
+    arrive(list, offset);
+  }
+
+  function follow(): void {
+    const list = listRef.current;
+    if (!list?.getLayout(rows.length - 1)) return;
+    const size = `${bottomOf(list, rows.length - 1)} ${list.getWindowSize().height}`;
+    const sendingId = rows.at(-1)?.state === 'sending' ? (rows.at(-1)?.id ?? '') : memory.sendingId;
+    const hasJustSent = sendingId !== memory.sendingId;
+    const mustFollow = memory.offset === null || (memory.isAtEnd && size !== memory.size);
+    Object.assign(memory, { size, sendingId });
+    if (hasJustSent || mustFollow) scrollOn(list, !hasJustSent);
+    else arrive(list, memory.offset ?? 0);
+  }
+
+  return {
+    listRef,
+    listProps: {
+      onScroll: ({ nativeEvent }) => listRef.current && arrive(listRef.current, nativeEvent.contentOffset.y),
+      onCommitLayoutEffect: follow,
+      // A phone lays the content out after the commit, and cannot scroll that far before.
+      onContentSizeChange: () => memory.isAtEnd && listRef.current && scrollOn(listRef.current, true),
+    },
+    isAtEnd,
+    jump: () => listRef.current && scrollOn(listRef.current, true),
+  };
+}

@@ -1,6 +1,30 @@
 import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useTranslation } from 'react-i18next';
+import { EmptyNote } from '../components/EmptyNote';
+import { Pending } from '../components/Pending';
+import { OrderVisitProvider } from '../contexts/OrderVisitProvider';
+import { useTrackedOrder } from '../hooks/useTrackedOrder';
+import { OrderPage } from './customer/OrderPage';
 
-export default function CustomerOrderScreen(_props: { token: string }): ReactElement {
-  return <Page />;
+/** Anything else could not even be put in a header. */
+const TOKEN_SHAPE = /^[\w.~-]{1,400}$/;
+
+function DeadLink(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyNote icon="link-off" title={t('orderPage.deadLink')} hint={t('orderPage.deadLinkHint')} />;
+}
+
+function LinkedOrder(): ReactElement {
+  const { order, problem, retry } = useTrackedOrder();
+  if (order) return <OrderPage order={order} />;
+  return problem === 'refused' ? <DeadLink /> : <Pending failure={problem === 'unreachable'} onRetry={retry} />;
+}
+
+export default function CustomerOrderScreen({ token }: { token: string }): ReactElement {
+  if (!TOKEN_SHAPE.test(token)) return <DeadLink />;
+  return (
+    <OrderVisitProvider token={token}>
+      <LinkedOrder />
+    </OrderVisitProvider>
+  );
 }

@@ -1,0 +1,25 @@
+import { createContext, useContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { deviceStorage } from '../repositories/deviceStorage';
+import { createOrderVisit, type OrderVisit } from '../services/customer/createOrderVisit';
+import { ServicesContext, useDevice } from './ServicesContext';
+
+export function OrderVisitProvider({ token, children }: PropsWithChildren<{ token: string }>): ReactElement {
+  const device = useDevice();
+  const services = useMemo(() => ({ device, channel: createOrderVisit(device, deviceStorage, token) }), [device, token]);
+
+  useEffect(() => services.channel.run(), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <OrderVisitContext value={services.channel}>{children}</OrderVisitContext>
+    </ServicesContext>
+  );
+}
+
+const OrderVisitContext = createContext<OrderVisit | null>(null);
+
+export function useOrderVisit(): OrderVisit {
+  const visit = useContext(OrderVisitContext);
+  if (!visit) throw new Error('No order visit is provided here');
+  return visit;
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { PromptDialog } from '../../components/PromptDialog';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useTrackedOrder } from '../../hooks/useTrackedOrder';
+
+/** An open question outlasts the offer, so that a customer whom the shop overtook is told why it is too late. */
+export function CancelButton({ isOffered }: { isOffered: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [isAsking, setIsAsking] = useState(false);
+  const cancelling = useAction(useTrackedOrder().cancel, 'inline');
+
+  async function confirm(): Promise<void> {
+    if (await cancelling.run()) setIsAsking(false);
+  }
+
+  return (
+    <>
+      {isOffered && (
+        <ActionButton kind="plain" isDestructive label={t('orderPage.cancel')} onPress={() => setIsAsking(true)} isDisabled={isOffline} />
+      )}
+      {isAsking && (
+        <PromptDialog
+          title={t('orderPage.cancelQuestion')}
+          failure={isOffered || cancelling.isRunning ? cancelling.failure : t('orderPage.tooLate')}
+          cancelLabel={t(isOffered ? 'orderPage.keep' : 'common.close')}
+          onCancel={() => setIsAsking(false)}
+          confirm={{
+            label: t('orderPage.confirmCancel'),
+            isDestructive: true,
+            isDisabled: !isOffered || isOffline,
+            isLoading: cancelling.isRunning,
+            onPress: confirm,
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { OrderLines } from '../../components/OrderLines';
+import { Panel } from '../../components/Panel';
+import { dial } from '../../utils/links';
+
+export function OrderContents({ order }: { order: TrackedOrder }): ReactElement {
+  const { t } = useTranslation();
+  const { name, phone, currency } = order.business;
+  return (
+    <>
+      <Panel title={t('orders.items')}>
+        <OrderLines order={order} currency={currency} />
+      </Panel>
+      <Panel isFlush>
+        <ListRow icon="place" title={order.address} detail={order.instructions ?? undefined} />
+        <ListRow icon="call" title={name} detail={phone} onPress={() => dial(phone)} />
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { isClosedUndelivered, objectionToMove } from '@merchant-delivery/domain/order-flow';
+import type { Order, OrderStatus } from '@merchant-delivery/domain/orders';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { MutedText } from '../../components/MutedText';
+import { StatusPill } from '../../components/StatusPill';
+import { useFormats } from '../../hooks/useFormats';
+import { usePalette } from '../../hooks/usePalette';
+import { useNow } from '../../hooks/useServerTime';
+import { orderStanding } from '../../utils/orderStanding';
+import { radius, space } from '../../utils/theme';
+import { ProofPhoto } from '../delivery/ProofPhoto';
+import { CancelButton } from './CancelButton';
+
+const STEPS: readonly OrderStatus[] = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered'];
+
+/** The time that the sentence about each status names. */
+function timeOf({ status, accepted_at, prep_minutes, delivered_at, created_at }: Order): string | number {
+  if (status === 'accepted' && accepted_at !== null) return Date.parse(accepted_at) + (prep_minutes ?? 0) * MINUTE_MS;
+  return delivered_at ?? created_at;
+}
+
+export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { brand, border } = usePalette();
+  const { moment } = useFormats();
+  const now = useNow(MINUTE_MS);
+  const standing = isClosedUndelivered(order) ? 'not_delivered' : order.status;
+  const reached = STEPS.findIndex(step => step === standing);
+  const reason = order.reject_reason ?? order.close_reason;
+  const photoUrl = order.assignment?.proof_photo_url;
+  const photo = photoUrl ? <ProofPhoto url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
+
+  return (
+    <View style={styles.progress}>
+      <View style={styles.row}>
+        <View role="status" style={styles.texts}>
+          <View style={[styles.row, styles.wrapping]}>
+            <Text variant="titleMedium">{t('orders.named', { number: order.number })}</Text>
+            <StatusPill {...orderStanding(order)} />
+          </View>
+          <MutedText>{t(`orderPage.standing.${standing}`, { time: moment(timeOf(order), now) })}</MutedText>
+          {reason !== null && <Text numberOfLines={isCompact ? 2 : undefined}>{t('orders.reasonGiven', { reason })}</Text>}
+        </View>
+        {isCompact && photo}
+      </View>
+      {reached >= 0 && (
+        <View aria-hidden style={styles.steps}>
+          {STEPS.map((step, index) => (
+            <View key={step} style={[styles.step, { backgroundColor: index <= reached ? brand : border }]} />
+          ))}
+        </View>
+      )}
+      {!isCompact && photo}
+      <CancelButton isOffered={objectionToMove(order, 'cancelled', 'customer') === null} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  texts: { flex: 1, gap: space.xs },
+  steps: { flexDirection: 'row', gap: space.xs },
+  step: { flex: 1, height: space.xs, borderRadius: radius.pill },
+});

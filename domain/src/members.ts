@@ -38,6 +38,7 @@ export const inviteSchema = inviteDraftSchema.extend({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const inviteRedemptionSchema = z.object({
+  id: idField.optional(),
   code: requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase()),
   display_name: nameField,
 });

@@ -1,0 +1,51 @@
+import { Kysely, type CompiledQuery, type DatabaseConnection, type Dialect, type Driver, type QueryResult, type Selectable } from 'kysely';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { Notice, NoticeListener } from '../live/notices';
+import type { Tables } from './schema';
+
+export type Queries = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+export interface Transaction {
+  tx: Queries;
+  /** Goes out once the transaction is on disk, and never if it fails. */
+  emit: (notice: Notice) => void;
+}
+
+export interface Database {
+  /** Sees only what is committed. Never use it inside `write`. */
+  reader: Queries;
+  /** `work` may wait for nothing but `tx`, and may run again after losing a race. */
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Hands over the notices of every process on this database, in commit order. */
+  listen(listener: NoticeListener): Promise<void>;
+  close(): Promise<void>;
+}
+
+export function unavailable(cause: unknown, message = 'The database cannot be reached'): Refusal {
+  return Object.assign(new Refusal('unavailable', { message }), { cause });
+}
+
+export const diskFull = (cause: unknown): Refusal => unavailable(cause, 'The database cannot write: its disk is full or failing');
+
+export type Execute = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
+
+function unsupported(): never {
+  throw new Error('Use Database.write for transactions, and page rather than stream');
+}
+
+/** Kysely builds and types the queries; connections and transactions stay with the engine. */
+export function queriesOver(dialect: Omit<Dialect, 'createDriver'>, execute: Execute): Queries {
+  const connection = { executeQuery: execute, streamQuery: unsupported } as DatabaseConnection;
+  const nothing = async (): Promise<void> => {};
+  const driver: Driver = {
+    init: nothing,
+    acquireConnection: async () => connection,
+    releaseConnection: nothing,
+    beginTransaction: unsupported,
+    commitTransaction: unsupported,
+    rollbackTransaction: unsupported,
+    destroy: nothing,
+  };
+  return new Kysely({ dialect: { ...dialect, createDriver: () => driver } });
+}

@@ -1,0 +1,42 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import { invalidField } from '../refusals';
+
+let lastPosition = 0;
+
+/** Microseconds that only rise, so that lists keep their order when the server's clock stands still or is set back. */
+export function nextPosition(): number {
+  lastPosition = Math.max(lastPosition + 1, Math.floor((performance.timeOrigin + performance.now()) * 1000));
+  return lastPosition;
+}
+
+/** Every cursor is a whole number. */
+export function cursorOf({ cursor }: Pick<PageQuery, 'cursor'>): number | undefined {
+  if (!cursor) return undefined;
+  if (!/^\d{1,16}$/.test(cursor)) throw invalidField('cursor', 'invalid');
+  return Number(cursor);
+}
+
+/** One page of `query`, by a whole-number column that it selects and that no two of its rows share. */
+export async function pageBy<Schema, From extends keyof Schema, Output, Item>(
+  query: SelectQueryBuilder<Schema, From, Output>,
+  [column, direction]: [`${string}.${keyof Output & string}`, 'asc' | 'desc'],
+  page: PageQuery,
+  toItem: (row: Output) => Item
+): Promise<Page<Item>> {
+  const cursor = cursorOf(page);
+  const rest = cursor === undefined ? query : query.where(sql.ref(column), direction === 'asc' ? '>' : '<', sql`cast(${cursor} as bigint)`);
+  const rows = await rest
+    .orderBy(sql.ref(column), direction)
+    .limit(page.limit + 1)
+    .execute();
+  const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
+  return { items: rows.slice(0, page.limit).map(toItem), next: last ? String(last[column.split('.')[1] as keyof Output]) : null };
+}
+
+/** One page of a short list that had to be sorted whole. */
+export function pageFrom<Item>(all: Item[], page: PageQuery): Page<Item> {
+  const start = cursorOf(page) ?? 0;
+  const end = start + page.limit;
+  return { items: all.slice(start, end), next: end < all.length ? String(end) : null };
+}

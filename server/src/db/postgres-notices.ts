@@ -1,0 +1,69 @@
+import pg from 'pg';
+import type { Notice, NoticeListener } from '../live/notices';
+
+const CHANNEL = 'merchant_delivery';
+/** A payload must stay under 8,000 bytes. */
+const PART_LENGTH = 7900;
+const RECONNECT_MS = 500;
+const PROBE_MS = 10_000;
+
+/**
+ * A transaction's notices, as numbered parts that count down to 0. PostgreSQL delivers them together, in order and only on commit.
+ * Base64 can be cut anywhere, and needs no quoting, so this and the commit can share one round trip.
+ */
+export function notifyStatement(notices: Notice[]): string {
+  if (notices.length === 0) return '';
+  const text = Buffer.from(JSON.stringify(notices)).toString('base64');
+  const count = Math.ceil(text.length / PART_LENGTH);
+  const part = (index: number): string => `${count - 1 - index} ${text.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH)}`;
+  return Array.from({ length: count }, (_, index) => `notify ${CHANNEL}, '${part(index)}';`).join('');
+}
+
+/** Keeps one connection listening. What is sent while it is away is lost, so the listener is told when that begins and ends. */
+export class NoticeFeed {
+  private client: pg.Client | null = null;
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly config: pg.ClientConfig,
+    private readonly listener: NoticeListener
+  ) {}
+
+  async connect(): Promise<void> {
+    const client = (this.client = new pg.Client({ ...this.config, query_timeout: PROBE_MS }));
+    const lose = (): void => this.lose(client);
+    let text = '';
+    client.on('error', lose).on('end', lose);
+    client.on('notification', ({ payload = '' }) => {
+      const [remaining, part] = payload.split(' ');
+      text += part;
+      if (remaining !== '0') return;
+      this.listener.hear(JSON.parse(Buffer.from(text, 'base64').toString()));
+      text = '';
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+    } catch {
+      return lose();
+    }
+    if (this.client !== client) return;
+    this.listener.resume();
+    // A connection that dies silently shows it only when it is used.
+    this.timer = setInterval(() => client.query(`listen ${CHANNEL}`).catch(lose), PROBE_MS);
+  }
+
+  async close(): Promise<void> {
+    const { client } = this;
+    this.client = null;
+    clearTimeout(this.timer);
+    await client?.end();
+  }
+
+  private lose(client: pg.Client): void {
+    if (this.client !== client) return;
+    void this.close();
+    this.listener.suspend();
+    this.timer = setTimeout(() => void this.connect(), RECONNECT_MS);
+  }
+}

@@ -1,0 +1,127 @@
+import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kysely, type QueryResult } from 'kysely';
+import pg from 'pg';
+import type { Notice, NoticeListener } from '../live/notices';
+import { StartupError } from '../startup-error';
+import { diskFull, queriesOver, unavailable, type Database, type Queries, type Transaction } from './database';
+import { migrate } from './migrations';
+import { NoticeFeed, notifyStatement } from './postgres-notices';
+import type { NamedQuery } from './prepared';
+
+const POSTGRES_DIALECT = {
+  createAdapter: () => new PostgresAdapter(),
+  createQueryCompiler: () => new PostgresQueryCompiler(),
+  createIntrospector: (queries: Kysely<unknown>) => new PostgresIntrospector(queries),
+};
+
+const MAX_TRIES = 4;
+/** A unique violation or a deadlock. On the next try the work finds what the winner wrote. */
+const LOST_RACE = ['23505', '40P01'];
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const configOf = (url: string): pg.PoolConfig => ({
+  connectionString: url,
+  types,
+  application_name: 'merchant-delivery',
+  keepAlive: true,
+  connectionTimeoutMillis: 5000,
+  query_timeout: 60_000,
+  // A process that freezes must not hold its row locks against the others for good.
+  idle_in_transaction_session_timeout: 30_000,
+});
+
+/** Anything but the server's verdict on a statement means that the connection, or the server, is in trouble. */
+function translate(error: unknown): unknown {
+  if (!(error instanceof pg.DatabaseError)) return unavailable(error);
+  if (error.code === '53100') return diskFull(error);
+  return error.severity !== 'ERROR' || /^(08|25|53|57|58)/.test(error.code ?? '') ? unavailable(error) : error;
+}
+
+const rethrow = (error: unknown): never => {
+  throw translate(error);
+};
+
+function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
+  return queriesOver(POSTGRES_DIALECT, async ({ sql, parameters, name }: NamedQuery): Promise<QueryResult<unknown>> => {
+    const { rows, rowCount } = await client.query({ text: sql, values: [...parameters], name }).catch(rethrow);
+    return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+  });
+}
+
+class PostgresDatabase implements Database {
+  readonly reader: Queries;
+  private readonly pool: pg.Pool;
+  private readonly queriesByClient = new WeakMap<pg.PoolClient, Queries>();
+  private feed: NoticeFeed | null = null;
+
+  constructor(private readonly config: pg.PoolConfig) {
+    this.pool = new pg.Pool(config);
+    // A broken connection also fails its next query, which is where it is reported.
+    this.pool.on('error', () => {});
+    this.pool.on('connect', client =>
+      this.queriesByClient.set(
+        client.on('error', () => {}),
+        queriesOn(client)
+      )
+    );
+    this.reader = queriesOn(this.pool);
+  }
+
+  async write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    for (let tries = 1; ; tries++) {
+      try {
+        return await this.inTransaction((client, emit) => work({ tx: this.queriesByClient.get(client)!, emit }));
+      } catch (error) {
+        if (tries === MAX_TRIES || !(error instanceof pg.DatabaseError) || !LOST_RACE.includes(error.code ?? '')) throw error;
+      }
+    }
+  }
+
+  async migrate(): Promise<void> {
+    await this.inTransaction(async client => {
+      await client.query("select pg_advisory_xact_lock(hashtext('merchant-delivery migrations'))");
+      await migrate({ run: script => client.query(script), rows: async query => (await client.query(query)).rows });
+    });
+  }
+
+  async listen(listener: NoticeListener): Promise<void> {
+    this.feed = new NoticeFeed(this.config, listener);
+    await this.feed.connect();
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([this.feed?.close(), this.pool.end()]);
+  }
+
+  private async inTransaction<Result>(work: (client: pg.PoolClient, emit: Transaction['emit']) => Promise<Result>): Promise<Result> {
+    const client = await this.pool.connect().catch(rethrow);
+    const notices: Notice[] = [];
+    let isBroken = false;
+    try {
+      await client.query('begin').catch(rethrow);
+      const result = await work(client, notice => void notices.push(notice));
+      await client.query(`${notifyStatement(notices)} commit`).catch(rethrow);
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (isBroken = true));
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const database = new PostgresDatabase(configOf(url));
+  try {
+    await database.migrate();
+    return database;
+  } catch (error) {
+    await database.close();
+    if (error instanceof StartupError) throw error;
+    const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
+    throw new StartupError(`DATABASE_URL does not lead to a usable PostgreSQL database: ${message || code}`);
+  }
+}

@@ -1,0 +1,110 @@
+import type { JSONColumnType } from 'kysely';
+import type { AssignmentStatus } from '@merchant-delivery/domain/assignments';
+import type { Business } from '@merchant-delivery/domain/business';
+import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import type { Invite, Role } from '@merchant-delivery/domain/members';
+import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
+import type { UploadPurpose } from '@merchant-delivery/domain/photos';
+import type { Promotion } from '@merchant-delivery/domain/promotions';
+import type { Side, Thread } from '@merchant-delivery/domain/threads';
+import type { Polygon, Zone } from '@merchant-delivery/domain/zones';
+
+/** The record with these amounts stored as integer cents. */
+type InCents<Fields, Amounts extends keyof Fields> = Omit<Fields, Amounts> & Record<Amounts, number>;
+
+/** Lists sort and page by `position`: see `nextPosition`. */
+interface Listed {
+  position: number;
+}
+
+/** Times are ISO 8601 text in UTC, which sorts as time does. */
+export interface Tables {
+  schema_migrations: { version: number };
+  secrets: { name: string; value: string };
+  claimed_ids: { id: string; fingerprint: string };
+  attempts: { key: string; count: number; expires_at: string };
+  diagnostics: { day: string; platform: string; screen: string; error_kind: string; count: number };
+
+  users: { id: string; email: string };
+  sign_in_codes: { email: string; code_hash: string; wrong_tries: number; expires_at: string };
+  sessions: { token_hash: string; user_id: string; last_used_at: string };
+  passkeys: { id: string; user_id: string; public_key: Buffer; counter: number };
+  passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
+
+  businesses: Business & Listed & { last_order_number: number; deleted_at: string | null };
+  memberships: Listed & { id: string; user_id: string; business_id: string; role: Role; display_name: string; active: boolean };
+  invites: Invite & Listed;
+  opening_hours: OpeningWindow & Listed & { business_id: string };
+  zones: Omit<InCents<Zone, 'fee' | 'min_order'>, 'polygon'> & Listed & { polygon: JSONColumnType<Polygon> };
+  categories: Category & Listed;
+  products: InCents<Product, 'price'> & Listed;
+  promotions: InCents<Promotion, 'value' | 'min_order'> & Listed;
+  uploads: {
+    id: string;
+    business_id: string;
+    uploader_id: string;
+    purpose: UploadPurpose;
+    /** The order that a proof photo was attached to. */
+    order_id: string | null;
+    created_at: string;
+    jpeg: Buffer;
+  };
+
+  orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment'> & {
+    phone_key: string;
+    /** The quarter of an hour of `created_at`, counted from 1970: the finest step between time zones. */
+    quarter: number;
+  };
+  order_items: Omit<InCents<OrderItem, 'unit_price'>, 'options'> & {
+    line: number;
+    options: JSONColumnType<string[]>;
+    /** The order's `quarter`, once it is delivered. */
+    sold_quarter: number | null;
+  };
+  order_tokens: { token_hash: string; order_id: string; expires_at: string | null };
+
+  riders: { rider_id: string; business_id: string; available: boolean; last_seen: string | null };
+  rider_fixes: { rider_id: string; assignment_id: string; lat: number; lng: number; accuracy_m: number; recorded_at: string };
+  assignments: Listed & {
+    id: string;
+    order_id: string;
+    rider_id: string;
+    /** The version of the order that this assignment made. */
+    order_version: number;
+    status: AssignmentStatus;
+    proof_photo_url: string | null;
+    proof_attached_at: string | null;
+    confirmed_by: string | null;
+    release_reason: string | null;
+    assigned_at: string;
+    picked_up_at: string | null;
+    /** When it was delivered or released. */
+    ended_at: string | null;
+  };
+
+  /** The shop is one side; the guest, a customer or a rider, is the other. `position` moves with every message. */
+  threads: Listed & {
+    id: string;
+    business_id: string;
+    order_id: string;
+    kind: Thread['kind'];
+    /** The rider's membership id, or the order's id for its customer. */
+    guest_id: string;
+    last_seq: number;
+    shop_read_seq: number;
+    shop_unread: number;
+    guest_read_seq: number;
+    guest_unread: number;
+  };
+  messages: {
+    id: string;
+    thread_id: string;
+    seq: number;
+    sender_id: string;
+    sender_side: Side;
+    body: string;
+    sent_at: string;
+    read_at: string | null;
+  };
+}

@@ -1,0 +1,143 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import type { Notice, NoticeListener } from '../live/notices';
+import { StartupError } from '../startup-error';
+import { queriesOver, type Database, type Queries, type Transaction } from './database';
+import { migrate } from './migrations';
+import { SQLITE_DIALECT, sqliteExecutor, translateSqliteError } from './sqlite-statements';
+
+export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant-delivery.db');
+
+/** Bounds how long one commit keeps the thread from the sockets. */
+const MAX_WRITES_PER_COMMIT = 256;
+
+interface Write {
+  work: (transaction: Transaction) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+/** Writes that arrive together share one commit, and so one fsync. Each has a savepoint, so it fails alone. */
+class SqliteDatabase implements Database {
+  readonly reader: Queries;
+  private readonly tx: Queries;
+  private readonly run: (sql: string) => unknown;
+  private readonly waiting: Write[] = [];
+  private committing: Promise<void> | null = null;
+  private listener: NoticeListener | null = null;
+
+  constructor(
+    private readonly connection: Sqlite.Database,
+    private readonly lock?: Sqlite.Database
+  ) {
+    const execute = sqliteExecutor(connection);
+    this.run = sql => execute({ sql, parameters: [] });
+    this.tx = queriesOver(SQLITE_DIALECT, async query => execute(query));
+    this.reader = queriesOver(SQLITE_DIALECT, async query => {
+      while (this.committing) await this.committing;
+      return execute(query);
+    });
+  }
+
+  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      if (this.waiting.push({ work, resolve: resolve as Write['resolve'], reject }) === 1) this.commitSoon();
+    });
+  }
+
+  async listen(listener: NoticeListener): Promise<void> {
+    this.listener = listener;
+    listener.resume();
+  }
+
+  async close(): Promise<void> {
+    await this.write(async () => {}).catch(() => {});
+    this.connection.close();
+    this.lock?.close();
+  }
+
+  private commitSoon(): void {
+    setImmediate(async () => {
+      while (this.committing) await this.committing;
+      const batch = this.waiting.splice(0, MAX_WRITES_PER_COMMIT);
+      if (this.waiting.length > 0) this.commitSoon();
+      this.committing = this.commit(batch).finally(() => (this.committing = null));
+    });
+  }
+
+  private async commit(batch: Write[]): Promise<void> {
+    const notices: Notice[] = [];
+    const answers: (() => void)[] = [];
+    const transaction: Transaction = { tx: this.tx, emit: notice => void notices.push(notice) };
+    try {
+      this.run('begin immediate');
+      for (const { work, resolve, reject } of batch) {
+        const noticesBefore = notices.length;
+        this.run('savepoint work');
+        try {
+          const result = await work(transaction);
+          answers.push(() => resolve(result));
+        } catch (error) {
+          // A full disk rolls the whole transaction back by itself.
+          if (!this.connection.inTransaction) throw error;
+          this.run('rollback to work');
+          notices.length = noticesBefore;
+          answers.push(() => reject(error));
+        }
+        this.run('release work');
+      }
+      this.run('commit');
+    } catch (error) {
+      if (this.connection.inTransaction) this.run('rollback');
+      for (const { reject } of batch) reject(error);
+      return;
+    }
+    this.listener?.hear(notices);
+    for (const answer of answers) answer();
+  }
+}
+
+/** The system lets go of this lock when the process dies, however it dies. */
+function lockFolder(dataDir: string): Sqlite.Database {
+  const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = memory');
+    return lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (!(error instanceof Sqlite.SqliteError) || error.code !== 'SQLITE_BUSY') throw error;
+    throw new StartupError(`Another server is using DATA_DIR ${dataDir}. To run several, give them one PostgreSQL DATABASE_URL.`);
+  }
+}
+
+/** Without a folder, the database lives in memory. */
+export async function openSqlite(dataDir?: string): Promise<Database> {
+  let lock: Sqlite.Database | undefined;
+  let connection: Sqlite.Database | undefined;
+  try {
+    if (dataDir) {
+      mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+      lock = lockFolder(dataDir);
+    }
+    const opened = (connection = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:'));
+    opened.exec('pragma synchronous = full; pragma temp_store = memory; pragma secure_delete = fast; begin immediate');
+    await migrate({ run: script => opened.exec(script), rows: query => opened.prepare(query).all() });
+    opened.exec('commit; pragma journal_mode = wal; pragma synchronous = full');
+    return new SqliteDatabase(opened, lock);
+  } catch (error) {
+    connection?.close();
+    lock?.close();
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(`DATA_DIR ${dataDir} cannot hold the database: ${(translateSqliteError(error) as Error).message}`);
+  }
+}
+
+/** For commands that run beside the server. */
+export function peekAtSqlite(dataDir: string): Sqlite.Database {
+  try {
+    return new Sqlite(sqliteFileIn(dataDir), { fileMustExist: true });
+  } catch {
+    throw new StartupError(`DATA_DIR ${dataDir} holds no database. Start the server there first.`);
+  }
+}

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import type { Write } from './context';
+import { digest } from './secrets';
+
+const RATES = {
+  messages: [60, MINUTE_MS],
+  anonymousWrites: [120, MINUTE_MS],
+  uploads: [60, HOUR_MS],
+  codesSent: [5, 10 * MINUTE_MS],
+  wrongCodesFromAddress: [20, DAY_MS],
+  wrongCodes: [100, DAY_MS],
+  wrongInvitesOfUser: [10, HOUR_MS],
+  wrongInvitesFromAddress: [50, HOUR_MS],
+} as const;
+
+/** A limit, and whom it is counted for. */
+export type Quota = readonly [rate: keyof typeof RATES, subject: string];
+
+/** Fixed windows that open at the first use, on the server's own clock. */
+export class Limits {
+  private readonly windows = new LRUCache<string, { count: number; endsAt: number }>({ max: 50_000 });
+
+  constructor(private readonly factor: number) {}
+
+  /** Counts in this process alone: for what is too frequent to store, and guards no secret. */
+  takeLocally([rate, subject]: Quota, now: number): void {
+    const key = rate + subject;
+    let window = this.windows.get(key);
+    if (!window || now >= window.endsAt) this.windows.set(key, (window = { count: 0, endsAt: now + RATES[rate][1] }));
+    this.refuseAbove(rate, ++window.count, window.endsAt - now);
+  }
+
+  /** Counts in the database, for all processes and across restarts. The row stays locked, so parallel guesses take turns. */
+  async take({ tx, now }: Write, ...quotas: Quota[]): Promise<void> {
+    for (const quota of quotas) {
+      const fresh = { count: 1, expires_at: isoTime(now + RATES[quota[0]][1]) };
+      const isOver = sql`(attempts.expires_at <= ${isoTime(now)} or attempts.count = 0)`;
+      const { count, expires_at } = await tx
+        .insertInto('attempts')
+        .values({ key: keyOf(quota), ...fresh })
+        .onConflict(conflict =>
+          conflict.column('key').doUpdateSet({
+            count: sql`case when ${isOver} then 1 else attempts.count + 1 end`,
+            expires_at: sql`case when ${isOver} then excluded.expires_at else attempts.expires_at end`,
+          })
+        )
+        .returning(['count', 'expires_at'])
+        .executeTakeFirstOrThrow();
+      this.refuseAbove(quota[0], count, Date.parse(expires_at) - now);
+    }
+  }
+
+  /** For a guess that turned out right. */
+  async giveBack({ tx }: Write, ...quotas: Quota[]): Promise<void> {
+    await tx
+      .updateTable('attempts')
+      .set(eb => ({ count: eb('count', '-', 1) }))
+      .where('key', 'in', quotas.map(keyOf))
+      .execute();
+  }
+
+  private refuseAbove(rate: Quota[0], count: number, remainingMs: number): void {
+    if (count <= Math.ceil(RATES[rate][0] * this.factor)) return;
+    throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(remainingMs / SECOND_MS) });
+  }
+}
+
+/** Hashed, so that the table holds no e-mail or IP address. */
+const keyOf = (quota: Quota): string => digest(quota.join(' '));

@@ -1,0 +1,8 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export const digest = (text: string): string => createHash('sha256').update(text).digest('base64url');
+
+/** A token's prefix says where to look for it, and lets a secret scanner recognise it. */
+export const TOKEN_PREFIXES = { session: 'mds_', order: 'mdo_', customerApp: 'mdk_' } as const;
+
+export const newToken = (kind: keyof typeof TOKEN_PREFIXES): string => TOKEN_PREFIXES[kind] + randomBytes(24).toString('base64url');

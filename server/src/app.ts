@@ -1,0 +1,135 @@
+import type { AddressInfo } from 'node:net';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import { HOUR_MS } from '@merchant-delivery/domain/time';
+import type { Clock, Context } from './context';
+import type { Database } from './db/database';
+import { customerAppKey } from './features/accounts/customer-app-key';
+import { accountRoutes } from './features/accounts/routes';
+import { businessRoutes } from './features/business/routes';
+import { catalogRoutes } from './features/catalog/routes';
+import { deliveryEvents, deliveryRoutes } from './features/deliveries/routes';
+import { geocoderRoutes } from './features/geocoder/routes';
+import { memberRoutes } from './features/members/routes';
+import { orderRoutes } from './features/orders/routes';
+import { platformRoutes } from './features/platform/routes';
+import { sweep } from './features/platform/sweep';
+import { promotionRoutes } from './features/promotions/routes';
+import { reportRoutes } from './features/reports/routes';
+import { threadEvents, threadRoutes } from './features/threads/routes';
+import { uploadRoutes } from './features/uploads/routes';
+import { describeFailure, sendFailure } from './http/failures';
+import type { Route } from './http/route';
+import { mountRoutes } from './http/router';
+import { serveSockets } from './http/socket-server';
+import { secureHeaders, serveFolder } from './http/web';
+import { Limits } from './limits';
+import type { Mailer } from './mail/mailer';
+import { digest } from './secrets';
+import type { Settings } from './settings';
+import { StartupError } from './startup-error';
+
+const MAX_BODY_BYTES = 256 * 1024;
+/** Long enough for a photo over a poor mobile connection. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+export interface ServerParts {
+  settings: Settings;
+  /** The server closes it. */
+  database: Database;
+  clock: Clock & { onMove?(listener: () => void): void };
+  mailer: Mailer;
+  /** The web build of the app. */
+  webDir?: string;
+  log?: { write(line: string): void };
+  demo?: { routes: Route[]; pageDir?: string; standingCode: string; seed(context: Context): Promise<void> };
+}
+
+export interface RunningServer {
+  /** Where it listens; `context.publicUrl()` is where people reach it. */
+  url: string;
+  context: Context;
+  routes: Route[];
+  /** Finishes the work in hand, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+const FEATURE_ROUTES = [
+  accountRoutes,
+  memberRoutes,
+  businessRoutes,
+  geocoderRoutes,
+  catalogRoutes,
+  promotionRoutes,
+  reportRoutes,
+  orderRoutes,
+  deliveryRoutes,
+  uploadRoutes,
+  threadRoutes,
+].flat();
+
+export function localUrl(host: string, port: number): string {
+  const reachable = { '0.0.0.0': '127.0.0.1', '::': '::1' }[host] ?? host;
+  return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}
+
+export async function startServer({ settings, database, clock, mailer, webDir, log, demo }: ServerParts): Promise<RunningServer> {
+  const app = Fastify({
+    // Only trouble is logged, and never a URL, which can hold a phone number.
+    logger: { level: 'warn', stream: log, serializers: { req: ({ method }) => ({ method }) } },
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  });
+  let port = settings.PORT;
+  const context: Context = {
+    reader: database.reader,
+    write: work => database.write(({ tx, emit }) => work({ tx, emit, now: clock.now() })),
+    clock,
+    mailer,
+    limits: new Limits(settings.RATE_LIMIT_FACTOR),
+    settings,
+    publicUrl: () => settings.PUBLIC_URL ?? `http://localhost:${port}`,
+    customerAppKeyHash: digest(settings.CUSTOMER_APP_KEY ?? (await customerAppKey(database))),
+    standingCode: demo?.standingCode,
+  };
+
+  const hub = serveSockets(app, context, [...threadEvents, ...deliveryEvents]);
+  await database.listen(hub);
+  clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
+
+  const routes = [...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }), ...FEATURE_ROUTES, ...(demo?.routes ?? [])];
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));
+  await secureHeaders(app, settings);
+  await mountRoutes(app, context, routes);
+  await app.register(multipart);
+  app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+  if (webDir) await serveFolder(app, '/app', webDir);
+  if (demo?.pageDir) await serveFolder(app, '/demo', demo.pageDir);
+
+  const sweepNow = (): Promise<unknown> => sweep(context).catch(error => describeFailure(error, app.log, 'sweep'));
+  await sweepNow();
+  const sweeper = setInterval(sweepNow, HOUR_MS).unref();
+
+  async function close(): Promise<void> {
+    clearInterval(sweeper);
+    // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
+    const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close();
+    clearInterval(reaper);
+    await database.close();
+  }
+
+  await demo?.seed(context);
+  await app.ready();
+  await app.listen({ host: settings.HOST, port }).catch(async (error: Error) => {
+    await close();
+    throw new StartupError(`Cannot listen on HOST ${settings.HOST} and PORT ${port}: ${error.message}`);
+  });
+  ({ port } = app.server.address() as AddressInfo);
+  return { url: localUrl(settings.HOST, port), context, routes, close };
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { meSchema, signedInSchema, signInStartSchema, signInVerifySchema } from '@merchant-delivery/domain/accounts';
+import { route } from '../../http/route';
+import * as passkeys from './passkeys';
+import * as accounts from './service';
+
+export const accountRoutes = [
+  route('POST /auth/start', { summary: 'Mail a sign-in code', allow: ['anyone'], body: signInStartSchema }, ({ context, body, request }) =>
+    accounts.sendSignInCode(context, body.email, request.ip)
+  ),
+  route(
+    'POST /auth/verify',
+    { summary: 'Sign in with a code', allow: ['anyone'], body: signInVerifySchema, answer: signedInSchema },
+    ({ context, body, request }) => accounts.signInWithCode(context, body, request.ip)
+  ),
+  route('POST /auth/sign-out', { summary: 'End this session and its sockets', allow: ['user'] }, ({ context, caller }) =>
+    accounts.signOut(context, caller)
+  ),
+  route('GET /me', { summary: 'The user and their active memberships', allow: ['user'], answer: meSchema }, ({ context, caller }) =>
+    accounts.describeMe(context, caller)
+  ),
+  route('DELETE /me', { summary: 'Delete the account', allow: ['user'] }, ({ context, caller }) => accounts.deleteAccount(context, caller)),
+
+  route(
+    'POST /auth/passkey/options',
+    { summary: 'Begin signing in with a passkey', allow: ['anyone'], answer: passkeys.passkeyOptionsSchema },
+    ({ context, request }) => passkeys.signInOptions(context, request.ip)
+  ),
+  route(
+    'POST /auth/passkey',
+    { summary: 'Sign in with a passkey', allow: ['anyone'], body: passkeys.assertionSchema, answer: signedInSchema },
+    ({ context, body }) => passkeys.signInWithPasskey(context, body)
+  ),
+  route(
+    'POST /auth/passkey/register/options',
+    { summary: 'Begin adding a passkey', allow: ['user'], answer: passkeys.passkeyOptionsSchema },
+    ({ context, caller }) => passkeys.registrationOptions(context, caller)
+  ),
+  route(
+    'POST /auth/passkey/register',
+    { summary: 'Add a passkey', allow: ['user'], body: passkeys.attestationSchema },
+    ({ context, caller, body }) => passkeys.registerPasskey(context, caller, body)
+  ),
+  route(
+    'GET /.well-known/apple-app-site-association',
+    { summary: 'The iOS app that may use passkeys', allow: ['anyone'], answer: z.unknown() },
+    async ({ context }) => passkeys.appleAssociation(context)
+  ),
+  route(
+    'GET /.well-known/assetlinks.json',
+    { summary: 'The Android app that may use passkeys', allow: ['anyone'], answer: z.unknown() },
+    async ({ context }) => passkeys.androidAssociation(context)
+  ),
+];

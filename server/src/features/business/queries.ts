@@ -1,0 +1,34 @@
+import type { Business } from '@merchant-delivery/domain/business';
+import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import type { Queries, Row } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
+import { found } from '../../refusals';
+
+type ByBusiness = Slots<{ businessId: string }>;
+
+export const selectBusinesses = (queries: Queries) => queries.selectFrom('businesses').selectAll().where('deleted_at', 'is', null);
+
+export function toBusiness(row: Row<'businesses'>): Business {
+  const { position: _position, last_order_number: _number, deleted_at: _deleted, ...business } = row;
+  return business;
+}
+
+const selectOne = prepared((queries, { businessId }: ByBusiness) => selectBusinesses(queries).where('id', '=', businessId));
+const lockOne = prepared((queries, { businessId }: ByBusiness) => selectBusinesses(queries).where('id', '=', businessId).forNoKeyUpdate());
+
+export async function findBusiness(queries: Queries, businessId: string): Promise<Business | undefined> {
+  const [row] = await selectOne(queries, { businessId });
+  return row && toBusiness(row);
+}
+
+/** The first lock that a transaction takes: business, then order, riders, promotion, thread. */
+export async function lockBusiness(tx: Queries, businessId: string): Promise<Business> {
+  const [row] = await lockOne(tx, { businessId });
+  return toBusiness(found(row));
+}
+
+const selectHours = prepared((queries, { businessId }: ByBusiness) =>
+  queries.selectFrom('opening_hours').select(['weekday', 'open', 'close']).where('business_id', '=', businessId).orderBy('position')
+);
+
+export const hoursOf = (queries: Queries, businessId: string): Promise<OpeningWindow[]> => selectHours(queries, { businessId });

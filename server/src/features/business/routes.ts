@@ -1,0 +1,68 @@
+import { businessChangeSchema, businessSchema, checklistSchema } from '@merchant-delivery/domain/business';
+import { openingWindowSchema, weeklyHoursSchema } from '@merchant-delivery/domain/hours';
+import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
+import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
+import { businessDaySchema } from '@merchant-delivery/domain/reports';
+import { zoneChangeSchema, zoneDraftSchema, zoneLookupSchema, zoneSchema, zoneTermsSchema } from '@merchant-delivery/domain/zones';
+import { route } from '../../http/route';
+import { hoursOf } from './queries';
+import { businessOf, changeBusiness, checklistOf, replaceHours, todayAt } from './service';
+import { changeZone, createZone, deleteZone, listZones, lookUpZone } from './zones';
+
+export const businessRoutes = [
+  route('GET /business', { summary: "The caller's business", allow: ROLES, answer: businessSchema }, ({ context, caller }) =>
+    businessOf(context, caller)
+  ),
+  route(
+    'PATCH /business',
+    { summary: 'Change the profile or the Closed switch', allow: ['owner'], body: businessChangeSchema, answer: businessSchema },
+    ({ context, caller, body }) => changeBusiness(context, caller, body)
+  ),
+  route(
+    'GET /business/checklist',
+    { summary: 'What the shop has set up so far', allow: SHOP_ROLES, answer: checklistSchema },
+    ({ context, caller }) => checklistOf(context, caller)
+  ),
+  route(
+    'GET /business/day',
+    { summary: "Today's date at the business", allow: ROLES, answer: businessDaySchema },
+    async ({ context, caller }) => ({
+      today: (await todayAt(context, caller)).toISODate(),
+    })
+  ),
+  route(
+    'GET /hours',
+    { summary: 'The whole week', allow: SHOP_ROLES, answer: pageOf(openingWindowSchema) },
+    async ({ context, caller }) => ({
+      items: await hoursOf(context.reader, caller.businessId),
+      next: null,
+    })
+  ),
+  route(
+    'PUT /hours',
+    { summary: 'Replace the whole week', allow: ['owner'], body: weeklyHoursSchema, answer: pageOf(openingWindowSchema) },
+    async ({ context, caller, body }) => ({ items: await replaceHours(context, caller, body.items), next: null })
+  ),
+
+  route(
+    'GET /zones',
+    { summary: 'List the zones, oldest first', allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(zoneSchema) },
+    ({ context, caller, query }) => listZones(context, caller, query)
+  ),
+  route(
+    'POST /zones',
+    { summary: 'Add a zone', allow: ['owner'], body: zoneDraftSchema, answer: zoneSchema, creates: true },
+    ({ context, caller, body }) => createZone(context, caller, body)
+  ),
+  route(
+    'PATCH /zones/:id',
+    { summary: 'Change a zone', allow: ['owner'], body: zoneChangeSchema, answer: zoneSchema },
+    ({ context, caller, id, body }) => changeZone(context, caller, id, body)
+  ),
+  route('DELETE /zones/:id', { summary: 'Delete a zone', allow: ['owner'] }, ({ context, caller, id }) => deleteZone(context, caller, id)),
+  route(
+    'POST /zones/lookup',
+    { summary: 'The fee and minimum at a point', allow: SHOP_ROLES, body: zoneLookupSchema, answer: zoneTermsSchema },
+    ({ context, caller, body }) => lookUpZone(context, caller, body)
+  ),
+];

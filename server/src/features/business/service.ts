@@ -1,0 +1,51 @@
+import { DateTime } from 'luxon';
+import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
+import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import { isTimeZone } from '@merchant-delivery/domain/opening';
+import type { Member } from '../../callers';
+import type { Context } from '../../context';
+import { found, invalidField } from '../../refusals';
+import { findBusiness, lockBusiness } from './queries';
+
+export function checkTimeZone({ timezone }: { timezone?: string }): void {
+  if (timezone !== undefined && !isTimeZone(timezone)) throw invalidField('timezone', 'not_time_zone');
+}
+
+export const businessOf = async ({ reader }: Context, { businessId }: { businessId: string }): Promise<Business> =>
+  found(await findBusiness(reader, businessId));
+
+/** The start of the day that it now is at the business. */
+export async function todayAt(context: Context, member: Member): Promise<DateTime<true>> {
+  const { timezone } = await businessOf(context, member);
+  return DateTime.fromMillis(context.clock.now(), { zone: timezone }).startOf('day') as DateTime<true>;
+}
+
+export function changeBusiness(context: Context, { businessId }: Member<'owner'>, change: BusinessChange): Promise<Business> {
+  checkTimeZone(change);
+  return context.write(async ({ tx }) => {
+    const business = { ...(await lockBusiness(tx, businessId)), ...change };
+    const { id, ...fields } = business;
+    await tx.updateTable('businesses').set(fields).where('id', '=', id).execute();
+    return business;
+  });
+}
+
+export function replaceHours(context: Context, { businessId }: Member<'owner'>, hours: OpeningWindow[]): Promise<OpeningWindow[]> {
+  return context.write(async ({ tx }) => {
+    await lockBusiness(tx, businessId);
+    await tx.deleteFrom('opening_hours').where('business_id', '=', businessId).execute();
+    const rows = hours.map((window, position) => ({ ...window, position, business_id: businessId }));
+    if (rows.length > 0) await tx.insertInto('opening_hours').values(rows).execute();
+    return hours;
+  });
+}
+
+export async function checklistOf({ reader }: Context, { businessId }: Member): Promise<Checklist> {
+  const rowsOf = (table: 'products' | 'opening_hours' | 'zones') =>
+    reader.selectFrom(table).select('position').where('business_id', '=', businessId).limit(1);
+  return {
+    has_product: (await rowsOf('products').where('deleted_at', 'is', null).execute()).length > 0,
+    has_hours: (await rowsOf('opening_hours').execute()).length > 0,
+    has_zone: (await rowsOf('zones').execute()).length > 0,
+  };
+}

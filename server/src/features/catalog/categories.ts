@@ -1,0 +1,65 @@
+import type { Category, CategoryChange, CategoryDraft } from '@merchant-delivery/domain/catalog';
+import { MAX_INTEGER } from '@merchant-delivery/domain/fields';
+import type { ShopMember } from '../../callers';
+import type { Context } from '../../context';
+import { createOnce, type Creation } from '../../db/claimed-ids';
+import type { Queries } from '../../db/database';
+import { nextPosition } from '../../db/paging';
+import { found } from '../../refusals';
+
+const selectCategories = (queries: Queries, businessId: string) =>
+  queries.selectFrom('categories').select(['id', 'business_id', 'name', 'sort']).where('business_id', '=', businessId);
+
+export function categoriesOf(queries: Queries, businessId: string): Promise<Category[]> {
+  return selectCategories(queries, businessId).orderBy('sort').orderBy('position').execute();
+}
+
+export function lockCategory(tx: Queries, businessId: string, id: string): Promise<Category | undefined> {
+  return selectCategories(tx, businessId).where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
+/** Without a `sort`, it goes last. */
+export function createCategory(
+  context: Context,
+  { businessId, membershipId }: ShopMember,
+  draft: CategoryDraft
+): Promise<Creation<Category>> {
+  return context.write(({ tx }) =>
+    createOnce(tx, {
+      kind: 'category',
+      senderId: membershipId,
+      draft,
+      find: id => lockCategory(tx, businessId, id),
+      async create(id) {
+        const last = await selectCategories(tx, businessId).orderBy('sort', 'desc').limit(1).executeTakeFirst();
+        const category = {
+          id,
+          business_id: businessId,
+          name: draft.name,
+          sort: draft.sort ?? Math.min((last?.sort ?? -1) + 1, MAX_INTEGER),
+        };
+        await tx
+          .insertInto('categories')
+          .values({ ...category, position: nextPosition() })
+          .execute();
+        return category;
+      },
+    })
+  );
+}
+
+export function changeCategory(context: Context, { businessId }: ShopMember, id: string, change: CategoryChange): Promise<Category> {
+  return context.write(async ({ tx }) => {
+    const category = { ...found(await lockCategory(tx, businessId, id)), ...change };
+    await tx.updateTable('categories').set({ name: category.name, sort: category.sort }).where('id', '=', id).execute();
+    return category;
+  });
+}
+
+/** Its products stay, without a category. */
+export function deleteCategory(context: Context, { businessId }: ShopMember, id: string): Promise<void> {
+  return context.write(async ({ tx }) => {
+    found(await lockCategory(tx, businessId, id));
+    await tx.deleteFrom('categories').where('id', '=', id).execute();
+  });
+}

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { assignmentDraftSchema, assignmentSchema, assignmentStepSchema } from '@merchant-delivery/domain/assignments';
+import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
+import { assignmentWithOrderSchema, closingSchema, orderSchema, transitionSchema } from '@merchant-delivery/domain/orders';
+import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
+import {
+  assignableRiderSchema,
+  availabilitySchema,
+  fixSchema,
+  riderLocationSchema,
+  riderStatusSchema,
+} from '@merchant-delivery/domain/riders';
+import { pageFrom } from '../../db/paging';
+import { onEvent, route } from '../../http/route';
+import { assignableRiders, locationOf, recordFix, setAvailable, statusOf } from './riders';
+import { assignRider, closeOrder, listAssignments, stepAssignment, transitionOrder } from './service';
+
+export const deliveryRoutes = [
+  route(
+    'POST /orders/:id/transition',
+    { summary: 'Accept, reject, mark ready, or confirm a delivery', allow: SHOP_ROLES, body: transitionSchema, answer: orderSchema },
+    ({ context, caller, id, body }) => transitionOrder(context, caller, id, body)
+  ),
+  route(
+    'POST /orders/:id/close',
+    { summary: 'Close an order as not delivered', allow: SHOP_ROLES, body: closingSchema, answer: orderSchema },
+    ({ context, caller, id, body }) => closeOrder(context, caller, id, body.reason)
+  ),
+  route(
+    'GET /orders/:id/location',
+    { summary: 'The last fix of the open assignment', allow: SHOP_ROLES, answer: z.object({ location: riderLocationSchema.nullable() }) },
+    async ({ context, caller, id }) => ({ location: await locationOf(context, caller, id) })
+  ),
+
+  route(
+    'GET /riders',
+    {
+      summary: 'The riders who can be assigned, nearest first',
+      allow: SHOP_ROLES,
+      query: pageQuerySchema,
+      answer: pageOf(assignableRiderSchema),
+    },
+    async ({ context, caller, query }) => pageFrom(await assignableRiders(context, caller), query)
+  ),
+  route(
+    'GET /rider/status',
+    { summary: 'Whether the rider is available', allow: ['rider'], answer: riderStatusSchema },
+    ({ context, caller }) => statusOf(context, caller)
+  ),
+  route(
+    'PUT /rider/status',
+    { summary: 'Go available or unavailable', allow: ['rider'], body: availabilitySchema, answer: riderStatusSchema },
+    ({ context, caller, body }) => setAvailable(context, caller, body.available)
+  ),
+  route(
+    'POST /rider/location',
+    { summary: 'Send a fix during a delivery', allow: ['rider'], body: fixSchema },
+    ({ context, caller, body }) => recordFix(context, caller, body)
+  ),
+
+  route(
+    'POST /assignments',
+    {
+      summary: 'Assign a rider, releasing any other',
+      allow: SHOP_ROLES,
+      body: assignmentDraftSchema,
+      answer: assignmentSchema,
+      creates: true,
+    },
+    ({ context, caller, body }) => assignRider(context, caller, body)
+  ),
+  route(
+    'GET /assignments',
+    {
+      summary: "The rider's open assignment and the day's",
+      allow: ['rider'],
+      query: pageQuerySchema,
+      answer: pageOf(assignmentWithOrderSchema),
+    },
+    ({ context, caller, query }) => listAssignments(context, caller, query)
+  ),
+  route(
+    'PATCH /assignments/:id',
+    {
+      summary: 'Pick up, deliver, attach the proof or release; the shop may only release',
+      allow: ROLES,
+      body: assignmentStepSchema,
+      answer: assignmentSchema,
+    },
+    ({ context, caller, id, body }) => stepAssignment(context, caller, id, body)
+  ),
+];
+
+export const deliveryEvents = [
+  onEvent('rider.location', ['rider'], async ({ context, caller, data }) => {
+    await recordFix(context, caller, data);
+    return {};
+  }),
+];

@@ -1,0 +1,40 @@
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Queries } from '../../db/database';
+
+const OWNED_TABLES = [
+  'threads',
+  'uploads',
+  'products',
+  'categories',
+  'promotions',
+  'zones',
+  'opening_hours',
+  'invites',
+  'memberships',
+] as const;
+
+/** Leaves the orders' figures, and nothing that points to a person or a place. */
+export async function eraseBusiness(tx: Queries, businessId: string, now: number): Promise<void> {
+  const orders = tx.selectFrom('orders').select('id').where('business_id', '=', businessId);
+  // Locked first, so that no message can slip in behind the deletion of the others.
+  const threads = tx.selectFrom('threads').select('id').where('order_id', 'in', orders);
+  await threads.forUpdate().execute();
+  await tx.deleteFrom('messages').where('thread_id', 'in', threads).execute();
+  await tx.deleteFrom('order_tokens').where('order_id', 'in', orders).execute();
+  for (const table of OWNED_TABLES) await tx.deleteFrom(table).where('business_id', '=', businessId).execute();
+
+  const nowhere = { address: '', lat: 0, lng: 0 };
+  const nobody = { customer_name: '', customer_phone: null, phone_key: '' };
+  await tx.updateTable('assignments').set({ proof_photo_url: null, release_reason: null }).where('order_id', 'in', orders).execute();
+  await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
+  await tx
+    .updateTable('orders')
+    .set({ ...nobody, ...nowhere, instructions: null, reject_reason: null, close_reason: null })
+    .where('business_id', '=', businessId)
+    .execute();
+  await tx
+    .updateTable('businesses')
+    .set({ ...nowhere, name: '', phone: '', email: '', deleted_at: isoTime(now) })
+    .where('id', '=', businessId)
+    .execute();
+}

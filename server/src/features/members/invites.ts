@@ -1,0 +1,109 @@
+import { randomInt } from 'node:crypto';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import {
+  INVITE_CODE_LENGTH,
+  INVITE_LIFETIME_MS,
+  type Invite,
+  type InviteRedemption,
+  type Membership,
+} from '@merchant-delivery/domain/members';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Member, SignedInUser } from '../../callers';
+import type { Context, Write } from '../../context';
+import { createOnce, type Creation } from '../../db/claimed-ids';
+import type { Queries, Row } from '../../db/database';
+import { nextPosition, pageBy } from '../../db/paging';
+import type { Quota } from '../../limits';
+import { found } from '../../refusals';
+import { findMembership, insertMembership } from './queries';
+
+/** Without 0, O, 1, I and L, which look alike. */
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+const randomCode = (): string => Array.from({ length: INVITE_CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+const toInvite = ({ position: _position, ...invite }: Row<'invites'>): Invite => invite;
+
+export function createInvite(context: Context, { businessId }: Member<'owner'>, role: Invite['role']): Promise<Invite> {
+  return context.write(async ({ tx, now }) => {
+    for (;;) {
+      const row = await tx
+        .insertInto('invites')
+        .values({
+          code: randomCode(),
+          position: nextPosition(),
+          business_id: businessId,
+          role,
+          expires_at: isoTime(now + INVITE_LIFETIME_MS),
+        })
+        .onConflict(conflict => conflict.doNothing())
+        .returningAll()
+        .executeTakeFirst();
+      if (row) return toInvite(row);
+    }
+  });
+}
+
+export function openInvites({ reader, clock }: Context, { businessId }: Member<'owner'>, page: PageQuery): Promise<Page<Invite>> {
+  const open = reader.selectFrom('invites').selectAll().where('used_by', 'is', null).where('expires_at', '>', isoTime(clock.now()));
+  return pageBy(open.where('business_id', '=', businessId), ['invites.position', 'desc'], page, toInvite);
+}
+
+/** A user holds at most one shop role and one rider role in a business. This is the one that the invite is for. */
+async function heldFor(tx: Queries, { business_id, role }: Invite, userId: string): Promise<Membership | undefined> {
+  const held = await tx
+    .selectFrom('memberships')
+    .select('id')
+    .where(eb => eb.and({ business_id, user_id: userId }))
+    .where('role', role === 'rider' ? '=' : '<>', 'rider')
+    .executeTakeFirst();
+  return held && findMembership(tx, business_id, held.id);
+}
+
+function join({ tx }: Write, invite: Invite, userId: string, draft: InviteRedemption): Promise<Creation<Membership>> {
+  const { business_id, role, code } = invite;
+  const { display_name } = draft;
+  const find = (): Promise<Membership | undefined> => heldFor(tx, invite, userId);
+
+  async function create(id: string): Promise<Membership> {
+    if (invite.used_by !== null) throw new Refusal('invite_invalid');
+    const held = await find();
+    if (held?.active) throw new Refusal('invite_invalid', { message: 'You already have this role in that business' });
+    await tx.updateTable('invites').set({ used_by: userId }).where('code', '=', code).execute();
+    if (held) await tx.updateTable('memberships').set({ active: true, display_name }).where('id', '=', held.id).execute();
+    else await insertMembership(tx, { id, user_id: userId, business_id, role, display_name });
+    return found(await find());
+  }
+
+  return createOnce(tx, { kind: 'membership', senderId: userId, draft, create, find });
+}
+
+export async function redeemInvite(
+  context: Context,
+  { userId }: SignedInUser,
+  draft: InviteRedemption,
+  ip: string
+): Promise<Creation<Membership>> {
+  const wrongTries: Quota[] = [
+    ['wrongInvitesOfUser', userId],
+    ['wrongInvitesFromAddress', ip],
+  ];
+  // A wrong try has to be committed, so it is refused only afterwards.
+  const joined = await context.write(async write => {
+    await context.limits.take(write, ...wrongTries);
+    const invite = await write.tx
+      .selectFrom('invites')
+      .selectAll()
+      .where('code', '=', draft.code)
+      .where('expires_at', '>', isoTime(write.now))
+      .where(eb => eb('used_by', 'is', null).or('used_by', '=', userId))
+      .forUpdate()
+      .executeTakeFirst();
+    if (!invite) return null;
+    await context.limits.giveBack(write, ...wrongTries);
+    return join(write, invite, userId, draft);
+  });
+  if (!joined) throw new Refusal('invite_invalid');
+  return joined;
+}

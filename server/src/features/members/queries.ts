@@ -1,0 +1,36 @@
+import type { Membership } from '@merchant-delivery/domain/members';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import type { Queries, Row } from '../../db/database';
+import { nextPosition, pageBy } from '../../db/paging';
+
+const selectMemberships = (queries: Queries) =>
+  queries
+    .selectFrom('memberships as m')
+    .innerJoin('businesses as b', 'b.id', 'm.business_id')
+    .selectAll('m')
+    .select('b.name as business_name');
+
+const toMembership = ({ position: _position, ...membership }: Membership & { position: number }): Membership => membership;
+
+export async function activeMembershipsOf(queries: Queries, userId: string): Promise<Membership[]> {
+  const query = selectMemberships(queries).where('m.user_id', '=', userId).where('m.active', '=', true);
+  return (await query.orderBy('m.position').execute()).map(toMembership);
+}
+
+export function membersOf(queries: Queries, businessId: string, page: PageQuery): Promise<Page<Membership>> {
+  return pageBy(selectMemberships(queries).where('m.business_id', '=', businessId), ['m.position', 'asc'], page, toMembership);
+}
+
+export async function findMembership(queries: Queries, businessId: string, id: string): Promise<Membership | undefined> {
+  const row = await selectMemberships(queries).where('m.business_id', '=', businessId).where('m.id', '=', id).executeTakeFirst();
+  return row && toMembership(row);
+}
+
+export async function insertMembership(tx: Queries, fields: Omit<Row<'memberships'>, 'position' | 'active'>): Promise<void> {
+  const { id, business_id, role } = fields;
+  await tx
+    .insertInto('memberships')
+    .values({ ...fields, active: true, position: nextPosition() })
+    .execute();
+  if (role === 'rider') await tx.insertInto('riders').values({ rider_id: id, business_id, available: false }).execute();
+}

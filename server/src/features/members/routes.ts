@@ -1,0 +1,62 @@
+import { businessDraftSchema, foundedBusinessSchema } from '@merchant-delivery/domain/business';
+import {
+  inviteDraftSchema,
+  inviteRedemptionSchema,
+  inviteSchema,
+  memberChangeSchema,
+  membershipSchema,
+  ownershipTransferSchema,
+  SHOP_ROLES,
+} from '@merchant-delivery/domain/members';
+import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
+import { route } from '../../http/route';
+import { createInvite, openInvites, redeemInvite } from './invites';
+import { membersOf } from './queries';
+import { changeMember, createBusiness, deleteBusiness, transferBusiness } from './service';
+
+export const memberRoutes = [
+  route(
+    'POST /businesses',
+    {
+      summary: 'Create a business, as its owner',
+      allow: ['user'],
+      body: businessDraftSchema,
+      answer: foundedBusinessSchema,
+      creates: true,
+    },
+    ({ context, caller, body }) => createBusiness(context, caller, body)
+  ),
+  route('DELETE /business', { summary: 'Delete the business, keeping only figures', allow: ['owner'] }, ({ context, caller }) =>
+    deleteBusiness(context, caller)
+  ),
+  route(
+    'POST /business/transfer',
+    { summary: 'Swap roles with a staff member', allow: ['owner'], body: ownershipTransferSchema, answer: membershipSchema },
+    ({ context, caller, body }) => transferBusiness(context, caller, body.membership_id)
+  ),
+  route(
+    'GET /members',
+    { summary: 'List the members', allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(membershipSchema) },
+    ({ context, caller, query }) => membersOf(context.reader, caller.businessId, query)
+  ),
+  route(
+    'PATCH /members/:id',
+    { summary: 'Rename, deactivate or reactivate a member', allow: ['owner'], body: memberChangeSchema, answer: membershipSchema },
+    ({ context, caller, id, body }) => changeMember(context, caller, id, body)
+  ),
+  route(
+    'GET /invites',
+    { summary: 'List the open invites', allow: ['owner'], query: pageQuerySchema, answer: pageOf(inviteSchema) },
+    ({ context, caller, query }) => openInvites(context, caller, query)
+  ),
+  route(
+    'POST /invites',
+    { summary: 'Make an invite code', allow: ['owner'], body: inviteDraftSchema, answer: inviteSchema, creates: true },
+    ({ context, caller, body }) => createInvite(context, caller, body.role)
+  ),
+  route(
+    'POST /invites/redeem',
+    { summary: 'Join a business', allow: ['user'], body: inviteRedemptionSchema, answer: membershipSchema, creates: true },
+    ({ context, caller, body, request }) => redeemInvite(context, caller, body, request.ip)
+  ),
+];

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { MemberChange, Membership } from '@merchant-delivery/domain/members';
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Member, SignedInUser } from '../../callers';
+import type { Context, Write } from '../../context';
+import { createOnce, type Creation } from '../../db/claimed-ids';
+import type { Queries } from '../../db/database';
+import { nextPosition } from '../../db/paging';
+import { found, invalidField } from '../../refusals';
+import { findBusiness, lockBusiness } from '../business/queries';
+import { checkTimeZone } from '../business/service';
+import { withdrawRider } from '../deliveries/riders';
+import { eraseBusiness } from './erase-business';
+import { activeMembershipsOf, findMembership, insertMembership } from './queries';
+
+export function createBusiness(context: Context, { userId }: SignedInUser, draft: BusinessDraft): Promise<Creation<FoundedBusiness>> {
+  checkTimeZone(draft);
+  return context.write(({ tx, now }) => {
+    async function find(id: string): Promise<FoundedBusiness | undefined> {
+      const business = await findBusiness(tx, id);
+      const membership = (await activeMembershipsOf(tx, userId)).find(held => held.business_id === id && held.role !== 'rider');
+      return business && membership && { business, membership };
+    }
+
+    async function create(id: string): Promise<FoundedBusiness> {
+      const { display_name = draft.name, ...profile } = draft;
+      await tx
+        .insertInto('businesses')
+        .values({ ...profile, id, position: nextPosition(), is_closed: false, last_order_number: 0, created_at: isoTime(now) })
+        .execute();
+      await insertMembership(tx, { id: randomUUID(), user_id: userId, business_id: id, role: 'owner', display_name });
+      return found(await find(id));
+    }
+
+    return createOnce(tx, { kind: 'business', senderId: userId, draft, create, find });
+  });
+}
+
+/** Ownership may have been handed over since the request was let in. */
+async function lockAsOwner(tx: Queries, { businessId, membershipId }: Member): Promise<void> {
+  await lockBusiness(tx, businessId);
+  if ((await findMembership(tx, businessId, membershipId))?.role !== 'owner') throw new Refusal('forbidden');
+}
+
+export function deleteBusiness(context: Context, owner: Member<'owner'>): Promise<void> {
+  const { businessId } = owner;
+  return context.write(async ({ tx, emit, now }) => {
+    await lockAsOwner(tx, owner);
+    const unfinished = tx.selectFrom('orders').select('id').where('business_id', '=', businessId).where('finished_at', 'is', null);
+    if (await unfinished.limit(1).executeTakeFirst()) throw new Refusal('open_orders');
+    await eraseBusiness(tx, businessId, now);
+    emit({ ended: businessId });
+  });
+}
+
+/** Answers with the caller's own membership, as it now is. */
+export function transferBusiness(context: Context, owner: Member<'owner'>, heirId: string): Promise<Membership> {
+  return context.write(async ({ tx }) => {
+    await lockAsOwner(tx, owner);
+    const heir = found(await findMembership(tx, owner.businessId, heirId), 'membership_id');
+    if (heir.role !== 'staff' || !heir.active) throw invalidField('membership_id', 'invalid');
+    await tx.updateTable('memberships').set({ role: 'staff' }).where('id', '=', owner.membershipId).execute();
+    await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', heirId).execute();
+    return found(await findMembership(tx, owner.businessId, owner.membershipId));
+  });
+}
+
+/** Call it with the business locked, so that no assignment is made meanwhile. */
+async function standDown(write: Write, { id, role, business_id }: Membership): Promise<void> {
+  if (role === 'owner') throw new Refusal('owner_must_transfer');
+  write.emit({ ended: id });
+  if (role === 'rider') await withdrawRider(write, business_id, id);
+}
+
+export function changeMember(context: Context, owner: Member<'owner'>, id: string, change: MemberChange): Promise<Membership> {
+  return context.write(async write => {
+    const { tx } = write;
+    await lockAsOwner(tx, owner);
+    const member = { ...found(await findMembership(tx, owner.businessId, id)), ...change };
+    if (!member.active) await standDown(write, member);
+    await tx.updateTable('memberships').set({ active: member.active, display_name: member.display_name }).where('id', '=', id).execute();
+    return member;
+  });
+}
+
+/** Orders and messages keep the membership's id. With the membership gone, it leads to no name. */
+export async function leaveAllBusinesses(write: Write, userId: string): Promise<void> {
+  const { tx } = write;
+  const held = await tx
+    .selectFrom('memberships')
+    .select(['id', 'business_id'])
+    .where('user_id', '=', userId)
+    .orderBy('business_id')
+    .execute();
+  for (const { id, business_id } of held) {
+    await lockBusiness(tx, business_id);
+    const member = found(await findMembership(tx, business_id, id));
+    // Deleted first, so that the news of a released order carries no name.
+    await tx.deleteFrom('memberships').where('id', '=', id).execute();
+    await standDown(write, member);
+  }
+}

@@ -1,0 +1,29 @@
+import type { Order } from '@merchant-delivery/domain/orders';
+import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
+import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
+import type { Context } from '../../context';
+import type { Queries } from '../../db/database';
+import { digest, newToken } from '../../secrets';
+
+const TOKEN_LIFE_AFTER_FINISH_MS = 30 * DAY_MS;
+
+const expiryOf = ({ finished_at }: Order): string | null =>
+  finished_at === null ? null : isoTime(Date.parse(finished_at) + TOKEN_LIFE_AFTER_FINISH_MS);
+
+/** Call it with the order locked. Earlier tokens stay valid. */
+export async function issueLink(context: Context, tx: Queries, order: Order): Promise<{ token: string; link: string }> {
+  const token = newToken('order');
+  await tx
+    .insertInto('order_tokens')
+    .values({ token_hash: digest(token), order_id: order.id, expires_at: expiryOf(order) })
+    .execute();
+  return { token, link: `${context.publicUrl()}${ORDER_PAGE_PATH}#${token}` };
+}
+
+export async function startLinkExpiry(tx: Queries, order: Order): Promise<void> {
+  await tx
+    .updateTable('order_tokens')
+    .set({ expires_at: expiryOf(order) })
+    .where('order_id', '=', order.id)
+    .execute();
+}

@@ -1,0 +1,37 @@
+import { MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
+import { withoutHistory } from '@merchant-delivery/domain/order-views';
+import type { Order, OrderQuery } from '@merchant-delivery/domain/orders';
+import type { Page } from '@merchant-delivery/domain/paging';
+import type { ShopMember } from '../../callers';
+import type { Context } from '../../context';
+import type { Queries } from '../../db/database';
+import { pageBy } from '../../db/paging';
+import { completeOrders } from './queries';
+
+const MIN_PHONE_ENDING = 4;
+const MIN_NATIONAL_NUMBER = 7;
+
+/** A phone is the same number with or without its country code or leading zero, so it is indexed by its end: its digits, backwards. */
+export const phoneKeyOf = (phone: string): string => [...phoneDigits(phone).replace(/^0+/, '')].reverse().join('');
+
+/** The numbers of the orders that `q` finds: by their own number, or by a phone that ends as `q` does. */
+function numbersFoundBy(queries: Queries, businessId: string, q: string) {
+  const orders = queries.selectFrom('orders').select('number').where('business_id', '=', businessId);
+  const number = Number(/^#?\s*(\d+)$/.exec(q)?.[1] ?? 0);
+  const byNumber = orders.where('number', '=', number > MAX_INTEGER ? 0 : number);
+  const key = /^[+\d\s().\-–/]+$/.test(q) ? phoneKeyOf(q) : '';
+  if (key.length < MIN_PHONE_ENDING) return byNumber;
+  const shorterKeys = Array.from(key, (_, index) => key.slice(0, index)).slice(MIN_NATIONAL_NUMBER);
+  const byEnding = byNumber.unionAll(orders.where('phone_key', '>=', key).where('phone_key', '<', `${key}a`));
+  return shorterKeys.length > 0 ? byEnding.unionAll(orders.where('phone_key', 'in', shorterKeys)) : byEnding;
+}
+
+export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
+  const { status, finished, q } = query;
+  let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
+  if (status) orders = orders.where('status', 'in', status);
+  if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
+  if (q) orders = orders.where('number', 'in', numbersFoundBy(reader, businessId, q));
+  const { items, next } = await pageBy(orders, ['orders.number', 'desc'], query, row => row);
+  return { items: (await completeOrders(reader, items)).map(withoutHistory), next };
+}

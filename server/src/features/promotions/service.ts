@@ -1,0 +1,88 @@
+import { amountOf, centsOf } from '@merchant-delivery/domain/money';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import { promotionDraftSchema, type Promotion, type PromotionChange, type PromotionDraft } from '@merchant-delivery/domain/promotions';
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Member } from '../../callers';
+import type { Context } from '../../context';
+import { createOnce, type Creation } from '../../db/claimed-ids';
+import type { Queries, Row } from '../../db/database';
+import { nextPosition, pageBy } from '../../db/paging';
+import { prepared, type Slots } from '../../db/prepared';
+import { found, parse } from '../../refusals';
+
+function toPromotion({ position: _position, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
+  return { ...promotion, value: amountOf(value), min_order: amountOf(min_order) };
+}
+
+function columnsOf({ id: _id, value, min_order, ...fields }: PromotionDraft) {
+  return { ...fields, value: centsOf(value), min_order: centsOf(min_order) };
+}
+
+const selectUnended = prepared((queries, { businessId, now }: Slots<{ businessId: string; now: string }>) =>
+  queries.selectFrom('promotions').selectAll().where('business_id', '=', businessId).where('ends_at', '>', now).orderBy('position')
+);
+
+/** Oldest first. Which of them applies is for `priceOrder` to say. */
+export async function unendedPromotions(queries: Queries, businessId: string, now: number): Promise<Promotion[]> {
+  return (await selectUnended(queries, { businessId, now: isoTime(now) })).map(toPromotion);
+}
+
+export async function countUse(tx: Queries, promotionId: string | null, uses: 1 | -1): Promise<void> {
+  if (!promotionId) return;
+  await tx
+    .updateTable('promotions')
+    .set(eb => ({ uses: eb('uses', '+', uses) }))
+    .where('id', '=', promotionId)
+    .execute();
+}
+
+const selectPromotions = (queries: Queries, businessId: string) =>
+  queries.selectFrom('promotions').selectAll().where('business_id', '=', businessId);
+
+async function lockPromotion(tx: Queries, businessId: string, id: string): Promise<Promotion | undefined> {
+  const row = await selectPromotions(tx, businessId).where('id', '=', id).forUpdate().executeTakeFirst();
+  return row && toPromotion(row);
+}
+
+export function listPromotions({ reader }: Context, { businessId }: Member, page: PageQuery): Promise<Page<Promotion>> {
+  return pageBy(selectPromotions(reader, businessId), ['promotions.position', 'desc'], page, toPromotion);
+}
+
+export function createPromotion(context: Context, owner: Member<'owner'>, draft: PromotionDraft): Promise<Creation<Promotion>> {
+  return context.write(({ tx }) =>
+    createOnce(tx, {
+      kind: 'promotion',
+      senderId: owner.membershipId,
+      draft,
+      find: id => lockPromotion(tx, owner.businessId, id),
+      async create(id) {
+        const row = { ...columnsOf(draft), id, business_id: owner.businessId, uses: 0, position: nextPosition() };
+        return toPromotion(await tx.insertInto('promotions').values(row).returningAll().executeTakeFirstOrThrow());
+      },
+    })
+  );
+}
+
+export function changePromotion(
+  context: Context,
+  { businessId }: Member<'owner'>,
+  id: string,
+  change: PromotionChange
+): Promise<Promotion> {
+  return context.write(async ({ tx }) => {
+    const promotion = { ...found(await lockPromotion(tx, businessId, id)), ...change };
+    await tx
+      .updateTable('promotions')
+      .set(columnsOf(parse(promotionDraftSchema, promotion)))
+      .where('id', '=', id)
+      .execute();
+    return promotion;
+  });
+}
+
+export function deletePromotion(context: Context, { businessId }: Member<'owner'>, id: string): Promise<void> {
+  return context.write(async ({ tx }) => {
+    found(await lockPromotion(tx, businessId, id));
+    await tx.deleteFrom('promotions').where('id', '=', id).execute();
+  });
+}

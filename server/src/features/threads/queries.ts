@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { participantId, type Participant } from '../../callers';
+import type { Queries, Row } from '../../db/database';
+import { nextPosition } from '../../db/paging';
+import { prepared, type Slots } from '../../db/prepared';
+
+/** The two ends of every thread: the shop, and its guest, a customer or a rider. */
+export type End = 'shop' | 'guest';
+
+export const endOf = ({ role }: Participant): End => (role === 'owner' || role === 'staff' ? 'shop' : 'guest');
+
+/** The id by which a thread names this participant's end. */
+export const endIdOf = (participant: Participant): string =>
+  endOf(participant) === 'shop' ? participant.businessId : participantId(participant);
+
+export const isThreadOf = (participant: Participant): Expression<SqlBool> =>
+  sql`${sql.ref(endOf(participant) === 'shop' ? 't.business_id' : 't.guest_id')} = ${endIdOf(participant)}`;
+
+/** The zero is written out, as both engines match a partial index only against a literal. */
+export const isAboveZero = (column: 'last_seq' | `${End}_unread`): Expression<SqlBool> => sql`${sql.ref(`t.${column}`)} > 0`;
+
+const threadsWithNames = (queries: Queries) =>
+  queries
+    .selectFrom('threads as t')
+    .innerJoin('orders as o', 'o.id', 't.order_id')
+    .innerJoin('businesses as b', 'b.id', 't.business_id')
+    .select(['t.id', 't.business_id', 't.kind', 't.guest_id', 't.last_seq', 'o.finished_at', 'o.customer_name', 'b.name as business_name']);
+
+export const selectThreads = (queries: Queries) =>
+  threadsWithNames(queries)
+    .leftJoin('memberships as rider', 'rider.id', 't.guest_id')
+    .leftJoin('messages as m', join => join.onRef('m.thread_id', '=', 't.id').onRef('m.seq', '=', 't.last_seq'))
+    .leftJoin('memberships as sender', 'sender.id', 'm.sender_id')
+    .select(['t.position', 't.order_id', 't.shop_read_seq', 't.shop_unread', 't.guest_read_seq', 't.guest_unread'])
+    .select(['o.number as order_number', 'rider.display_name as rider_name', 'sender.display_name as member_name'])
+    .select(['m.id as message_id', 'm.sender_id', 'm.sender_side', 'm.body', 'm.sent_at', 'm.read_at']);
+
+export type ThreadRow = Awaited<ReturnType<ReturnType<typeof selectThreads>['execute']>>[number];
+
+export const selectThread = prepared((queries, { id }: Slots<{ id: string }>) => selectThreads(queries).where('t.id', '=', id));
+
+/** Locks the thread, and reads in the same statement all that a send needs to know. */
+export const lockThread = prepared((queries, { id, senderId }: Slots<{ id: string; senderId: string }>) =>
+  threadsWithNames(queries)
+    .select(['t.shop_read_seq', 't.guest_read_seq'])
+    .select(eb => eb.selectFrom('memberships').select('display_name').where('memberships.id', '=', senderId).as('member_name'))
+    .where('t.id', '=', id)
+    .forNoKeyUpdate('t')
+);
+
+export const selectMessages = (queries: Queries) =>
+  queries
+    .selectFrom('messages as m')
+    .leftJoin('memberships as sender', 'sender.id', 'm.sender_id')
+    .selectAll('m')
+    .select('sender.display_name as member_name');
+
+/** Gives no row if the id is taken. */
+export const insertMessage = prepared((queries, { id, thread_id, seq, sender_id, sender_side, body, sent_at }: Slots<Row<'messages'>>) =>
+  queries
+    .insertInto('messages')
+    .values({ id, thread_id, seq, sender_id, sender_side, body, sent_at })
+    .onConflict(conflict => conflict.column('id').doNothing())
+    .returning('seq')
+);
+
+const forEachEnd = <Query>(build: (end: End) => Query): Record<End, Query> => ({ shop: build('shop'), guest: build('guest') });
+
+export const noteMessageFor = forEachEnd(end =>
+  prepared((queries, { id, seq, position }: Slots<{ id: string; seq: number; position: number }>) =>
+    queries
+      .updateTable('threads')
+      .set({ last_seq: seq, position })
+      .set(`${end}_unread`, eb => eb(`${end}_unread`, '+', 1))
+      .where('id', '=', id)
+  )
+);
+
+export const markMessagesRead = prepared(
+  (
+    queries,
+    { id, side, after, upTo, at }: Slots<{ id: string; side: Row<'messages'>['sender_side']; after: number; upTo: number; at: string }>
+  ) =>
+    queries
+      .updateTable('messages')
+      .set({ read_at: at })
+      .where('thread_id', '=', id)
+      .where('seq', '>', after)
+      .where('seq', '<=', upTo)
+      .where('sender_side', '<>', side)
+      .returning('seq')
+);
+
+export const moveReadMarkOf = forEachEnd(end =>
+  prepared((queries, { id, upTo, count }: Slots<{ id: string; upTo: number; count: number }>) =>
+    queries
+      .updateTable('threads')
+      .set(`${end}_read_seq`, upTo)
+      .set(`${end}_unread`, eb => eb(`${end}_unread`, '-', count))
+      .where('id', '=', id)
+  )
+);
+
+/** A rider who is assigned to the order again keeps their thread. */
+export async function openThread(
+  tx: Queries,
+  thread: Pick<Row<'threads'>, 'business_id' | 'order_id' | 'kind' | 'guest_id'>
+): Promise<void> {
+  await tx
+    .insertInto('threads')
+    .values({
+      ...thread,
+      id: randomUUID(),
+      position: nextPosition(),
+      last_seq: 0,
+      shop_read_seq: 0,
+      shop_unread: 0,
+      guest_read_seq: 0,
+      guest_unread: 0,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+const selectCustomerThread = prepared((queries, { orderId }: Slots<{ orderId: string }>) =>
+  queries.selectFrom('threads').select('id').where('order_id', '=', orderId).where('guest_id', '=', orderId)
+);
+
+export const customerThreadId = async (queries: Queries, orderId: string): Promise<string | undefined> =>
+  (await selectCustomerThread(queries, { orderId }))[0]?.id;

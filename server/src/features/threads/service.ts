@@ -1,0 +1,129 @@
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { Page } from '@merchant-delivery/domain/paging';
+import {
+  isReadOnly,
+  readOnlyAt,
+  sideOf,
+  type Message,
+  type MessageDraft,
+  type MessageQuery,
+  type Thread,
+  type ThreadQuery,
+} from '@merchant-delivery/domain/threads';
+import { isoTime } from '@merchant-delivery/domain/time';
+import { participantId, type Participant } from '../../callers';
+import type { Context } from '../../context';
+import { Repeat, type Creation } from '../../db/claimed-ids';
+import type { Queries } from '../../db/database';
+import { nextPosition, pageBy } from '../../db/paging';
+import { eventFor } from '../../live/notices';
+import { found } from '../../refusals';
+import * as queries from './queries';
+import { endIdOf, endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
+import { messageAs, threadAs, type MessageRow } from './views';
+
+function ownThread<Found extends Pick<ThreadRow, 'business_id' | 'guest_id'>>(caller: Participant, [thread]: Found[]): Found {
+  const endId = endOf(caller) === 'shop' ? thread?.business_id : thread?.guest_id;
+  return found(endId === endIdOf(caller) ? thread : undefined);
+}
+
+export async function listThreads({ reader, clock }: Context, caller: Participant, query: ThreadQuery): Promise<Page<Thread>> {
+  let threads = queries.selectThreads(reader).where(isThreadOf(caller));
+  if (query.order_id) threads = threads.where('t.order_id', '=', query.order_id);
+  if (query.unread) threads = threads.where(isAboveZero(`${endOf(caller)}_unread`));
+  else if (!query.order_id) threads = threads.where(isAboveZero('last_seq'));
+  const page = await pageBy(threads, ['t.position', 'desc'], query, row => threadAs(caller, row, clock.now()));
+  // Whoever has a part in an order has a thread in it.
+  if (query.order_id && !query.unread && !query.cursor) found(page.items[0]);
+  return page;
+}
+
+export async function countUnread({ reader }: Context, caller: Participant): Promise<{ unread: number }> {
+  const column = `${endOf(caller)}_unread` as const;
+  const { unread } = await reader
+    .selectFrom('threads as t')
+    .select(eb => eb.fn.sum<number | null>(column).as('unread'))
+    .where(isThreadOf(caller))
+    .where(isAboveZero(column))
+    .executeTakeFirstOrThrow();
+  return { unread: unread ?? 0 };
+}
+
+export async function readThread({ reader, clock }: Context, caller: Participant, id: string): Promise<Thread> {
+  return threadAs(caller, ownThread(caller, await queries.selectThread(reader, { id })), clock.now());
+}
+
+/** A cursor says which way it leads, so it works with or without the `after` that began the walk. */
+const NEWER = 'after-';
+
+export async function listMessages({ reader }: Context, caller: Participant, id: string, query: MessageQuery): Promise<Page<Message>> {
+  const thread = ownThread(caller, await queries.selectThread(reader, { id }));
+  const messages = queries.selectMessages(reader).where('m.thread_id', '=', id);
+  const toMessage = (row: MessageRow): Message => messageAs(caller, row, thread);
+  const cursor = query.cursor || (query.after === undefined ? undefined : NEWER + query.after);
+  if (cursor?.startsWith(NEWER)) {
+    const { items, next } = await pageBy(messages, ['m.seq', 'asc'], { ...query, cursor: cursor.slice(NEWER.length) }, toMessage);
+    return { items, next: next && NEWER + next };
+  }
+  const { items, next } = await pageBy(messages, ['m.seq', 'desc'], query, toMessage);
+  return { items: items.reverse(), next };
+}
+
+async function storedRepeat(tx: Queries, sent: MessageRow): Promise<MessageRow> {
+  const stored = await queries.selectMessages(tx).where('m.id', '=', sent.id).executeTakeFirst();
+  if (!stored) throw new Refusal('thread_read_only');
+  if (stored.thread_id !== sent.thread_id || stored.sender_id !== sent.sender_id || stored.body !== sent.body)
+    throw new Refusal('id_reused');
+  return stored;
+}
+
+export function sendMessage(
+  context: Context,
+  caller: Participant,
+  threadId: string,
+  { id, body }: MessageDraft
+): Promise<Creation<Message>> {
+  const senderId = participantId(caller);
+  return context.write(async ({ tx, emit, now }) => {
+    const thread = ownThread(caller, await queries.lockThread(tx, { id: threadId, senderId }));
+    const row: MessageRow = {
+      id,
+      thread_id: threadId,
+      seq: thread.last_seq + 1,
+      sender_id: senderId,
+      sender_side: sideOf(caller.role),
+      member_name: thread.member_name,
+      body,
+      sent_at: isoTime(now),
+      read_at: null,
+    };
+    const isNew = !isReadOnly(readOnlyAt(thread.finished_at), now) && (await queries.insertMessage(tx, row)).length > 0;
+    if (!isNew) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
+    // Only now, so that a repeat is never refused for its rate.
+    context.limits.takeLocally(['messages', senderId], now);
+    await queries.noteMessageFor[endOf(caller) === 'shop' ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
+
+    const whole = messageAs({ role: 'owner' }, row, thread);
+    if (thread.kind === 'customer' && caller.role !== 'customer') {
+      emit(eventFor([thread.business_id], 'message.new', whole));
+      emit(eventFor([thread.guest_id], 'message.new', messageAs({ role: 'customer' }, row, thread)));
+    } else emit(eventFor([thread.business_id, thread.guest_id], 'message.new', whole));
+    return whole;
+  });
+}
+
+/** The marker only moves forward, and never past the last message, so nothing is read before it is sent. */
+export function markRead(context: Context, caller: Participant, id: string, seq: number): Promise<Thread> {
+  const [end, side] = [endOf(caller), sideOf(caller.role)];
+  return context.write(async ({ tx, emit, now }) => {
+    const thread = ownThread(caller, await queries.lockThread(tx, { id, senderId: participantId(caller) }));
+    const [after, upTo] = [thread[`${end}_read_seq`], Math.min(seq, thread.last_seq)];
+    if (upTo > after) {
+      const at = isoTime(now);
+      const newlyRead = await queries.markMessagesRead(tx, { id, side, after, upTo, at });
+      await queries.moveReadMarkOf[end](tx, { id, upTo, count: newlyRead.length });
+      emit(eventFor([thread.business_id, thread.guest_id], 'message.read', { thread_id: id, side, seq: upTo, read_at: at }));
+    }
+    return threadAs(caller, ownThread(caller, await queries.selectThread(tx, { id })), now);
+  });
+}

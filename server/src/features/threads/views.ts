@@ -1,0 +1,38 @@
+import { isReadOnly, messageForCustomer, readOnlyAt, type Message, type Thread } from '@merchant-delivery/domain/threads';
+import type { Participant } from '../../callers';
+import type { Row } from '../../db/database';
+import { endOf, type ThreadRow } from './queries';
+
+type Names = Pick<ThreadRow, 'customer_name' | 'business_name'>;
+export type MessageRow = Row<'messages'> & { member_name: string | null };
+
+/** Names are looked up rather than stored, so a deleted account's is gone from every message at once. */
+export function messageAs(viewer: Pick<Participant, 'role'>, row: MessageRow, { customer_name, business_name }: Names): Message {
+  const { id, thread_id, seq, sender_id, sender_side, body, sent_at, read_at } = row;
+  const sender_name = sender_side === 'customer' ? customer_name : row.member_name;
+  const message = { id, thread_id, seq, sender_id, sender_side, sender_name, body, sent_at, read_at };
+  return viewer.role === 'customer' ? messageForCustomer(message, business_name) : message;
+}
+
+export function threadAs(viewer: Participant, row: ThreadRow, now: number): Thread {
+  const { id, order_id, order_number, kind, last_seq } = row;
+  const end = endOf(viewer);
+  const guestName = kind === 'customer' ? row.customer_name : (row.rider_name ?? '');
+  const read_only_at = readOnlyAt(row.finished_at);
+  return {
+    id,
+    order_id,
+    order_number,
+    kind,
+    rider_id: kind === 'rider' ? row.guest_id : null,
+    title: end === 'shop' ? guestName : row.business_name,
+    last_message:
+      row.message_id === null ? null : messageAs(viewer, { ...row, id: row.message_id, thread_id: id, seq: last_seq } as MessageRow, row),
+    last_seq,
+    read_seq: row[`${end}_read_seq`],
+    peer_read_seq: end === 'shop' ? row.guest_read_seq : row.shop_read_seq,
+    unread: row[`${end}_unread`],
+    read_only: isReadOnly(read_only_at, now),
+    read_only_at,
+  };
+}

@@ -1,0 +1,46 @@
+import sharp from 'sharp';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, MAX_UPLOAD_PIXELS } from '@merchant-delivery/domain/photos';
+
+// No photo is decoded twice, so the cache would only hold memory.
+sharp.cache(false);
+
+/** JPEG, PNG and WebP, in hex. Checked first, so that no other format, SVG least of all, meets a decoder. */
+const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+/** The last step fits whatever the picture holds, pure noise included. */
+const STEPS = [
+  { edge: MAX_PHOTO_EDGE_PX, quality: 80 },
+  { edge: MAX_PHOTO_EDGE_PX, quality: 60 },
+  { edge: 1200, quality: 50 },
+  { edge: 800, quality: 40 },
+];
+
+export interface Photo {
+  jpeg: Buffer;
+  width: number;
+  height: number;
+}
+
+function unsupported(): never {
+  throw new Refusal('unsupported_image');
+}
+
+/** Decodes the whole picture and writes it afresh: upright, without metadata, and small enough. */
+export async function cleanPhoto(file: Buffer): Promise<Photo> {
+  if (!SIGNATURES.test(file.toString('hex', 0, 12))) unsupported();
+  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
+  if (width * height > MAX_UPLOAD_PIXELS) throw new Refusal('too_large', { message: 'The picture has more than 25 megapixels' });
+
+  for (const { edge, quality } of STEPS) {
+    const { data, info } = await sharp(file, { limitInputPixels: MAX_UPLOAD_PIXELS })
+      .rotate()
+      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality })
+      .toBuffer({ resolveWithObject: true })
+      .catch(unsupported);
+    if (data.length <= MAX_PHOTO_BYTES) return { jpeg: data, width: info.width, height: info.height };
+  }
+  throw new Refusal('too_large');
+}

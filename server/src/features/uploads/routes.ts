@@ -1,0 +1,48 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import { ROLES } from '@merchant-delivery/domain/members';
+import { MAX_PHOTO_BYTES, uploadQuerySchema, uploadSchema } from '@merchant-delivery/domain/photos';
+import { admit, PARTICIPANTS } from '../../callers';
+import { route } from '../../http/route';
+import { invalidField } from '../../refusals';
+import { readUpload, storeUpload } from './service';
+
+const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+
+async function fileOf(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = request.isMultipart() ? await request.file({ limits: LIMITS }) : undefined;
+    if (part?.fieldname === 'file') return await part.toBuffer();
+    part?.file.resume();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new Refusal('too_large', { message: `A photo holds at most ${MAX_PHOTO_BYTES} bytes` });
+    }
+    throw invalidField('file', 'invalid');
+  }
+  throw invalidField('file', 'required');
+}
+
+export const uploadRoutes = [
+  route(
+    'POST /uploads',
+    {
+      summary: "Store a photo, sent as the multipart field `file`: a rider's proof or the shop's product photo",
+      allow: ROLES,
+      query: uploadQuerySchema,
+      answer: uploadSchema,
+      creates: true,
+    },
+    ({ context, caller, query, request }) => storeUpload(context, caller, query.purpose, () => fileOf(request))
+  ),
+  route(
+    'GET /uploads/:id',
+    { summary: "A JPEG. A proof needs the token of the shop, its rider or the order's customer", allow: ['anyone'], answer: z.unknown() },
+    async ({ context, id, reply, identify }) => {
+      const { jpeg, isPublic } = await readUpload(context, id, async () => admit(await identify(), PARTICIPANTS));
+      reply.type('image/jpeg').header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store');
+      return jpeg;
+    }
+  ),
+];

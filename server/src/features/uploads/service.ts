@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { Upload, UploadPurpose } from '@merchant-delivery/domain/photos';
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Member, Participant, Rider } from '../../callers';
+import type { Context } from '../../context';
+import type { Queries, Row } from '../../db/database';
+import { found, invalidField } from '../../refusals';
+import { cleanPhoto } from './image';
+
+export const UPLOAD_URL_PREFIX = '/uploads/';
+
+type UploadFacts = Omit<Row<'uploads'>, 'jpeg' | 'created_at'>;
+
+const selectFacts = (queries: Queries, id: string) =>
+  queries.selectFrom('uploads').select(['id', 'business_id', 'uploader_id', 'purpose', 'order_id']).where('id', '=', id);
+
+export async function storeUpload(
+  context: Context,
+  member: Member,
+  purpose: UploadPurpose,
+  readFile: () => Promise<Buffer>
+): Promise<Upload> {
+  if ((purpose === 'proof') !== (member.role === 'rider')) throw new Refusal('forbidden');
+  const file = await readFile();
+  // Counted before the decoding, which is the costly part, whether or not that succeeds.
+  await context.write(write => context.limits.take(write, ['uploads', member.membershipId]));
+  const { jpeg, width, height } = await cleanPhoto(file);
+  const id = randomUUID();
+  await context.write(({ tx, now }) =>
+    tx
+      .insertInto('uploads')
+      .values({ id, business_id: member.businessId, uploader_id: member.membershipId, purpose, created_at: isoTime(now), jpeg })
+      .execute()
+  );
+  return { url: UPLOAD_URL_PREFIX + id, bytes: jpeg.length, width, height };
+}
+
+function maySeeProof(viewer: Participant, proof: UploadFacts): boolean {
+  if (viewer.role === 'customer') return viewer.orderId === proof.order_id;
+  return viewer.role === 'rider' ? viewer.membershipId === proof.uploader_id : viewer.businessId === proof.business_id;
+}
+
+/** A product photo is public, so the caller is asked for only when it is a proof. */
+export async function readUpload(
+  { reader }: Context,
+  id: string,
+  identify: () => Promise<Participant>
+): Promise<{ jpeg: Buffer; isPublic: boolean }> {
+  const upload = found(await selectFacts(reader, id).executeTakeFirst());
+  const isPublic = upload.purpose === 'product';
+  if (!isPublic && !maySeeProof(await identify(), upload)) throw new Refusal('not_found');
+  const { jpeg } = found(await reader.selectFrom('uploads').select('jpeg').where('id', '=', id).executeTakeFirst());
+  return { jpeg, isPublic };
+}
+
+async function lockUpload(tx: Queries, businessId: string, url: string): Promise<UploadFacts | undefined> {
+  if (!url.startsWith(UPLOAD_URL_PREFIX)) return undefined;
+  return selectFacts(tx, url.slice(UPLOAD_URL_PREFIX.length)).where('business_id', '=', businessId).forUpdate().executeTakeFirst();
+}
+
+export async function checkProductPhoto(tx: Queries, businessId: string, url: string): Promise<void> {
+  if ((await lockUpload(tx, businessId, url))?.purpose !== 'product') throw invalidField('photo_url', 'invalid');
+}
+
+/** A proof serves one delivery, and only its uploader may attach it. */
+export async function claimProof(tx: Queries, rider: Rider, url: string, orderId: string): Promise<void> {
+  const upload = await lockUpload(tx, rider.businessId, url);
+  if (upload?.uploader_id !== rider.membershipId || upload.order_id !== null) throw invalidField('proof_photo_url', 'invalid');
+  await tx.updateTable('uploads').set({ order_id: orderId }).where('id', '=', upload.id).execute();
+}

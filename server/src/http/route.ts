@@ -1,0 +1,62 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import type { Acks, ClientEvents } from '@merchant-delivery/domain/events';
+import type { Audience, Caller, Callers } from '../callers';
+import type { Context } from '../context';
+import type { Creation } from '../db/claimed-ids';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Call<Allowed extends Audience, Body, Query> {
+  context: Context;
+  caller: Callers[Allowed];
+  /** The `:id` of the path. */
+  id: string;
+  body: Body;
+  query: Query;
+  request: FastifyRequest;
+  reply: FastifyReply;
+  /** For a route open to anyone that needs a token in some cases. */
+  identify(): Promise<Caller>;
+}
+
+interface Contract<Allowed extends Audience, Body, Query, Answer> {
+  summary: string;
+  allow: readonly Allowed[];
+  body?: z.ZodType<Body>;
+  query?: z.ZodType<Query>;
+  /** Without one, the route answers 204. */
+  answer?: z.ZodType<Answer>;
+  /** Answers 201, or 200 to a repeat. */
+  creates?: boolean;
+}
+
+export interface Route extends Contract<Audience, unknown, unknown, unknown> {
+  method: Method;
+  url: string;
+  handle(call: Call<Audience, unknown, unknown>): Promise<unknown>;
+}
+
+/** Who may call it, what it takes and what it gives: the router, the OpenAPI document and the tests all read this. */
+export function route<Allowed extends Audience, Body = undefined, Query = undefined, Answer = void>(
+  endpoint: `${Method} /${string}`,
+  contract: Contract<Allowed, Body, Query, Answer>,
+  handle: (call: Call<Allowed, Body, Query>) => Promise<Creation<NoInfer<Answer>>>
+): Route {
+  const [method, url] = endpoint.split(' ') as [Method, string];
+  return { ...contract, method, url, handle: handle as Route['handle'] };
+}
+
+export interface SocketHandler {
+  type: keyof ClientEvents;
+  allow: readonly Audience[];
+  handle(call: { context: Context; caller: Callers[Audience]; data: unknown }): Promise<unknown>;
+}
+
+export function onEvent<Type extends keyof ClientEvents, Allowed extends Audience>(
+  type: Type,
+  allow: readonly Allowed[],
+  handle: (call: { context: Context; caller: Callers[Allowed]; data: ClientEvents[Type] }) => Promise<Creation<Acks[Type]>>
+): SocketHandler {
+  return { type, allow, handle: handle as SocketHandler['handle'] };
+}

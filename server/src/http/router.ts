@@ -1,0 +1,88 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { errorBodySchema, Refusal } from '@merchant-delivery/domain/errors';
+import { idField } from '@merchant-delivery/domain/fields';
+import { admit, type Audience, type Caller, type Callers } from '../callers';
+import type { Context } from '../context';
+import { recordOf, Repeat } from '../db/claimed-ids';
+import { authenticate } from '../features/accounts/authenticate';
+import { found, parse } from '../refusals';
+import type { Route } from './route';
+
+export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
+
+function callerOf(context: Context, { headers }: FastifyRequest): Promise<Caller> {
+  return authenticate(context, bearerOf(headers), headers['x-membership-id']?.toString());
+}
+
+function documentationOf({ url, summary, allow, body, query, answer, creates }: Route): FastifySchema {
+  const success = answer ? { 200: answer, ...(creates && { 201: answer }) } : { 204: z.null() };
+  return {
+    summary,
+    description: `Callers: ${allow.join(', ')}.`,
+    security: allow.includes('anyone') ? [] : [{ bearer: [] }],
+    ...(url.includes(':id') && { params: z.object({ id: idField }) }),
+    ...(body && { body }),
+    ...(query && { querystring: query }),
+    response: { ...success, default: errorBodySchema },
+  };
+}
+
+function mount(app: FastifyInstance, context: Context, route: Route): void {
+  const { method, url, allow } = route;
+  app.route<{ Params: { id?: string } }>({
+    method,
+    url,
+    schema: documentationOf(route),
+    // Before the body is read, so that a stranger's costs nothing.
+    async onRequest(request) {
+      if (!allow.includes('anyone')) request.setDecorator('caller', admit(await callerOf(context, request), allow));
+    },
+    async handler(request, reply) {
+      reply.header('cache-control', 'no-store');
+      const result = await route.handle({
+        context,
+        caller: request.getDecorator<Callers[Audience]>('caller'),
+        id: request.params.id === undefined ? '' : found(idField.safeParse(request.params.id).data),
+        query: route.query && parse(route.query, request.query),
+        body: route.body && parse(route.body, request.body ?? {}),
+        request,
+        reply,
+        identify: () => callerOf(context, request),
+      });
+      if (!route.answer) return reply.code(204).send();
+      return reply.code(route.creates && !(result instanceof Repeat) ? 201 : 200).send(recordOf(result));
+    },
+  });
+}
+
+export async function mountRoutes(app: FastifyInstance, context: Context, routes: Route[]): Promise<void> {
+  // Fastify is shown the schemas only to document them. Requests are parsed above, and answers are checked by the tests.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => answer => JSON.stringify(answer));
+  app.decorateRequest('caller');
+
+  // Many clients declare JSON on a call that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done)
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new Refusal('invalid', { message: 'Send the body as application/json' }))
+  );
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Local Merchant Delivery', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  for (const route of routes) mount(app, context, route);
+}

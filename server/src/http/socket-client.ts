@@ -1,0 +1,129 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { RawData, WebSocket } from 'ws';
+import { z } from 'zod';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import { clientEventSchemas, CLOSE_SESSION_ENDED, type FrameRef } from '@merchant-delivery/domain/events';
+import { isoTime } from '@merchant-delivery/domain/time';
+import { admit, type Participant } from '../callers';
+import type { Context } from '../context';
+import { recordOf } from '../db/claimed-ids';
+import { confirmCaller, recheckAfterMs } from '../features/accounts/authenticate';
+import { sendFrame, type Hub } from '../live/hub';
+import { eventFrame } from '../live/notices';
+import { invalidField, parse } from '../refusals';
+import { describeFailure, errorOf } from './failures';
+import type { SocketHandler } from './route';
+
+const CLOSE_GOING_AWAY = 1001;
+/** Beyond this many unanswered frames the socket is not read, and TCP holds the sender back. */
+const MAX_FRAMES_IN_HAND = 256;
+
+const frameSchema = z.object({ type: z.unknown(), data: z.unknown(), ref: z.union([z.string(), z.number()]).nullable() }).partial();
+type Frame = z.infer<typeof frameSchema>;
+
+export interface SocketHost {
+  context: Context;
+  hub: Hub<SocketClient>;
+  log: FastifyBaseLogger;
+  handlers: Map<unknown, SocketHandler>;
+}
+
+function readFrame(raw: RawData): Frame {
+  try {
+    return frameSchema.parse(JSON.parse(raw.toString()));
+  } catch {
+    throw new Refusal('invalid', { message: 'A frame is a JSON object: {type, data, ref?}' });
+  }
+}
+
+function ignore(): void {}
+
+export class SocketClient {
+  private checkedAt: number;
+  private hasPulse = true;
+  private isFinishing = false;
+  private framesInHand = 0;
+  /** The last frame in hand for each thread. One thread's frames are handled in the order sent; different threads' at once. */
+  private queues?: Map<unknown, Promise<void>>;
+
+  constructor(
+    private readonly host: SocketHost,
+    readonly socket: WebSocket,
+    readonly caller: Participant
+  ) {
+    this.checkedAt = host.context.clock.now();
+    // `ws` closes the socket itself after a protocol error or an oversized frame.
+    socket.on('error', ignore);
+    socket.on('message', raw => this.receive(raw));
+    socket.on('pong', () => (this.hasPulse = true));
+    socket.on('close', () => host.hub.leave(this));
+    host.hub.join(this);
+    this.tellTime('ready');
+  }
+
+  tellTime(type: 'ready' | 'pong'): void {
+    sendFrame(this.socket, eventFrame(type, { now: isoTime(this.host.context.clock.now()) }));
+  }
+
+  checkPulse(): void {
+    if (!this.hasPulse) return this.socket.terminate();
+    this.hasPulse = false;
+    this.socket.ping();
+  }
+
+  /** Answers the frames in hand, takes no more, and closes. */
+  async finish(): Promise<void> {
+    this.isFinishing = true;
+    await Promise.all(this.queues?.values() ?? []);
+    this.socket.close(CLOSE_GOING_AWAY);
+  }
+
+  private receive(raw: RawData): void {
+    if (this.isFinishing || this.socket.readyState !== this.socket.OPEN) return;
+    this.hasPulse = true;
+    try {
+      this.enqueue(readFrame(raw));
+    } catch (error) {
+      this.fail(error);
+    }
+  }
+
+  private enqueue(frame: Frame): void {
+    const queues = (this.queues ??= new Map());
+    const key = (frame.data as { thread_id?: unknown } | null | undefined)?.thread_id ?? frame.type;
+    const answer = async (previous?: Promise<void>): Promise<void> => {
+      await previous;
+      await this.answer(frame).catch(error => this.fail(error, frame.ref ?? undefined));
+      if (queues.get(key) === answered) queues.delete(key);
+      if (--this.framesInHand > 0) return;
+      this.queues = undefined;
+      this.socket.resume();
+    };
+    const answered = answer(queues.get(key));
+    queues.set(key, answered);
+    if (++this.framesInHand === MAX_FRAMES_IN_HAND) this.socket.pause();
+  }
+
+  private async answer({ type, data, ref }: Frame): Promise<void> {
+    const { context, handlers } = this.host;
+    const now = context.clock.now();
+    if (Math.abs(now - this.checkedAt) >= recheckAfterMs(this.caller)) {
+      await confirmCaller(context, this.caller);
+      this.checkedAt = now;
+    }
+    const handler = handlers.get(type);
+    let result: unknown = {};
+    if (handler) {
+      const caller = admit(this.caller, handler.allow);
+      result = recordOf(await handler.handle({ context, caller, data: parse(clientEventSchemas[handler.type], data) }));
+    } else if (type === 'ping') this.tellTime('pong');
+    else throw invalidField('type', 'invalid');
+    if (ref !== undefined && ref !== null) sendFrame(this.socket, JSON.stringify({ type: 'ack', ref, data: result }));
+  }
+
+  private fail(error: unknown, ref?: FrameRef): void {
+    const refusal = describeFailure(error, this.host.log, 'socket frame');
+    sendFrame(this.socket, JSON.stringify({ type: 'error', ref, data: errorOf(refusal) }));
+    if (refusal.code === 'unauthenticated') this.socket.close(CLOSE_SESSION_ENDED);
+  }
+}

@@ -1,0 +1,71 @@
+import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import type { FastifyInstance } from 'fastify';
+import { WebSocketServer } from 'ws';
+import { ERRORS, Refusal } from '@merchant-delivery/domain/errors';
+import type { Participant } from '../callers';
+import type { Context } from '../context';
+import { authenticate } from '../features/accounts/authenticate';
+import { Hub } from '../live/hub';
+import { describeFailure, errorOf } from './failures';
+import type { SocketHandler } from './route';
+import { bearerOf } from './router';
+import { SocketClient, type SocketHost } from './socket-client';
+
+const MAX_FRAME_BYTES = 16 * 1024;
+const HEARTBEAT_MS = 30_000;
+const CLOSE_TIMEOUT_MS = 2000;
+
+function tokenOf({ headers }: IncomingMessage): string | undefined {
+  const offered = headers['sec-websocket-protocol']?.split(',').map(protocol => protocol.trim()) ?? [];
+  return bearerOf(headers) ?? (offered.includes('bearer') ? offered.find(protocol => protocol !== 'bearer') : undefined);
+}
+
+function refuse(stream: Duplex, refusal: Refusal): void {
+  const { status } = ERRORS[refusal.code];
+  const body = JSON.stringify({ error: errorOf(refusal) });
+  const headers = `connection: close\r\ncontent-type: application/json\r\ncontent-length: ${Buffer.byteLength(body)}`;
+  stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`, () => stream.destroy());
+}
+
+function destroy(this: Duplex): void {
+  this.destroy();
+}
+
+/** Serves `/ws` beside Fastify rather than through it, so that an open socket holds on to no request or reply. */
+export function serveSockets(app: FastifyInstance, context: Context, handlers: SocketHandler[]): Hub<SocketClient> {
+  const hub = new Hub<SocketClient>();
+  const host: SocketHost = { context, hub, log: app.log, handlers: new Map(handlers.map(handler => [handler.type, handler])) };
+  const options = { noServer: true, clientTracking: false, maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
+  const server = new WebSocketServer({ ...options, handleProtocols: offered => offered.has('bearer') && 'bearer' });
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    const [path, query] = (request.url ?? '').split('?');
+    if (path !== '/ws') throw new Refusal('not_found');
+    const membershipId = new URLSearchParams(query).get('membership_id') ?? request.headers['x-membership-id']?.toString();
+    const { endings } = hub;
+    const caller = await authenticate(context, tokenOf(request), membershipId);
+    if (caller.role === 'user' || caller.role === 'customer_app') throw new Refusal('unauthenticated');
+    // Something ended while the token was being looked up, and it may have been this token.
+    if (hub.endings !== endings) return upgrade(request, stream, head);
+    if (!hub.isLive) throw new Refusal('unavailable');
+    open(request, stream, head, caller);
+  }
+
+  function open(request: IncomingMessage, stream: Duplex, head: Buffer, caller: Participant): void {
+    server.handleUpgrade(request, stream.off('error', destroy), head, socket => new SocketClient(host, socket, caller));
+  }
+
+  app.server.on('upgrade', (request, stream, head) => {
+    stream.on('error', destroy);
+    upgrade(request, stream, head).catch(error => refuse(stream, describeFailure(error, app.log, 'socket handshake')));
+  });
+
+  const heartbeat = setInterval(() => hub.clients().forEach(client => client.checkPulse()), HEARTBEAT_MS).unref();
+  app.addHook('preClose', async () => {
+    clearInterval(heartbeat);
+    server.close();
+    await Promise.all(hub.clients().map(client => client.finish()));
+  });
+  return hub;
+}

@@ -1,0 +1,64 @@
+import { extname } from 'node:path';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { Settings } from '../settings';
+
+const MAPBOX = 'https://api.mapbox.com';
+const HASHED_NAME = /[.-][0-9a-f]{16,}[.@][^/\\]*$/;
+
+export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORIGINS }: Settings): Promise<void> {
+  // Over plain HTTP, as on a shop's own network, browsers ignore these headers and complain of them.
+  const isHttps = PUBLIC_URL?.startsWith('https:') ?? false;
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:', MAPBOX],
+        mediaSrc: ["'self'", 'blob:', 'data:'],
+        fontSrc: ["'self'", 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        workerSrc: ["'self'", 'blob:'],
+        frameAncestors: ["'self'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        objectSrc: ["'none'"],
+      },
+    },
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    crossOriginOpenerPolicy: isHttps,
+    originAgentCluster: isHttps,
+    // The customer app shows product photos on its own origin.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // A Mapbox token that is restricted to a site needs to be told the origin.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+  if (CORS_ORIGINS.length > 0) {
+    await app.register(cors, { origin: CORS_ORIGINS, methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
+  }
+}
+
+/** Serves a folder under `prefix`. A path without an extension is one of the page's own screens, and gets its index.html. */
+export async function serveFolder(app: FastifyInstance, prefix: string, root: string): Promise<void> {
+  const files = async (scope: FastifyInstance): Promise<void> => {
+    await scope.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, path) {
+        response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+        response.setHeader('vary', 'accept-encoding');
+      },
+    });
+    scope.setNotFoundHandler(({ method, url }, reply) => {
+      if (!['GET', 'HEAD'].includes(method) || extname(url.split('?')[0] ?? '')) throw new Refusal('not_found');
+      return reply.sendFile('index.html');
+    });
+  };
+  await app.register(files, { prefix });
+}

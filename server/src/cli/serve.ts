@@ -1,0 +1,47 @@
+import closeWithGrace from 'close-with-grace';
+import { startServer, type RunningServer } from '../app';
+import { builtFile } from '../built-files';
+import { openDatabase } from '../db/open';
+import { openSqlite } from '../db/sqlite';
+import { DEMO_CODE, DEMO_EMAILS } from '../demo/cast';
+import { MovableClock } from '../demo/clock';
+import { demoEnvironment, demoParts } from '../demo/demo';
+import { mailerFor } from '../mail/mailer';
+import { readSettings, type Environment } from '../settings';
+
+const SHUTDOWN_GRACE_MS = 20_000;
+
+function closeOnSignal(server: RunningServer): void {
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+    if (err) console.error(err.stack);
+    await server.close();
+  });
+}
+
+export async function serve(environment: Environment): Promise<void> {
+  const settings = readSettings(environment);
+  const database = await openDatabase(settings);
+  const server = await startServer({ settings, database, clock: Date, mailer: mailerFor(settings), webDir: builtFile('web') });
+  closeOnSignal(server);
+  console.log(`Local Merchant Delivery: ${server.context.publicUrl()}/app/`);
+  console.log(`Listening on ${server.url}, with data in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
+  if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes will print here.');
+}
+
+export async function demo(environment: Environment): Promise<void> {
+  const settings = readSettings(demoEnvironment(environment));
+  const clock = new MovableClock();
+  const server = await startServer({
+    settings,
+    database: await openSqlite(),
+    clock,
+    mailer: mailerFor(settings),
+    webDir: builtFile('web'),
+    demo: demoParts(clock, builtFile('demo-page')),
+  });
+  closeOnSignal(server);
+  console.log(`Shop, rider and customer side by side: ${server.context.publicUrl()}/demo/`);
+  console.log(`The app alone: ${server.context.publicUrl()}/app/`);
+  console.log(`Sign in as ${Object.values(DEMO_EMAILS).join(', ')} or any other address, with the code ${DEMO_CODE}.`);
+  console.log(`Listening on ${server.url}. Nothing is kept once the demo stops.`);
+}

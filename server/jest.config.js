@@ -1,0 +1,1 @@
+module.exports = { displayName: 'server', transform: { '\\.ts$': '@swc/jest' } };

@@ -1,0 +1,70 @@
+// The real server in this process, for Jest, Playwright and benchmarks alike. See shop.ts for what to put in it.
+import { deepStrictEqual } from 'node:assert';
+import { errorBodySchema, ERRORS } from '@merchant-delivery/domain/errors';
+import { startServer, type RunningServer } from '../src/app';
+import { openDatabase } from '../src/db/open';
+import { openSqlite } from '../src/db/sqlite';
+import { MovableClock } from '../src/demo/clock';
+import { demoParts } from '../src/demo/demo';
+import type { Route } from '../src/http/route';
+import { mailerFor, type Mail } from '../src/mail/mailer';
+import { readSettings, type Environment } from '../src/settings';
+import { Client, type Reply } from './client';
+import { CUSTOMER_APP_KEY, type Target } from './shop';
+
+export interface TestServerOptions {
+  /** Any settings. With neither DATA_DIR nor DATABASE_URL the database is in memory; without SMTP_URL mail is only captured. */
+  env?: Environment;
+  webDir?: string;
+  /** Adds the seeded bakery, the code 000000 and the /demo routes. */
+  demo?: boolean | { pageDir: string };
+  clock?: MovableClock;
+}
+
+export interface TestServer extends RunningServer, Target {
+  /** `stop`, `resume`, `set` and `advance`. Open sockets get a `pong` at every move. */
+  clock: MovableClock;
+  mails: Mail[];
+  log: string[];
+}
+
+/** The server does not check its own answers, so every one that a test gets is held to its route's schema, field for field. */
+function checkAnswer(routes: Route[], method: string, path: string, { status, body }: Reply): void {
+  if (status >= 400 && method !== 'HEAD') return deepStrictEqual(ERRORS[errorBodySchema.parse(body).error.code].status, status);
+  const [url] = path.split('?');
+  const route = routes.find(route => route.method === method && route.url === url.replace(/[0-9a-f-]{36}/i, ':id'));
+  if (!route?.answer || Buffer.isBuffer(body)) return;
+  // Compared as JSON of one realm, since Jest's sandbox has an Object of its own.
+  deepStrictEqual(JSON.parse(JSON.stringify(body)), JSON.parse(JSON.stringify(route.answer.parse(body))));
+}
+
+export async function startTestServer({ env = {}, webDir, demo, clock = new MovableClock() }: TestServerOptions = {}): Promise<TestServer> {
+  const settings = readSettings({ PORT: '0', CUSTOMER_APP_KEY, ...env });
+  const mails: Mail[] = [];
+  const log: string[] = [];
+  const smtp = settings.SMTP_URL ? mailerFor(settings) : undefined;
+  const server = await startServer({
+    settings,
+    database: await (env.DATA_DIR || env.DATABASE_URL ? openDatabase(settings) : openSqlite()),
+    clock,
+    mailer: {
+      async send(mail) {
+        await smtp?.send(mail);
+        mails.push(mail);
+      },
+    },
+    webDir,
+    log: { write: line => void log.push(line) },
+    demo: demo ? demoParts(clock, demo === true ? undefined : demo.pageDir) : undefined,
+  });
+  const anonymous = new Client(server.url, { inspect: (...call) => checkAnswer(server.routes, ...call) });
+  return {
+    ...server,
+    clock,
+    mails,
+    log,
+    anonymous,
+    customerApp: anonymous.with({ token: settings.CUSTOMER_APP_KEY }),
+    codeFor: async email => mails.findLast(mail => mail.to === email)!.subject.slice(0, 6),
+  };
+}

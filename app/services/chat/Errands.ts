@@ -15,10 +15,6 @@ export class Errands {
 
   constructor(private readonly live: Pick<LiveSocket, 'isOnline'>) {}
 
-  get isIdle(): boolean {
-    return this.running.size === 0;
-  }
-
   run(name: string, errand: () => Promise<void>): void {
     this.waiting.set(name, errand);
     if (!this.running.has(name)) void this.work(name);

@@ -11,7 +11,6 @@ import { ThreadService } from './ThreadService';
 
 export interface ChatServices {
   viewer: ChatViewer;
-  errands: Errands;
   threads: ThreadService;
   list: ThreadListService;
   reading: ReadingService;
@@ -28,7 +27,6 @@ export function createChatServices(parts: ChannelParts, { id, role }: { id: stri
   const outbox = new OutboxService(parts, errands, threads);
   return {
     viewer,
-    errands,
     threads,
     list,
     reading,

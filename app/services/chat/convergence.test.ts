@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { startTestServer } from '../../../server/test/harness';
+import { openShop, orderAt, say } from '../../../server/test/shop';
+import { eventually } from '../../../server/test/wait';
+import { unreadTally } from '../../stores/threadStore';
+import { ChatDevice } from '../../tests/chatDevice';
+
+let server;
+beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));
+afterAll(() => server.close());
+
+const asJson = value => JSON.parse(JSON.stringify(value));
+
+/** What can happen to a shop's device. */
+const STEPS = {
+  guestWrites: (_, { guest, id }) => say(guest, id, 'From the guest'),
+  colleagueWrites: ({ shop }, { id }) => say(shop.staff, id, 'From a colleague'),
+  deviceWrites: ({ device }, { id }) => device.type(id, 'From this device'),
+  guestReads: (_, { guest, id }, seq) => guest.post(`/threads/${id}/read`, { seq }),
+  colleagueReads: ({ shop }, { id }, seq) => shop.staff.post(`/threads/${id}/read`, { seq }),
+  deviceReads: async ({ device, readers }, { id }, seq) => (readers[id] ??= await device.open(id)).see(seq),
+  deviceLeaves: ({ readers }, { id }) => {
+    readers[id]?.close();
+    delete readers[id];
+  },
+  deviceRetries: ({ device }) => device.outgoing.forEach(({ id }) => device.chat.outbox.retry(id)),
+  orderFinishes: ({ rider, assignment }) => rider.patch(`/assignments/${assignment.id}`, { status: 'delivered' }),
+  messageRepeats: ({ device }) => device.copies['message.new'].push(2),
+  receiptRepeats: ({ device }) => device.copies['message.read'].push(2),
+  reconnects: ({ device }) => device.reconnect(),
+  restarts: world => {
+    world.device.restart();
+    world.readers = {};
+  },
+};
+
+const LOSSES = {
+  messageIsLost: ({ device }) => device.copies['message.new'].push(0),
+  receiptIsLost: ({ device }) => device.copies['message.read'].push(0),
+  ackIsLost: ({ device }) => device.copies.ack.push(0),
+  isCutOff: ({ device }) => device.cutOff(),
+};
+
+const stepsFrom = names =>
+  fc.array(
+    fc.record({
+      name: fc.constantFrom(...names, 'guestWrites', 'guestWrites', 'deviceWrites', 'deviceReads'),
+      thread: fc.nat(2),
+      seq: fc.nat(8),
+      // A step that is not waited for races those after it.
+      isAwaited: fc.boolean(),
+    }),
+    { maxLength: 40, size: 'max' }
+  );
+
+async function expectFreshFetch({ device, shop, readers }) {
+  const listed = await shop.owner.all('/threads');
+  const held = Object.values(device.book.threads).filter(thread => thread.last_seq > 0);
+  const byId = threads => asJson(Object.fromEntries(threads.map(thread => [thread.id, thread])));
+  expect(byId(held)).toEqual(byId(listed));
+  expect(unreadTally(device.book.threads).total).toBe((await shop.owner.get('/threads/unread')).unread);
+
+  for (const id of Object.keys(readers)) {
+    const stored = await shop.owner.all(`/threads/${id}/messages?after=0`);
+    expect(asJson(device.chat.threads.logOf(id))).toEqual(asJson(stored));
+  }
+  for (const { id, thread_id, failure } of device.outgoing) {
+    expect(failure).not.toBeNull();
+    expect((await shop.owner.all(`/threads/${thread_id}/messages?after=0`)).map(message => message.id)).not.toContain(id);
+  }
+  return true;
+}
+
+async function play(steps, finish) {
+  const shop = await openShop(server);
+  const [delivery, other] = [await orderAt(shop, 'picked_up'), await orderAt(shop, 'new')];
+  const threads = [
+    { id: delivery.thread_id, guest: delivery.customer },
+    { id: delivery.riderThreadId, guest: delivery.rider },
+    { id: other.thread_id, guest: other.customer },
+  ];
+  const world = { ...delivery, shop, device: await new ChatDevice(shop.owner, 'owner').start().ready(), readers: {} };
+  try {
+    const racing = [];
+    for (const { name, thread, seq, isAwaited } of steps) {
+      const step = { ...STEPS, ...LOSSES }[name](world, threads[thread], seq);
+      if (isAwaited || name === 'deviceReads') await step;
+      else racing.push(step);
+    }
+    await Promise.all(racing);
+    finish(world);
+    await eventually(() => expectFreshFetch(world), 'the store to equal a fresh fetch');
+  } finally {
+    world.device.stop();
+  }
+}
+
+const RUNS = { seed: 20270106, numRuns: 40, endOnFailure: true };
+
+test('after any mix of sends, reads, repeated events, reconnects and restarts, the store equals a fresh fetch', async () => {
+  await fc.assert(
+    fc.asyncProperty(stepsFrom(Object.keys(STEPS)), steps => play(steps, () => {})),
+    RUNS
+  );
+}, 120_000);
+
+test('with events, acks and the connection lost as well, it does so after the next reconnect', async () => {
+  function heal({ device }) {
+    device.copies = {};
+    device.reconnect();
+  }
+  await fc.assert(
+    fc.asyncProperty(stepsFrom(Object.keys({ ...STEPS, ...LOSSES })), steps => play(steps, heal)),
+    RUNS
+  );
+}, 120_000);

@@ -18,6 +18,7 @@ import { DiagnosticsService } from './diagnostics/DiagnosticsService';
 import type { ChannelHost } from './live/Channel';
 import { openSocket } from './live/openSocket';
 import { ServerClock } from './live/ServerClock';
+import { forgetPhotosOfAllBut } from './photos/photoShelf';
 import { PreferenceService } from './preferences/PreferenceService';
 import { LocalPushService } from './push/LocalPushService';
 import type { PushService } from './push/PushService';
@@ -52,7 +53,7 @@ export function createDevice(): Device {
     vault: keychain,
     storage: deviceStorage,
     clock,
-    forgetAllBut: membershipIds => memberCaches.clear(membershipIds),
+    forgetAllBut: membershipIds => Promise.all([memberCaches.clear(membershipIds), forgetPhotosOfAllBut(membershipIds)]),
   });
 
   speakLanguage(null);

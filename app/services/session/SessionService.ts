@@ -16,7 +16,7 @@ interface SessionParts {
   storage: LocalRepository;
   clock: ServerClock;
   /** Wipes what the device holds for any membership but these. */
-  forgetAllBut: (membershipIds: string[]) => Promise<void>;
+  forgetAllBut: (membershipIds: string[]) => Promise<unknown>;
 }
 
 /** Who is signed in, and which of their memberships is in use. */

@@ -1,0 +1,16 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Scope = Pick<Page, 'getByRole' | 'getByText'>;
+
+export const button = (scope: Scope, name: string | RegExp): Locator => scope.getByRole('button', { name, exact: true });
+export const field = (scope: Scope, name: string): Locator => scope.getByRole('textbox', { name, exact: true });
+
+/** A tab of the tab bar or of a screen, whatever its count. */
+export const tab = (scope: Scope, name: string): Locator => scope.getByRole('tab', { name: new RegExp(`^${name}(, \\d+)?$`) });
+
+export const ticket = (scope: Scope, number: number): Locator => button(scope, new RegExp(`^Order #${number},`));
+
+/** Text on the screen in front: those behind it stay in the page. */
+export const shown = (scope: Scope, text: string | RegExp): Locator => scope.getByText(text).filter({ visible: true });
+
+export const offlineBanner = (scope: Scope): Locator => scope.getByRole('status').filter({ hasText: 'Offline.' });

@@ -20,7 +20,7 @@ const APP_LAYERS = [
   ['stores', 'repositories'],
   ['utils', 'locales'],
 ];
-const SERVER_LAYERS = [['cli.ts'], ['app.ts', 'demo'], ['features'], ['db', 'live', 'mail']];
+const SERVER_LAYERS = [['cli.ts', 'cli'], ['app.ts', 'demo'], ['features'], ['db', 'live', 'mail']];
 const FEATURES = [['accounts'], ['members'], ['deliveries'], ['orders'], ['threads', 'catalog', 'promotions', 'business']];
 
 const forbid = (target, from, message) => ({ target, from, message, except: from === 'app/navigation' ? ['./types.ts'] : [] });
@@ -95,7 +95,7 @@ export default defineConfig(
   },
   { files: ['app/services/**'], rules: refuseImports('^react(-dom|-i18next)?(/|$)', 'Services hold the logic, and import no React.') },
   { files: ['domain/**'], rules: refuseImports('^node:', 'The domain does no I/O.') },
-  { files: ['scripts/**', 'bench/**', 'docs/**', 'server/src/cli.ts', 'server/src/{cli,commands}/**'], rules: { 'no-console': 'off' } },
+  { files: ['scripts/**', 'bench/**', 'docs/**', 'server/src/cli.ts', 'server/src/cli/**'], rules: { 'no-console': 'off' } },
   {
     files: TESTS,
     languageOptions: { globals: globals.jest },

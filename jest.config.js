@@ -1,10 +1,6 @@
-const { existsSync } = require('node:fs');
+const inNode = (displayName, folder) => ({ displayName, rootDir: `<rootDir>/${folder}`, transform: { '\\.ts$': '@swc/jest' } });
 
 module.exports = {
   testTimeout: 30_000,
-  projects: [
-    { displayName: 'domain', rootDir: '<rootDir>/domain', transform: { '\\.ts$': '@swc/jest' } },
-    ...(existsSync(`${__dirname}/server/jest.config.js`) ? ['<rootDir>/server'] : []),
-    ...require('./app/jest.config').projects,
-  ],
+  projects: [inNode('domain', 'domain'), '<rootDir>/server', ...require('./app/jest.config').projects, inNode('package', 'scripts')],
 };

@@ -2,7 +2,7 @@ import { startTestServer } from '../../../server/test/harness';
 import { openShop, placeOrder, say } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { unreadTally } from '../../stores/threadStore';
-import { ChatDevice } from '../../tests/chatDevice';
+import { ChatDevice } from '../../tests/ChatDevice';
 
 let server, shop, order, threadId, device;
 beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));

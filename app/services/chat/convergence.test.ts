@@ -3,7 +3,7 @@ import { startTestServer } from '../../../server/test/harness';
 import { openShop, orderAt, say } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { unreadTally } from '../../stores/threadStore';
-import { ChatDevice } from '../../tests/chatDevice';
+import { ChatDevice } from '../../tests/ChatDevice';
 
 let server;
 beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));

@@ -1,7 +1,6 @@
 // The app's chat services on a real socket whose frames a test can lose or repeat.
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { eventually } from '../../server/test/wait';
 import { LocalRepository } from '../repositories/LocalRepository';
 import { createChatServices } from '../services/chat/createChatServices';
 import { Channel } from '../services/live/Channel';
@@ -56,9 +55,9 @@ export class ChatDevice {
     return this.chat.outbox.store.getState().outgoing;
   }
 
-  async ready() {
-    await eventually(() => this.live.isOnline && this.book.load === 'fresh');
-    return this;
+  /** Resolves once the list has been fetched after a start. */
+  ready() {
+    return new Promise(resolve => this.chat.threads.store.subscribe(({ load }) => load === 'fresh' && resolve(this)));
   }
 
   cutOff() {

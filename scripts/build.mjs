@@ -19,7 +19,9 @@ async function bundleServer(folder) {
     format: 'esm',
     external: Object.keys(dependencies),
     // The CommonJS packages in the bundle `require` Node's own modules.
-    banner: { js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);" },
+    banner: {
+      js: "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url), __dirname = import.meta.dirname;",
+    },
     logLevel: 'silent',
   });
   await writeFile(join(folder, 'package.json'), '{ "type": "module" }\n');

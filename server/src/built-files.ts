@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 
 /** The path of something that `npm run build` made. This file and the bundle, dist/server/cli.js, both lie two folders deep. */
-export const builtFile = (name: string): string => fileURLToPath(new URL(`../../dist/${name}`, import.meta.url));
+export const builtFile = (name: string): string => join(__dirname, '../../dist', name);

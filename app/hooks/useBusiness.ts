@@ -1,30 +1,31 @@
-import type { Business, Checklist } from '@merchant-delivery/domain/business';
+import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
+import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Amount } from '@merchant-delivery/domain/money';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../contexts/ServicesContext';
-import { tolerate } from '../utils/failure';
-import { useIsOffline } from './useConnection';
 import { useFormats } from './useFormats';
+import { useReplica, type Watched } from './useReplica';
 
-export const useBusiness = (): Business | null => useStore(useWorkspace().business.store, state => state.business);
+export const useBusiness = (): Business | null => useStore(useWorkspace().business.profile.store, state => state.value);
+
+export const useIsOwner = (): boolean => useWorkspace().membership.role === 'owner';
 
 /** Formats an amount in the business's currency. */
 export function useMoney(): (amount: Amount) => string {
-  const currency = useStore(useWorkspace().business.store, state => state.business?.currency);
+  const currency = useBusiness()?.currency;
   const formats = useFormats();
   return useCallback(amount => formats.money(amount, currency), [formats, currency]);
 }
 
-/** Fetched again whenever the screen returns, so that a step ticks itself off. */
-export function useChecklist(): Checklist | null {
+export const useChecklist = (): Checklist | null => useReplica(useWorkspace().business.checklist).value;
+
+export function useBusinessProfile(): Watched<Business> & { change: (change: BusinessChange) => Promise<void> } {
   const { business } = useWorkspace();
-  const isOffline = useIsOffline();
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOffline) business.refreshChecklist().catch(tolerate);
-    }, [business, isOffline])
-  );
-  return useStore(business.store, state => state.checklist);
+  return { ...useReplica(business.profile), change: change => business.change(change) };
+}
+
+export function useOpeningHours(): Watched<{ items: OpeningWindow[] }> & { save: (hours: { items: OpeningWindow[] }) => Promise<void> } {
+  const { business } = useWorkspace();
+  return { ...useReplica(business.hours), save: hours => business.setHours(hours) };
 }

@@ -1,6 +1,46 @@
-import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { EmptyNote } from '../components/EmptyNote';
+import { GlyphButton } from '../components/GlyphButton';
+import { SearchField } from '../components/SearchField';
+import { useCatalog } from '../hooks/useCatalog';
+import { size, space } from '../utils/theme';
+import { ProductList } from './catalog/ProductList';
+import { Loaded } from './shop/Loaded';
 
 export default function CatalogScreen(): ReactElement {
-  return <Page />;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [query, setQuery] = useState('');
+  const data = useCatalog();
+  const empty = data.value?.products.length ? (
+    <EmptyNote icon="search-off" title={t('catalog.noMatch')} hint={t('catalog.noMatchHint')} />
+  ) : (
+    <EmptyNote icon="storefront" title={t('catalog.empty')} hint={t('catalog.emptyHint')} />
+  );
+
+  return (
+    <View style={styles.column}>
+      <View style={styles.tools}>
+        <View style={styles.grow}>
+          <SearchField label={t('catalog.search')} value={query} onChange={setQuery} />
+        </View>
+        <GlyphButton icon="category" label={t('screens.Categories')} onPress={() => navigate('Categories')} />
+      </View>
+      <View style={styles.grow}>
+        <Loaded data={data}>{catalog => <ProductList catalog={catalog} query={query} empty={empty} />}</Loaded>
+      </View>
+      <ActionButton kind="main" icon="add" label={t('catalog.add')} onPress={() => navigate('ProductEditor')} style={styles.add} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, paddingBottom: space.sm },
+  grow: { flex: 1 },
+  add: { margin: space.md, marginTop: space.sm },
+});

@@ -1,6 +1,77 @@
-import type { ReactElement } from 'react';
+import type { Category } from '@merchant-delivery/domain/catalog';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { EmptyNote } from '../components/EmptyNote';
+import { GlyphButton } from '../components/GlyphButton';
+import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useAction } from '../hooks/useAction';
+import { useCatalog, useCategoryWrites } from '../hooks/useCatalog';
+import type { Catalog } from '../services/catalog/catalogGroups';
+import { DraftsPanel } from './catalog/DraftsPanel';
+import { ConfirmDialog } from './shop/ConfirmDialog';
+import { Loaded } from './shop/Loaded';
+import { NameDialog } from './shop/NameDialog';
+
+type Question = { about: 'add' } | { about: 'rename' | 'delete'; category: Category };
+
+function CategoryPage({ categories, products }: Catalog): ReactElement {
+  const { t } = useTranslation();
+  const { add, rename, moveUp, remove } = useCategoryWrites(categories);
+  const moving = useAction(moveUp);
+  const [question, setQuestion] = useState<Question | null>(null);
+  const close = (): void => setQuestion(null);
+
+  function rowOf(category: Category, index: number): ReactElement {
+    const { id, name } = category;
+    const buttons = (
+      <View style={styles.buttons}>
+        {index > 0 && <GlyphButton icon="arrow-upward" label={t('catalog.moveUp', { name })} onPress={() => moving.run(category)} />}
+        <GlyphButton icon="edit" label={t('editor.rename', { name })} onPress={() => setQuestion({ about: 'rename', category })} />
+        <GlyphButton icon="delete" label={t('catalog.delete', { name })} onPress={() => setQuestion({ about: 'delete', category })} />
+      </View>
+    );
+    const count = products.filter(product => product.category_id === id).length;
+    return <ListRow key={id} title={name} detail={t('catalog.products', { count })} trailing={buttons} />;
+  }
+
+  return (
+    <Page footer={<ActionButton kind="main" icon="add" label={t('catalog.newCategory')} onPress={() => setQuestion({ about: 'add' })} />}>
+      <DraftsPanel />
+      {categories.length > 0 ? (
+        <Panel isFlush>{categories.map(rowOf)}</Panel>
+      ) : (
+        <EmptyNote icon="category" title={t('catalog.noCategories')} hint={t('catalog.noCategoriesHint')} />
+      )}
+      {question?.about === 'add' && <NameDialog title={t('catalog.newCategory')} onSave={add} onClose={close} />}
+      {question?.about === 'rename' && (
+        <NameDialog
+          title={t('editor.rename', { name: question.category.name })}
+          name={question.category.name}
+          onSave={name => rename(question.category, name)}
+          onClose={close}
+        />
+      )}
+      {question?.about === 'delete' && (
+        <ConfirmDialog
+          title={t('editor.deleteQuestion', { name: question.category.name })}
+          text={t('catalog.deleteCategoryWarning')}
+          confirm={{ label: t('common.delete') }}
+          onConfirm={() => remove(question.category)}
+          onClose={close}
+        />
+      )}
+    </Page>
+  );
+}
 
 export default function CategoriesScreen(): ReactElement {
-  return <Page />;
+  return <Loaded data={useCatalog()}>{catalog => <CategoryPage {...catalog} />}</Loaded>;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row' },
+});

@@ -1,6 +1,55 @@
+import { businessDraftSchema, type Business, type BusinessChange } from '@merchant-delivery/domain/business';
+import type { Point } from '@merchant-delivery/domain/fields';
 import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../components/FormField';
+import { MutedText } from '../components/MutedText';
+import { Panel } from '../components/Panel';
+import { useBusinessProfile } from '../hooks/useBusiness';
+import { useEditor } from '../hooks/useEditor';
+import { failedWith, WordedFailure } from '../utils/failure';
+import { ContactFields } from './onboarding/ContactFields';
+import { PinPicker } from './onboarding/PinPicker';
+import { EditorPage } from './shop/EditorPage';
+import { Loaded } from './shop/Loaded';
+
+const contactSchema = businessDraftSchema.omit({ id: true, display_name: true });
+const CODE_INPUT = { autoCorrect: false, autoCapitalize: 'none' } as const;
+
+function ContactForm({ business, change }: { business: Business; change: (change: BusinessChange) => Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor(contactSchema, business, (_fields, changed) =>
+    change(changed).catch((error: unknown) => {
+      // Only the server knows the time zones.
+      throw failedWith(error, 'invalid') && error.fields.timezone ? new WordedFailure(t('faults.not_time_zone')) : error;
+    })
+  );
+  const { control, watch, setValue } = editor.form;
+  const [lat, lng] = watch(['lat', 'lng']);
+
+  function movePin(pin: Point): void {
+    setValue('lat', pin.lat, { shouldDirty: true });
+    setValue('lng', pin.lng, { shouldDirty: true });
+  }
+
+  return (
+    <EditorPage editor={editor}>
+      <Panel>
+        <ContactFields control={control} />
+      </Panel>
+      <Panel title={t('place.title')}>
+        <MutedText>{t('profile.pinHint')}</MutedText>
+        <PinPicker pin={{ lat, lng }} onMove={movePin} />
+      </Panel>
+      <Panel>
+        <FormField control={control} name="timezone" label={t('profile.timeZone')} hint={t('profile.timeZoneHint')} {...CODE_INPUT} />
+        <FormField control={control} name="currency" label={t('place.currency')} hint={t('profile.currencyHint')} {...CODE_INPUT} />
+      </Panel>
+    </EditorPage>
+  );
+}
 
 export default function ContactEditorScreen(): ReactElement {
-  return <Page />;
+  const profile = useBusinessProfile();
+  return <Loaded data={profile}>{business => <ContactForm business={business} change={profile.change} />}</Loaded>;
 }

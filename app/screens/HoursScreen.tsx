@@ -1,6 +1,36 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useIsOwner, useOpeningHours } from '../hooks/useBusiness';
+import { useFormats } from '../hooks/useFormats';
+import { MONDAY_TO_SUNDAY } from '../utils/wallClock';
+import { HoursForm } from './hours/HoursForm';
+import { Loaded } from './shop/Loaded';
 
 export default function HoursScreen(): ReactElement {
-  return <Page />;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const hours = useOpeningHours();
+  const isOwner = useIsOwner();
+
+  return (
+    <Loaded data={hours}>
+      {({ items }) =>
+        isOwner ? (
+          <HoursForm windows={items} save={hours.save} />
+        ) : (
+          <Page>
+            <Panel isFlush>
+              {MONDAY_TO_SUNDAY.map(weekday => {
+                const spans = items.filter(window => window.weekday === weekday).map(({ open, close }) => `${open}–${close}`);
+                return <ListRow key={weekday} title={formats.weekday(weekday)} detail={spans.join(', ') || t('hours.closed')} />;
+              })}
+            </Panel>
+          </Page>
+        )
+      }
+    </Loaded>
+  );
 }

@@ -1,6 +1,78 @@
+import { PROMOTION_KINDS, type Promotion } from '@merchant-delivery/domain/promotions';
 import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../components/ChoiceChips';
+import { FormField } from '../components/FormField';
+import { Panel } from '../components/Panel';
+import { SwitchRow } from '../components/SwitchRow';
+import { useEditor } from '../hooks/useEditor';
+import { usePromotions, usePromotionWrites } from '../hooks/usePromotions';
+import { useOpenedRecord } from '../hooks/useReplica';
+import { useNowUntil } from '../hooks/useServerTime';
+import type { ScreenProps } from '../navigation/types';
+import { PeriodPanel } from './promotions/PeriodPanel';
+import { blankPromotionForm, promotionFormOf, promotionFormSchema } from './promotions/promotionForm';
+import { AmountField } from './shop/AmountField';
+import { EditorPage } from './shop/EditorPage';
+import { Loaded } from './shop/Loaded';
 
-export default function PromotionEditorScreen(): ReactElement {
-  return <Page />;
+function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNowUntil(null);
+  const { save, remove } = usePromotionWrites(promotion);
+  const editor = useEditor(promotionFormSchema, promotion ? promotionFormOf(promotion) : blankPromotionForm(now), save);
+  const { control, formState } = editor.form;
+  const { field: kind } = useController({ control, name: 'kind' });
+  const { field: active } = useController({ control, name: 'active' });
+  const periodFault = formState.errors.ends_at?.message ?? formState.errors.ends_at?.root?.message;
+
+  return (
+    <EditorPage
+      editor={{ ...editor, failure: periodFault ? t('promotions.endsBeforeStart') : editor.failure }}
+      removal={promotion && { name: promotion.title, warning: t('promotions.deleteWarning'), remove }}
+    >
+      <Panel>
+        <FormField control={control} name="title" label={t('promotions.title')} />
+        <ChoiceChips
+          label={t('promotions.kind')}
+          choices={PROMOTION_KINDS.map(value => ({ value, label: t(`promotions.kinds.${value}`) }))}
+          selected={kind.value}
+          onSelect={kind.onChange}
+        />
+        {kind.value !== 'free_delivery' && (
+          <AmountField control={control} name="value" label={t('orders.discount')} unit={kind.value === 'percent' ? '%' : undefined} />
+        )}
+        <AmountField control={control} name="min_order" label={t('editor.minOrder')} hint={t('editor.minOrderHint')} />
+      </Panel>
+      <PeriodPanel control={control} />
+      <Panel>
+        <FormField
+          control={control}
+          name="code"
+          label={t('promotions.code')}
+          hint={t('promotions.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FormField
+          control={control}
+          name="max_uses"
+          label={t('promotions.maxUses')}
+          hint={t('promotions.maxUsesHint')}
+          inputMode="numeric"
+        />
+      </Panel>
+      <Panel isFlush>
+        <SwitchRow title={t('promotions.switchedOn')} isOn={active.value} onChange={active.onChange} />
+      </Panel>
+    </EditorPage>
+  );
+}
+
+export default function PromotionEditorScreen({ route }: ScreenProps<'PromotionEditor'>): ReactElement {
+  const promotionId = route.params?.promotionId;
+  const opened = useOpenedRecord(usePromotions(), promotionId);
+  if (!promotionId) return <PromotionFields promotion={null} />;
+  return <Loaded data={opened}>{promotion => <PromotionFields promotion={promotion} />}</Loaded>;
 }

@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
+import { reportRangeSchema, type ReportRange } from '@merchant-delivery/domain/reports';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyNote } from '../components/EmptyNote';
+import { MutedText } from '../components/MutedText';
+import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
+import { SegmentTabs } from '../components/SegmentTabs';
+import { useBusiness } from '../hooks/useBusiness';
+import { useFormats } from '../hooks/useFormats';
+import { useReport } from '../hooks/useReport';
+import { wordFault } from '../hooks/useSchemaForm';
+import { useNowUntil } from '../hooks/useServerTime';
+import { noonOf, wallClockAt } from '../utils/wallClock';
+import { FigureCards } from './reports/FigureCards';
+import { OrdersChart } from './reports/OrdersChart';
+import { PeakHours } from './reports/PeakHours';
+import { TopProducts } from './reports/TopProducts';
+import { DateField } from './shop/DateField';
+import { FieldRow } from './shop/FieldRow';
+import { Loaded } from './shop/Loaded';
+
+const PRESET_DAYS = { today: 1, week: 7, month: 30 };
+const CHOICES = ['today', 'week', 'month', 'custom'] as const;
+
+function ReportBody({ period }: { period: number | ReportRange }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const zone = useBusiness()?.timezone;
+  const captionOf = ({ from, to }: ReportRange): string =>
+    `${[...new Set([from, to])].map(date => formats.date(noonOf(date))).join(' – ')} · ${zone}`;
+
+  return (
+    <Loaded data={useReport(period)}>
+      {({ range, report }) => (
+        <>
+          <MutedText>{captionOf(range)}</MutedText>
+          {report.orders === 0 ? (
+            <EmptyNote icon="bar-chart" title={t('reports.empty')} hint={t('reports.emptyHint')} />
+          ) : (
+            <>
+              <FigureCards report={report} />
+              <OrdersChart days={report.per_day} />
+              <TopProducts products={report.top_products} />
+              <PeakHours heatmap={report.heatmap} />
+            </>
+          )}
+        </>
+      )}
+    </Loaded>
+  );
+}
 
 export default function ReportsScreen(): ReactElement {
-  return <Page />;
+  const { t } = useTranslation();
+  const { date } = wallClockAt(useNowUntil(null));
+  const [choice, setChoice] = useState<(typeof CHOICES)[number]>('today');
+  const [custom, setCustom] = useState<ReportRange>({ from: `${date.slice(0, 8)}01`, to: date });
+  const fault = choice === 'custom' && reportRangeSchema.safeParse(custom, { error: wordFault }).error?.issues[0]?.message;
+
+  return (
+    <>
+      <SegmentTabs tabs={CHOICES.map(value => ({ value, label: t(`reports.ranges.${value}`) }))} selected={choice} onSelect={setChoice} />
+      <Page>
+        {choice === 'custom' && (
+          <FieldRow>
+            <DateField label={t('reports.from')} date={custom.from} onPick={from => setCustom({ ...custom, from })} />
+            <DateField label={t('reports.to')} date={custom.to} onPick={to => setCustom({ ...custom, to })} />
+          </FieldRow>
+        )}
+        {fault ? (
+          <Notice tone="danger" text={t('reports.badEnd', { fault })} />
+        ) : (
+          <ReportBody period={choice === 'custom' ? custom : PRESET_DAYS[choice]} />
+        )}
+      </Page>
+    </>
+  );
 }

@@ -1,6 +1,31 @@
+import { ROLES } from '@merchant-delivery/domain/members';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Page } from '../components/Page';
+import { Panel } from '../components/Panel';
+import { useIsOwner } from '../hooks/useBusiness';
+import { useMembers } from '../hooks/useTeam';
+import { Loaded } from './shop/Loaded';
+import { InvitesPanel } from './team/InvitesPanel';
+import { MemberRow } from './team/MemberRow';
 
 export default function TeamScreen(): ReactElement {
-  return <Page />;
+  const { t } = useTranslation();
+  const members = useMembers();
+  const isOwner = useIsOwner();
+
+  return (
+    <Page>
+      <Loaded data={members}>
+        {all => (
+          <Panel isFlush title={t('team.members')}>
+            {ROLES.flatMap(role => all.filter(member => member.role === role && member.user_id !== null)).map(member => (
+              <MemberRow key={member.id} member={member} isEditable={isOwner} />
+            ))}
+          </Panel>
+        )}
+      </Loaded>
+      {isOwner && <InvitesPanel />}
+    </Page>
+  );
 }

@@ -1,6 +1,45 @@
+import { polygonOf, zoneFieldsSchema, type Zone } from '@merchant-delivery/domain/zones';
 import type { ReactElement } from 'react';
-import { Page } from '../components/Page';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../components/FormField';
+import { Panel } from '../components/Panel';
+import { useEditor } from '../hooks/useEditor';
+import { useOpenedRecord } from '../hooks/useReplica';
+import { useZones, useZoneWrites } from '../hooks/useZones';
+import type { ScreenProps } from '../navigation/types';
+import { AmountField } from './shop/AmountField';
+import { EditorPage } from './shop/EditorPage';
+import { Loaded } from './shop/Loaded';
+import { OutlineField } from './zones/OutlineField';
 
-export default function ZoneEditorScreen(): ReactElement {
-  return <Page />;
+const BLANK_ZONE = { name: '', polygon: polygonOf([]), fee: '', min_order: '0' };
+
+function ZoneForm({ zone, zones }: { zone: Zone | null; zones: Zone[] | null }): ReactElement {
+  const { t } = useTranslation();
+  const { save, remove } = useZoneWrites(zone);
+  const editor = useEditor(zoneFieldsSchema, zone ?? BLANK_ZONE, save);
+  const { control } = editor.form;
+  const { field: outline, fieldState } = useController({ control, name: 'polygon' });
+  // The map may be scrolled out of sight, so its fault is shown beside Save.
+  const failure = fieldState.error ? t('zones.badOutline', { fault: fieldState.error.message }) : editor.failure;
+
+  return (
+    <EditorPage editor={{ ...editor, failure }} removal={zone && { name: zone.name, warning: t('zones.deleteWarning'), remove }}>
+      <OutlineField polygon={outline.value} otherZones={(zones ?? []).filter(({ id }) => id !== zone?.id)} onChange={outline.onChange} />
+      <Panel>
+        <FormField control={control} name="name" label={t('editor.name')} />
+        <AmountField control={control} name="fee" label={t('orders.fee')} hint={t('zones.feeHint')} />
+        <AmountField control={control} name="min_order" label={t('editor.minOrder')} hint={t('editor.minOrderHint')} />
+      </Panel>
+    </EditorPage>
+  );
+}
+
+export default function ZoneEditorScreen({ route }: ScreenProps<'ZoneEditor'>): ReactElement {
+  const zoneId = route.params?.zoneId;
+  const zones = useZones();
+  const opened = useOpenedRecord(zones, zoneId);
+  if (!zoneId) return <ZoneForm zone={null} zones={zones.value} />;
+  return <Loaded data={opened}>{zone => <ZoneForm zone={zone} zones={zones.value} />}</Loaded>;
 }

@@ -34,7 +34,7 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const board = new OrderBoardService(parts, orders);
   const chat = createChatServices(parts, membership);
   const delivery = createDeliveryServices(parts, membership, orders);
-  const shop = createShopServices(parts, membership, business, session);
+  const shop = createShopServices(parts, membership, session, delivery.photos);
   const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders)];
 
   const run = (): (() => void) => channel.run([business, orders, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);

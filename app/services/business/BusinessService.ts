@@ -1,30 +1,33 @@
 import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
-import { mirror } from '../../repositories/mirror';
-import { createBusinessStore, type BusinessState } from '../../stores/businessStore';
-import { tolerate } from '../../utils/failure';
-import type { ChannelParts, LiveService } from '../live/Channel';
+import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import type { LiveService } from '../live/Channel';
+import { Replica, type ReplicaParts } from '../shop/Replica';
+
+type WeeklyHours = { items: OpeningWindow[] };
 
 export class BusinessService implements LiveService {
-  readonly store = createBusinessStore();
+  readonly profile: Replica<Business>;
+  readonly hours: Replica<WeeklyHours>;
+  readonly checklist: Replica<Checklist>;
 
-  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>) {}
+  constructor(private readonly parts: ReplicaParts) {
+    const { api } = parts;
+    this.profile = new Replica(parts, { key: 'business', fetch: () => api.get('/business'), isKeptFresh: true });
+    this.hours = new Replica(parts, { key: 'hours', fetch: () => api.get('/hours') });
+    this.checklist = new Replica(parts, { key: 'checklist', fetch: () => api.get('/business/checklist') });
+  }
 
   async start(): Promise<void> {
-    const { live, cache } = this.parts;
-    this.store.setState((await cache.read<BusinessState>('business')) ?? {});
-    mirror(this.store, cache, 'business', state => state);
-    live.on('resync', () => void this.refresh().catch(tolerate));
-  }
-
-  async refresh(): Promise<void> {
-    this.store.setState({ business: await this.parts.api.get<Business>('/business') });
-  }
-
-  async refreshChecklist(): Promise<void> {
-    this.store.setState({ checklist: await this.parts.api.get<Checklist>('/business/checklist') });
+    await Promise.all([this.profile.start(), this.hours.start(), this.checklist.start()]);
   }
 
   async change(change: BusinessChange): Promise<void> {
-    this.store.setState({ business: await this.parts.api.patch<Business>('/business', change) });
+    const business = await this.parts.api.patch<Business>('/business', change);
+    this.profile.update(() => business);
+  }
+
+  async setHours(hours: WeeklyHours): Promise<void> {
+    const stored = await this.parts.api.put<WeeklyHours>('/hours', hours);
+    this.hours.update(() => stored);
   }
 }

@@ -1,17 +1,34 @@
 import type { Membership } from '@merchant-delivery/domain/members';
-import type { BusinessService } from '../business/BusinessService';
-import type { SessionService } from '../session/SessionService';
+import type { Promotion } from '@merchant-delivery/domain/promotions';
+import type { Zone } from '@merchant-delivery/domain/zones';
+import { CatalogService } from '../catalog/CatalogService';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import type { PhotoService } from '../photos/PhotoService';
+import { ReportService } from '../reports/ReportService';
+import type { SessionService } from '../session/SessionService';
+import { TeamService } from '../team/TeamService';
+import { RecordList } from './RecordList';
 
 export interface ShopServices {
+  catalog: CatalogService;
+  zones: RecordList<Zone>;
+  promotions: RecordList<Promotion>;
+  team: TeamService;
+  reports: ReportService;
   running: LiveService[];
 }
 
 export function createShopServices(
-  _parts: ChannelParts,
-  _membership: Pick<Membership, 'id' | 'role'>,
-  _business: BusinessService,
-  _session: SessionService
+  parts: ChannelParts,
+  { role }: Pick<Membership, 'role'>,
+  session: SessionService,
+  photos: PhotoService
 ): ShopServices {
-  return { running: [] };
+  const stored = {
+    catalog: new CatalogService(parts, photos),
+    zones: new RecordList<Zone>(parts, 'zones'),
+    promotions: new RecordList<Promotion>(parts, 'promotions'),
+    team: new TeamService(parts, session),
+  };
+  return { ...stored, reports: new ReportService(parts), running: role === 'rider' ? [] : Object.values(stored) };
 }

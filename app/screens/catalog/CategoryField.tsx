@@ -1,0 +1,31 @@
+import type { Category } from '@merchant-delivery/domain/catalog';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Panel } from '../../components/Panel';
+import { useCategoryWrites } from '../../hooks/useCatalog';
+import { NameDialog } from '../shop/NameDialog';
+
+interface CategoryFieldProps {
+  categories: Category[];
+  selected: string | null;
+  onSelect: (categoryId: string | null) => void;
+}
+
+export function CategoryField({ categories, selected, onSelect }: CategoryFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { add } = useCategoryWrites(categories);
+  const [isAdding, setIsAdding] = useState(false);
+  const choices = [...categories.map(({ id, name }) => ({ value: id, label: name })), { value: null, label: t('catalog.noCategory') }];
+
+  return (
+    <Panel title={t('catalog.category')}>
+      <ChoiceChips label={t('catalog.category')} choices={choices} selected={selected} onSelect={onSelect} />
+      <ActionButton kind="plain" icon="add" label={t('catalog.newCategory')} onPress={() => setIsAdding(true)} />
+      {isAdding && (
+        <NameDialog title={t('catalog.newCategory')} onSave={name => add(name).then(onSelect)} onClose={() => setIsAdding(false)} />
+      )}
+    </Panel>
+  );
+}

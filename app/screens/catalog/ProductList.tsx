@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useWaitingDrafts } from '../../hooks/useCatalog';
+import { groupCatalog, type Catalog } from '../../services/catalog/catalogGroups';
+import { space } from '../../utils/theme';
+import { DraftsPanel } from './DraftsPanel';
+import { ProductRow, type ProductRowProps } from './ProductRow';
+
+const NO_ANCHOR = { disabled: true };
+
+type Line = { key: string } & ({ heading: string } | { row: Omit<ProductRowProps, 'isDraft'> });
+
+export function ProductList({ catalog, query, empty }: { catalog: Catalog; query: string; empty: ReactElement }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { drafts } = useWaitingDrafts();
+  const lines = useMemo(
+    () =>
+      groupCatalog(catalog, query, i18n.language).flatMap(({ category, products }): Line[] => [
+        { key: category?.id ?? 'none', heading: category?.name ?? t('catalog.noCategory') },
+        ...products.map((product, index) => ({
+          key: product.id,
+          row: { product, isFirst: index === 0, isLast: index === products.length - 1 },
+        })),
+      ]),
+    [catalog, query, i18n.language, t]
+  );
+
+  return (
+    <FlashList
+      data={lines}
+      keyExtractor={line => line.key}
+      getItemType={line => ('heading' in line ? 'heading' : 'row')}
+      renderItem={({ item }) =>
+        'heading' in item ? (
+          <Text variant="titleMedium" role="heading" aria-level={2} style={styles.heading}>
+            {item.heading}
+          </Text>
+        ) : (
+          <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
+        )
+      }
+      maintainVisibleContentPosition={NO_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={DraftsPanel}
+      ListEmptyComponent={empty}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.md, paddingBottom: space.md },
+  heading: { padding: space.sm, paddingTop: space.md },
+});

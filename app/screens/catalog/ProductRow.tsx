@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { MutedText } from '../../components/MutedText';
+import { StatusPill } from '../../components/StatusPill';
+import { useMoney } from '../../hooks/useBusiness';
+import { useProductWrites } from '../../hooks/useCatalog';
+import { usePalette } from '../../hooks/usePalette';
+import { useToast } from '../../hooks/useToast';
+import type { EditedProduct } from '../../services/catalog/catalogDrafts';
+import { failureText } from '../../utils/failure';
+import { radius, size, space } from '../../utils/theme';
+import { SwitchButton } from '../shop/SwitchButton';
+import { ProductPicture } from './ProductPicture';
+
+export interface ProductRowProps {
+  product: EditedProduct;
+  isDraft: boolean;
+  /** The rows of a group make one card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { surface } = usePalette();
+  const toast = useToast();
+  const { save } = useProductWrites(product);
+  const { id, name, available } = product;
+  const price = useMoney()(product.price);
+
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor: surface }]}>
+      <TouchableRipple
+        role="button"
+        aria-label={[name, price, ...(isDraft ? [t('catalog.draft')] : [])].join(', ')}
+        onPress={() => navigate('ProductEditor', { productId: id })}
+        style={styles.grow}
+      >
+        <View style={styles.face}>
+          <ProductPicture product={product} edge={size.touch} />
+          <View style={styles.grow}>
+            <Text variant="bodyLarge">{name}</Text>
+            <View style={styles.facts}>
+              <MutedText>{price}</MutedText>
+              {!available && <StatusPill tone="neutral" label={t('catalog.unavailable')} />}
+              {isDraft && <StatusPill tone="warning" label={t('catalog.draft')} />}
+            </View>
+          </View>
+        </View>
+      </TouchableRipple>
+      <SwitchButton
+        label={t('catalog.isAvailable', { name })}
+        isOn={available}
+        onChange={isOn => void save(product, { available: isOn }).catch(error => toast(failureText(error)))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md, overflow: 'hidden' },
+  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  grow: { flex: 1 },
+  face: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+});

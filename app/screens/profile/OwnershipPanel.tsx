@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useMembers, useTeam } from '../../hooks/useTeam';
+import { ConfirmDialog } from '../shop/ConfirmDialog';
+import { Loaded } from '../shop/Loaded';
+
+export function OwnershipPanel({ businessName }: { businessName: string }): ReactElement {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const members = useMembers();
+  const isOffline = useIsOffline();
+  const [question, setQuestion] = useState<'transfer' | 'delete' | null>(null);
+  const [heirId, setHeirId] = useState('');
+  const staff = (members.value ?? []).filter(member => member.role === 'staff' && member.active);
+  const choices = staff.map(({ id, display_name }) => ({ value: id, label: display_name }));
+
+  function close(): void {
+    setQuestion(null);
+    setHeirId('');
+  }
+
+  return (
+    <Panel title={t('profile.ownership')}>
+      <ActionButton icon="swap-horiz" label={t('profile.transfer')} isDisabled={isOffline} onPress={() => setQuestion('transfer')} />
+      <ActionButton kind="plain" isDestructive label={t('profile.delete')} isDisabled={isOffline} onPress={() => setQuestion('delete')} />
+      {question === 'transfer' && (
+        <ConfirmDialog
+          title={t('profile.transfer')}
+          text={t('profile.transferWarning')}
+          confirm={{ label: t('profile.transferConfirm'), isDisabled: heirId === '' }}
+          onConfirm={() => team.transferBusiness(heirId)}
+          onClose={close}
+        >
+          <Loaded data={members}>
+            {() =>
+              choices.length > 0 ? (
+                <ChoiceChips label={t('profile.newOwner')} choices={choices} selected={heirId} onSelect={setHeirId} />
+              ) : (
+                <Notice text={t('profile.noStaff')} />
+              )
+            }
+          </Loaded>
+        </ConfirmDialog>
+      )}
+      {question === 'delete' && (
+        <ConfirmDialog
+          title={t('editor.deleteQuestion', { name: businessName })}
+          text={t('profile.deleteWarning')}
+          confirm={{ label: t('common.delete') }}
+          onConfirm={() => team.deleteBusiness()}
+          onClose={close}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useIsOffline } from '../../hooks/useConnection';
+import type { Editor } from '../../hooks/useEditor';
+import { ConfirmDialog } from './ConfirmDialog';
+
+type EditorPageProps = PropsWithChildren<{
+  editor: Editor;
+  isSaveDisabled?: boolean;
+  worksOffline?: boolean;
+  /** For a record that exists: its name, what deleting it does, and the deed. */
+  removal?: { name: string; warning: string; remove: () => Promise<void> } | null;
+}>;
+
+/** A form's page: Save at its foot, Delete at its end, and a question before either input or the record is lost. */
+export function EditorPage({ editor, isSaveDisabled, worksOffline, removal, children }: EditorPageProps): ReactElement {
+  const { t } = useTranslation();
+  const isBlocked = useIsOffline() && !worksOffline;
+  const [isDeleting, setIsDeleting] = useState(false);
+  const footer = (
+    <>
+      {editor.failure !== null && <Notice tone="danger" text={editor.failure} />}
+      <ActionButton
+        kind="main"
+        label={t('common.save')}
+        isDisabled={isSaveDisabled || isBlocked}
+        isLoading={editor.isSaving}
+        onPress={editor.submit}
+      />
+    </>
+  );
+
+  return (
+    <Page footer={footer}>
+      {children}
+      {removal && (
+        <ActionButton isDestructive icon="delete" label={t('common.delete')} isDisabled={isBlocked} onPress={() => setIsDeleting(true)} />
+      )}
+      {removal && isDeleting && (
+        <ConfirmDialog
+          title={t('editor.deleteQuestion', { name: removal.name })}
+          text={removal.warning}
+          confirm={{ label: t('common.delete') }}
+          onConfirm={() => removal.remove().then(editor.guard.finish)}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      <DiscardDialog {...editor.guard} />
+    </Page>
+  );
+}

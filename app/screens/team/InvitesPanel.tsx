@@ -1,0 +1,61 @@
+import { inviteDraftSchema, type Invite } from '@merchant-delivery/domain/members';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { GlyphButton } from '../../components/GlyphButton';
+import { MutedText } from '../../components/MutedText';
+import { Panel } from '../../components/Panel';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useFormats } from '../../hooks/useFormats';
+import { useNow } from '../../hooks/useServerTime';
+import { useInvites, useTeam } from '../../hooks/useTeam';
+import { useToast } from '../../hooks/useToast';
+
+export function InvitesPanel(): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const toast = useToast();
+  const team = useTeam();
+  const now = useNow(MINUTE_MS);
+  const isOffline = useIsOffline();
+  const open = (useInvites().value ?? []).filter(({ used_by, expires_at }) => used_by === null && Date.parse(expires_at) > now);
+  const invite = useAction((role: Invite['role']) => team.invite(role));
+  const copy = useAction(async (code: string) => (await setStringAsync(code)) && toast(t('team.copied')));
+
+  return (
+    <Panel title={t('team.invites')}>
+      <MutedText>{t('team.invitesHint')}</MutedText>
+      {inviteDraftSchema.shape.role.options.map(role => (
+        <ActionButton
+          key={role}
+          icon="person-add"
+          label={t(`team.invite.${role}`)}
+          isDisabled={isOffline || invite.isRunning}
+          onPress={() => void invite.run(role)}
+        />
+      ))}
+      {open.map(({ code, role, expires_at }) => (
+        <View key={code} style={styles.invite}>
+          <View style={styles.texts}>
+            <Text variant="headlineSmall" selectable style={styles.code}>
+              {code}
+            </Text>
+            <MutedText>{t('team.validUntil', { role: t(`roles.${role}`), time: formats.dateTime(expires_at) })}</MutedText>
+          </View>
+          <GlyphButton icon="content-copy" label={t('team.copy', { code })} onPress={() => void copy.run(code)} />
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  invite: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+  code: { fontWeight: '600', letterSpacing: 3 },
+});

@@ -1,0 +1,59 @@
+import type { Membership } from '@merchant-delivery/domain/members';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GlyphButton } from '../../components/GlyphButton';
+import { ListRow } from '../../components/ListRow';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useTeam } from '../../hooks/useTeam';
+import { ConfirmDialog } from '../shop/ConfirmDialog';
+import { FieldRow } from '../shop/FieldRow';
+import { NameDialog } from '../shop/NameDialog';
+import { SwitchButton } from '../shop/SwitchButton';
+
+export function MemberRow({ member, isEditable }: { member: Membership; isEditable: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const isOffline = useIsOffline();
+  const [question, setQuestion] = useState<'rename' | 'deactivate' | null>(null);
+  const { id, role, active, display_name: name } = member;
+  const reactivate = useAction(() => team.members.change(id, { active: true }));
+  const close = (): void => setQuestion(null);
+
+  const controls = (
+    <FieldRow>
+      {role !== 'owner' && (
+        <SwitchButton
+          label={t('team.active', { name })}
+          isOn={active}
+          isDisabled={isOffline || reactivate.isRunning}
+          onChange={isOn => (isOn ? void reactivate.run() : setQuestion('deactivate'))}
+        />
+      )}
+      <GlyphButton icon="edit" label={t('editor.rename', { name })} isDisabled={isOffline} onPress={() => setQuestion('rename')} />
+    </FieldRow>
+  );
+
+  return (
+    <>
+      <ListRow
+        icon={role === 'rider' ? 'delivery-dining' : 'person'}
+        title={name}
+        detail={active ? t(`roles.${role}`) : `${t(`roles.${role}`)} · ${t('team.inactive')}`}
+        trailing={isEditable ? controls : undefined}
+      />
+      {question === 'rename' && (
+        <NameDialog title={t('editor.rename', { name })} name={name} onSave={typed => team.rename(id, typed)} onClose={close} />
+      )}
+      {question === 'deactivate' && (
+        <ConfirmDialog
+          title={t('team.deactivateQuestion', { name })}
+          text={t(role === 'rider' ? 'team.deactivateRiderWarning' : 'team.deactivateWarning')}
+          confirm={{ label: t('team.deactivate') }}
+          onConfirm={() => team.members.change(id, { active: false })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

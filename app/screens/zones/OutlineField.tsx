@@ -1,0 +1,70 @@
+import type { Point } from '@merchant-delivery/domain/fields';
+import { cornersOf, MAX_ZONE_POINTS, MIN_ZONE_POINTS, polygonOf, type Polygon, type Zone } from '@merchant-delivery/domain/zones';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { GlyphButton } from '../../components/GlyphButton';
+import { MutedText } from '../../components/MutedText';
+import { Panel } from '../../components/Panel';
+import { useToast } from '../../hooks/useToast';
+import { ZoneMap } from './ZoneMap';
+
+interface OutlineFieldProps {
+  polygon: Polygon;
+  otherZones: Zone[];
+  onChange: (polygon: Polygon) => void;
+}
+
+/** Draws a zone: a tap adds a point, a drag moves one, and Undo takes back either. */
+export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const corners = cornersOf(polygon);
+  const [focus] = useState(corners);
+  const [earlier, setEarlier] = useState<Polygon[]>([]);
+
+  function draw(next: Point[]): void {
+    if (next.length > MAX_ZONE_POINTS) return toast(t('zones.tooManyPoints', { max: MAX_ZONE_POINTS }));
+    setEarlier([polygon, ...earlier]);
+    onChange(polygonOf(next));
+  }
+
+  /** With nothing left to take back, it goes on through the points of a zone that was drawn before. */
+  function undo(): void {
+    setEarlier(earlier.slice(1));
+    onChange(earlier[0] ?? polygonOf(corners.slice(0, -1)));
+  }
+
+  return (
+    <Panel>
+      <MutedText>{t('zones.drawHint', { min: MIN_ZONE_POINTS, max: MAX_ZONE_POINTS })}</MutedText>
+      <ZoneMap
+        focus={focus}
+        areas={[...otherZones.map(zone => ({ id: zone.id, corners: cornersOf(zone.polygon), isMuted: true })), { id: 'drawn', corners }]}
+        markers={corners.map((point, index) => ({
+          id: String(index),
+          kind: 'corner',
+          point,
+          label: t('zones.point', { number: index + 1 }),
+          isDraggable: true,
+        }))}
+        onPress={point => draw([...corners, point])}
+        onMarkerDrag={(id, point) => draw(corners.map((corner, index) => (String(index) === id ? point : corner)))}
+      />
+      <View style={styles.tools}>
+        <Text variant="labelLarge" role="status" style={styles.count}>
+          {t('zones.points', { count: corners.length })}
+        </Text>
+        <ActionButton kind="plain" icon="undo" label={t('zones.undo')} isDisabled={corners.length + earlier.length === 0} onPress={undo} />
+        <GlyphButton icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw([])} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', alignItems: 'center' },
+  count: { flex: 1 },
+});

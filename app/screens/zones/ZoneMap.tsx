@@ -1,0 +1,38 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import type { MapMarker } from '../../components/map/mapProps';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useMapboxToken } from '../../hooks/useSession';
+import { radius } from '../../utils/theme';
+
+/** About two kilometres to each side. */
+const NEIGHBOURHOOD_DEGREES = 0.02;
+const SHARE_OF_SCREEN = 0.42;
+
+type ZoneMapProps = Omit<ComponentProps<typeof MapCanvas>, 'mapboxToken' | 'accessibilityLabel' | 'markers'> & { markers?: MapMarker[] };
+
+/** The shop among its zones. With nothing to focus on, it shows the shop's neighbourhood. */
+export function ZoneMap({ markers = [], focus, ...map }: ZoneMapProps): ReactElement {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const { height } = useWindowDimensions();
+  const door = business ? [{ lat: business.lat, lng: business.lng }] : [];
+  const neighbourhood = door.flatMap(({ lat, lng }) => [-1, 1].map(side => ({ lat: lat + side * NEIGHBOURHOOD_DEGREES, lng })));
+
+  return (
+    <MapCanvas
+      {...map}
+      mapboxToken={useMapboxToken()}
+      accessibilityLabel={t('place.map')}
+      markers={[...door.map((point): MapMarker => ({ id: 'store', kind: 'store', point, label: t('place.store') })), ...markers]}
+      focus={focus.length > 0 ? [...focus, ...door] : neighbourhood}
+      style={[styles.map, { height: height * SHARE_OF_SCREEN }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { borderRadius: radius.md },
+});

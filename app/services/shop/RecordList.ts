@@ -1,0 +1,49 @@
+import { failedWith } from '../../utils/failure';
+import { Replica, type ReplicaParts } from './Replica';
+
+export interface Identified {
+  id: string;
+}
+
+/** The list with that record in its old place, or at the end. */
+export const withRecord = <Item extends Identified>(items: readonly Item[], record: Item): Item[] =>
+  items.some(({ id }) => id === record.id) ? items.map(item => (item.id === record.id ? record : item)) : [...items, record];
+
+/** One of the server's lists, with its routes to add, change and remove a record. */
+export class RecordList<Item extends Identified> extends Replica<Item[]> {
+  constructor(
+    parts: ReplicaParts,
+    private readonly name: string,
+    { isKeptFresh = false } = {}
+  ) {
+    super(parts, { key: name, fetch: () => parts.api.getAll(`/${name}`), isKeptFresh });
+  }
+
+  /** Safe to repeat with the same `id`, even with other fields. */
+  async add(id: string, fields: Partial<Item>): Promise<void> {
+    try {
+      this.keep(await this.parts.api.post<Item>(`/${this.name}`, { ...fields, id }));
+    } catch (error) {
+      if (!failedWith(error, 'id_reused')) throw error;
+      // An earlier try arrived though its reply did not, and the fields were edited since.
+      await this.change(id, fields);
+    }
+  }
+
+  async change(id: string, fields: Partial<Item>): Promise<void> {
+    this.keep(await this.parts.api.patch<Item>(`/${this.name}/${id}`, fields));
+  }
+
+  async remove(id: string): Promise<void> {
+    try {
+      await this.parts.api.delete(`/${this.name}/${id}`);
+    } catch (error) {
+      if (!failedWith(error, 'not_found')) throw error;
+    }
+    this.update(items => items.filter(item => item.id !== id));
+  }
+
+  private keep(record: Item): void {
+    this.update(items => withRecord(items, record));
+  }
+}

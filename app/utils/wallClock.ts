@@ -1,0 +1,23 @@
+/** A moment as this device's calendar and clock show it: `2027-01-31` and `18:00`. */
+export interface WallClock {
+  date: string;
+  time: string;
+}
+
+const pad = (figure: number): string => String(figure).padStart(2, '0');
+
+export function wallClockAt(instant: string | number | Date): WallClock {
+  const at = new Date(instant);
+  return {
+    date: `${at.getFullYear()}-${pad(at.getMonth() + 1)}-${pad(at.getDate())}`,
+    time: `${pad(at.getHours())}:${pad(at.getMinutes())}`,
+  };
+}
+
+export const instantAt = ({ date, time }: WallClock): number => Date.parse(`${date}T${time}:00`);
+
+/** An instant that is on that date in any time zone's rules, for showing it. Clocks change at night. */
+export const noonOf = (date: string): number => instantAt({ date, time: '12:00' });
+
+/** The week as shops list it. Weekday 0 is Sunday. */
+export const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0] as const;

@@ -7,8 +7,19 @@ const [command, ...options] = process.argv.slice(2);
 
 const build = async names => (await import('./build.mjs')).build(names);
 
+/** npm passes SIGTERM to the shell that runs the script, and some shells die without passing it on. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
+}
+
 /** In this process, so that signals reach the server. It reads the same arguments. */
 async function startServer() {
+  stopWithParent();
   await build();
   await import(pathToFileURL(inProject('dist/server/cli.js')));
 }

@@ -1,3 +1,4 @@
+import './utils/schemaSetup';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';

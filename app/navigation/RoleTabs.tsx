@@ -11,7 +11,7 @@ import { useNewOrderCount } from '../hooks/useOrderBoard';
 import { usePalette } from '../hooks/usePalette';
 import { useUnreadTotal } from '../hooks/useUnread';
 import { maySee } from '../utils/screenAccess';
-import { fontSize, size, space } from '../utils/theme';
+import { fontSize, paperThemes, size, space } from '../utils/theme';
 import { screenHeader } from './ScreenHeader';
 import { TAB_SCREENS } from './screens';
 import type { TabRoutes } from './types';
@@ -64,6 +64,6 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: fontSize.xs, lineHeight: fontSize.md },
-  badge: { fontWeight: '700' },
+  label: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontSize: fontSize.xs, lineHeight: fontSize.md },
+  badge: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontWeight: '700', end: -space.sm },
 });

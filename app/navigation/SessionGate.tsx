@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 import { useDevice } from '../contexts/ServicesContext';
 import { WorkspaceProvider } from '../contexts/WorkspaceProvider';
 import { useMembership, useSession } from '../hooks/useSession';
+import { viewerKey } from '../stores/sessionStore';
 import { tolerate } from '../utils/failure';
-import { keepAppOnDevice } from '../utils/host';
+import { forgetAddress, keepAppOnDevice } from '../utils/host';
 import { maySee, type ScreenName, type Viewer } from '../utils/screenAccess';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { ViewerStack } from './ViewerStack';
@@ -24,6 +25,7 @@ async function preloadFor(viewer: Viewer): Promise<void> {
 export function SessionGate(): ReactElement | null {
   const { session: sessions, preferences } = useDevice();
   const isRestoring = useStore(sessions.store, state => state.isRestoring);
+  const key = useStore(sessions.store, viewerKey);
   const session = useSession();
   const membership = useMembership();
   const role = membership?.role;
@@ -31,6 +33,9 @@ export function SessionGate(): ReactElement | null {
   useEffect(() => {
     preferences.restore().catch(tolerate);
     sessions.restore().catch(tolerate);
+    return sessions.store.subscribe((state, before) => {
+      if (!before.isRestoring && viewerKey(state) !== viewerKey(before)) forgetAddress();
+    });
   }, [preferences, sessions]);
 
   useEffect(() => {
@@ -40,10 +45,9 @@ export function SessionGate(): ReactElement | null {
   }, [role]);
 
   if (isRestoring) return null;
-  if (!session) return <ViewerStack key="visitor" viewer="visitor" />;
-  if (!membership) return <ViewerStack key="newcomer" viewer="newcomer" />;
+  if (!session || !membership) return <ViewerStack key={key} viewer={session ? 'newcomer' : 'visitor'} />;
   return (
-    <WorkspaceProvider key={`${membership.id} ${role}`} token={session.token} membership={membership}>
+    <WorkspaceProvider key={key} token={session.token} membership={membership}>
       <ViewerStack viewer={membership.role} />
     </WorkspaceProvider>
   );

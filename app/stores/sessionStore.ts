@@ -21,3 +21,9 @@ export const createSessionStore = (): StoreApi<SessionState> =>
 
 export const membershipInUse = ({ session }: SessionState): Membership | null =>
   session?.memberships.find(membership => membership.id === session.membershipId) ?? null;
+
+/** Changes whenever the app must start afresh: at sign-in, at sign-out, and with another membership or role. */
+export function viewerKey(state: SessionState): string {
+  const membership = membershipInUse(state);
+  return [state.session?.user.id, membership?.id, membership?.role].join();
+}

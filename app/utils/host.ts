@@ -9,5 +9,8 @@ export const demoPane: string | null = null;
 /** The token of a customer's order link, when the app was opened by one. */
 export const orderLinkToken: string | null = null;
 
+/** Makes the next navigator start at its first screen, rather than at the address that the last one left. */
+export function forgetAddress(): void {}
+
 /** Keeps the app's own files on the device, so that it starts offline. A phone app has them already. */
 export async function keepAppOnDevice(): Promise<void> {}

@@ -10,6 +10,10 @@ export const orderLinkToken: string | null = window.location.pathname === ORDER_
 // Another order's link differs in its fragment alone, for which a browser loads nothing anew.
 if (orderLinkToken !== null) window.addEventListener('hashchange', () => window.location.reload());
 
+export function forgetAddress(): void {
+  window.history.replaceState(null, '', '/app/');
+}
+
 export async function keepAppOnDevice(): Promise<void> {
   // Browsers offer service workers over HTTPS and on localhost only.
   await navigator.serviceWorker?.register('/app/sw.js');

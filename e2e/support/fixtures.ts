@@ -15,7 +15,7 @@ interface Fixtures {
 }
 
 /** The browser itself logs each refused or cut request, which many tests cause on purpose. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate/;
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
 
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],

@@ -31,13 +31,13 @@ export class AlertService {
       tag,
       setTimeout(() => this.stopRinging(tag), RING_FOR_MS)
     );
-    if (this.preferences.store.getState().isSoundOn) this.speaker.ring().catch(log.warn);
+    if (this.isAudible) this.speaker.ring().catch(log.warn);
     this.notify(notice);
   }
 
   /** One soft sound. */
   chime(notice: PushNotice): void {
-    if (this.preferences.store.getState().isSoundOn) this.trySound();
+    if (this.isAudible) this.trySound();
     this.notify(notice);
   }
 
@@ -56,7 +56,7 @@ export class AlertService {
   }
 
   setSoundLocked(isSoundLocked: boolean): void {
-    this.store.setState({ isSoundLocked });
+    if (isSoundLocked !== this.store.getState().isSoundLocked) this.store.setState({ isSoundLocked });
   }
 
   async checkPermission(): Promise<void> {
@@ -65,6 +65,10 @@ export class AlertService {
 
   async askPermission(): Promise<void> {
     this.store.setState({ permission: await this.push.register() });
+  }
+
+  private get isAudible(): boolean {
+    return this.preferences.store.getState().isSoundOn && !this.store.getState().isSoundLocked;
   }
 
   private notify(notice: PushNotice): void {

@@ -1,5 +1,6 @@
 export function watchSoundLock(listener: (isLocked: boolean) => void): void {
-  listener(!navigator.userActivation?.hasBeenActive);
+  const report = (): void => listener(navigator.userActivation?.hasBeenActive === false);
+  report();
   // On `click`, not on the press: the banner that goes away would move what is under the finger.
-  window.addEventListener('click', () => setTimeout(() => listener(false)), { once: true, capture: true });
+  for (const event of ['click', 'keyup']) window.addEventListener(event, () => setTimeout(report), { capture: true });
 }

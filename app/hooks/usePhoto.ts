@@ -12,7 +12,7 @@ export interface PhotoControls extends ShownPhoto, Pick<PhotoService, 'take' | '
 }
 
 /** Takes and uploads photos, and gives the preview and upload progress of the one that the screen holds. */
-export function usePhoto(held: KeptPhoto | null | undefined): PhotoControls {
+export function usePhoto(held: Pick<KeptPhoto, 'id'> | null | undefined): PhotoControls {
   const { photos } = useWorkspace().delivery;
   const id = held?.id;
   useEffect(() => {

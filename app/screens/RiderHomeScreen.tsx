@@ -1,6 +1,60 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyNote } from '../components/EmptyNote';
+import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
+import { Pending } from '../components/Pending';
+import { usePendingProofs } from '../hooks/useProof';
+import { useRiderDay } from '../hooks/useRider';
+import { useScreenAwake } from '../hooks/useScreenAwake';
+import { releaseReasonText } from '../utils/deliveryWords';
+import { AvailabilityPanel } from './delivery/AvailabilityPanel';
+import { DayHistory } from './delivery/DayHistory';
+import { JobCard } from './delivery/JobCard';
+import { NextStepButton } from './delivery/NextStepButton';
+import { WaitingProof } from './delivery/WaitingProof';
+import { AlertNotices } from './shell/AlertNotices';
 
 export default function RiderHomeScreen(): ReactElement {
-  return <Page />;
+  const { t } = useTranslation();
+  const { openJob, history, takenAway, isAvailable, load, reload, acknowledgeRelease, answerRing } = useRiderDay();
+  const waitingProofs = usePendingProofs().filter(proof => proof.assignmentId !== openJob?.id);
+  useScreenAwake(isAvailable || openJob !== undefined);
+
+  if (load === 'loading' || load === 'failed') return <Pending failure={load === 'failed'} onRetry={reload} />;
+  return (
+    // Any touch answers the ring, so that it needs no button of its own.
+    <View style={styles.screen} onTouchStart={answerRing} onPointerDown={answerRing}>
+      <AlertNotices />
+      <Page footer={openJob && <NextStepButton key={openJob.id} job={openJob} />}>
+        <AvailabilityPanel isAvailable={isAvailable} isDelivering={openJob !== undefined} />
+        {takenAway && (
+          <Notice
+            tone="warning"
+            icon="undo"
+            text={`${t('rider.takenAway', { number: takenAway.order.number })}\n${releaseReasonText(takenAway)}`}
+            action={{ label: t('rider.gotIt'), onPress: acknowledgeRelease }}
+          />
+        )}
+        {waitingProofs.map(proof => (
+          <WaitingProof key={proof.assignmentId} proof={proof} />
+        ))}
+        {openJob ? (
+          <JobCard key={openJob.id} job={openJob} />
+        ) : (
+          <EmptyNote
+            icon="delivery-dining"
+            title={t(isAvailable ? 'rider.waiting' : 'rider.resting')}
+            hint={t(isAvailable ? 'rider.waitingHint' : 'rider.restingHint')}
+          />
+        )}
+        {history.length > 0 && <DayHistory jobs={history} />}
+      </Page>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

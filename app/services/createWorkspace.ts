@@ -33,7 +33,7 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const orders = new OrderService(parts);
   const board = new OrderBoardService(parts, orders);
   const chat = createChatServices(parts, membership);
-  const delivery = createDeliveryServices(parts, membership, orders);
+  const delivery = createDeliveryServices(parts, membership, orders, business);
   const shop = createShopServices(parts, membership, session, delivery.photos);
   const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders)];
 

@@ -1,28 +1,40 @@
+import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import { objectionToMove } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useOrderMoves } from '../../hooks/useOrder';
 import { DecisionButtons } from './DecisionButtons';
 
-/** The buttons that follow the order's state. */
-export function OrderActions({ order }: { order: Order }): ReactElement | null {
+/** The buttons that follow the state of an unfinished order, with its next step as the dominant one. */
+export function OrderActions({ order, onAssign }: { order: Order; onAssign: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const move = useAction(useOrderMoves(order.id).transition);
   const isOffline = useIsOffline();
 
   if (!objectionToMove(order, 'accepted', 'shop')) return <DecisionButtons order={order} />;
-  if (objectionToMove(order, 'ready', 'shop')) return null;
+
+  const isPreparing = !objectionToMove(order, 'ready', 'shop');
+  const riderStep: ActionButtonProps = isOpenAssignment(order.assignment)
+    ? { icon: 'my-location', label: t('screens.LiveTracking'), onPress: () => navigate('LiveTracking', { orderId: order.id }) }
+    : { icon: 'delivery-dining', label: t('delivery.assignRider'), isDisabled: isOffline, onPress: onAssign };
   return (
-    <ActionButton
-      kind="main"
-      label={t('orders.markReady')}
-      isDisabled={isOffline}
-      isLoading={move.isRunning}
-      onPress={() => move.run({ to: 'ready' })}
-    />
+    <>
+      <ActionButton kind={isPreparing ? 'outlined' : 'main'} {...riderStep} />
+      {isPreparing && (
+        <ActionButton
+          kind="main"
+          label={t('orders.markReady')}
+          isDisabled={isOffline}
+          isLoading={move.isRunning}
+          onPress={() => move.run({ to: 'ready' })}
+        />
+      )}
+    </>
   );
 }

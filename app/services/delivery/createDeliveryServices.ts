@@ -1,21 +1,64 @@
 import type { Membership } from '@merchant-delivery/domain/members';
+import { openJobOf } from '../../stores/riderStore';
+import { demoPane } from '../../utils/host';
+import type { BusinessService } from '../business/BusinessService';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { deviceLocatorFor } from '../location/deviceLocator';
+import { LocationService } from '../location/LocationService';
+import { simulatedLocator } from '../location/simulatedLocator';
 import type { OrderService } from '../orders/OrderService';
 import { decodePhoto } from '../photos/decodePhoto';
 import { photoPicker } from '../photos/photoPicker';
 import { PhotoService } from '../photos/PhotoService';
 import { photoShelfOf } from '../photos/photoShelf';
+import { withSampleCamera } from '../photos/samplePicker';
+import { DispatchService } from './DispatchService';
+import { ProofService } from './ProofService';
+import { RiderAlarm } from './RiderAlarm';
+import { RiderService } from './RiderService';
+import { TrackingService } from './TrackingService';
 
 export interface DeliveryServices {
   photos: PhotoService;
+  dispatch: DispatchService;
+  tracking: TrackingService;
+  rider: RiderService;
+  proofs: ProofService;
+  location: LocationService;
+  alarm: RiderAlarm;
   running: LiveService[];
 }
 
 export function createDeliveryServices(
   parts: ChannelParts,
   membership: Pick<Membership, 'id' | 'role'>,
-  _orders: OrderService
+  orders: OrderService,
+  business: BusinessService
 ): DeliveryServices {
-  const photos = new PhotoService(parts.api, { picker: photoPicker, decode: decodePhoto, shelf: photoShelfOf(membership.id) });
-  return { photos, running: [] };
+  const isRider = membership.role === 'rider';
+  const isStaged = isRider && demoPane !== null;
+  const rider = new RiderService(parts);
+  const picker = isStaged ? withSampleCamera(photoPicker) : photoPicker;
+  const locator = isStaged
+    ? simulatedLocator({
+        store: () => business.profile.value,
+        job: () => openJobOf(rider.store.getState()),
+        now: () => parts.clock.now(),
+      })
+    : deviceLocatorFor(membership.id);
+
+  const photos = new PhotoService(parts.api, { picker, decode: decodePhoto, shelf: photoShelfOf(membership.id) });
+  const proofs = new ProofService(parts, rider, photos);
+  const location = new LocationService(parts, rider, locator);
+  const alarm = new RiderAlarm(parts.alerts, rider);
+  return {
+    photos,
+    dispatch: new DispatchService(parts.api, orders),
+    tracking: new TrackingService(parts),
+    rider,
+    proofs,
+    location,
+    alarm,
+    running: isRider ? [rider, proofs, location, alarm] : [],
+  };
 }

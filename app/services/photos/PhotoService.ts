@@ -47,7 +47,7 @@ export class PhotoService {
     if (file && this.opened.has(id)) this.store.setState(state => withShown(state, id, { uri: file.uri }));
   }
 
-  async upload({ id }: KeptPhoto, purpose: UploadPurpose): Promise<Upload> {
+  async upload({ id }: Pick<KeptPhoto, 'id'>, purpose: UploadPurpose): Promise<Upload> {
     const file = await this.open(id);
     if (!file) throw new WordedFailure(t('photo.gone'));
     const data = new FormData();
@@ -84,7 +84,7 @@ export class PhotoService {
   }
 
   /** Ends its upload too. */
-  async discard({ id }: KeptPhoto): Promise<void> {
+  async discard({ id }: Pick<KeptPhoto, 'id'>): Promise<void> {
     const file = this.opened.get(id);
     this.opened.delete(id);
     this.uploads.get(id)?.abort();

@@ -1,0 +1,35 @@
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Glyph } from '../../components/Glyph';
+import { useFormats } from '../../hooks/useFormats';
+import { usePalette } from '../../hooks/usePalette';
+import { useNow } from '../../hooks/useServerTime';
+import { endOf, type Job } from '../../stores/riderStore';
+import { confirmerText } from '../../utils/deliveryWords';
+import { radius, space } from '../../utils/theme';
+
+/** The time that the server recorded. */
+export function DeliveredNote({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { ground, ink } = usePalette().tones.success;
+  const time = useFormats().moment(endOf(job), useNow(MINUTE_MS));
+  return (
+    <View role="status" style={[styles.note, { backgroundColor: ground }]}>
+      <Glyph name="check-circle" color={ink} size={space.xxl} />
+      <Text variant="headlineSmall" style={[styles.centred, { color: ink }]}>
+        {t('delivery.deliveredAt', { time })}
+      </Text>
+      <Text variant="bodyMedium" style={[styles.centred, { color: ink }]}>
+        {confirmerText(job)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { alignItems: 'center', gap: space.xs, padding: space.md, borderRadius: radius.lg },
+  centred: { textAlign: 'center' },
+});

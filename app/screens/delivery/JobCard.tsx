@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { OrderLines } from '../../components/OrderLines';
+import { Panel } from '../../components/Panel';
+import { useBusiness, useMoney } from '../../hooks/useBusiness';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useJobSteps } from '../../hooks/useRider';
+import type { Job } from '../../stores/riderStore';
+import { openDirections } from '../../utils/directions';
+import { dial } from '../../utils/links';
+import { itemCountOf } from '../../utils/orderStanding';
+import { space } from '../../utils/theme';
+import { RiderChatButton } from '../chat/RiderChatButton';
+import { ReasonDialog } from '../orders/ReasonDialog';
+import { JobProgress } from './JobProgress';
+import { JobStop } from './JobStop';
+
+const GIVE_BACK_REASONS = ['nobodyHome', 'addressNotFound', 'refused', 'breakdown'] as const;
+
+/** All that a rider needs for the open assignment, with the next stop on top. */
+export function JobCard({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const store = useBusiness();
+  const money = useMoney();
+  const isOffline = useIsOffline();
+  const { giveBack } = useJobSteps(job);
+  const [isGivingBack, setIsGivingBack] = useState(false);
+  const { order } = job;
+  const phone = order.customer_phone;
+  const pickup = job.status === 'assigned' ? store : null;
+
+  return (
+    <>
+      <Panel>
+        <View style={styles.heading}>
+          <Text variant="titleLarge" role="heading" aria-level={2} style={styles.bold}>
+            {t('orders.named', { number: order.number })}
+          </Text>
+          <Text variant="titleMedium">{`${t('orders.itemCount', { count: itemCountOf(order) })} · ${money(order.total)}`}</Text>
+        </View>
+        <JobProgress job={job} />
+        {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
+        <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />
+        {pickup && order.status === 'out_for_delivery' && <Notice icon="swap-horiz" text={t('rider.handOver')} />}
+        {order.instructions !== null && <Notice tone="accent" icon="sticky-note-2" text={order.instructions} />}
+        <View style={styles.buttons}>
+          <ActionButton icon="navigation" label={t('rider.navigate')} onPress={() => openDirections(pickup ?? order)} style={styles.wide} />
+          {phone !== null && (
+            <ActionButton
+              icon="call"
+              label={t('rider.call')}
+              accessibilityLabel={t('orders.callCustomer')}
+              onPress={() => dial(phone)}
+              style={styles.button}
+            />
+          )}
+          <RiderChatButton order={order} style={styles.button} />
+        </View>
+      </Panel>
+      <Panel title={t('orders.items')}>
+        <OrderLines order={order} currency={store?.currency} />
+      </Panel>
+      <ActionButton isDestructive label={t('rider.cantDeliver')} isDisabled={isOffline} onPress={() => setIsGivingBack(true)} />
+      {isGivingBack && (
+        <ReasonDialog
+          title={t('rider.cantDeliverQuestion')}
+          text={t('rider.cantDeliverHint')}
+          confirmLabel={t('rider.giveBack')}
+          readyMadeReasons={GIVE_BACK_REASONS.map(reason => t(`delivery.reasons.${reason}`))}
+          onConfirm={giveBack}
+          onClose={() => setIsGivingBack(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
+  bold: { fontWeight: '700' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  wide: { width: '100%' },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Glyph, type GlyphName } from '../../components/Glyph';
+import { MutedText } from '../../components/MutedText';
+import { usePalette } from '../../hooks/usePalette';
+import { space } from '../../utils/theme';
+
+interface JobStopProps {
+  icon: GlyphName;
+  caption: string;
+  address: string;
+  /** Where the rider is heading now, which must be legible on a handlebar. */
+  isNext: boolean;
+}
+
+export function JobStop({ icon, caption, address, isNext }: JobStopProps): ReactElement {
+  const { primary, mutedText } = usePalette();
+  return (
+    <View style={styles.stop}>
+      <Glyph name={icon} color={isNext ? primary : mutedText} />
+      <View style={styles.texts}>
+        <MutedText>{caption}</MutedText>
+        <Text variant={isNext ? 'titleLarge' : 'bodyLarge'} selectable>
+          {address}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import { objectionToPickUp } from '@merchant-delivery/domain/delivery-flow';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { useJobSteps } from '../../hooks/useRider';
+import type { Job } from '../../stores/riderStore';
+import { StepButton } from './StepButton';
+
+export function NextStepButton({ job }: { job: Job }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { pickUp } = useJobSteps(job);
+
+  if (job.status === 'assigned') {
+    return <StepButton icon="shopping-bag" label={t('rider.pickedUp')} objection={objectionToPickUp(job.order, job)} step={pickUp} />;
+  }
+  // The confirmation opens offline too, so that the photo can be taken while the rider is at the door.
+  return (
+    <ActionButton
+      kind="main"
+      icon="check"
+      label={t('rider.delivered')}
+      onPress={() => navigate('ConfirmDelivery', { assignmentId: job.id })}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { objectionToProof } from '@merchant-delivery/domain/delivery-flow';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { GlyphButton } from '../../components/GlyphButton';
+import { MutedText } from '../../components/MutedText';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { usePalette } from '../../hooks/usePalette';
+import { usePhoto } from '../../hooks/usePhoto';
+import { useProofSending, useProofTaking } from '../../hooks/useProof';
+import { useNow } from '../../hooks/useServerTime';
+import type { Job } from '../../stores/riderStore';
+import { radius, space } from '../../utils/theme';
+import { ProofPhoto } from './ProofPhoto';
+import { ProofStatus } from './ProofStatus';
+
+/** The optional photo of a delivery: before the confirmation, and for a day after it. */
+export function ProofPanel({ job }: { job: Job }): ReactElement | null {
+  const { t } = useTranslation();
+  const { neutral } = usePalette().tones;
+  const { proof, take } = useProofTaking(job);
+  const { discard } = useProofSending(job.id);
+  const { uri, isCameraRefused } = usePhoto(proof?.photo);
+  const now = useNow(MINUTE_MS);
+  const isDelivered = job.status === 'delivered';
+
+  if (job.proof_photo_url !== null) {
+    return (
+      <Panel title={t('photo.title')}>
+        <ProofPhoto url={job.proof_photo_url} label={t('delivery.proofOf', { number: job.order.number })} />
+        <MutedText>{t('photo.arrived')}</MutedText>
+      </Panel>
+    );
+  }
+  if (isDelivered && !proof && objectionToProof(job, now)) return null;
+  return (
+    <Panel title={t('photo.title')}>
+      {proof ? (
+        <>
+          <Image
+            source={uri}
+            cachePolicy="none"
+            contentFit="contain"
+            accessibilityLabel={t('photo.preview')}
+            style={[styles.preview, { backgroundColor: neutral.ground }]}
+          />
+          <ProofStatus proof={proof} />
+        </>
+      ) : (
+        <MutedText>{t(isDelivered ? 'photo.lateHint' : 'photo.hint')}</MutedText>
+      )}
+      {isCameraRefused && <Notice icon="no-photography" text={t('photo.cameraRefused')} />}
+      {take.failure !== null && <Notice tone="danger" text={take.failure} />}
+      <View style={styles.buttons}>
+        <ActionButton
+          icon="photo-camera"
+          label={t(proof ? 'photo.retake' : 'photo.take')}
+          isLoading={take.isRunning}
+          onPress={() => take.run('camera')}
+          style={styles.grow}
+        />
+        <GlyphButton icon="photo-library" label={t('photo.gallery')} isDisabled={take.isRunning} onPress={() => take.run('gallery')} />
+        {proof && <GlyphButton icon="delete-outline" label={t('photo.remove')} isDisabled={take.isRunning} onPress={discard} />}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 220, borderRadius: radius.md },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MutedText } from '../../components/MutedText';
+import { Notice } from '../../components/Notice';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useFormats } from '../../hooks/useFormats';
+import { usePalette } from '../../hooks/usePalette';
+import { usePhoto } from '../../hooks/usePhoto';
+import { useProofSending } from '../../hooks/useProof';
+import type { PendingProof } from '../../stores/proofStore';
+import { radius, space } from '../../utils/theme';
+
+/** A pending photo's size, and how far it has got. */
+export function ProofStatus({ proof }: { proof: PendingProof }): ReactElement {
+  const { t } = useTranslation();
+  const { percent } = useFormats();
+  const { brand, border } = usePalette();
+  const { progress = proof.url === null ? 0 : 1 } = usePhoto(proof.photo);
+  const { retry } = useProofSending(proof.assignmentId);
+  const isOffline = useIsOffline();
+  const size = t('photo.size', { kilobytes: Math.ceil(proof.photo.bytes / 1000) });
+  const hundredths = Math.floor(progress * 100);
+  const label = proof.url === null ? t('photo.uploading', { percent: percent(hundredths / 100) }) : t('photo.uploaded');
+
+  if (proof.stage === 'unsent') {
+    return (
+      <>
+        <MutedText>{size}</MutedText>
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          text={[t('photo.unsent'), proof.failure].join(' ').trim()}
+          action={{ label: t('common.retry'), onPress: retry, isDisabled: isOffline }}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <MutedText>{[size, label].join(' · ')}</MutedText>
+      <View role="progressbar" aria-label={label} aria-valuenow={hundredths} style={[styles.track, { backgroundColor: border }]}>
+        <View style={[styles.done, { backgroundColor: brand, width: `${hundredths}%` }]} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: radius.pill, overflow: 'hidden' },
+  done: { height: space.xs },
+});

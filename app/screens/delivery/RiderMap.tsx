@@ -1,0 +1,92 @@
+import type { Assignment } from '@merchant-delivery/domain/assignments';
+import type { Point } from '@merchant-delivery/domain/fields';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { etaMinutes, metresBetween } from '@merchant-delivery/domain/riders';
+import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import type { MapMarker } from '../../components/map/mapProps';
+import { MutedText } from '../../components/MutedText';
+import { StatusPill } from '../../components/StatusPill';
+import { useFormats } from '../../hooks/useFormats';
+import { useOrderMarkers } from '../../hooks/useOrderMarkers';
+import { usePalette } from '../../hooks/usePalette';
+import { useMapboxToken } from '../../hooks/useSession';
+import { useTracking } from '../../hooks/useTracking';
+import { memberNameOf } from '../../utils/deliveryWords';
+import { size, space } from '../../utils/theme';
+
+/** What the map is fitted to. It widens for a rider who leaves it and otherwise holds still, so that the marker is what moves. */
+function useFrame(ends: Point[], rider: Point | null): Point[] {
+  const [strayed, setStrayed] = useState<Point[]>([]);
+  const frame = [...ends, ...strayed];
+  const spans = (axis: keyof Point, at: Point): boolean => frame.some(p => p[axis] <= at[axis]) && frame.some(p => p[axis] >= at[axis]);
+  const isNear = (at: Point): boolean => frame.some(point => metresBetween(point, at) < 50);
+  if (rider && !(spans('lat', rider) && spans('lng', rider)) && !isNear(rider))
+    setStrayed([...strayed, { lat: rider.lat, lng: rider.lng }]);
+  return frame;
+}
+
+export function RiderMap({ order, assignment }: { order: Order; assignment: Assignment }): ReactElement {
+  const { t } = useTranslation();
+  const { distance, duration } = useFormats();
+  const { surface, border } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const { location, isStale, ageMs, metresLeft } = useTracking(order, assignment);
+  const ends = useOrderMarkers(order);
+  const name = memberNameOf(assignment.rider_name);
+  const rider: MapMarker[] = location ? [{ id: 'rider', kind: 'rider', point: { lat: location.lat, lng: location.lng }, label: name }] : [];
+  const frame = useFrame(
+    ends.map(marker => marker.point),
+    location
+  );
+  const age = (ms: number): string => (ms < MINUTE_MS ? t('tracking.seconds', { seconds: Math.floor(ms / SECOND_MS) }) : duration(ms));
+  // An old fix would promise a time that nobody knows.
+  const eta = metresLeft === null || isStale ? null : duration(etaMinutes(metresLeft) * MINUTE_MS);
+
+  return (
+    <View style={styles.fill}>
+      <MapCanvas
+        mapboxToken={useMapboxToken()}
+        accessibilityLabel={t('place.map')}
+        markers={[...ends, ...rider]}
+        focus={frame}
+        style={styles.fill}
+      />
+      <View style={[styles.foot, { backgroundColor: surface, borderColor: border, paddingBottom: bottom }]}>
+        <View style={styles.facts}>
+          <View style={styles.row}>
+            <Text variant="headlineSmall">{eta === null ? t('tracking.noEta') : t('tracking.eta', { duration: eta })}</Text>
+            <View role="status">
+              {isStale && <StatusPill tone="warning" label={t('tracking.stale')} />}
+              {!isStale && location && <StatusPill tone="success" label={t('tracking.live')} />}
+            </View>
+          </View>
+          <Text variant="bodyLarge">
+            {t(assignment.status === 'assigned' ? 'tracking.collecting' : 'tracking.bringing', {
+              name,
+              number: order.number,
+              address: order.address,
+            })}
+          </Text>
+          <MutedText>
+            {metresLeft === null || ageMs === null
+              ? t('tracking.noFix')
+              : t('tracking.lastFix', { distance: distance(metresLeft), age: age(ageMs) })}
+          </MutedText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { borderTopWidth: StyleSheet.hairlineWidth },
+  facts: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.md, gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+});

@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { GlyphButton } from '../../components/GlyphButton';
+import { Panel } from '../../components/Panel';
+import { PromptDialog } from '../../components/PromptDialog';
+import { usePhoto } from '../../hooks/usePhoto';
+import { useProofSending } from '../../hooks/useProof';
+import type { PendingProof } from '../../stores/proofStore';
+import { radius, size, space } from '../../utils/theme';
+import { ProofStatus } from './ProofStatus';
+
+/** The photo of a finished delivery that the shop does not have yet. It cannot be taken again, so removing it is asked first. */
+export function WaitingProof({ proof }: { proof: PendingProof }): ReactElement {
+  const { t } = useTranslation();
+  const { uri } = usePhoto(proof.photo);
+  const { discard } = useProofSending(proof.assignmentId);
+  const [isAsking, setIsAsking] = useState(false);
+  const title = t('delivery.proofOf', { number: proof.orderNumber });
+
+  return (
+    <Panel>
+      <View style={styles.row}>
+        <Image source={uri} cachePolicy="none" accessibilityLabel={t('photo.preview')} style={styles.thumbnail} />
+        <Text variant="titleMedium" style={styles.grow}>
+          {title}
+        </Text>
+        {proof.stage === 'unsent' && <GlyphButton icon="delete-outline" label={t('photo.remove')} onPress={() => setIsAsking(true)} />}
+      </View>
+      <ProofStatus proof={proof} />
+      {isAsking && (
+        <PromptDialog
+          title={t('photo.removeQuestion')}
+          text={t('photo.removeHint')}
+          confirm={{ label: t('common.discard'), isDestructive: true, onPress: discard }}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  thumbnail: { width: size.touch, height: size.touch, borderRadius: radius.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import type { Order } from '@merchant-delivery/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PromptDialog } from '../../components/PromptDialog';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useRiderMoves, type DeliveryQuestion } from '../../hooks/useDispatch';
+import { useOrderMoves } from '../../hooks/useOrder';
+import { memberNameOf } from '../../utils/deliveryWords';
+import { ReasonDialog } from '../orders/ReasonDialog';
+import { AssignRiderSheet } from './AssignRiderSheet';
+
+const RELEASE_REASONS = ['riderUnreachable', 'breakdown', 'wrongRider'] as const;
+const CLOSE_REASONS = ['nobodyHome', 'addressNotFound', 'calledOff', 'noRider'] as const;
+
+interface DeliveryDialogsProps {
+  order: Order;
+  question: DeliveryQuestion;
+  onClose: () => void;
+}
+
+export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { transition, close } = useOrderMoves(order.id);
+  const { release } = useRiderMoves(order);
+  const confirm = useAction(() => transition({ to: 'delivered' }));
+  const isOffline = useIsOffline();
+  const { assignment, number } = order;
+  const name = memberNameOf(assignment?.rider_name ?? null);
+
+  switch (question) {
+    case 'assign':
+      return <AssignRiderSheet order={order} onClose={onClose} />;
+    case 'confirm':
+      return (
+        <PromptDialog
+          title={t('delivery.confirmQuestion', { number })}
+          text={t('delivery.confirmHint', { name })}
+          confirm={{ label: t('rider.confirm'), isLoading: confirm.isRunning, isDisabled: isOffline, onPress: confirm.run }}
+          onCancel={onClose}
+        />
+      );
+    case 'release':
+      return (
+        assignment && (
+          <ReasonDialog
+            title={t('delivery.releaseQuestion', { name })}
+            text={t('delivery.releaseHint')}
+            confirmLabel={t('delivery.releaseConfirm')}
+            readyMadeReasons={RELEASE_REASONS.map(reason => t(`delivery.reasons.${reason}`))}
+            onConfirm={reason => release(assignment, reason)}
+            onClose={onClose}
+          />
+        )
+      );
+    case 'close':
+      return (
+        <ReasonDialog
+          title={t('delivery.closeQuestion')}
+          text={t('delivery.closeHint')}
+          confirmLabel={t('delivery.closeConfirm')}
+          readyMadeReasons={CLOSE_REASONS.map(reason => t(`delivery.reasons.${reason}`))}
+          onConfirm={close}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,68 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GlyphButton } from '../../components/GlyphButton';
+import { usePalette } from '../../hooks/usePalette';
+import { radius, size, space } from '../../utils/theme';
+
+const TALLEST_SHARE = 0.85;
+
+// The library's own handle and background claim to be sliders, in English.
+function Handle(): ReactElement {
+  return <View style={[styles.handle, { backgroundColor: usePalette().outline }]} />;
+}
+
+/** Shows for as long as it is mounted. It brings its own gesture root, which keeps reanimated out of the app's first load. */
+export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  const { surface, scrim } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: scrim }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          onClose={onClose}
+          maxDynamicContentSize={height * TALLEST_SHARE}
+          handleComponent={Handle}
+          backgroundComponent={null}
+          style={[styles.sheet, { backgroundColor: surface, marginHorizontal: Math.max(0, (width - size.column) / 2) }]}
+        >
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottom + space.md }}>
+            <View style={styles.heading}>
+              <Text variant="titleLarge" role="heading" aria-level={2} style={styles.fill}>
+                {title}
+              </Text>
+              <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  handle: { alignSelf: 'center', width: space.xl, height: space.xs, borderRadius: radius.pill, marginTop: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
+});

@@ -1,0 +1,56 @@
+import type { Assignment } from '@merchant-delivery/domain/assignments';
+import type { Order } from '@merchant-delivery/domain/orders';
+import type { AssignableRider } from '@merchant-delivery/domain/riders';
+import { v4 as uuid } from 'uuid';
+import { failedWith, tolerate } from '../../utils/failure';
+import type { ChannelParts } from '../live/Channel';
+import type { OrderService } from '../orders/OrderService';
+
+/** The shop's hand on its riders. Confirming and closing are `OrderService`'s. */
+export class DispatchService {
+  private readonly writing = new Set<string>();
+
+  constructor(
+    private readonly api: ChannelParts['api'],
+    private readonly orders: OrderService
+  ) {}
+
+  /** Nearest first. */
+  riders(): Promise<AssignableRider[]> {
+    return this.api.getAll('/riders');
+  }
+
+  /** Releases the order's open assignment, if it has one. */
+  assign(order: Order, riderId: string): Promise<void> {
+    const id = uuid();
+    const draft = { id, order_id: order.id, rider_id: riderId, order_version: order.version };
+    return this.write(order.id, this.api.post('/assignments', draft), latest => latest.id === id);
+  }
+
+  release({ id, order_id }: Assignment, reason: string): Promise<void> {
+    const call = this.api.patch(`/assignments/${id}`, { status: 'released', release_reason: reason });
+    return this.write(order_id, call, latest => latest.id === id && latest.status === 'released');
+  }
+
+  /** Whether a change to the order may be this device's own. */
+  isWriting(orderId: string): boolean {
+    return this.writing.has(orderId) || this.orders.isWriting(orderId);
+  }
+
+  private async write(orderId: string, call: Promise<unknown>, isShownBy: (latest: Assignment) => boolean): Promise<void> {
+    const isShown = (): boolean => {
+      const latest = this.orders.store.getState().orders[orderId]?.assignment;
+      return latest ? isShownBy(latest) : false;
+    };
+    this.writing.add(orderId);
+    try {
+      await this.orders.reloadingOnFailure(orderId, call);
+      // The answer holds no order, and its event may be late.
+      if (!isShown()) await this.orders.load(orderId).catch(tolerate);
+    } catch (error) {
+      if (!failedWith(error, 'no_answer') || !isShown()) throw error;
+    } finally {
+      this.writing.delete(orderId);
+    }
+  }
+}

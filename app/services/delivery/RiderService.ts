@@ -1,0 +1,105 @@
+import { isOpenAssignment, type Assignment, type AssignmentStep } from '@merchant-delivery/domain/assignments';
+import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
+import type { OrderWithHistory } from '@merchant-delivery/domain/orders';
+import type { RiderStatus } from '@merchant-delivery/domain/riders';
+import { t } from 'i18next';
+import { mirror } from '../../repositories/mirror';
+import { afterFailedLoad } from '../../stores/loadState';
+import { createRiderStore, jobsOf, withJobs, type Job, type RiderState } from '../../stores/riderStore';
+import { CallFailure, failedWith, tolerate, WordedFailure } from '../../utils/failure';
+import type { ChannelParts, LiveService } from '../live/Channel';
+
+const shows = (assignment: Assignment, step: AssignmentStep): boolean =>
+  step.status ? isStepDone(assignment, step.status) : assignment.proof_photo_url === step.proof_photo_url;
+
+/** A rider's availability, open assignment and day. */
+export class RiderService implements LiveService {
+  readonly store = createRiderStore();
+  /** The jobs that this rider has asked to give back, whose release is no news. */
+  private readonly givenBack = new Set<string>();
+  private availabilityChanges = 0;
+
+  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>) {}
+
+  async start(): Promise<void> {
+    const { live, cache } = this.parts;
+    const cached = await cache.read<RiderState>('rider');
+    if (cached) this.store.setState({ ...cached, load: 'cached' });
+    mirror(this.store, cache, 'rider', state => (state.load === 'fresh' || state.load === 'cached' ? state : null));
+    live.on('assignment.created', job => this.merge([job]));
+    live.on('order.updated', order => this.merge(jobsOf(order)));
+    live.on('resync', () => void this.refresh());
+  }
+
+  async refresh(): Promise<void> {
+    const { api } = this.parts;
+    const before = this.store.getState().jobs;
+    const changesBefore = this.availabilityChanges;
+    try {
+      const [status, listed] = await Promise.all([api.get<RiderStatus>('/rider/status'), api.getAll<Job>('/assignments')]);
+      const isListed = (id: string): boolean => listed.some(job => job.id === id);
+      // The list holds today's only, and the rider is owed the end of a job that was open when the app last ran.
+      await Promise.all(Object.values(before).map(job => isOpenAssignment(job) && !isListed(job.id) && this.lookUp(job.order_id)));
+      this.merge(listed);
+      this.store.setState(({ jobs, takenAwayId, isAvailable }) => ({
+        jobs: Object.fromEntries(Object.entries(jobs).filter(([id, job]) => isListed(id) || job !== before[id] || id === takenAwayId)),
+        isAvailable: changesBefore === this.availabilityChanges ? status.available : isAvailable,
+        load: 'fresh',
+      }));
+    } catch (error) {
+      this.store.setState(({ load }) => ({ load: afterFailedLoad(load) }));
+      tolerate(error);
+    }
+  }
+
+  async setAvailable(available: boolean): Promise<void> {
+    const status = await this.parts.api.put<RiderStatus>('/rider/status', { available });
+    this.availabilityChanges++;
+    this.store.setState({ isAvailable: status.available });
+  }
+
+  pickUp(job: Job): Promise<void> {
+    return this.step(job, { status: 'picked_up' });
+  }
+
+  giveBack(job: Job, reason: string): Promise<void> {
+    this.givenBack.add(job.id);
+    return this.step(job, { status: 'released', release_reason: reason });
+  }
+
+  /** When the reply is lost, the server is asked what happened before anything is said. */
+  async step(job: Job, step: AssignmentStep): Promise<void> {
+    try {
+      this.merge([{ ...(await this.parts.api.patch<Assignment>(`/assignments/${job.id}`, step)), order: job.order }]);
+    } catch (error) {
+      if (!failedWith(error, 'no_answer', 'order_changed', 'order_not_ready', 'pickup_required', 'proof_closed')) throw error;
+      // The socket may have told already, and then nobody waits for a second call on a bad line.
+      const isKnown = shows(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, tolerate));
+      if (shows(this.latest(job), step)) return;
+      if (this.latest(job).status === 'released') throw new CallFailure('order_changed');
+      throw isKnown || error.code !== 'no_answer' || !step.status ? error : new WordedFailure(t('rider.outcomeUnknown'));
+    }
+  }
+
+  /** Fetches this rider's assignments of one order, whatever their day. */
+  async lookUp(orderId: string): Promise<void> {
+    const { assignments, ...order } = await this.parts.api.get<OrderWithHistory>(`/orders/${orderId}`);
+    this.merge(jobsOf(order, assignments));
+  }
+
+  acknowledgeRelease(): void {
+    this.store.setState({ takenAwayId: null });
+  }
+
+  private latest(job: Job): Job {
+    return this.store.getState().jobs[job.id] ?? job;
+  }
+
+  private merge(incoming: readonly Job[]): void {
+    this.store.setState(({ jobs, takenAwayId }) => {
+      const takenAway = incoming.find(({ id, status }) => status === 'released' && isOpenAssignment(jobs[id]) && !this.givenBack.has(id));
+      const isWorkingAgain = incoming.some(({ id, status }) => status === 'picked_up' && jobs[id]?.status === 'assigned');
+      return { jobs: withJobs(jobs, incoming), takenAwayId: takenAway?.id ?? (isWorkingAgain ? null : takenAwayId) };
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const isAndroidDevice: boolean = Platform.OS === 'android';

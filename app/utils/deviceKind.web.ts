@@ -1,0 +1,1 @@
+export const isAndroidDevice: boolean = /android/i.test(navigator.userAgent);

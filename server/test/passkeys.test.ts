@@ -1,0 +1,108 @@
+import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import { isoCBOR } from '@simplewebauthn/server/helpers';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { signIn } from './shop';
+import { ENGINES, serverOn } from './suite';
+
+const sha256 = data => createHash('sha256').update(data).digest();
+const text = bytes => Buffer.from(bytes).toString('base64url');
+const [PRESENT_AND_VERIFIED, WITH_CREDENTIAL] = [0x05, 0x40];
+
+/** A WebAuthn authenticator with one P-256 key. */
+function authenticator() {
+  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const id = randomBytes(16);
+  const credential = { id: text(id), rawId: text(id), type: 'public-key' };
+  const header = flags => Buffer.concat([sha256('localhost'), Buffer.from([flags, 0, 0, 0, 0])]);
+  const clientData = (type, { challenge }, origin) => Buffer.from(JSON.stringify({ type, challenge, origin }));
+  return {
+    create(options, origin) {
+      const { x, y } = publicKey.export({ format: 'jwk' });
+      const [xBytes, yBytes] = [x, y].map(part => new Uint8Array(Buffer.from(part, 'base64url')));
+      const key = isoCBOR.encode(
+        new Map([
+          [1, 2],
+          [3, -7],
+          [-1, 1],
+          [-2, xBytes],
+          [-3, yBytes],
+        ])
+      );
+      const authData = Buffer.concat([
+        header(PRESENT_AND_VERIFIED | WITH_CREDENTIAL),
+        Buffer.alloc(16),
+        Buffer.from([0, id.length]),
+        id,
+        key,
+      ]);
+      const attestation = isoCBOR.encode(
+        new Map([
+          ['fmt', 'none'],
+          ['attStmt', new Map()],
+          ['authData', new Uint8Array(authData)],
+        ])
+      );
+      return {
+        ...credential,
+        response: { clientDataJSON: text(clientData('webauthn.create', options, origin)), attestationObject: text(attestation) },
+      };
+    },
+    get(options, origin) {
+      const [data, json] = [header(PRESENT_AND_VERIFIED), clientData('webauthn.get', options, origin)];
+      const signature = text(sign('sha256', Buffer.concat([data, sha256(json)]), privateKey));
+      return { ...credential, response: { clientDataJSON: text(json), authenticatorData: text(data), signature } };
+    },
+  };
+}
+
+describe.each(ENGINES)('passkeys on %s', engine => {
+  const certificate = randomBytes(32);
+  const fingerprint = certificate.toString('hex').toUpperCase().match(/../g).join(':');
+  const server = serverOn(engine, {
+    env: { IOS_APP_ID: 'ABCDE12345.com.example.shop', ANDROID_PACKAGE: 'com.example.shop', ANDROID_CERT_SHA256: fingerprint },
+  });
+  let user, key, origin;
+  const options = () => server.anonymous.post('/auth/passkey/options');
+  const present = assertion => server.anonymous.outcome('POST', '/auth/passkey', assertion);
+
+  beforeEach(async () => {
+    [user, key, origin] = [await signIn(server), authenticator(), server.context.publicUrl()];
+    await user.post('/auth/passkey/register', key.create(await user.post('/auth/passkey/register/options'), origin));
+  });
+
+  test('a registered passkey signs in, from the site and from the Android app', async () => {
+    for (const from of [origin, `android:apk-key-hash:${text(certificate)}`]) {
+      const { token } = await server.anonymous.post('/auth/passkey', key.get(await options(), from));
+      expect((await server.anonymous.with({ token }).get('/me')).user.email).toBe(user.email);
+    }
+  });
+
+  test('a replayed, late, foreign or forged assertion is refused', async () => {
+    const assertion = key.get(await options(), origin);
+    expect(await present(assertion)).toBe('200');
+    expect(await present(assertion)).toBe('401 unauthenticated');
+    expect(await present(key.get(await options(), 'https://other.example'))).toBe('401 unauthenticated');
+    expect(await present({ ...assertion, response: authenticator().get(await options(), origin).response })).toBe('401 unauthenticated');
+    const late = key.get(await options(), origin);
+    server.clock.advance(5 * MINUTE_MS);
+    expect(await present(late)).toBe('401 unauthenticated');
+  });
+
+  test("one user's challenge registers nothing for another", async () => {
+    const attestation = authenticator().create(await user.post('/auth/passkey/register/options'), origin);
+    expect(await (await signIn(server)).outcome('POST', '/auth/passkey/register', attestation)).toBe('400 invalid');
+  });
+
+  test('a passkey goes with its account', async () => {
+    await user.delete('/me');
+    expect(await present(key.get(await options(), origin))).toBe('401 unauthenticated');
+  });
+
+  test('the association files name the phone apps', async () => {
+    expect(await server.anonymous.get('/.well-known/apple-app-site-association')).toEqual({
+      webcredentials: { apps: ['ABCDE12345.com.example.shop'] },
+    });
+    const [{ target }] = await server.anonymous.get('/.well-known/assetlinks.json');
+    expect(target).toEqual({ namespace: 'android_app', package_name: 'com.example.shop', sha256_cert_fingerprints: [fingerprint] });
+  });
+});

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { uploadPhoto } from './pictures';
+import { BUSINESS_DRAFT, freshEmail, INSIDE_ZONE, openShop, orderAt, orderRequest, squareAround, STORE, type Target } from './shop';
+
+export const PROMOTION = {
+  title: 'Spring',
+  kind: 'percent',
+  value: 10,
+  starts_at: '2020-01-01T00:00:00Z',
+  ends_at: '2090-01-01T00:00:00Z',
+};
+
+/** A shop with one of everything, and for each route an id that exists and input that is valid. */
+export async function setScene(target: Target) {
+  const shop = await openShop(target, { riders: 2 });
+  const delivery = await orderAt(shop, 'picked_up');
+  const ids = {
+    members: shop.staff.id,
+    zones: shop.zone.id,
+    products: shop.product.id,
+    categories: (await shop.owner.post('/categories', { name: 'Bread' })).id,
+    promotions: (await shop.owner.post('/promotions', PROMOTION)).id,
+    orders: delivery.id,
+    assignments: delivery.assignment.id,
+    threads: delivery.riderThreadId,
+    businesses: shop.business.id,
+    uploads: (await uploadPhoto(shop.owner, 'product')).split('/')[2],
+  };
+  const fix = { ...INSIDE_ZONE, accuracy_m: 5 };
+  const credential = { id: 'abcd', rawId: 'abcd', type: 'public-key' };
+  const bodies = {
+    'POST /auth/start': { email: freshEmail() },
+    'POST /auth/verify': { email: freshEmail(), code: '123456' },
+    'POST /auth/passkey': { ...credential, response: { clientDataJSON: 'e30', authenticatorData: 'abcd', signature: 'abcd' } },
+    'POST /auth/passkey/register': { ...credential, response: { clientDataJSON: 'e30', attestationObject: 'abcd' } },
+    'POST /diagnostics': { platform: 'web', screens: [{ screen: 'Orders', count: 1 }] },
+    'POST /businesses': BUSINESS_DRAFT,
+    'PATCH /business': { name: 'Sol', timezone: 'Europe/Lisbon', currency: 'EUR', ...STORE, is_closed: false },
+    'POST /business/transfer': { membership_id: shop.staff.id },
+    'PATCH /members/:id': { display_name: 'Sammy' },
+    'POST /invites': { role: 'staff' },
+    'POST /invites/redeem': { code: 'ABCDEF', display_name: 'Ivy' },
+    'PUT /hours': { items: Array.from({ length: 7 }, (_, weekday) => ({ weekday, open: '00:00', close: '00:00' })) },
+    'POST /geocode': { address: 'Calle Mayor 1, Madrid' },
+    'POST /zones': { name: 'North', polygon: squareAround(STORE), fee: '1.00', min_order: 0 },
+    'PATCH /zones/:id': { name: 'Centre', fee: '2.00' },
+    'POST /zones/lookup': INSIDE_ZONE,
+    'POST /products': { name: 'Bun', price: 1, description: 'Soft', category_id: ids.categories, photo_url: `/uploads/${ids.uploads}` },
+    'PATCH /products/:id': { name: 'Roll', price: '1.50' },
+    'POST /categories': { name: 'Cakes', sort: 2 },
+    'PATCH /categories/:id': { name: 'Loaves', sort: 1 },
+    'POST /promotions': { ...PROMOTION, code: 'SPRING', max_uses: 5, min_order: 1 },
+    'PATCH /promotions/:id': { title: 'Summer', value: 20, ends_at: PROMOTION.ends_at },
+    'POST /customer/quotes': orderRequest(shop),
+    'POST /customer/orders': orderRequest(shop, { items: [{ product_id: shop.product.id, qty: 1, note: 'Warm', options: ['Sliced'] }] }),
+    'POST /orders/:id/transition': { to: 'accepted', prep_minutes: 20 },
+    'POST /orders/:id/close': { reason: 'Nobody home' },
+    'PUT /rider/status': { available: true },
+    'POST /rider/location': fix,
+    'POST /assignments': { order_id: delivery.id, rider_id: shop.riders[1].id },
+    'PATCH /assignments/:id': { status: 'released', release_reason: 'Flat tyre' },
+    'POST /threads/:id/messages': { id: randomUUID(), body: 'Hello' },
+    'POST /threads/:id/read': { seq: 1 },
+  };
+  const queries = {
+    'GET /reports': { from: '2027-03-01', to: '2027-03-10' },
+    'POST /uploads': { purpose: 'product' },
+    'GET /orders': { status: 'new,ready', finished: 'false', q: '600123456' },
+    'GET /threads': { order_id: delivery.id, unread: 'false' },
+    'GET /threads/:id/messages': { after: '0' },
+  };
+  const frames = {
+    'message.send': { id: randomUUID(), thread_id: delivery.riderThreadId, body: 'Hello' },
+    'message.read': { thread_id: delivery.riderThreadId, seq: 1 },
+    'rider.location': fix,
+    ping: {},
+  };
+
+  function callFor({ method, url }: { method: string; url: string }) {
+    const path = url.replace(/(\w+)\/:id/, (_match, kind) => `${kind}/${ids[kind]}`);
+    return { method, path, query: queries[`${method} ${url}`] ?? {}, body: bodies[`${method} ${url}`] };
+  }
+  return { shop, delivery, frames, callFor };
+}

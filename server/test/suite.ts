@@ -1,0 +1,47 @@
+// For Jest alone.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startTestServer, type TestServer, type TestServerOptions } from './harness';
+import { createDatabase } from './postgres';
+
+export const HAS_POSTGRES = Boolean(process.env.TEST_POSTGRES_URL);
+export const ENGINES = HAS_POSTGRES ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
+
+/** A Wednesday, noon in Madrid. */
+export const NOON = '2027-03-10T11:00:00.000Z';
+
+const folders: string[] = [];
+afterAll(() => folders.forEach(folder => rmSync(folder, { recursive: true, force: true })));
+
+export function tempFolder(): string {
+  folders.push(mkdtempSync(join(tmpdir(), 'merchant-delivery-')));
+  return folders.at(-1)!;
+}
+
+/** The settings for a new, empty database that outlives a server. */
+export const storageOn = async (engine: string) =>
+  engine === 'SQLite' ? { DATA_DIR: tempFolder() } : { DATABASE_URL: await createDatabase() };
+
+/** One server for the enclosing block. Each test starts on a clock stopped at `NOON`, and must leave nothing in the log. */
+export function serverOn(engine: string, options: TestServerOptions = {}): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    const storage = engine === 'SQLite' ? {} : await storageOn(engine);
+    Object.assign(server, await startTestServer({ ...options, env: { ...storage, ...options.env } }));
+  });
+  beforeEach(() => {
+    server.clock.stop();
+    server.clock.set(NOON);
+  });
+  afterEach(() => expect(server.log.splice(0)).toEqual([]));
+  afterAll(() => server.close());
+  return server;
+}
+
+export const times = <Result>(count: number, act: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => act(index)));
+
+/** How often each outcome occurred. */
+export const tally = (outcomes: string[]) =>
+  outcomes.reduce((counts, outcome) => ({ ...counts, [outcome]: (counts[outcome] ?? 0) + 1 }), {});

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import * as esbuild from 'esbuild';
 import { exportPhones, exportWeb } from './build-app.mjs';
-import { contentHash, sourceFiles } from './files.mjs';
+import { contentHash } from './files.mjs';
 import { inProject } from './paths.mjs';
 import { runTool } from './tools.mjs';
 
@@ -27,6 +27,18 @@ async function bundleServer(folder) {
   await writeFile(join(folder, 'package.json'), '{ "type": "module" }\n');
 }
 
+const bundleDemoPage = folder =>
+  esbuild.build({
+    absWorkingDir: inProject('server/src/demo/page'),
+    entryPoints: ['index.html', 'page.css', 'page.ts'],
+    outdir: folder,
+    loader: { '.html': 'copy' },
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    logLevel: 'silent',
+  });
+
 const GEOCODER = 'server/src/features/geocoder';
 const APP_INPUTS = ['package-lock.json', 'app', 'domain/src', 'scripts/build-app.mjs', 'scripts/trim-icons.mjs'];
 
@@ -40,8 +52,8 @@ const TARGETS = {
   'demo-page': {
     title: 'the demo page',
     output: 'dist/demo-page',
-    inputs: ['server/src/demo/page'],
-    make: folder => cp(inProject('server/src/demo/page'), folder, { recursive: true }),
+    inputs: ['server/src/demo/page', 'domain/src'],
+    make: bundleDemoPage,
   },
   gazetteer: {
     title: "the geocoder's list of towns",
@@ -62,8 +74,7 @@ async function buildTarget(name) {
   const { title, output, inputs, make } = TARGETS[name];
   const [target, stamp, draft] = [output, `.cache/build/${name}.hash`, `.cache/build/${name}-${process.pid}`].map(path => inProject(path));
   const hash = contentHash(inputs);
-  const isFresh = existsSync(target) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash;
-  if (isFresh || inputs.flatMap(sourceFiles).length === 0) return;
+  if (existsSync(target) && existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return;
 
   console.log(`Building ${title}…`);
   for (const path of [draft, target]) await mkdir(dirname(path), { recursive: true });

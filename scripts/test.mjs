@@ -24,7 +24,8 @@ async function runPlaywright() {
 }
 
 async function checkTypes() {
-  for (const project of ['domain', 'server', 'app']) await runTool('typescript', ['--project', project], { command: 'tsc' });
+  for (const project of ['domain', 'server', 'server/src/demo/page', 'app'])
+    await runTool('typescript', ['--project', project], { command: 'tsc' });
 }
 
 /** Steps start in this order. `count` reads a test runner's report. */

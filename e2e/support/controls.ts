@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-type Scope = Pick<Page, 'getByRole' | 'getByText'>;
+export type Scope = Pick<Page, 'getByRole' | 'getByText'>;
 
 export const button = (scope: Scope, name: string | RegExp): Locator => scope.getByRole('button', { name, exact: true });
 export const field = (scope: Scope, name: string): Locator => scope.getByRole('textbox', { name, exact: true });

@@ -1,0 +1,42 @@
+import { expect } from '@playwright/test';
+import { button, field, shown, ticket } from './support/controls';
+import { DEMO_SERVER, openDemoPage } from './support/demo-page';
+import { test } from './support/fixtures';
+import { acceptAndAssign } from './support/main-job';
+
+test.use({ serverOptions: DEMO_SERVER });
+
+test('the demo page shows chat and delivery from all three sides', async ({ server, open }) => {
+  const { page, shop, rider, customer, number } = await openDemoPage(open, server);
+
+  await field(customer, 'Message').fill('Is the bread still warm?');
+  await button(customer, 'Send').click();
+  await expect(ticket(shop, number)).toHaveAccessibleName(/1 unread/);
+
+  await acceptAndAssign(shop, number);
+  await button(rider, 'Picked Up').click();
+  await button(rider, 'Delivered').click();
+  await button(rider, 'Take photo').click();
+  await expect(shown(rider, /Uploaded/)).toBeVisible();
+  await button(rider, 'Confirm delivery').click();
+
+  await expect(button(shop, `Photo of order #${number}`)).toBeVisible();
+  await expect(shown(customer, /^Delivery time/)).toBeVisible();
+  await expect(button(customer, 'Delivery photo')).toBeVisible();
+
+  await button(page, 'Move the clock 24 h').click();
+  await expect(shown(customer, 'This chat closed 24 hours after the order finished.')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage).filter(key => !key.startsWith('pane-')))).toEqual([]);
+});
+
+test('its buttons bring a new order and replay the script', async ({ server, open }) => {
+  const { page, shop, rider, customer, number } = await openDemoPage(open, server);
+
+  await button(page, 'New order').click();
+  await expect(ticket(shop, number + 1)).toBeVisible();
+  await expect(shown(customer, `#${number + 1}`)).toBeVisible();
+
+  await button(page, 'Replay the script').click();
+  await expect(ticket(shop, number + 2)).toHaveAccessibleName(/1 unread/);
+  await expect(shown(rider, `#${number + 3}`).first()).toBeVisible();
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { Pending } from '../components/Pending';
+import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { useIsWide } from '../hooks/useIsWide';
 import { usePalette } from '../hooks/usePalette';
 import { useNow } from '../hooks/useServerTime';
@@ -45,6 +46,7 @@ export default function ChatsScreen(): ReactElement {
         <FlashList
           data={threads}
           keyExtractor={thread => thread.id}
+          CellRendererComponent={ReadingOrderCell}
           renderItem={({ item }) => <ThreadRow thread={item} now={now} isSelected={isWide && item.id === selectedId} onOpen={open} />}
           onEndReached={loadMore}
           onEndReachedThreshold={1}

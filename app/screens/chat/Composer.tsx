@@ -18,7 +18,7 @@ const BORDER = 1;
 
 export function Composer({ threadId, replies }: { threadId: string; replies: readonly QuickReply[] }): ReactElement {
   const { t } = useTranslation();
-  const { background, outline, text, mutedText, error } = usePalette();
+  const { background, outline, text, mutedText, error, brand } = usePalette();
   const { draft, length, isOnline, canSend, setDraft, send, sendQuickReply } = useComposer(threadId);
   const field = useComposerField(draft, send);
   const excess = length - MAX_MESSAGE_LENGTH;
@@ -46,7 +46,7 @@ export function Composer({ threadId, replies }: { threadId: string; replies: rea
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           placeholderTextColor={mutedText}
-          style={[styles.field, { backgroundColor: background, borderColor: outline, color: text }]}
+          style={[styles.field, { backgroundColor: background, borderColor: outline, outlineColor: brand, color: text }]}
         />
         <GlyphButton isFilled icon="send" label={t('chat.send')} onPress={sendAndStay} isDisabled={!canSend} />
       </View>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { GlyphButton } from '../../components/GlyphButton';
 import { MutedText } from '../../components/MutedText';
+import { ReadingOrderCell } from '../../components/ReadingOrderCell';
 import { useIsInFront, useIsOffline } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useServerTime';
 import type { Transcript } from '../../hooks/useTranscript';
@@ -58,6 +59,7 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
         tabIndex={0}
         data={rows}
         keyExtractor={keyOf}
+        CellRendererComponent={ReadingOrderCell}
         renderItem={({ item }) => <MessageRow {...item} now={now} startsNew={item.id === newLineId} />}
         initialScrollIndex={opensAt}
         maintainVisibleContentPosition={FROM_BOTTOM}

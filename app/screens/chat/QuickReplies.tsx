@@ -14,7 +14,7 @@ interface QuickRepliesProps {
 
 export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { primary, border, tones } = usePalette();
+  const { primary, border, background, tones } = usePalette();
   // A mouse cannot swipe, so a wide screen wraps them.
   const isWide = useIsWide();
   if (replies.length === 0) return null;
@@ -35,8 +35,7 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
           onPress={() => onSend(t(`chat.replies.${reply}`))}
           style={({ pressed }) => [
             styles.chip,
-            { borderColor: border },
-            pressed && { backgroundColor: tones.info.ground },
+            { borderColor: border, backgroundColor: pressed ? tones.info.ground : background },
             isDisabled && styles.disabled,
           ]}
         >

@@ -32,8 +32,8 @@ export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: numbe
 
   function arrive(list: List, offset: number): void {
     const isNearEnd = offset >= endOffset(list) - SLACK;
-    // A list that has grown under a reader who did not move is followed in a moment.
-    if (isNearEnd || offset !== memory.offset) memory.isAtEnd = isNearEnd;
+    // Only scrolling back leaves the end. A list that has grown under its reader is followed in a moment.
+    if (isNearEnd || Math.round(offset) < Math.floor(memory.offset ?? 0)) memory.isAtEnd = isNearEnd;
     memory.offset = offset;
     setIsAtEnd(memory.isAtEnd);
 

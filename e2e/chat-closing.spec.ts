@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { DAY_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
+import { orderAt, placeOrder, say } from '../server/test/shop';
+import { bubble, composer, messageList, send, threadPath } from './support/chat';
+import { button, shown } from './support/controls';
+import { test } from './support/fixtures';
+
+const CLOSED = 'This chat closed 24 hours after the order finished.';
+
+for (const [skew, skewMs] of [
+  ['fast', DAY_MS],
+  ['slow', -DAY_MS],
+]) {
+  test(`on a device a day ${skew}, messages keep their order and the thread closes at the true time`, async ({ server, shop, open }) => {
+    const { thread_id, customer, assignment, rider } = await orderAt(shop, 'picked_up');
+    await say(customer, thread_id, 'Message 1');
+    const page = await open(shop.staff, {
+      path: threadPath(thread_id),
+      prepare: page => page.clock.install({ time: Date.now() + skewMs }),
+    });
+    await send(page, 'Message 2');
+    await expect(bubble(page, 'Message 2')).toContainText('Sent');
+    await say(customer, thread_id, 'Message 3');
+    await expect(messageList(page).getByText(/^(Message \d|Today|Yesterday|Tomorrow)$/)).toHaveText([
+      'Today',
+      'Message 1',
+      'Message 2',
+      'Message 3',
+    ]);
+
+    const { delivered_at } = await rider.patch(`/assignments/${assignment.id}`, { status: 'delivered' });
+    await expect(shown(page, /^This chat closes on /)).toBeVisible();
+    server.clock.set(Date.parse(delivered_at) + DAY_MS - MINUTE_MS);
+    await send(page, 'With a minute to go');
+    await expect(bubble(page, 'With a minute to go')).toContainText('Sent');
+    await composer(page).fill('Half a thou');
+
+    // Nothing comes from the server at the instant itself.
+    server.clock.set(Date.parse(delivered_at) + DAY_MS - 2000);
+    await expect(shown(page, CLOSED)).toBeVisible();
+    expect(server.clock.now()).toBeGreaterThanOrEqual(Date.parse(delivered_at) + DAY_MS);
+    await expect(composer(page)).toBeHidden();
+    await expect(shown(page, 'Half a thou')).toBeVisible();
+  });
+}
+
+/** What a send gets over HTTP, and over the socket. */
+async function outcomesFor([sender, thread_id]) {
+  const socket = await sender.socket();
+  const outcomes = [
+    await sender.outcome('POST', `/threads/${thread_id}/messages`, { id: randomUUID(), body: 'Over HTTP' }),
+    await socket.outcome('message.send', { id: randomUUID(), thread_id, body: 'Over the socket' }),
+  ];
+  await socket.close();
+  return outcomes;
+}
+
+test('1 ms short of 24 h after delivery or rejection a message is taken, and at 24 h refused', async ({ server, shop, open }) => {
+  server.clock.stop();
+  const delivered = await orderAt(shop, 'delivered');
+  const rejected = await placeOrder(shop);
+  await shop.owner.post(`/orders/${rejected.id}/transition`, { to: 'rejected', reject_reason: 'Sold out' });
+  const senders = [
+    [shop.owner, delivered.thread_id],
+    [delivered.customer, delivered.thread_id],
+    [shop.owner, delivered.riderThreadId],
+    [delivered.rider, delivered.riderThreadId],
+    [shop.owner, rejected.thread_id],
+    [rejected.customer, rejected.thread_id],
+  ];
+  const rider = await open(delivered.rider, { path: threadPath(delivered.riderThreadId) });
+  const customer = await open(server.anonymous, { path: rejected.link });
+  for (const page of [rider, customer]) await expect(button(page, 'Send')).toBeVisible();
+
+  server.clock.advance(DAY_MS - 1);
+  for (const sender of senders) expect(await outcomesFor(sender)).toEqual(['201', 'ack']);
+  server.clock.advance(1);
+  for (const sender of senders) expect(await outcomesFor(sender)).toEqual(['409 thread_read_only', 'thread_read_only']);
+
+  for (const page of [rider, customer]) {
+    await expect(shown(page, CLOSED)).toBeVisible();
+    await expect(composer(page)).toBeHidden();
+    await expect(bubble(page, 'Over the socket')).toHaveCount(2);
+  }
+  await expect(button(customer, 'Call +34 910 000 000')).toBeVisible();
+  await expect.poll(async () => (await rejected.customer.get('/threads/unread')).unread).toBe(0);
+});

@@ -1,0 +1,116 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { DAY_MS } from '@merchant-delivery/domain/time';
+import { orderAt, placeOrder, say, takeTo } from '../server/test/shop';
+import { bubble, composer, send, unreadOf } from './support/chat';
+import { button, shown, tab, ticket } from './support/controls';
+import { test } from './support/fixtures';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const DEAD_LINK = 'This link is wrong or has expired';
+
+test('the page follows the order to its delivery time and proof photo', async ({ server, shop, open }) => {
+  const order = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: order.link, viewport: SMALL_PHONE });
+  await expect(shown(page, 'Waiting for the shop to accept it')).toBeVisible();
+
+  const { assignment, rider } = await takeTo(shop, order, 'picked_up');
+  await expect(shown(page, 'Out for delivery')).toBeVisible();
+  await expect(button(page, 'Cancel order')).toBeHidden();
+  const { delivered_at } = await rider.patch(`/assignments/${assignment.id}`, { status: 'delivered' });
+  const time = new Date(delivered_at).toLocaleTimeString('en-GB', {
+    timeZone: 'Europe/Madrid',
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: 'h12',
+  });
+  await expect(shown(page, `Delivery time: ${time.split(/\s/)[0]}`)).toBeVisible();
+
+  const photo = await sharp({ create: { width: 640, height: 480, channels: 3, background: 'tan' } })
+    .jpeg()
+    .toBuffer();
+  await rider.patch(`/assignments/${assignment.id}`, { proof_photo_url: (await rider.upload('proof', photo)).body.url });
+  await expect(button(page, 'Delivery photo').locator('img')).toHaveJSProperty('naturalWidth', 640);
+  await expect(composer(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('the customer chats with the business, not with a member, and reads only on the chat tab', async ({ server, shop, open }) => {
+  const { link, thread_id, customer } = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: link, viewport: SMALL_PHONE });
+  await send(page, 'Is it vegan?');
+  await tab(page, 'Your order').click();
+  await expect(shown(page, 'Pan dulce')).toBeVisible();
+
+  await say(shop.staff, thread_id, 'It is');
+
+  await expect(tab(page, 'Chat')).toHaveAccessibleName('Chat, 1');
+  expect(await unreadOf(customer, thread_id)).toBe(1);
+  await tab(page, 'Chat').click();
+  await expect(bubble(page, 'It is')).toContainText('Panadería Sol');
+  await expect(page.getByText('Sam')).toHaveCount(0);
+  await expect.poll(() => unreadOf(customer, thread_id)).toBe(0);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+});
+
+test('a new order can be cancelled, unless the shop accepts it first', async ({ server, shop, open }) => {
+  const [cancelled, overtaken] = [await placeOrder(shop), await placeOrder(shop)];
+  const page = await open(server.anonymous, { path: cancelled.link });
+  await button(page, 'Cancel order').click();
+  await button(page, 'Yes, cancel it').click();
+  await expect(shown(page, 'You cancelled this order')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await shop.owner.get(`/orders/${cancelled.id}`)).status).toBe('cancelled');
+
+  await page.goto(overtaken.link);
+  await button(page, 'Cancel order').click();
+  await takeTo(shop, overtaken, 'accepted');
+  await expect(shown(page, /can no longer be cancelled/)).toBeVisible();
+  await expect(button(page, 'Yes, cancel it')).toBeDisabled();
+});
+
+test('a wrong, cut-off or expired link says so', async ({ server, shop, open }) => {
+  const { link, token } = await orderAt(shop, 'delivered');
+  for (const wrong of [link.slice(0, -3), link.replace(`#${token}`, ''), link.replace(token, 'ñ 🥐')]) {
+    await expect(shown(await open(server.anonymous, { path: wrong }), DEAD_LINK)).toBeVisible();
+  }
+
+  const page = await open(server.anonymous, { path: link });
+  await composer(page).fill('A private draft');
+  server.clock.advance(31 * DAY_MS);
+  await page.reload();
+  await expect(shown(page, DEAD_LINK)).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('A private draft');
+});
+
+test('the link that Order Detail copies opens in the shop’s own browser, and leaves its login alone', async ({ shop, open }) => {
+  const { thread_id } = await placeOrder(shop);
+  const counter = await open(shop.owner, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await ticket(counter, 1).click();
+  await button(counter, 'Copy order link').click();
+  await expect(shown(counter, /^Link copied/)).toBeVisible();
+  const link = await counter.evaluate(() => navigator.clipboard.readText());
+
+  const page = await counter.context().newPage();
+  await page.goto(link);
+  await send(page, 'From the customer');
+  await composer(page).fill('A draft');
+  await page.reload();
+  await expect(composer(page)).toHaveValue('A draft');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(link.split('#')[1]);
+  await page.goto(`${link}wrong`);
+  await expect(shown(page, DEAD_LINK)).toBeVisible();
+
+  await counter.reload();
+  await expect(button(counter, 'Chat with Customer, 1 unread')).toBeVisible();
+  expect((await shop.owner.get(`/threads/${thread_id}`)).last_message.sender_side).toBe('customer');
+});
+
+test('the page speaks the browser’s language', async ({ server, shop, open }) => {
+  const { id, link } = await placeOrder(shop);
+  await shop.owner.post(`/orders/${id}/transition`, { to: 'rejected', reject_reason: 'Plus de pain' });
+  const page = await open(server.anonymous, { path: link, locale: 'fr-FR' });
+  await expect(shown(page, 'Le commerce n’a pas pu accepter cette commande')).toBeVisible();
+  await expect(shown(page, 'Plus de pain')).toBeVisible();
+});

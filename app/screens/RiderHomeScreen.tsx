@@ -12,6 +12,7 @@ import { releaseReasonText } from '../utils/deliveryWords';
 import { AvailabilityPanel } from './delivery/AvailabilityPanel';
 import { DayHistory } from './delivery/DayHistory';
 import { JobCard } from './delivery/JobCard';
+import { LocationNotice } from './delivery/LocationNotice';
 import { NextStepButton } from './delivery/NextStepButton';
 import { WaitingProof } from './delivery/WaitingProof';
 import { AlertNotices } from './shell/AlertNotices';
@@ -28,7 +29,7 @@ export default function RiderHomeScreen(): ReactElement {
     <View style={styles.screen} onTouchStart={answerRing} onPointerDown={answerRing}>
       <AlertNotices />
       <Page footer={openJob && <NextStepButton key={openJob.id} job={openJob} />}>
-        <AvailabilityPanel isAvailable={isAvailable} isDelivering={openJob !== undefined} />
+        {openJob ? <LocationNotice /> : <AvailabilityPanel isAvailable={isAvailable} />}
         {takenAway && (
           <Notice
             tone="warning"
@@ -41,7 +42,10 @@ export default function RiderHomeScreen(): ReactElement {
           <WaitingProof key={proof.assignmentId} proof={proof} />
         ))}
         {openJob ? (
-          <JobCard key={openJob.id} job={openJob} />
+          <>
+            <JobCard key={openJob.id} job={openJob} />
+            <AvailabilityPanel isAvailable={isAvailable} isDelivering />
+          </>
         ) : (
           <EmptyNote
             icon="delivery-dining"

@@ -48,7 +48,12 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         {pickup && order.status === 'out_for_delivery' && <Notice icon="swap-horiz" text={t('rider.handOver')} />}
         {order.instructions !== null && <Notice tone="accent" icon="sticky-note-2" text={order.instructions} />}
         <View style={styles.buttons}>
-          <ActionButton icon="navigation" label={t('rider.navigate')} onPress={() => openDirections(pickup ?? order)} style={styles.wide} />
+          <ActionButton
+            icon="navigation"
+            label={t('rider.navigate')}
+            onPress={() => openDirections(pickup ?? order)}
+            style={styles.button}
+          />
           {phone !== null && (
             <ActionButton
               icon="call"
@@ -58,7 +63,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
               style={styles.button}
             />
           )}
-          <RiderChatButton order={order} style={styles.button} />
+          <RiderChatButton order={order} style={styles.wide} />
         </View>
       </Panel>
       <Panel title={t('orders.items')}>

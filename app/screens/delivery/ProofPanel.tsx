@@ -41,6 +41,7 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
     <Panel title={t('photo.title')}>
       {proof ? (
         <>
+          <ProofStatus proof={proof} />
           <Image
             source={uri}
             cachePolicy="none"
@@ -48,7 +49,6 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
             accessibilityLabel={t('photo.preview')}
             style={[styles.preview, { backgroundColor: neutral.ground }]}
           />
-          <ProofStatus proof={proof} />
         </>
       ) : (
         <MutedText>{t(isDelivered ? 'photo.lateHint' : 'photo.hint')}</MutedText>
@@ -64,14 +64,16 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
           style={styles.grow}
         />
         <GlyphButton icon="photo-library" label={t('photo.gallery')} isDisabled={take.isRunning} onPress={() => take.run('gallery')} />
-        {proof && <GlyphButton icon="delete-outline" label={t('photo.remove')} isDisabled={take.isRunning} onPress={discard} />}
+        {proof && !isDelivered && (
+          <GlyphButton icon="delete-outline" label={t('photo.remove')} isDisabled={take.isRunning} onPress={discard} />
+        )}
       </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 220, borderRadius: radius.md },
+  preview: { height: 180, borderRadius: radius.md },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
 import { Notice } from '../../components/Notice';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -26,13 +27,8 @@ export function ProofStatus({ proof }: { proof: PendingProof }): ReactElement {
   if (proof.stage === 'unsent') {
     return (
       <>
-        <MutedText>{size}</MutedText>
-        <Notice
-          tone="warning"
-          icon="cloud-off"
-          text={[t('photo.unsent'), proof.failure].join(' ').trim()}
-          action={{ label: t('common.retry'), onPress: retry, isDisabled: isOffline }}
-        />
+        <Notice tone="warning" icon="cloud-off" text={proof.failure ?? t('photo.unsent', { size })} />
+        <ActionButton icon="refresh" label={t('common.retry')} isDisabled={isOffline} onPress={retry} />
       </>
     );
   }

@@ -35,7 +35,7 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
       distance_m === null || located_at === null
         ? t('delivery.noPosition')
         : t('delivery.fromStore', { distance: distance(distance_m), ago: ago(located_at) });
-    return `${place} · ${t('delivery.seen', { ago: ago(last_seen) })}`;
+    return `${place}\n${t('delivery.seen', { ago: ago(last_seen) })}`;
   }
 
   return (

@@ -10,6 +10,7 @@ import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useServerTime';
+import { memberNameOf } from '../../utils/deliveryWords';
 import { orderStanding } from '../../utils/orderStanding';
 import { space } from '../../utils/theme';
 
@@ -20,6 +21,7 @@ export function StandingPanel({ order }: { order: Order }): ReactElement {
   const now = useNow(30 * SECOND_MS);
   const { status, finished_at, accepted_at, prep_minutes } = order;
   const reason = order.reject_reason ?? order.close_reason;
+  const rider = order.assignment?.status === 'assigned' ? order.assignment : null;
   const isPreparing = status === 'accepted' && finished_at === null;
   const dueAt = isPreparing && accepted_at !== null ? Date.parse(accepted_at) + (prep_minutes ?? 0) * MINUTE_MS : null;
 
@@ -28,6 +30,7 @@ export function StandingPanel({ order }: { order: Order }): ReactElement {
       <View style={styles.row}>
         <StatusPill {...orderStanding(order)} />
         {needsRider(order) && <StatusPill tone="warning" label={t('orders.needsRider')} />}
+        {rider && <StatusPill tone="neutral" label={t('delivery.assignedTo', { name: memberNameOf(rider.rider_name) })} />}
         <MutedText>
           {dueAt === null ? t('orders.placedAt', { time: moment(order.created_at, now) }) : t('orders.dueAt', { time: moment(dueAt, now) })}
         </MutedText>

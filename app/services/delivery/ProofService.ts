@@ -79,7 +79,8 @@ export class ProofService implements LiveService {
       this.advance(assignmentId);
     } catch (error) {
       if (!isHeld()) return;
-      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', failure: failureText(error) }).catch(tolerate);
+      const failure = failedWith(error, 'no_answer') ? undefined : failureText(error);
+      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', failure }).catch(tolerate);
     }
   }
 

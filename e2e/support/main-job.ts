@@ -6,7 +6,7 @@ export async function acceptAndAssign(shop: Scope, number: number): Promise<void
   for (const name of ['Accept', 'Accept order', 'Mark Ready']) await button(shop, name).click();
   await button(shop, 'Mark Ready').waitFor({ state: 'hidden' });
   await button(shop, 'Assign Rider').click();
-  await button(shop, / · Seen /)
+  await button(shop, / Seen /)
     .first()
     .click();
 }

@@ -1,0 +1,109 @@
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { expect } from '@playwright/test';
+import { openShop, orderAt, placeOrder } from '../server/test/shop';
+import { button, shown, tab } from './support/controls';
+import { test } from './support/fixtures';
+import { choosePhoto, jpegFile, noisePicture, smallPhoto } from './support/pictures';
+import { startRelay } from './support/relay';
+import {
+  AT_THE_STORE,
+  confirmationOf,
+  detailOf,
+  holdUploads,
+  loadedWidth,
+  milestones,
+  proofThumbnail,
+  recordedTime,
+  slowUplink,
+  storedOrder,
+} from './support/riding';
+
+const keptPhotoCount = page =>
+  page.evaluate(async () => {
+    const result = request => new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('merchant-delivery-photos'));
+    return result(database.transaction('photos').objectStore('photos').count());
+  });
+
+test('the network drops mid-upload; after a restart, Retry brings the photo to the shop, live', async ({ server, shop, open }) => {
+  const delivery = await orderAt(shop, 'picked_up');
+  const relay = await startRelay(server.url);
+  const counter = await open(shop.owner, detailOf(delivery));
+  const rider = await open(shop.rider.at(relay.url), confirmationOf(delivery));
+  await expect(button(rider, 'Confirm delivery')).toBeEnabled();
+  await slowUplink(rider, 10_000);
+
+  await choosePhoto(rider, jpegFile(await noisePicture(1200, 900).jpeg().toBuffer()));
+  await expect(shown(rider, /Uploading [1-9]\d?%/)).toBeVisible();
+  await button(rider, 'Confirm delivery').click();
+  await expect(recordedTime(rider)).toBeVisible();
+  await expect(milestones(counter).last()).toContainText('Confirmed by the rider, Rita');
+  const { delivered_at } = await storedOrder(shop, delivery);
+  relay.drop();
+  await expect(shown(rider, 'Not sent yet').first()).toBeVisible();
+
+  await rider.close();
+  relay.mend();
+  server.clock.advance(10 * MINUTE_MS);
+  const restarted = await rider.context().newPage();
+  await restarted.goto('');
+  await button(restarted, 'Retry').click();
+
+  await expect(milestones(counter).last()).toContainText('Photo attached later');
+  await expect.poll(() => loadedWidth(proofThumbnail(counter, delivery))).toBe(1200);
+  await expect.poll(() => loadedWidth(proofThumbnail(restarted, delivery))).toBe(1200);
+  expect(await storedOrder(shop, delivery)).toMatchObject({ delivered_at, assignments: [{ delivered_at }] });
+  await expect.poll(() => keptPhotoCount(restarted)).toBe(0);
+  relay.close();
+});
+
+test('a photo still pending when the next assignment starts lands on its own order', async ({ shop, open }) => {
+  const first = await orderAt(shop, 'picked_up');
+  const rider = await open(shop.rider, AT_THE_STORE);
+  const releaseUploads = await holdUploads(rider);
+  async function deliverWith(photo) {
+    await button(rider, 'Delivered').click();
+    await choosePhoto(rider, photo);
+    await expect(button(rider, 'Retake')).toBeVisible();
+    await button(rider, 'Confirm delivery').click();
+    await button(rider, 'Back to deliveries').click();
+  }
+
+  await deliverWith(await smallPhoto(500));
+  const second = await orderAt(shop, 'picked_up');
+  await deliverWith(await smallPhoto(600));
+  await expect(rider.getByRole('progressbar')).toHaveCount(2);
+  releaseUploads();
+
+  await expect.poll(() => loadedWidth(proofThumbnail(rider, first))).toBe(500);
+  await expect.poll(() => loadedWidth(proofThumbnail(rider, second))).toBe(600);
+  await expect(rider.getByRole('progressbar')).toHaveCount(0);
+});
+
+test('a photo added from the day’s history reaches that order’s customer, and no stranger', async ({ server, shop, open }) => {
+  const delivery = await orderAt(shop, 'delivered');
+  const [rider, customer] = await Promise.all([open(shop.rider, AT_THE_STORE), open(server.anonymous, { path: delivery.link })]);
+  await button(rider, /^#1 · Delivered/).click();
+  await choosePhoto(rider, await smallPhoto());
+  await expect.poll(() => loadedWidth(button(customer, /photo/i))).toBe(640);
+
+  const url = (await storedOrder(shop, delivery)).assignment.proof_photo_url;
+  expect((await customer.goto(url)).status()).toBe(401);
+  const strangers = [shop.riders[1], (await placeOrder(shop)).customer, (await openShop(server)).owner];
+  for (const stranger of strangers) expect(await stranger.outcome('GET', url)).toBe('404 not_found');
+});
+
+test('signing out takes an unsent photo off the device', async ({ shop, open }) => {
+  const rider = await open(shop.rider, confirmationOf(await orderAt(shop, 'picked_up')));
+  await rider.route('**/uploads?*', route => route.abort());
+  await choosePhoto(rider, await smallPhoto());
+  await expect(button(rider, 'Retry')).toBeVisible();
+  expect(await keptPhotoCount(rider)).toBe(1);
+
+  await button(rider, 'Back').click();
+  await tab(rider, 'More').click();
+  await button(rider, /^Settings/).click();
+  await button(rider, 'Sign out').click();
+  await button(rider.getByRole('dialog'), 'Sign out').click();
+  await expect.poll(() => keptPhotoCount(rider)).toBe(0);
+});

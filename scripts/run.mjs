@@ -15,6 +15,13 @@ function stopWithParent() {
     clearInterval(watch);
     process.kill(process.pid, 'SIGTERM');
   }, 200).unref();
+  // A signal that does arrive must not be followed by a second, which would cut the graceful stop short.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => {
+      clearInterval(watch);
+      if (process.listenerCount(signal) === 0) process.kill(process.pid, signal);
+    });
+  }
 }
 
 /** In this process, so that signals reach the server. It reads the same arguments. */

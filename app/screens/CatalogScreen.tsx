@@ -8,6 +8,7 @@ import { GlyphButton } from '../components/GlyphButton';
 import { SearchField } from '../components/SearchField';
 import { useCatalog } from '../hooks/useCatalog';
 import { size, space } from '../utils/theme';
+import { DraftsNotice } from './catalog/DraftsNotice';
 import { ProductList } from './catalog/ProductList';
 import { Loaded } from './shop/Loaded';
 
@@ -33,7 +34,10 @@ export default function CatalogScreen(): ReactElement {
       <View style={styles.grow}>
         <Loaded data={data}>{catalog => <ProductList catalog={catalog} query={query} empty={empty} />}</Loaded>
       </View>
-      <ActionButton kind="main" icon="add" label={t('catalog.add')} onPress={() => navigate('ProductEditor')} style={styles.add} />
+      <View style={styles.foot}>
+        <DraftsNotice />
+        <ActionButton kind="main" icon="add" label={t('catalog.add')} onPress={() => navigate('ProductEditor')} />
+      </View>
     </View>
   );
 }
@@ -42,5 +46,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   grow: { flex: 1 },
-  add: { margin: space.md, marginTop: space.sm },
+  foot: { gap: space.sm, padding: space.md, paddingTop: space.sm },
 });

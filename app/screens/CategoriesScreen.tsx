@@ -11,7 +11,7 @@ import { Panel } from '../components/Panel';
 import { useAction } from '../hooks/useAction';
 import { useCatalog, useCategoryWrites } from '../hooks/useCatalog';
 import type { Catalog } from '../services/catalog/catalogGroups';
-import { DraftsPanel } from './catalog/DraftsPanel';
+import { DraftsNotice } from './catalog/DraftsNotice';
 import { ConfirmDialog } from './shop/ConfirmDialog';
 import { Loaded } from './shop/Loaded';
 import { NameDialog } from './shop/NameDialog';
@@ -39,8 +39,14 @@ function CategoryPage({ categories, products }: Catalog): ReactElement {
   }
 
   return (
-    <Page footer={<ActionButton kind="main" icon="add" label={t('catalog.newCategory')} onPress={() => setQuestion({ about: 'add' })} />}>
-      <DraftsPanel />
+    <Page
+      footer={
+        <>
+          <DraftsNotice />
+          <ActionButton kind="main" icon="add" label={t('catalog.newCategory')} onPress={() => setQuestion({ about: 'add' })} />
+        </>
+      }
+    >
       {categories.length > 0 ? (
         <Panel isFlush>{categories.map(rowOf)}</Panel>
       ) : (

@@ -24,7 +24,8 @@ export default function PromotionsScreen({ navigation }: ScreenProps<'Promotions
 
   function listsOf(all: Promotion[]): ReactElement {
     if (all.length === 0) return <EmptyNote icon="local-offer" title={t('promotions.empty')} hint={t('promotions.emptyHint')} />;
-    const lists = PHASES.map(phase => ({ phase, listed: all.filter(promotion => promotionPhase(promotion, now) === phase).reverse() }));
+    const latestFirst = [...all].sort((a, b) => Date.parse(b.starts_at) - Date.parse(a.starts_at));
+    const lists = PHASES.map(phase => ({ phase, listed: latestFirst.filter(promotion => promotionPhase(promotion, now) === phase) }));
     return (
       <>
         {lists

@@ -1,5 +1,5 @@
 import { reportRangeSchema, type ReportRange } from '@merchant-delivery/domain/reports';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../components/EmptyNote';
 import { MutedText } from '../components/MutedText';
@@ -55,7 +55,8 @@ export default function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const { date } = wallClockAt(useNowUntil(null));
   const [choice, setChoice] = useState<(typeof CHOICES)[number]>('today');
-  const [custom, setCustom] = useState<ReportRange>({ from: `${date.slice(0, 8)}01`, to: date });
+  const [picked, setPicked] = useState<ReportRange | null>(null);
+  const custom = useMemo(() => picked ?? { from: `${date.slice(0, 8)}01`, to: date }, [picked, date]);
   const fault = choice === 'custom' && reportRangeSchema.safeParse(custom, { error: wordFault }).error?.issues[0]?.message;
 
   return (
@@ -64,8 +65,8 @@ export default function ReportsScreen(): ReactElement {
       <Page>
         {choice === 'custom' && (
           <FieldRow>
-            <DateField label={t('reports.from')} date={custom.from} onPick={from => setCustom({ ...custom, from })} />
-            <DateField label={t('reports.to')} date={custom.to} onPick={to => setCustom({ ...custom, to })} />
+            <DateField label={t('reports.from')} date={custom.from} onPick={from => setPicked({ ...custom, from })} />
+            <DateField label={t('reports.to')} date={custom.to} onPick={to => setPicked({ ...custom, to })} />
           </FieldRow>
         )}
         {fault ? (

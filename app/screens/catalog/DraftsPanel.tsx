@@ -1,32 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GlyphButton } from '../../components/GlyphButton';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { useAction } from '../../hooks/useAction';
 import { useWaitingDrafts } from '../../hooks/useCatalog';
-import { useIsOffline } from '../../hooks/useConnection';
 import type { CatalogDraft } from '../../services/catalog/catalogDrafts';
+import { space } from '../../utils/theme';
 import { ConfirmDialog } from '../shop/ConfirmDialog';
 
 export function DraftsPanel(): ReactElement | null {
   const { t } = useTranslation();
-  const { drafts, retry, discard } = useWaitingDrafts();
-  const isOffline = useIsOffline();
-  const retrying = useAction(retry);
+  const { drafts, discard } = useWaitingDrafts();
   const [doomed, setDoomed] = useState<CatalogDraft | null>(null);
   if (drafts.length === 0) return null;
 
   return (
-    <Panel isFlush>
-      <Notice
-        isBanner
-        tone="warning"
-        icon="cloud-off"
-        text={t('catalog.unsent', { count: drafts.length })}
-        action={{ label: t('common.retry'), isDisabled: isOffline, isLoading: retrying.isRunning, onPress: retrying.run }}
-      />
+    <Panel isFlush title={t('catalog.drafts')} style={styles.panel}>
       {drafts.map(draft => (
         <ListRow
           key={draft.id}
@@ -47,3 +37,7 @@ export function DraftsPanel(): ReactElement | null {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { marginTop: space.md },
+});

@@ -45,7 +45,7 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
-      ListHeaderComponent={DraftsPanel}
+      ListFooterComponent={DraftsPanel}
       ListEmptyComponent={empty}
     />
   );

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { FormField } from '../../components/FormField';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { space } from '../../utils/theme';
 import { DateField } from '../shop/DateField';
 import { FieldRow } from '../shop/FieldRow';
 import type { PromotionForm } from './promotionForm';
@@ -45,6 +44,6 @@ export function PeriodPanel({ control }: { control: Control<PromotionForm, unkno
 
 const styles = StyleSheet.create({
   // Level with the outline of an input, which leaves room above for its label.
-  date: { flex: 3, flexDirection: 'row', paddingTop: space.xs },
+  date: { flex: 3, flexDirection: 'row', paddingTop: 6 },
   time: { flex: 2 },
 });

@@ -29,6 +29,7 @@ export function OrdersChart({ days }: { days: Report['per_day'] }): ReactElement
     <Panel title={t('reports.perDay')}>
       <View
         role="img"
+        tabIndex={0}
         aria-label={t('reports.busiestDay', { date: peakDates[0], orders: peak })}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
         style={styles.chart}
@@ -45,6 +46,7 @@ export function OrdersChart({ days }: { days: Report['per_day'] }): ReactElement
             // Whole numbers on the axis: there is no half of an order.
             maxValue={Math.ceil(peak / SECTIONS) * SECTIONS}
             noOfSections={SECTIONS}
+            showFractionalValues={false}
             color={brand}
             dataPointsColor={brand}
             hideDataPoints={days.length > MOST_DAYS_WITH_DOTS}

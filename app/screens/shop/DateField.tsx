@@ -42,6 +42,6 @@ export function DateField({ label, date, onPick }: Omit<CalendarSheetProps, 'onC
 
 const styles = StyleSheet.create({
   field: { flex: 1, borderWidth: 1, borderRadius: radius.md },
-  face: { minHeight: size.mainAction, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
+  face: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
   texts: { flex: 1 },
 });

@@ -100,7 +100,12 @@ export class CatalogService implements LiveService {
     const { photo, ...fields } = draft.fields;
     if (fields.category_id) await this.addCategoryFirst(fields.category_id);
     if (photo) fields.photo_url = (await this.photos.upload(photo, 'product')).url;
-    await this[draft.list][action](id, fields);
+    const list = this[draft.list];
+    await list[action](id, fields).catch((error: unknown) => {
+      if (!failedWith(error, 'not_found') || !error.fields.category_id) throw error;
+      // The category was deleted meanwhile, which leaves its other products without one too.
+      return list[action](id, { ...fields, category_id: null });
+    });
     await this.forget(id);
     await this.releasePhoto(photo);
   }

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import { startTestServer } from '../../../server/test/harness';
+import { openShop } from '../../../server/test/shop';
+import { eventually } from '../../../server/test/wait';
+import { LocalRepository } from '../../repositories/LocalRepository';
+import { CallFailure } from '../../utils/failure';
+import { ToastService } from '../alerts/ToastService';
+import { ApiClient } from '../api/ApiClient';
+import { groupCatalog } from './catalogGroups';
+import { CatalogService } from './CatalogService';
+
+let server, shop, catalog, disk, live, photos;
+/** Stands between the server's answer and the app, to lose or delay it. */
+let deliver;
+
+beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));
+afterAll(() => server.close());
+beforeEach(async () => {
+  shop = await openShop(server);
+  disk = new Map();
+  deliver = answer => answer;
+  live = { store: createStore(() => ({ status: 'online' })), on: () => {} };
+  photos = { discard: jest.fn(async () => {}) };
+  const api = new ApiClient(server.url, { token: shop.owner.token });
+  const request = api.request.bind(api);
+  api.request = async config => deliver(await request(config), config.method);
+  const storage = {
+    getItem: async key => disk.get(key) ?? null,
+    setItem: async (key, value) => void disk.set(key, value),
+    getAllKeys: async () => [...disk.keys()],
+    multiRemove: async keys => keys.forEach(key => disk.delete(key)),
+  };
+  catalog = new CatalogService({ api, live, cache: new LocalRepository(storage, ''), toasts: new ToastService() }, photos);
+  await catalog.start();
+  await catalog.products.refresh();
+});
+
+const edit = (action, fields, id = shop.product.id) => catalog.save({ list: 'products', id, name: 'Pan', action, fields });
+const drafts = () => catalog.store.getState().drafts;
+const stored = () => shop.owner.all('/products');
+
+async function offline(work) {
+  live.store.setState({ status: 'offline' });
+  await work();
+  live.store.setState({ status: 'online' });
+}
+
+test('a new product whose reply was lost, edited and saved again, is stored once', async () => {
+  const id = randomUUID();
+  deliver = () => Promise.reject(new CallFailure('no_answer'));
+  await edit('add', { name: 'Concha', price: '2.00' }, id);
+  expect(drafts()).toHaveLength(1);
+
+  deliver = answer => answer;
+  await edit('change', { price: '2.20' }, id);
+  expect(await stored()).toMatchObject([{ name: 'Pan dulce' }, { id, name: 'Concha', price: '2.20' }]);
+  expect(drafts()).toEqual([]);
+});
+
+test('quick taps on the toggle end as the last one left it', async () => {
+  await Promise.all([false, true, false, true, false].map(available => edit('change', { available })));
+  expect(await stored()).toMatchObject([{ available: false }]);
+  expect(catalog.products.value).toMatchObject([{ available: false }]);
+});
+
+test('a list that was read before a save does not undo it', async () => {
+  let release;
+  deliver = (answer, method) => (method === 'GET' && !release ? new Promise(resolve => (release = () => resolve(answer))) : answer);
+  const refreshing = catalog.products.refresh();
+  await eventually(() => release);
+  await edit('change', { price: '3.00' });
+  release();
+  await refreshing;
+  expect(catalog.products.value).toMatchObject([{ price: '3.00' }]);
+});
+
+test('a refused edit leaves the earlier draft as it was', async () => {
+  await offline(() => edit('change', { price: '1.80' }));
+  await expect(edit('change', { name: '' })).rejects.toMatchObject({ code: 'invalid' });
+  expect(drafts().map(draft => draft.fields)).toEqual([{ price: '1.80' }]);
+  expect(JSON.parse(disk.get(`catalog-drafts/${shop.product.id}`)).fields).toEqual({ price: '1.80' });
+});
+
+test('a draft whose category was deleted meanwhile is sent without one', async () => {
+  const category = await shop.owner.post('/categories', { name: 'Sweet' });
+  await offline(() => edit('change', { category_id: category.id, price: '1.80' }));
+  await shop.staff.delete(`/categories/${category.id}`);
+  await catalog.retryDrafts();
+  expect(await stored()).toMatchObject([{ category_id: null, price: '1.80' }]);
+});
+
+test('a product added and deleted offline never appears, and its photo is freed', async () => {
+  const [id, photo] = [randomUUID(), { id: 'kept' }];
+  await offline(async () => {
+    await edit('add', { name: 'Concha', price: '2.00', photo }, id);
+    await catalog.releasePhoto(photo);
+    expect(photos.discard).not.toHaveBeenCalled();
+    await edit('remove', {}, id);
+  });
+  await catalog.retryDrafts();
+  expect(photos.discard).toHaveBeenCalledWith(photo);
+  expect(await stored()).toHaveLength(1);
+  expect(drafts()).toEqual([]);
+});
+
+test.each([
+  ['PINA', 'Piña colada'],
+  ['weiss', 'Weißbrot'],
+  ['oeuf', 'Œuf en gelée'],
+  ["d'or", 'Pain d’or'],
+])('searching for %s finds %s', (query, name) => {
+  const products = [name, 'Baguette'].map(each => ({ name: each, category_id: null }));
+  expect(groupCatalog({ categories: [], products }, query, 'en')).toEqual([{ category: null, products: [products[0]] }]);
+});

@@ -1,0 +1,69 @@
+import { expect, type Page } from '@playwright/test';
+import { orderRequest, placeOrder, type Shop } from '../server/test/shop';
+import { button, field, ticket } from './support/controls';
+import { test } from './support/fixtures';
+import { choice, deleteRecord, expectText, fault, fillIn, pickDate, save, toggle } from './support/shop-screens';
+
+test.beforeEach(({ server }) => server.clock.set(Date.parse('2030-06-04T12:00:00+02:00')));
+
+const quote = (shop: Shop, overrides = {}) => shop.target.customerApp.post('/customer/quotes', orderRequest(shop, overrides));
+const listed = (page: Page, list: string, title: string) =>
+  button(page.getByRole('heading', { name: list, exact: true }).locator('..'), new RegExp(`^${title},`));
+
+test('a percentage applies from its minimum, until it is switched off', async ({ shop, open }) => {
+  const page = await open(shop.owner, { path: 'promotions' });
+  await expectText(page, 'No promotions yet');
+  await button(page, 'Add promotion').click();
+  await fillIn(page, { Title: 'Tenth', Discount: '91', 'Minimum order': '10' });
+  await button(page, 'Save').click();
+  await expect(fault(page, 'Must be at most 90')).toBeVisible();
+  await field(page, 'Discount').fill('10');
+  await save(page);
+  await expect(listed(page, 'Active', 'Tenth')).toContainText('10% off · from €10.00');
+  const twelveEuros = { items: [{ product_id: shop.product.id, qty: 8 }] };
+  expect(await quote(shop, twelveEuros)).toMatchObject({ discount: '1.20' });
+  expect(await quote(shop)).toMatchObject({ discount: '0.00' });
+
+  await listed(page, 'Active', 'Tenth').click();
+  await toggle(page, 'Switched on').click();
+  await save(page);
+  await expect(listed(page, 'Ended', 'Tenth')).toContainText('switched off');
+  expect(await quote(shop, twelveEuros)).toMatchObject({ discount: '0.00' });
+});
+
+test('a fixed discount larger than the subtotal leaves the fee as the total', async ({ shop, open }) => {
+  const page = await open(shop.owner, { path: 'promotion' });
+  await choice(page, 'Fixed amount').click();
+  await fillIn(page, { Title: 'Welcome', Discount: '5', Code: 'Hola', 'Most uses': '1' });
+  await save(page);
+
+  await placeOrder(shop, { promotion_code: 'HOLA' });
+  await expect(ticket(page, 1)).toContainText('€2.00');
+  await page.goto('promotions');
+  await expect(listed(page, 'Ended', 'Welcome')).toContainText('Uses: 1 / 1');
+});
+
+test('free delivery is scheduled from the calendar, starts by itself and can be deleted', async ({ server, shop, open }) => {
+  const page = await open(shop.owner, { path: 'promotions' });
+  await expectText(page, 'No promotions yet');
+  await button(page, 'Add promotion').click();
+  await field(page, 'Title').fill('Weekend');
+  await choice(page, 'Free delivery').click();
+  await pickDate(page, 'Starts', '2030-06-21');
+  await field(page, 'Starts, Time').fill('18');
+  await button(page, 'Save').click();
+  await expect(fault(page, 'The end must come after the start')).toBeVisible();
+  await pickDate(page, 'Ends', '2030-07-02', 1);
+  await save(page);
+
+  await expect(listed(page, 'Scheduled', 'Weekend')).toBeVisible();
+  expect(await shop.owner.all('/promotions')).toMatchObject([
+    { starts_at: '2030-06-21T16:00:00.000Z', ends_at: '2030-07-02T21:59:00.000Z' },
+  ]);
+  server.clock.set(Date.parse('2030-06-21T16:00:00Z'));
+  expect(await quote(shop)).toMatchObject({ fee: '0.00' });
+
+  await listed(page, 'Active', 'Weekend').click();
+  await deleteRecord(page);
+  await expectText(page, 'No promotions yet');
+});

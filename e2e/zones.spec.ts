@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { foundBusiness, orderRequest, OUTSIDE_ZONE, STORE } from '../server/test/shop';
+import { button, field } from './support/controls';
+import { test } from './support/fixtures';
+import { deleteRecord, expectText, fault, fillIn, save, SQUARE, tapMap } from './support/shop-screens';
+
+test('a zone is drawn, moved and undone on a map with a scale and no Mapbox token', async ({ server, open }) => {
+  const { owner } = await foundBusiness(server);
+  const page = await open(owner, { path: 'business/zones' });
+  await expectText(page, 'No delivery zones yet');
+  await button(page, 'Add zone').click();
+  await fillIn(page, { Name: 'Centro', 'Delivery fee': '0' });
+  await expectText(page, /^\d+ k?m$/);
+
+  await tapMap(page, SQUARE.slice(0, 2));
+  await button(page, 'Save').click();
+  await expect(fault(page, 'At least 3 are needed')).toBeVisible();
+  await tapMap(page, [SQUARE[3], SQUARE[2]]);
+  await expect(fault(page, 'must not cross itself')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Undo').click();
+  await tapMap(page, SQUARE.slice(2));
+  await expectText(page, '4 points');
+
+  const { x, y, width, height } = (await page.getByRole('img', { name: 'Point 3' }).boundingBox())!;
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 - 40, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await save(page);
+
+  await expect(button(page, 'Centro, Fee €0.00 · minimum €0.00')).toBeVisible();
+  const [[, second, third]] = (await owner.all('/zones'))[0].polygon.coordinates;
+  expect(third[0]).toBeLessThan(second[0] - 0.001);
+  expect(await owner.post('/zones/lookup', STORE)).toMatchObject({ fee: '0.00' });
+  expect(await owner.outcome('POST', '/zones/lookup', OUTSIDE_ZONE)).toBe('422 outside_coverage');
+});
+
+test('a zone takes 50 points and no more', async ({ shop, open }) => {
+  const ring = Array.from({ length: 51 }, (_, step) => (2 * Math.PI * (step % 50)) / 50).map(angle => [
+    STORE.lng + 0.05 * Math.cos(angle),
+    STORE.lat + 0.04 * Math.sin(angle),
+  ]);
+  await shop.owner.patch(`/zones/${shop.zone.id}`, { polygon: { type: 'Polygon', coordinates: [ring] } });
+  const page = await open(shop.owner, { path: `business/zone/${shop.zone.id}` });
+  await tapMap(page, [[30, 30]]);
+  await expectText(page, 'A zone has at most 50 points');
+  await expectText(page, /^50 points$/);
+});
+
+test('a subtotal equal to the minimum is accepted, and one cent less is refused', async ({ shop, open }) => {
+  const page = await open(shop.owner, { path: 'business/zones' });
+  const quote = () => shop.target.customerApp.outcome('POST', '/customer/quotes', orderRequest(shop));
+  for (const [minimum, outcome] of [
+    ['3', '200'],
+    ['3,01', '422 below_minimum'],
+  ]) {
+    await button(page, /^Centro,/).click();
+    await field(page, 'Minimum order').fill(minimum);
+    await save(page);
+    expect(await quote()).toBe(outcome);
+  }
+
+  await button(page, /^Centro,/).click();
+  await deleteRecord(page);
+  await expectText(page, 'No delivery zones yet');
+  expect(await quote()).toBe('422 outside_coverage');
+});

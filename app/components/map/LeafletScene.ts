@@ -4,6 +4,7 @@ import { areaLook, FIT_PADDING, MARKER_SIZE, markerLook, MAX_ZOOM, TILE_SIZE } f
 import type { MapMarker, MapSurfaceProps } from './mapProps';
 
 const STREET_LEVEL_ZOOM = 16;
+const ZOOM_BUTTONS_WIDTH = 50;
 
 /** Leaflet draws copies of the world side by side, and counts longitude on past 180°. */
 function pointOf(position: L.LatLng): Point {
@@ -83,7 +84,7 @@ export class LeafletScene {
       this.map.fitBounds(L.latLngBounds(this.props.focus), {
         ...options,
         paddingTopLeft: [left, top],
-        paddingBottomRight: [right, bottom],
+        paddingBottomRight: [right + (this.props.isInteractive ? ZOOM_BUTTONS_WIDTH : 0), bottom],
       });
     }
     this.isMovedByUser = false;

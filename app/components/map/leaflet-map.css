@@ -30,12 +30,12 @@
 }
 
 .map-frame .leaflet-control.leaflet-bar a {
-  width: 44px;
-  height: 44px;
+  width: 48px;
+  height: 48px;
   border-color: var(--map-line);
   background: var(--map-surface);
   color: var(--map-ink);
-  line-height: 44px;
+  line-height: 48px;
 }
 
 .map-frame .leaflet-control.leaflet-bar a:active,

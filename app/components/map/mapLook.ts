@@ -1,4 +1,4 @@
-import type { Palette } from '../../utils/theme';
+import { size, type Palette } from '../../utils/theme';
 import type { MapArea, MapMarker } from './mapProps';
 
 export const TILE_SIZE = 512;
@@ -8,10 +8,10 @@ export const mapboxTileUrl = (token: string, { isDark }: Palette): string =>
   `https://api.mapbox.com/styles/v1/mapbox/${isDark ? 'dark-v11' : 'streets-v12'}/tiles/${TILE_SIZE}/{z}/{x}/{y}@2x?access_token=${encodeURIComponent(token)}`;
 
 /** Room round the fitted points for a pin's height, the scale and the credits. */
-export const FIT_PADDING = { top: 56, right: 40, bottom: 40, left: 40 };
+export const FIT_PADDING = { top: 60, right: 40, bottom: 40, left: 40 };
 
 /** Every marker is drawn in a square of this size, which is also the target for a thumb. */
-export const MARKER_SIZE = 44;
+export const MARKER_SIZE = size.touch;
 
 const PIN = 'M22 43C18 37 6 29 6 18a16 16 0 0 1 32 0c0 11-12 19-16 25z';
 const disc = (radius: number): string => `M22 ${22 - radius}a${radius} ${radius} 0 1 0 0.01 0z`;
@@ -28,7 +28,7 @@ export function markerLook(kind: MapMarker['kind'], palette: Palette): { svg: st
     rider: { shape: disc(17), fill: palette.tones.success.ink, glyph: BICYCLE, ink: palette.surface },
     corner: { shape: disc(8), fill: palette.primary, glyph: null, ink: palette.onPrimary },
   }[kind];
-  const svg = `<svg aria-hidden="true" width="${MARKER_SIZE}" height="${MARKER_SIZE}" stroke-linecap="round" stroke-linejoin="round">
+  const svg = `<svg aria-hidden="true" viewBox="0 0 44 44" width="${MARKER_SIZE}" height="${MARKER_SIZE}" stroke-linecap="round" stroke-linejoin="round">
     <path d="${shape}" fill="${fill}" stroke="${palette.surface}" stroke-width="2"/>
     ${glyph ? `<path d="${glyph}" fill="none" stroke="${ink}" stroke-width="1.8"/>` : ''}
   </svg>`;

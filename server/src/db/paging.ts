@@ -11,27 +11,35 @@ export function nextPosition(): number {
 }
 
 /** Every cursor is a whole number. */
-export function cursorOf({ cursor }: Pick<PageQuery, 'cursor'>): number | undefined {
+function cursorOf({ cursor }: Pick<PageQuery, 'cursor'>): number | undefined {
   if (!cursor) return undefined;
   if (!/^\d{1,16}$/.test(cursor)) throw invalidField('cursor', 'invalid');
   return Number(cursor);
 }
 
-/** One page of `query`, by a whole-number column that it selects and that no two of its rows share. */
+/** A whole-number column that the query selects, and that no two of its rows share. */
+type SortKey<Output> = readonly [column: `${string}.${keyof Output & string}`, direction: 'asc' | 'desc'];
+
+/** Narrows a query to a page and one row more, which tells whether there is a next page. */
+export function pageQuery<Schema, From extends keyof Schema, Output>(
+  query: SelectQueryBuilder<Schema, From, Output>,
+  [column, direction]: SortKey<Output>,
+  page: PageQuery
+): SelectQueryBuilder<Schema, From, Output> {
+  const cursor = cursorOf(page);
+  const rest = cursor === undefined ? query : query.where(sql.ref(column), direction === 'asc' ? '>' : '<', sql`cast(${cursor} as bigint)`);
+  return rest.orderBy(sql.ref(column), direction).limit(page.limit + 1);
+}
+
 export async function pageBy<Schema, From extends keyof Schema, Output, Item>(
   query: SelectQueryBuilder<Schema, From, Output>,
-  [column, direction]: [`${string}.${keyof Output & string}`, 'asc' | 'desc'],
+  key: SortKey<Output>,
   page: PageQuery,
   toItem: (row: Output) => Item
 ): Promise<Page<Item>> {
-  const cursor = cursorOf(page);
-  const rest = cursor === undefined ? query : query.where(sql.ref(column), direction === 'asc' ? '>' : '<', sql`cast(${cursor} as bigint)`);
-  const rows = await rest
-    .orderBy(sql.ref(column), direction)
-    .limit(page.limit + 1)
-    .execute();
+  const rows = await pageQuery(query, key, page).execute();
   const last = rows.length > page.limit ? rows[page.limit - 1] : undefined;
-  return { items: rows.slice(0, page.limit).map(toItem), next: last ? String(last[column.split('.')[1] as keyof Output]) : null };
+  return { items: rows.slice(0, page.limit).map(toItem), next: last ? String(last[key[0].split('.')[1] as keyof Output]) : null };
 }
 
 /** One page of a short list that had to be sorted whole. */

@@ -1,13 +1,15 @@
 import { MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
+import { isFinalStatus } from '@merchant-delivery/domain/order-flow';
 import { withoutHistory } from '@merchant-delivery/domain/order-views';
-import type { Order, OrderQuery } from '@merchant-delivery/domain/orders';
+import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Page } from '@merchant-delivery/domain/paging';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
-import { pageBy } from '../../db/paging';
+import { pageBy, pageQuery } from '../../db/paging';
 import { completeOrders } from './queries';
 
+const NEWEST_FIRST = ['orders.number', 'desc'] as const;
 const MIN_PHONE_ENDING = 4;
 const MIN_NATIONAL_NUMBER = 7;
 
@@ -29,9 +31,17 @@ function numbersFoundBy(queries: Queries, businessId: string, q: string) {
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
   const { status, finished, q } = query;
   let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
-  if (status) orders = orders.where('status', 'in', status);
   if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
   if (q) orders = orders.where('number', 'in', numbersFoundBy(reader, businessId, q));
-  const { items, next } = await pageBy(orders, ['orders.number', 'desc'], query, row => row);
+  if (status) {
+    const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
+    // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.
+    const pageOf = (one: OrderStatus) =>
+      reader.selectFrom(pageQuery(orders.where('status', '=', one), NEWEST_FIRST, query).as('orders')).selectAll();
+    const [first, ...others] = possible.map(pageOf);
+    if (!first) return { items: [], next: null };
+    orders = reader.selectFrom(others.reduce((all, page) => all.unionAll(page), first).as('orders')).selectAll();
+  }
+  const { items, next } = await pageBy(orders, NEWEST_FIRST, query, row => row);
   return { items: (await completeOrders(reader, items)).map(withoutHistory), next };
 }

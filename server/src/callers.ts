@@ -1,5 +1,6 @@
 import { Refusal } from '@merchant-delivery/domain/errors';
 import { ROLES, type Role } from '@merchant-delivery/domain/members';
+import { sideOf } from '@merchant-delivery/domain/threads';
 
 /** Signed in, whatever their memberships. */
 export interface SignedInUser {
@@ -41,16 +42,21 @@ export interface Callers {
   customer_app: { role: 'customer_app' };
 }
 
-export type Audience = keyof Callers;
+export type CallerKind = keyof Callers;
 
 export const PARTICIPANTS = [...ROLES, 'customer'] as const;
 
-export function admit<Allowed extends Audience>(caller: Caller, allowed: readonly Allowed[]): Callers[Allowed] {
-  if (allowed.some(audience => audience === caller.role || (audience === 'user' && 'userId' in caller))) return caller as Callers[Allowed];
-  const needsMembership = caller.role === 'user' && allowed.some(audience => ROLES.some(role => role === audience));
+export function admit<Allowed extends CallerKind>(caller: Caller, allowed: readonly Allowed[]): Callers[Allowed] {
+  if (allowed.some(kind => kind === caller.role || (kind === 'user' && 'userId' in caller))) return caller as Callers[Allowed];
+  const needsMembership = caller.role === 'user' && allowed.some(kind => ROLES.some(role => role === kind));
   throw new Refusal('forbidden', needsMembership ? { message: 'X-Membership-Id must name one of your active memberships' } : {});
 }
 
-/** How a participant signs a message, and is named in a thread. */
+/** How a participant signs a message. */
 export const participantId = (participant: Participant): string =>
   participant.role === 'customer' ? participant.orderId : participant.membershipId;
+
+export const isShop = (participant: Participant): participant is ShopMember => sideOf(participant.role) === 'merchant';
+
+/** The id under which a participant hears events and holds an end of a thread. Owner and staff share their business's. */
+export const audienceOf = (participant: Participant): string => (isShop(participant) ? participant.businessId : participantId(participant));

@@ -43,6 +43,21 @@ describe.each(ENGINES)('repeated creates on %s', engine => {
     expect(await shop.owner.outcome('POST', path, draft)).toBe('409 id_reused');
   });
 
+  test("nobody can take over another's record, or their sockets, by choosing its id", async () => {
+    const shop = await openShop(server);
+    const intruder = await signIn(server);
+    const { code } = await shop.owner.post('/invites', { role: 'rider' });
+    for (const id of [shop.owner.id, shop.rider.id, shop.business.id, (await orderAt(shop, 'new')).id]) {
+      expect(await intruder.outcome('POST', '/businesses', { ...BUSINESS_DRAFT, id })).toBe('409 id_reused');
+      expect(await intruder.outcome('POST', '/invites/redeem', { code, display_name: 'Ivy', id })).toBe('409 id_reused');
+    }
+    const socket = await shop.owner.socket();
+    await intruder.post('/businesses', { ...BUSINESS_DRAFT, id: (await shop.owner.get('/me')).user.id });
+    await intruder.delete('/business');
+    await orderAt(shop, 'new');
+    expect(await socket.next('order.new', ({ number }) => number === 2)).toMatchObject({ status: 'new' });
+  });
+
   test('a repeat gives the record as it now is, and undoes no edit', async () => {
     const { staff } = await openShop(server);
     const draft = { id: randomUUID(), name: 'Bun', price: '1,5' };

@@ -12,6 +12,13 @@ export type Creation<Stored> = Stored | Repeat<Stored>;
 
 export const recordOf = <Stored>(creation: Creation<Stored>): Stored => (creation instanceof Repeat ? creation.record : creation);
 
+/** For a record that is made along with another, so that no client can later choose its id. */
+export async function claimFreshId(tx: Queries): Promise<string> {
+  const id = randomUUID();
+  await tx.insertInto('claimed_ids').values({ id, fingerprint: '' }).execute();
+  return id;
+}
+
 interface Create<Stored> {
   kind: string;
   senderId: string;

@@ -28,6 +28,9 @@ export function unavailable(cause: unknown, message = 'The database cannot be re
 
 export const diskFull = (cause: unknown): Refusal => unavailable(cause, 'The database cannot write: its disk is full or failing');
 
+/** A foreign key failed: the account or record that a write rests on was deleted a moment before. */
+export const vanished = (): Refusal => new Refusal('not_found');
+
 export type Execute = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
 
 function unsupported(): never {

@@ -2,7 +2,7 @@ import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kyse
 import pg from 'pg';
 import type { Notice, NoticeListener } from '../live/notices';
 import { StartupError } from '../startup-error';
-import { diskFull, queriesOver, unavailable, type Database, type Queries, type Transaction } from './database';
+import { diskFull, queriesOver, unavailable, vanished, type Database, type Queries, type Transaction } from './database';
 import { migrate } from './migrations';
 import { NoticeFeed, notifyStatement } from './postgres-notices';
 import type { NamedQuery } from './prepared';
@@ -35,6 +35,7 @@ const configOf = (url: string): pg.PoolConfig => ({
 /** Anything but the server's verdict on a statement means that the connection, or the server, is in trouble. */
 function translate(error: unknown): unknown {
   if (!(error instanceof pg.DatabaseError)) return unavailable(error);
+  if (error.code === '23503') return vanished();
   if (error.code === '53100') return diskFull(error);
   return error.severity !== 'ERROR' || /^(08|25|53|57|58)/.test(error.code ?? '') ? unavailable(error) : error;
 }

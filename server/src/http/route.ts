@@ -1,13 +1,13 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Acks, ClientEvents } from '@merchant-delivery/domain/events';
-import type { Audience, Caller, Callers } from '../callers';
+import type { CallerKind, Caller, Callers } from '../callers';
 import type { Context } from '../context';
 import type { Creation } from '../db/claimed-ids';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-interface Call<Allowed extends Audience, Body, Query> {
+interface Call<Allowed extends CallerKind, Body, Query> {
   context: Context;
   caller: Callers[Allowed];
   /** The `:id` of the path. */
@@ -20,7 +20,7 @@ interface Call<Allowed extends Audience, Body, Query> {
   identify(): Promise<Caller>;
 }
 
-interface Contract<Allowed extends Audience, Body, Query, Answer> {
+interface Contract<Allowed extends CallerKind, Body, Query, Answer> {
   summary: string;
   allow: readonly Allowed[];
   body?: z.ZodType<Body>;
@@ -31,14 +31,14 @@ interface Contract<Allowed extends Audience, Body, Query, Answer> {
   creates?: boolean;
 }
 
-export interface Route extends Contract<Audience, unknown, unknown, unknown> {
+export interface Route extends Contract<CallerKind, unknown, unknown, unknown> {
   method: Method;
   url: string;
-  handle(call: Call<Audience, unknown, unknown>): Promise<unknown>;
+  handle(call: Call<CallerKind, unknown, unknown>): Promise<unknown>;
 }
 
 /** Who may call it, what it takes and what it gives: the router, the OpenAPI document and the tests all read this. */
-export function route<Allowed extends Audience, Body = undefined, Query = undefined, Answer = void>(
+export function route<Allowed extends CallerKind, Body = undefined, Query = undefined, Answer = void>(
   endpoint: `${Method} /${string}`,
   contract: Contract<Allowed, Body, Query, Answer>,
   handle: (call: Call<Allowed, Body, Query>) => Promise<Creation<NoInfer<Answer>>>
@@ -49,11 +49,11 @@ export function route<Allowed extends Audience, Body = undefined, Query = undefi
 
 export interface SocketHandler {
   type: keyof ClientEvents;
-  allow: readonly Audience[];
-  handle(call: { context: Context; caller: Callers[Audience]; data: unknown }): Promise<unknown>;
+  allow: readonly CallerKind[];
+  handle(call: { context: Context; caller: Callers[CallerKind]; data: unknown }): Promise<unknown>;
 }
 
-export function onEvent<Type extends keyof ClientEvents, Allowed extends Audience>(
+export function onEvent<Type extends keyof ClientEvents, Allowed extends CallerKind>(
   type: Type,
   allow: readonly Allowed[],
   handle: (call: { context: Context; caller: Callers[Allowed]; data: ClientEvents[Type] }) => Promise<Creation<Acks[Type]>>

@@ -5,7 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { errorBodySchema, Refusal } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
-import { admit, type Audience, type Caller, type Callers } from '../callers';
+import { admit, type CallerKind, type Caller, type Callers } from '../callers';
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { authenticate } from '../features/accounts/authenticate';
@@ -45,7 +45,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
       reply.header('cache-control', 'no-store');
       const result = await route.handle({
         context,
-        caller: request.getDecorator<Callers[Audience]>('caller'),
+        caller: request.getDecorator<Callers[CallerKind]>('caller'),
         id: request.params.id === undefined ? '' : found(idField.safeParse(request.params.id).data),
         query: route.query && parse(route.query, request.query),
         body: route.body && parse(route.body, request.body ?? {}),

@@ -46,13 +46,13 @@ export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORI
 /** Serves a folder under `prefix`. A path without an extension is one of the page's own screens, and gets its index.html. */
 export async function serveFolder(app: FastifyInstance, prefix: string, root: string): Promise<void> {
   const files = async (scope: FastifyInstance): Promise<void> => {
+    scope.addHook('onRequest', async (_request, reply) => void reply.header('vary', 'accept-encoding, origin'));
     await scope.register(fastifyStatic, {
       root,
       preCompressed: true,
       cacheControl: false,
       setHeaders(response, path) {
         response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
-        response.setHeader('vary', 'accept-encoding');
       },
     });
     scope.setNotFoundHandler(({ method, url }, reply) => {

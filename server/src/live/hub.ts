@@ -1,7 +1,7 @@
 import type { WebSocket } from 'ws';
 import { CLOSE_SESSION_ENDED } from '@merchant-delivery/domain/events';
-import { participantId, type Participant } from '../callers';
-import type { Notice, NoticeListener } from './notices';
+import { audienceOf, type Participant } from '../callers';
+import type { Ground, Notice, NoticeListener } from './notices';
 
 const CLOSE_TRY_AGAIN_LATER = 1013;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -10,14 +10,6 @@ export interface Subscriber {
   socket: WebSocket;
   caller: Participant;
 }
-
-const audienceOf = (caller: Participant): string =>
-  caller.role === 'owner' || caller.role === 'staff' ? caller.businessId : participantId(caller);
-
-const restsOn = (caller: Participant, id: string): boolean =>
-  id === caller.tokenHash ||
-  id === caller.businessId ||
-  (caller.role !== 'customer' && (id === caller.userId || id === caller.membershipId));
 
 /** A client that has stopped reading is dropped. It refetches when it comes back, so nothing is lost. */
 export function sendFrame(socket: WebSocket, frame: string): void {
@@ -51,7 +43,7 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
 
   hear(notices: Notice[]): void {
     for (const notice of notices) {
-      if ('ended' in notice) this.end(notice.ended);
+      if ('ended' in notice) this.end(notice.ended, notice.id);
       else for (const audience of notice.to) this.audiences.get(audience)?.forEach(({ socket }) => sendFrame(socket, notice.frame));
     }
   }
@@ -67,8 +59,11 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
     this.isLive = true;
   }
 
-  private end(id: string): void {
+  private end(ground: Ground, id: string): void {
     this.endings++;
-    for (const { socket, caller } of this.clients()) if (restsOn(caller, id)) socket.close(CLOSE_SESSION_ENDED);
+    for (const { socket, caller } of this.clients()) {
+      const grounds: Partial<Record<Ground, string>> = caller;
+      if (grounds[ground] === id) socket.close(CLOSE_SESSION_ENDED);
+    }
   }
 }

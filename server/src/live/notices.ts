@@ -4,7 +4,10 @@ import type { ServerEvents } from '@merchant-delivery/domain/events';
  * Either a finished frame for some audiences, or the end of a token, user, membership or business.
  * An audience is named by an id: a business's for its owner and staff, a membership's for a rider, an order's for its customer.
  */
-export type Notice = { to: string[]; frame: string } | { ended: string };
+export type Notice = { to: string[]; frame: string } | { ended: Ground; id: string };
+
+/** What a socket's right to stay open rests on. */
+export type Ground = 'tokenHash' | 'userId' | 'membershipId' | 'businessId';
 
 export interface NoticeListener {
   hear(notices: Notice[]): void;

@@ -95,7 +95,7 @@ export async function describeMe({ reader, clock }: Context, { userId }: SignedI
 export function signOut(context: Context, { tokenHash }: SignedInUser): Promise<void> {
   return context.write(async ({ tx, emit }) => {
     await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
-    emit({ ended: tokenHash });
+    emit({ ended: 'tokenHash', id: tokenHash });
   });
 }
 
@@ -108,6 +108,6 @@ export function deleteAccount(context: Context, { userId }: SignedInUser): Promi
     await leaveAllBusinesses(write, userId);
     await tx.deleteFrom('sign_in_codes').where('email', '=', user.email).execute();
     await tx.deleteFrom('users').where('id', '=', userId).execute();
-    emit({ ended: userId });
+    emit({ ended: 'userId', id: userId });
   });
 }

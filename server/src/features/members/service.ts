@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
 import { Refusal } from '@merchant-delivery/domain/errors';
 import type { MemberChange, Membership } from '@merchant-delivery/domain/members';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, SignedInUser } from '../../callers';
 import type { Context, Write } from '../../context';
-import { createOnce, type Creation } from '../../db/claimed-ids';
+import { claimFreshId, createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
 import { found, invalidField } from '../../refusals';
@@ -30,7 +29,7 @@ export function createBusiness(context: Context, { userId }: SignedInUser, draft
         .insertInto('businesses')
         .values({ ...profile, id, position: nextPosition(), is_closed: false, last_order_number: 0, created_at: isoTime(now) })
         .execute();
-      await insertMembership(tx, { id: randomUUID(), user_id: userId, business_id: id, role: 'owner', display_name });
+      await insertMembership(tx, { id: await claimFreshId(tx), user_id: userId, business_id: id, role: 'owner', display_name });
       return found(await find(id));
     }
 
@@ -51,7 +50,7 @@ export function deleteBusiness(context: Context, owner: Member<'owner'>): Promis
     const unfinished = tx.selectFrom('orders').select('id').where('business_id', '=', businessId).where('finished_at', 'is', null);
     if (await unfinished.limit(1).executeTakeFirst()) throw new Refusal('open_orders');
     await eraseBusiness(tx, businessId, now);
-    emit({ ended: businessId });
+    emit({ ended: 'businessId', id: businessId });
   });
 }
 
@@ -70,7 +69,7 @@ export function transferBusiness(context: Context, owner: Member<'owner'>, heirI
 /** Call it with the business locked, so that no assignment is made meanwhile. */
 async function standDown(write: Write, { id, role, business_id }: Membership): Promise<void> {
   if (role === 'owner') throw new Refusal('owner_must_transfer');
-  write.emit({ ended: id });
+  write.emit({ ended: 'membershipId', id });
   if (role === 'rider') await withdrawRider(write, business_id, id);
 }
 

@@ -19,7 +19,7 @@ export function sweep(context: Context): Promise<void> {
       ...(await tx.deleteFrom('sessions').where('last_used_at', '<=', ago(SESSION_IDLE_MS)).returning('token_hash').execute()),
       ...(await tx.deleteFrom('order_tokens').where('expires_at', '<=', ago(0)).returning('token_hash').execute()),
     ];
-    for (const { token_hash } of tokens) emit({ ended: token_hash });
+    for (const { token_hash } of tokens) emit({ ended: 'tokenHash', id: token_hash });
 
     const productsShowingIt = tx
       .selectFrom('products')

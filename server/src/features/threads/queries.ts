@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { participantId, type Participant } from '../../callers';
+import { audienceOf, isShop, type Participant } from '../../callers';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
@@ -8,14 +8,10 @@ import { prepared, type Slots } from '../../db/prepared';
 /** The two ends of every thread: the shop, and its guest, a customer or a rider. */
 export type End = 'shop' | 'guest';
 
-export const endOf = ({ role }: Participant): End => (role === 'owner' || role === 'staff' ? 'shop' : 'guest');
-
-/** The id by which a thread names this participant's end. */
-export const endIdOf = (participant: Participant): string =>
-  endOf(participant) === 'shop' ? participant.businessId : participantId(participant);
+export const endOf = (participant: Participant): End => (isShop(participant) ? 'shop' : 'guest');
 
 export const isThreadOf = (participant: Participant): Expression<SqlBool> =>
-  sql`${sql.ref(endOf(participant) === 'shop' ? 't.business_id' : 't.guest_id')} = ${endIdOf(participant)}`;
+  sql`${sql.ref(isShop(participant) ? 't.business_id' : 't.guest_id')} = ${audienceOf(participant)}`;
 
 /** The zero is written out, as both engines match a partial index only against a literal. */
 export const isAboveZero = (column: 'last_seq' | `${End}_unread`): Expression<SqlBool> => sql`${sql.ref(`t.${column}`)} > 0`;

@@ -11,7 +11,7 @@ import {
   type ThreadQuery,
 } from '@merchant-delivery/domain/threads';
 import { isoTime } from '@merchant-delivery/domain/time';
-import { participantId, type Participant } from '../../callers';
+import { audienceOf, isShop, participantId, type Participant } from '../../callers';
 import type { Context } from '../../context';
 import { Repeat, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
@@ -19,12 +19,12 @@ import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/notices';
 import { found } from '../../refusals';
 import * as queries from './queries';
-import { endIdOf, endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
+import { endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
 import { messageAs, threadAs, type MessageRow } from './views';
 
 function ownThread<Found extends Pick<ThreadRow, 'business_id' | 'guest_id'>>(caller: Participant, [thread]: Found[]): Found {
-  const endId = endOf(caller) === 'shop' ? thread?.business_id : thread?.guest_id;
-  return found(endId === endIdOf(caller) ? thread : undefined);
+  const endId = isShop(caller) ? thread?.business_id : thread?.guest_id;
+  return found(endId === audienceOf(caller) ? thread : undefined);
 }
 
 export async function listThreads({ reader, clock }: Context, caller: Participant, query: ThreadQuery): Promise<Page<Thread>> {
@@ -101,7 +101,7 @@ export function sendMessage(
     if (!isNew) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
     // Only now, so that a repeat is never refused for its rate.
     context.limits.takeLocally(['messages', senderId], now);
-    await queries.noteMessageFor[endOf(caller) === 'shop' ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
+    await queries.noteMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
 
     const whole = messageAs({ role: 'owner' }, row, thread);
     if (thread.kind === 'customer' && caller.role !== 'customer') {

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
+import { startTestServer } from './harness';
+import { plainPicture } from './pictures';
+import { foundBusiness, freshEmail, openShop, placeOrder, signIn } from './shop';
+import { ENGINES, serverOn, tally, times } from './suite';
+
+const LIMITED = '429 rate_limited';
+const from = (client, address) => client.with({ headers: { 'x-forwarded-for': `192.0.2.${address}` } });
+
+describe.each(ENGINES)('limits on %s', engine => {
+  const server = serverOn(engine, { env: { TRUST_PROXY: '127.0.0.1' } });
+
+  test('a sender has 60 messages a minute, over HTTP and the socket together; a repeat and other senders are not held up', async () => {
+    const shop = await openShop(server);
+    const { thread_id } = await placeOrder(shop);
+    const socket = await shop.staff.socket();
+    const post = (sender, id = randomUUID()) => sender.send('POST', `/threads/${thread_id}/messages`, { id, body: 'Hello' });
+    const frame = () => socket.outcome('message.send', { id: randomUUID(), thread_id, body: 'Hello' });
+    const [first] = await times(30, () => post(shop.staff));
+    expect(tally(await times(31, frame))).toEqual({ ack: 30, rate_limited: 1 });
+
+    server.clock.advance(45_000);
+    expect(await post(shop.staff)).toMatchObject({ outcome: LIMITED, headers: { 'retry-after': '15' } });
+    expect([(await post(shop.staff, first.body.id)).status, (await post(shop.owner)).status]).toEqual([200, 201]);
+    server.clock.advance(15_000);
+    expect((await post(shop.staff)).body.seq).toBe(62);
+  });
+
+  test('an e-mail gets 5 codes in 10 minutes from one address', async () => {
+    const email = freshEmail();
+    const start = address => from(server.anonymous, address).outcome('POST', '/auth/start', { email });
+    expect(tally(await times(7, () => start(1)))).toEqual({ 204: 5, [LIMITED]: 2 });
+    expect(await start(2)).toBe('204');
+    server.clock.advance(10 * MINUTE_MS);
+    expect(await start(1)).toBe('204');
+  });
+
+  test('an e-mail has 20 wrong tries a day from one address and 100 from all; a new code resets nothing, and sessions go on', async () => {
+    const user = await signIn(server);
+    const { email } = user;
+    const verify = (address, code = '000000') => from(server.anonymous, address).outcome('POST', '/auth/verify', { email, code });
+    const freshCode = async () => (await server.anonymous.post('/auth/start', { email })) && server.codeFor(email);
+    expect(tally(await times(22, () => verify(1)))).toEqual({ '401 unauthenticated': 20, [LIMITED]: 2 });
+    const code = await freshCode();
+    expect([await verify(1, code), await verify(2, code)]).toEqual([LIMITED, '200']);
+
+    expect(tally(await times(82, index => verify(2 + (index % 8))))).toEqual({ '401 unauthenticated': 80, [LIMITED]: 2 });
+    expect(await verify(50, await freshCode())).toBe(LIMITED);
+    expect(await user.outcome('GET', '/me')).toBe('200');
+    server.clock.advance(DAY_MS);
+    expect(await verify(1, await freshCode())).toBe('200');
+  });
+
+  test('wrong invite codes stop at 10 an hour for a user, and 50 for an address', async () => {
+    const { code } = await (await foundBusiness(server)).owner.post('/invites', { role: 'staff' });
+    const users = await times(6, () => signIn(server));
+    const redeem = (user, address, code = '000000') =>
+      from(user, address).outcome('POST', '/invites/redeem', { code, display_name: 'Ivy' });
+    for (const user of users.slice(0, 5))
+      expect(tally(await times(11, () => redeem(user, 1)))).toEqual({ '422 invite_invalid': 10, [LIMITED]: 1 });
+    expect([await redeem(users[0], 2, code), await redeem(users[5], 1, code)]).toEqual([LIMITED, LIMITED]);
+    server.clock.advance(HOUR_MS);
+    expect(await redeem(users[0], 1, code)).toBe('201');
+  });
+
+  test('a member has 60 uploads an hour', async () => {
+    const { rider } = await openShop(server);
+    const photo = await plainPicture(8, 8).jpeg().toBuffer();
+    const upload = async () => (await rider.upload('proof', photo)).outcome;
+    expect(tally(await times(61, upload))).toEqual({ 201: 60, [LIMITED]: 1 });
+    server.clock.advance(HOUR_MS);
+    expect(await upload()).toBe('201');
+  });
+});
+
+test('RATE_LIMIT_FACTOR multiplies a limit, and X-Forwarded-For counts only from a trusted proxy', async () => {
+  const server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '2' } });
+  const body = { email: freshEmail() };
+  const outcomes = await times(11, index => from(server.anonymous, index).outcome('POST', '/auth/start', body));
+  await server.close();
+  expect(tally(outcomes)).toEqual({ 204: 10, [LIMITED]: 1 });
+});

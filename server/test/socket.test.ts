@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import WebSocket from 'ws';
+import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
+import { hire, openShop, placeOrder, signIn } from './shop';
+import { ENGINES, NOON, serverOn, times } from './suite';
+
+describe.each(ENGINES)('the socket on %s', engine => {
+  const server = serverOn(engine);
+  let shop;
+  beforeEach(async () => void (shop = await openShop(server)));
+
+  test("a browser's handshake offers the token as a subprotocol, and `ready` comes first", async () => {
+    const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws`, ['bearer', shop.owner.token]);
+    const [first] = await once(socket, 'message');
+    expect([socket.protocol, JSON.parse(first)]).toEqual(['bearer', { type: 'ready', data: { now: NOON } }]);
+    socket.close();
+  });
+
+  test('a handshake without a token, a membership or an order is a 401', async () => {
+    await hire(shop, 'rider', 'Sam on a bike', shop.staff);
+    const unsettled = [shop.staff.with({ membershipId: undefined }), shop.owner.with({ membershipId: shop.staff.id })];
+    for (const client of [server.anonymous, server.customerApp, await signIn(server), ...unsettled])
+      await expect(client.socket()).rejects.toThrow('401');
+  });
+
+  test("`pong` answers a ping, and follows the server's clock", async () => {
+    const socket = await shop.owner.socket();
+    socket.raw.send(JSON.stringify({ type: 'ping', data: {} }));
+    expect(await socket.next('pong')).toEqual({ now: NOON });
+    server.clock.advance(DAY_MS);
+    expect(await socket.next('pong')).toEqual({ now: isoTime(server.clock.now()) });
+  });
+
+  test('a bad frame gets an error, and the socket stays open', async () => {
+    const socket = await shop.owner.socket();
+    socket.raw.send('not json');
+    expect((await socket.next('error')).code).toBe('invalid');
+    expect(await socket.outcome('order.new', {})).toBe('invalid');
+    expect((await socket.request('message.send', { body: 'Hi' })).data.fields).toEqual({ id: 'is required', thread_id: 'is required' });
+    expect(await socket.outcome('rider.location', { lat: 0, lng: 0, accuracy_m: 1 })).toBe('forbidden');
+    expect(await socket.outcome('ping', {})).toBe('ack');
+  });
+
+  test('a flood of frames is all answered', async () => {
+    const socket = await shop.owner.socket();
+    expect(new Set(await times(3000, () => socket.outcome('ping', {})))).toEqual(new Set(['ack']));
+  });
+
+  test("a new order is heard by its own shop's owner and staff alone", async () => {
+    const other = await openShop(server);
+    const { customer } = await placeOrder(shop);
+    const bystanders = [await other.owner.socket(), await shop.rider.socket(), await customer.socket()];
+    const own = await shop.staff.socket();
+    await placeOrder(shop);
+    await own.next('order.new', ({ number }) => number === 2);
+    for (const socket of bystanders) {
+      await socket.request('ping', {});
+      expect(socket.events.map(({ type }) => type)).toEqual(['ready', 'pong']);
+    }
+  });
+
+  test('pings keep a session alive, and a socket whose session has run out is closed', async () => {
+    const [active, idle] = [await shop.owner.socket(), await shop.staff.socket()];
+    server.clock.advance(20 * DAY_MS);
+    await active.request('ping', {});
+    server.clock.advance(20 * DAY_MS);
+    expect([await active.outcome('ping', {}), await idle.outcome('ping', {})]).toEqual(['ack', 'unauthenticated']);
+    expect(await idle.closed).toBe(4401);
+  });
+});

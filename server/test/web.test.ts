@@ -1,0 +1,91 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
+import { serverOn, tempFolder } from './suite';
+
+const BUNDLE = '_expo/index-0123456789abcdef0123456789abcdef.js';
+const parent = tempFolder();
+const webDir = join(parent, 'web');
+mkdirSync(join(webDir, '_expo'), { recursive: true });
+writeFileSync(join(parent, 'secret.txt'), 'secret');
+for (const [name, text] of Object.entries({ 'index.html': '<title>App</title>', [BUNDLE]: 'start()', 'sw.js': 'cache()' })) {
+  writeFileSync(join(webDir, name), text);
+  writeFileSync(join(webDir, `${name}.br`), brotliCompressSync(text));
+}
+
+describe('over plain HTTP', () => {
+  const server = serverOn('SQLite', { webDir, env: { MAPBOX_TOKEN: 'pk.public', CORS_ORIGINS: 'https://eat.example.com/' } });
+  const get = (path, headers) => server.anonymous.send('GET', path, undefined, headers);
+
+  test('/ leads to the app, whose own screens all get its page, never a stale one', async () => {
+    expect(await get('/')).toMatchObject({ status: 302, headers: { location: '/app/' } });
+    for (const path of ['/app', '/app/', '/app/order', '/app/orders/12?from=a.b']) {
+      const { status, headers, body } = await get(path, { 'accept-encoding': 'br' });
+      expect([path, status, headers['cache-control'], headers['content-type']]).toEqual([
+        path,
+        200,
+        'no-cache',
+        'text/html; charset=utf-8',
+      ]);
+      expect(String(headers['content-encoding'] ? brotliDecompressSync(body) : body)).toBe('<title>App</title>');
+    }
+  });
+
+  test('a hashed file is cached for good, and sent compressed to those who can take it', async () => {
+    const compressed = await get(`/app/${BUNDLE}`, { 'accept-encoding': 'gzip, br' });
+    expect(compressed.headers).toMatchObject({ 'content-encoding': 'br', 'cache-control': 'public, max-age=31536000, immutable' });
+    expect(compressed.headers.vary).toMatch(/accept-encoding/i);
+    expect(String((await get(`/app/${BUNDLE}`)).body)).toBe('start()');
+    expect((await get('/app/sw.js')).headers['cache-control']).toBe('no-cache');
+  });
+
+  test('a missing file, a path out of the folder, an unknown route and the demo are not found', async () => {
+    for (const path of ['/app/gone.js', '/app/../secret.txt', '/app/%2e%2e/secret.txt', '/nowhere', '/demo/', '/demo/cast']) {
+      expect([path, (await get(path)).outcome]).toEqual([path, '404 not_found']);
+    }
+    expect(await server.anonymous.outcome('POST', '/demo/clock', { advance_ms: 1 })).toBe('404 not_found');
+  });
+
+  test("the content policy allows only the app's own scripts, and does not insist on HTTPS", async () => {
+    const { headers } = await get('/app/');
+    expect(headers['content-security-policy']).toMatch(/^default-src 'self';/);
+    expect(headers['content-security-policy']).not.toMatch(/script-src|upgrade-insecure-requests/);
+    expect(headers['x-content-type-options']).toBe('nosniff');
+    expect(headers).not.toHaveProperty('strict-transport-security');
+  });
+
+  test('only the listed origins may call from a browser', async () => {
+    const allowedFor = async origin => (await get('/config', { origin })).headers['access-control-allow-origin'];
+    expect([await allowedFor('https://eat.example.com'), await allowedFor('https://other.example.com')]).toEqual([
+      'https://eat.example.com',
+      undefined,
+    ]);
+  });
+
+  test('/config answers, and /openapi.json describes every route', async () => {
+    expect(await server.anonymous.get('/config')).toEqual({ mapbox_token: 'pk.public', demo: false });
+    const { paths } = await server.anonymous.get('/openapi.json');
+    for (const { method, url } of server.routes)
+      expect(paths).toHaveProperty([url.replace(':id', '{id}'), method.toLowerCase(), 'summary']);
+    expect(paths['/threads/{id}/messages'].post.requestBody.content['application/json'].schema.required).toEqual(['id', 'body']);
+  });
+
+  test('a body that is not JSON is refused in words, and an empty one is no body', async () => {
+    const post = (path, text, type) => server.anonymous.send('POST', path, Buffer.from(text), { 'content-type': type });
+    expect((await post('/auth/start', 'email=a', 'application/x-www-form-urlencoded')).body.error.message).toBe(
+      'Send the body as application/json'
+    );
+    expect((await post('/auth/start', '{', 'application/json')).outcome).toBe('400 invalid');
+    for (const type of ['application/json', 'application/x-www-form-urlencoded'])
+      expect((await post('/auth/passkey/options', '', type)).status).toBe(200);
+  });
+});
+
+describe('behind HTTPS', () => {
+  const server = serverOn('SQLite', { webDir, env: { PUBLIC_URL: 'https://orders.example.com/' } });
+
+  test('browsers are told to stay on it, and passkeys belong to its host', async () => {
+    expect((await server.anonymous.send('GET', '/app/')).headers).toHaveProperty('strict-transport-security');
+    expect((await server.anonymous.post('/auth/passkey/options')).rpId).toBe('orders.example.com');
+  });
+});

@@ -105,6 +105,15 @@ describe.each(ENGINES)('businesses and members on %s', engine => {
     expect((await shop.owner.get(`/orders/${id}`)).assignment?.status ?? 'released').toBe('released');
   });
 
+  test('a transfer swaps the two roles, and makes both apps reconnect in their new one', async () => {
+    const { owner, staff } = await openShop(server);
+    const sockets = [await owner.socket(), await staff.socket()];
+    expect(await owner.post('/business/transfer', { membership_id: staff.id })).toMatchObject({ id: owner.id, role: 'staff' });
+    expect(await Promise.all(sockets.map(socket => socket.closed))).toEqual([4401, 4401]);
+    expect((await staff.get('/me')).memberships).toMatchObject([{ id: staff.id, role: 'owner' }]);
+    expect(await (await owner.socket()).outcome('ping', {})).toBe('ack');
+  });
+
   test('a business always has exactly one owner', async () => {
     const shop = await openShop(server);
     const { owner, staff, rider } = shop;

@@ -56,12 +56,14 @@ export function deleteBusiness(context: Context, owner: Member<'owner'>): Promis
 
 /** Answers with the caller's own membership, as it now is. */
 export function transferBusiness(context: Context, owner: Member<'owner'>, heirId: string): Promise<Membership> {
-  return context.write(async ({ tx }) => {
+  return context.write(async ({ tx, emit }) => {
     await lockAsOwner(tx, owner);
     const heir = found(await findMembership(tx, owner.businessId, heirId), 'membership_id');
     if (heir.role !== 'staff' || !heir.active) throw invalidField('membership_id', 'invalid');
     await tx.updateTable('memberships').set({ role: 'staff' }).where('id', '=', owner.membershipId).execute();
     await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', heirId).execute();
+    // Both old roles end, which sends every open app to ask what holds now.
+    for (const id of [owner.membershipId, heirId]) emit({ ended: 'membershipId', id });
     return found(await findMembership(tx, owner.businessId, owner.membershipId));
   });
 }

@@ -1,0 +1,76 @@
+import * as Location from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { keychain } from '../../repositories/keychain';
+import { CallFailure } from '../../utils/failure';
+import { ApiClient } from '../api/ApiClient';
+import { deviceLocatorFor } from './deviceLocator';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('../../repositories/keychain', () => ({ keychain: { read: jest.fn() } }));
+jest.mock('expo-location', () => {
+  let isRunning = false;
+  return {
+    Accuracy: { High: 4 },
+    startLocationUpdatesAsync: jest.fn(async () => (isRunning = true)),
+    stopLocationUpdatesAsync: async () => (isRunning = false),
+    hasStartedLocationUpdatesAsync: async () => isRunning,
+    getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+    hasServicesEnabledAsync: jest.fn(),
+  };
+});
+
+const [[taskName, task]] = defineTask.mock.calls;
+const post = jest.spyOn(ApiClient.prototype, 'post');
+const locator = deviceLocatorFor('rita');
+const isRunning = () => Location.hasStartedLocationUpdatesAsync(taskName);
+const report = (...accuracies) =>
+  task({ data: { locations: accuracies.map(accuracy => ({ coords: { latitude: 40, longitude: -3, accuracy } })) } });
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  keychain.read.mockResolvedValue('a-token');
+  post.mockReset().mockResolvedValue(undefined);
+  await locator.start();
+});
+afterEach(() => jest.useRealTimers());
+
+test('the task posts the latest accurate fix, about every 10 s, with the stored credentials', async () => {
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(taskName, expect.objectContaining({ distanceInterval: 0 }));
+  await report(201);
+  await report(5, 200);
+  await report(6);
+  jest.advanceTimersByTime(10_000);
+  await report(7);
+
+  expect(post.mock.calls).toEqual([200, 7].map(accuracy_m => ['/rider/location', { lat: 40, lng: -3, accuracy_m }]));
+  expect(post.mock.contexts[0].headers).toEqual({ Authorization: 'Bearer a-token', 'X-Membership-Id': 'rita' });
+});
+
+test.each([
+  ['no_open_assignment', false],
+  ['unauthenticated', false],
+  ['no_answer', true],
+])('after %s, whether it runs on is %s', async (code, runsOn) => {
+  post.mockRejectedValue(new CallFailure(code));
+  await report(5);
+  expect(await isRunning()).toBe(runsOn);
+});
+
+test('after a sign-out it sends nothing, and ends', async () => {
+  keychain.read.mockResolvedValue(null);
+  await report(5);
+  expect(post).not.toHaveBeenCalled();
+  expect(await isRunning()).toBe(false);
+});
+
+test('only the membership that started it stops it', async () => {
+  await deviceLocatorFor('rita-at-another-shop').stop();
+  expect(await isRunning()).toBe(true);
+  await locator.stop();
+  expect(await isRunning()).toBe(false);
+});
+
+test('a permission is worth nothing while the phone’s location is off', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  expect([await locator.access(), await locator.access()]).toEqual(['off', 'granted']);
+});

@@ -2,7 +2,6 @@
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { eventually } from '../../server/test/wait';
 import { LocalRepository } from '../repositories/LocalRepository';
 import { ProofService } from '../services/delivery/ProofService';
 import { RiderAlarm } from '../services/delivery/RiderAlarm';
@@ -76,7 +75,7 @@ export class RiderDevice {
     });
     this.proofs = new ProofService(channel.parts, this.rider, this.photos);
     this.stop = channel.run([this.rider, this.proofs, new RiderAlarm(alerts, this.rider)]);
-    await eventually(() => this.state.load === 'fresh' && disk.has('rider'));
+    await new Promise(resolve => this.rider.store.subscribe(({ load }) => load === 'fresh' && resolve()));
     return this;
   }
 

@@ -14,6 +14,7 @@ beforeEach(async () => {
   shop = await openShop(server);
   delivery = await orderAt(shop, 'picked_up');
   device = await new RiderDevice(shop.rider).start();
+  await eventually(() => device.disk.has('rider'));
 });
 afterEach(async () => {
   device.stop();
@@ -130,7 +131,8 @@ describe('after a restart', () => {
       await shop.rider.patch(`/assignments/${delivery.assignment.id}`, { status: 'delivered' });
       next = await orderAt(shop, 'assigned');
     });
-    await restartAfter(async () => device.disk.set('rider', JSON.stringify(device.state)));
+    await eventually(() => device.disk.get('rider').includes(next.id));
+    await restartAfter(() => {});
     expect(device.jobOf(next).status).toBe('assigned');
     expect(device.alerts.ring).toHaveBeenCalledTimes(1);
   });

@@ -39,6 +39,30 @@ test('a thread opens at its first unread message, and only what comes into sight
   await expect.poll(() => unreadOf(shop.owner, thread_id)).toBe(0);
 });
 
+test('on a tall screen, older messages that load at once do not move the first unread one', async ({ shop, open }) => {
+  const { thread_id } = await threadOf(shop, { length: 200, readUpTo: 120 });
+  const page = await open(shop.staff, { path: 'chats', viewport: { width: 1280, height: 1400 } });
+  const older = page.waitForResponse(/after=50&/);
+  await button(page, /^Carmen Díaz/).click();
+  await older;
+
+  await expect.poll(() => readSeqOf(shop, thread_id)).toBeGreaterThan(130);
+  await expect(bubble(page, 'Message 121')).toBeInViewport({ ratio: 0.95 });
+  await expect(bubble(page, 'Message 119')).not.toBeInViewport();
+  expect(await readSeqOf(shop, thread_id)).toBeLessThan(145);
+});
+
+test('a message that is higher than the screen shows from its top, and is read at its end', async ({ shop, open }) => {
+  const { thread_id, customer } = await threadOf(shop, { length: 1, readUpTo: 1 });
+  const page = await open(shop.staff, { path: threadPath(thread_id) });
+  await expect(bubble(page, 'Message 1')).toBeVisible();
+  await say(customer, thread_id, 'Line\n'.repeat(40));
+
+  await button(page, '1 new message').click();
+
+  await expect.poll(() => unreadOf(shop.owner, thread_id)).toBe(0);
+});
+
 test('older messages load without a jump', async ({ shop, open }) => {
   const { thread_id } = await threadOf(shop, { length: 100, readUpTo: 100 });
   const page = await open(shop.staff, { path: threadPath(thread_id) });
@@ -81,6 +105,21 @@ test('a reader who has scrolled up stays put, and is offered the new message', a
   await expect.poll(() => unreadOf(shop.owner, thread_id)).toBe(0);
 });
 
+test('jumping to long messages from far above reads only those that fit the screen', async ({ shop, open }) => {
+  const { thread_id, customer } = await threadOf(shop, { length: 45, readUpTo: 45 });
+  const page = await open(shop.staff, { path: threadPath(thread_id) });
+  await expect(async () => {
+    await scrollBy(page, -3000);
+    await expect(bubble(page, 'Message 1')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  for (let count = 0; count < 12; count++) await say(customer, thread_id, 'Line\n'.repeat(10));
+
+  await button(page, '12 new messages').click();
+
+  await expect(button(page, '10 new messages')).toBeVisible();
+  expect(await unreadOf(shop.owner, thread_id)).toBe(10);
+});
+
 test('a burst that arrives in the background waits at its first message', async ({ shop, open }) => {
   const { thread_id, customer } = await threadOf(shop, { length: 20, readUpTo: 20 });
   const page = await open(shop.staff, { path: threadPath(thread_id) });
@@ -119,4 +158,41 @@ test('days are separated, and the page holds messages in reading order', async (
   const texts = /^(Message \d|Today|Yesterday)$/;
   const expected = ['Yesterday', 'Message 1', 'Message 2', 'Today', 'Message 3', 'Message 4'];
   await expect(messageList(page).getByText(texts)).toHaveText(expected);
+});
+
+test('a thread that another screen covered keeps its place, and reads nothing unseen on return', async ({ shop, open }) => {
+  const { thread_id, customer } = await threadOf(shop, { length: 60, readUpTo: 60 });
+  const page = await open(shop.staff, { path: threadPath(thread_id) });
+  await expect(bubble(page, 'Message 60')).toBeInViewport();
+  await button(page, 'Carmen Díaz, Customer, Order #1').click();
+  await sayNumbered(customer, thread_id, 61, 90);
+  await expect(button(page, 'Chat with Customer, 30 unread')).toBeVisible();
+
+  await button(page, 'Back').click();
+
+  await expect(bubble(page, 'Message 61')).toBeInViewport({ ratio: 0.95 });
+  await expect.poll(() => readSeqOf(shop, thread_id)).toBeGreaterThan(65);
+  expect(await unreadOf(shop.owner, thread_id)).toBeGreaterThan(10);
+});
+
+test('the list of chats pages on, and keeps its place and its size behind a thread', async ({ shop, open }) => {
+  for (let number = 1; number <= 70; number++) await say(shop.staff, (await placeOrder(shop)).thread_id, 'Thank you');
+  const page = await open(shop.staff, { path: 'chats' });
+  const row = button(page, /^Carmen Díaz, Order #2 ·/);
+  await button(page, /^Carmen Díaz, Order #70 ·/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(row).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+
+  // As a tap that stops a fling, before the scroll has ended.
+  await row.evaluate(element => {
+    for (let part = element; part; part = part.parentElement) if (part.scrollTop > 0) part.dispatchEvent(new Event('scroll'));
+    element.click();
+  });
+  await expect(bubble(page, 'Thank you')).toBeVisible();
+  expect(await page.getByText('Thank you', { exact: true }).count()).toBeLessThan(50);
+  await button(page, 'Back').click();
+
+  await expect(row).toBeInViewport({ ratio: 1 });
 });

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
+import { PausedWhileHidden } from '../components/PausedWhileHidden';
 import { Pending } from '../components/Pending';
 import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { useIsWide } from '../hooks/useIsWide';
@@ -25,6 +26,7 @@ export default function ChatsScreen(): ReactElement {
   const { threads, load, reload, loadMore } = useThreadList();
   const side = useChatSide();
   const now = useNow(MINUTE_MS);
+  const isFocused = useIsFocused();
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const open = useCallback((threadId: string) => (isWide ? setSelectedId(threadId) : navigate('Thread', { threadId })), [isWide, navigate]);
@@ -43,15 +45,17 @@ export default function ChatsScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <View style={[isWide ? styles.beside : styles.fill, { backgroundColor: surface, borderColor: border }]}>
-        <FlashList
-          data={threads}
-          keyExtractor={thread => thread.id}
-          CellRendererComponent={ReadingOrderCell}
-          renderItem={({ item }) => <ThreadRow thread={item} now={now} isSelected={isWide && item.id === selectedId} onOpen={open} />}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          maintainVisibleContentPosition={NO_ANCHOR}
-        />
+        <PausedWhileHidden isShown={isFocused}>
+          <FlashList
+            data={threads}
+            keyExtractor={thread => thread.id}
+            CellRendererComponent={ReadingOrderCell}
+            renderItem={({ item }) => <ThreadRow thread={item} now={now} isSelected={isWide && item.id === selectedId} onOpen={open} />}
+            onEndReached={loadMore}
+            onEndReachedThreshold={1}
+            maintainVisibleContentPosition={NO_ANCHOR}
+          />
+        </PausedWhileHidden>
       </View>
       {isWide && (
         <View style={[styles.fill, styles.centred]}>

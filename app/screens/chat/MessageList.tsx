@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { GlyphButton } from '../../components/GlyphButton';
 import { MutedText } from '../../components/MutedText';
+import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../../components/ReadingOrderCell';
 import { useIsInFront, useIsOffline } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useServerTime';
@@ -14,6 +15,7 @@ import type { Transcript } from '../../hooks/useTranscript';
 import type { TranscriptRow } from '../../stores/transcript';
 import { size, space } from '../../utils/theme';
 import { MessageRow } from './MessageRow';
+import { useOlderMessages } from './useOlderMessages';
 import { useScrollFollower } from './useScrollFollower';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
@@ -40,6 +42,7 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
   const isOffline = useIsOffline();
   const isInFront = useIsInFront();
   const { listRef, listProps, isAtEnd, jump } = useScrollFollower(rows, thread.read_seq, see);
+  const olderProps = useOlderMessages(listRef, loadOlder);
   const firstUnread = rows.findIndex(row => row.state === null && (row.seq ?? 0) > thread.read_seq);
   const [opensAt] = useState(firstUnread < 0 ? undefined : firstUnread);
   const newLineId = useNewLine(
@@ -51,27 +54,28 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
 
   return (
     <View style={styles.fill}>
-      <FlashList
-        ref={listRef}
-        {...listProps}
-        role="list"
-        aria-label={t('chat.messages')}
-        tabIndex={0}
-        data={rows}
-        keyExtractor={keyOf}
-        CellRendererComponent={ReadingOrderCell}
-        renderItem={({ item }) => <MessageRow {...item} now={now} startsNew={item.id === newLineId} />}
-        initialScrollIndex={opensAt}
-        maintainVisibleContentPosition={FROM_BOTTOM}
-        onStartReached={loadOlder}
-        onStartReachedThreshold={1.5}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <View role="listitem" style={styles.top}>
-            {hasOlder && <MutedText variant="bodySmall">{olderNote}</MutedText>}
-          </View>
-        }
-      />
+      <PausedWhileHidden isShown={isShown}>
+        <FlashList
+          ref={listRef}
+          {...listProps}
+          {...olderProps}
+          role="list"
+          aria-label={t('chat.messages')}
+          tabIndex={0}
+          data={rows}
+          keyExtractor={keyOf}
+          CellRendererComponent={ReadingOrderCell}
+          renderItem={({ item }) => <MessageRow {...item} now={now} startsNew={item.id === newLineId} />}
+          initialScrollIndex={opensAt}
+          maintainVisibleContentPosition={FROM_BOTTOM}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            <View role="listitem" style={styles.top}>
+              {hasOlder && <MutedText variant="bodySmall">{olderNote}</MutedText>}
+            </View>
+          }
+        />
+      </PausedWhileHidden>
       {!isAtEnd && (
         <View style={styles.jump}>
           {thread.unread > 0 ? (

@@ -26,7 +26,15 @@ const isIncoming = (row: TranscriptRow): row is TranscriptRow & { seq: number } 
 export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: number, onSee: (seq: number) => void): ScrollFollower {
   const listRef = useRef<List>(null);
   const [isAtEnd, setIsAtEnd] = useState(() => !rows.some(row => isIncoming(row) && row.seq > readSeq));
-  const memory = useRef({ isAtEnd, offset: null as number | null, size: '', seen: 0, sendingId: '' }).current;
+  const memory = useRef({
+    isAtEnd,
+    offset: null as number | null,
+    size: '',
+    seen: 0,
+    answered: 0,
+    sendingId: '',
+    topId: rows[0]?.id,
+  }).current;
 
   const endOffset = (list: List): number => Math.max(0, bottomOf(list, rows.length - 1) - list.getWindowSize().height);
 
@@ -38,41 +46,58 @@ export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: numbe
     setIsAtEnd(memory.isAtEnd);
 
     const sightEnd = offset + list.getWindowSize().height + SLACK / 2;
-    const seen = rows.findLast((row, index) => isIncoming(row) && bottomOf(list, index) <= sightEnd)?.seq ?? 0;
+    // The height of a row that has not been drawn is a guess.
+    const isInSight = (index: number): boolean => list.getLayout(index)?.isHeightMeasured === true && bottomOf(list, index) <= sightEnd;
+    const seen = rows.findLast((row, index) => isIncoming(row) && isInSight(index))?.seq ?? 0;
     if (seen !== memory.seen) onSee(seen);
     memory.seen = seen;
   }
 
-  function scrollOn(list: List, stopsAtUnread: boolean): void {
-    const firstUnread = stopsAtUnread ? rows.findIndex(row => isIncoming(row) && row.seq > readSeq) : -1;
-    const stop = firstUnread < 0 ? Infinity : Math.max(topOf(list, firstUnread), memory.offset ?? 0);
+  /** Where the first incoming message after `seq` starts. */
+  function topAfter(list: List, seq: number): number {
+    const index = rows.findIndex(row => isIncoming(row) && row.seq > seq);
+    return index < 0 ? Infinity : topOf(list, index);
+  }
+
+  function scrollOn(list: List, stop = Math.max(topAfter(list, Math.max(readSeq, memory.answered)), memory.offset ?? 0)): void {
     const offset = Math.min(stop, endOffset(list));
     list.scrollToOffset({ offset, animated: false });
     memory.isAtEnd = offset === endOffset(list);
     arrive(list, offset);
   }
 
+  function jump(list: List): void {
+    const offset = memory.offset ?? 0;
+    const unseen = topAfter(list, Math.max(readSeq, memory.seen));
+    // A message that is higher than the list is paged through.
+    scrollOn(list, unseen > offset + SLACK ? unseen : offset + list.getWindowSize().height - SLACK);
+  }
+
   function follow(): void {
     const list = listRef.current;
-    if (!list?.getLayout(rows.length - 1)) return;
+    if (!list?.getLayout(rows.length - 1) || list.getWindowSize().height === 0) return;
     const size = `${bottomOf(list, rows.length - 1)} ${list.getWindowSize().height}`;
     const sendingId = rows.at(-1)?.state === 'sending' ? (rows.at(-1)?.id ?? '') : memory.sendingId;
     const hasJustSent = sendingId !== memory.sendingId;
     const mustFollow = memory.offset === null || (memory.isAtEnd && size !== memory.size);
-    Object.assign(memory, { size, sendingId });
-    if (hasJustSent || mustFollow) scrollOn(list, !hasJustSent);
+    // The list makes room for older messages without reporting a scroll.
+    if (rows[0]?.id !== memory.topId) memory.offset = list.getAbsoluteLastScrollOffset();
+    Object.assign(memory, { size, sendingId, topId: rows[0]?.id });
+    // A reply goes to the end, past anything unread.
+    if (hasJustSent) memory.answered = rows.findLast(isIncoming)?.seq ?? 0;
+    if (hasJustSent || mustFollow) scrollOn(list);
     else arrive(list, memory.offset ?? 0);
   }
 
   return {
     listRef,
     listProps: {
-      onScroll: ({ nativeEvent }) => listRef.current && arrive(listRef.current, nativeEvent.contentOffset.y),
+      onScroll: ({ nativeEvent }) => listRef.current && arrive(listRef.current, Math.max(0, nativeEvent.contentOffset.y)),
       onCommitLayoutEffect: follow,
       // A phone lays the content out after the commit, and cannot scroll that far before.
-      onContentSizeChange: () => memory.isAtEnd && listRef.current && scrollOn(listRef.current, true),
+      onContentSizeChange: () => memory.isAtEnd && listRef.current && scrollOn(listRef.current),
     },
     isAtEnd,
-    jump: () => listRef.current && scrollOn(listRef.current, true),
+    jump: () => listRef.current && jump(listRef.current),
   };
 }

@@ -42,6 +42,9 @@ export class ReadingService implements LiveService {
   open(threadId: string): Reader {
     const view = { threadId, seen: null as number | null };
     const unpin = this.threads.pin(threadId);
+    // Offline, this may be all there is to show.
+    const latest = this.threads.find(threadId)?.last_message;
+    if (latest) this.threads.receive(threadId, [latest]);
     this.views.add(view);
     return {
       see: seq => {

@@ -29,6 +29,8 @@ export class ThreadListService implements LiveService {
   async start(): Promise<void> {
     const { live, cache } = this.parts;
     live.on('resync', () => this.refresh());
+    // The order page cannot open offline, so a customer's browser need not keep their messages.
+    if (this.threads.side === 'customer') return;
     const cached = await cache.read<CachedThreads>('threads');
     // A screen that opened meanwhile may have fetched something newer.
     if (cached) {

@@ -1,10 +1,10 @@
 // The app's chat services on a real socket whose frames a test can lose or repeat.
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { LocalRepository } from '../repositories/LocalRepository';
 import { createChatServices } from '../services/chat/createChatServices';
 import { Channel } from '../services/live/Channel';
 import { ServerClock } from '../services/live/ServerClock';
+import { cacheOn } from './cacheOn';
 
 export class ChatDevice {
   disk = new Map();
@@ -21,12 +21,6 @@ export class ChatDevice {
 
   start() {
     const { disk, caller } = this;
-    const storage = {
-      getItem: async key => disk.get(key) ?? null,
-      setItem: async (key, value) => void disk.set(key, value),
-      getAllKeys: async () => [...disk.keys()],
-      multiRemove: async keys => keys.forEach(key => disk.delete(key)),
-    };
     const host = {
       serverUrl: caller.url,
       openSocket: (url, token) => this.openSocket(url, token),
@@ -35,7 +29,7 @@ export class ChatDevice {
       clock: new ServerClock(),
       alerts: this.alerts,
     };
-    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, new LocalRepository(storage, ''), () => {});
+    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, cacheOn(disk), () => {});
     this.live = channel.parts.live;
     this.chat = createChatServices(channel.parts, { id: caller.id ?? null, role: this.role });
     this.stop = channel.run(this.chat.running);

@@ -2,13 +2,13 @@
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { LocalRepository } from '../repositories/LocalRepository';
 import { ProofService } from '../services/delivery/ProofService';
 import { RiderAlarm } from '../services/delivery/RiderAlarm';
 import { RiderService } from '../services/delivery/RiderService';
 import { Channel } from '../services/live/Channel';
 import { ServerClock } from '../services/live/ServerClock';
 import { PhotoService } from '../services/photos/PhotoService';
+import { cacheOn } from './cacheOn';
 
 export const fileOf = buffer => ({
   name: 'door.jpg',
@@ -51,12 +51,6 @@ export class RiderDevice {
   /** Resolves once the server has answered. */
   async start() {
     const { disk, shelf, caller, alerts, picker } = this;
-    const storage = {
-      getItem: async key => disk.get(key) ?? null,
-      setItem: async (key, value) => void disk.set(key, value),
-      getAllKeys: async () => [...disk.keys()],
-      multiRemove: async keys => keys.forEach(key => disk.delete(key)),
-    };
     const host = {
       serverUrl: caller.url,
       openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
@@ -65,7 +59,7 @@ export class RiderDevice {
       clock: new ServerClock(),
       alerts,
     };
-    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, new LocalRepository(storage, ''), () => {});
+    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, cacheOn(disk), () => {});
     this.api = channel.parts.api;
     this.rider = new RiderService(channel.parts);
     this.photos = new PhotoService(this.api, {

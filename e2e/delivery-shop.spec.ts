@@ -84,6 +84,21 @@ test('the shop cannot confirm before the pickup, and its confirmation after it s
   await expect(shown(rider, 'Confirmed by the shop')).toBeVisible();
 });
 
+test('a lost reply to the shop’s assignment or confirmation is no failure', async ({ shop, open }) => {
+  const order = await orderAt(shop, 'ready');
+  const counter = await open(shop.owner, detailOf(order));
+  await counter.route(/\/(assignments|transition)$/, route => route.fetch().then(() => route.abort()));
+  await button(counter, 'Assign Rider').click();
+  await button(counter, /^Rita/).click();
+  await expect(sheet(counter)).toHaveCount(0);
+
+  await shop.rider.patch(`/assignments/${(await storedOrder(shop, order)).assignment.id}`, { status: 'picked_up' });
+  await button(counter, /^Mark Delivered/).click();
+  await Promise.all([counter.waitForResponse(`**/orders/${order.id}`), button(counter, 'Confirm delivery').click()]);
+  await expect(milestones(counter).last()).toContainText('Confirmed by the shop, Olga');
+  await expect(counter.getByRole('alert')).toHaveCount(0);
+});
+
 test('the shop reassigns, releases and closes, and the timeline follows', async ({ shop, open }) => {
   const counter = await open(shop.owner, detailOf(await orderAt(shop, 'picked_up')));
   await button(counter, 'Reassign').click();

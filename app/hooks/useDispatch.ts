@@ -42,11 +42,16 @@ export function useAssignableRiders(): AssignableRiders {
 interface RiderMoves {
   assign: (riderId: string) => Promise<void>;
   release: (assignment: Assignment, reason: string) => Promise<void>;
+  confirm: () => Promise<void>;
 }
 
 export function useRiderMoves(order: Order): RiderMoves {
   const { dispatch } = useWorkspace().delivery;
-  return { assign: riderId => dispatch.assign(order, riderId), release: (assignment, reason) => dispatch.release(assignment, reason) };
+  return {
+    assign: riderId => dispatch.assign(order, riderId),
+    release: (assignment, reason) => dispatch.release(assignment, reason),
+    confirm: () => dispatch.confirm(order.id),
+  };
 }
 
 export type DeliveryQuestion = 'assign' | 'release' | 'confirm' | 'close';

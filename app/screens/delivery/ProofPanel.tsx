@@ -43,6 +43,7 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
         <>
           <ProofStatus proof={proof} />
           <Image
+            key={proof.photo.id}
             source={uri}
             cachePolicy="none"
             contentFit="contain"

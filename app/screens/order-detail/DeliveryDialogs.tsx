@@ -21,9 +21,9 @@ interface DeliveryDialogsProps {
 
 export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { transition, close } = useOrderMoves(order.id);
-  const { release } = useRiderMoves(order);
-  const confirm = useAction(() => transition({ to: 'delivered' }));
+  const { close } = useOrderMoves(order.id);
+  const moves = useRiderMoves(order);
+  const confirm = useAction(moves.confirm);
   const isOffline = useIsOffline();
   const { assignment, number } = order;
   const name = memberNameOf(assignment?.rider_name ?? null);
@@ -48,7 +48,7 @@ export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsPro
             text={t('delivery.releaseHint')}
             confirmLabel={t('delivery.releaseConfirm')}
             readyMadeReasons={RELEASE_REASONS.map(reason => t(`delivery.reasons.${reason}`))}
-            onConfirm={reason => release(assignment, reason)}
+            onConfirm={reason => moves.release(assignment, reason)}
             onClose={onClose}
           />
         )

@@ -6,7 +6,7 @@ import { failedWith, tolerate } from '../../utils/failure';
 import type { ChannelParts } from '../live/Channel';
 import type { OrderService } from '../orders/OrderService';
 
-/** The shop's hand on its riders. Confirming and closing are `OrderService`'s. */
+/** The shop's hand on its riders. Closing an order is `OrderService`'s. */
 export class DispatchService {
   private readonly writing = new Set<string>();
 
@@ -30,6 +30,12 @@ export class DispatchService {
   release({ id, order_id }: Assignment, reason: string): Promise<void> {
     const call = this.api.patch(`/assignments/${id}`, { status: 'released', release_reason: reason });
     return this.write(order_id, call, latest => latest.id === id && latest.status === 'released');
+  }
+
+  /** For a rider whose phone cannot. */
+  confirm(orderId: string): Promise<void> {
+    const call = this.api.post(`/orders/${orderId}/transition`, { to: 'delivered' });
+    return this.write(orderId, call, latest => latest.status === 'delivered');
   }
 
   /** Whether a change to the order may be this device's own. */

@@ -22,6 +22,8 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
     <ScrollView
       horizontal={!isWide}
       role="group"
+      // With its buttons disabled, a keyboard could not scroll it otherwise.
+      tabIndex={isDisabled ? 0 : undefined}
       aria-label={t('chat.quickReplies')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"

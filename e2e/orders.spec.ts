@@ -116,6 +116,13 @@ test('an order cancelled while the socket was down leaves New on reconnect, and 
   await expect(offlineBanner(page)).toBeHidden();
 });
 
+test('a refetch that fails on a healthy socket is tried again', async ({ shop, open }) => {
+  await placeOrder(shop);
+  const page = await open(shop.staff, { prepare: page => page.route('**/orders?finished=false*', route => route.abort(), { times: 1 }) });
+  await expect(shown(page, 'This could not be loaded')).toBeVisible();
+  await expect(ticket(page, 1)).toBeVisible();
+});
+
 test('acting on an order that has changed unseen says so, and reloads it', async ({ shop, open }) => {
   const line = new Line();
   line.toApp = frame => (frame.type === 'order.updated' ? [] : [frame]);

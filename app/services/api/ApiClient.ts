@@ -26,7 +26,7 @@ export class ApiClient {
   constructor(
     private readonly baseUrl: string,
     credentials: Credentials | null,
-    private readonly onOutcome?: (failure: CallFailure | null) => void
+    private readonly onOutcome?: (failure: CallFailure | null, isRead: boolean) => void
   ) {
     this.headers = {
       ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
@@ -71,15 +71,16 @@ export class ApiClient {
   }
 
   async request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+    const isRead = config.method === 'GET';
     try {
       const headers = { ...this.headers, ...config.headers };
       const { data } = await axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
-      this.onOutcome?.(null);
+      this.onOutcome?.(null, isRead);
       return data;
     } catch (error) {
       if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) throw error;
       const failure = failureFrom(error.response?.data?.error);
-      this.onOutcome?.(failure);
+      this.onOutcome?.(failure, isRead);
       throw failure;
     }
   }

@@ -46,8 +46,9 @@ export class Channel {
     const socketUrl = `${serverUrl.replace(/^http/, 'ws')}/ws${credentials.membershipId ? `?membership_id=${credentials.membershipId}` : ''}`;
     const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
     live.on('refused', onRefused);
-    const api = new ApiClient(serverUrl, credentials, failure => {
+    const api = new ApiClient(serverUrl, credentials, (failure, isRead) => {
       if (failedWith(failure, 'unauthenticated', 'forbidden')) onRefused();
+      if (isRead && failedWith(failure, 'no_answer', 'unavailable')) live.resyncSoon();
     });
     this.parts = { api, live, cache, foreground, clock, alerts, toasts };
   }

@@ -15,6 +15,7 @@ import type { ServerClock } from './ServerClock';
 
 const PING_EVERY_MS = 15 * SECOND_MS;
 const ANSWER_WITHIN_MS = 10 * SECOND_MS;
+const RESYNC_AFTER_MS = 3 * SECOND_MS;
 const FIRST_RETRY_MS = SECOND_MS / 2;
 const LONGEST_RETRY_MS = 8 * SECOND_MS;
 
@@ -42,6 +43,7 @@ export class LiveSocket {
   private socket: WebSocket | null = null;
   /** The one thing that is due next: a retry, a ping, or giving up on an answer. */
   private timer?: ReturnType<typeof setTimeout>;
+  private resyncTimer?: ReturnType<typeof setTimeout>;
   private lastRef = 0;
   private retries = 0;
   private isStopped = true;
@@ -90,6 +92,12 @@ export class LiveSocket {
     } else if (!this.socket && !this.isStopped) {
       this.connect();
     }
+  }
+
+  /** For a fetch that failed while the socket stayed up, so that no reconnect will come to repeat it. */
+  resyncSoon(): void {
+    clearTimeout(this.resyncTimer);
+    if (this.isOnline) this.resyncTimer = setTimeout(() => this.events.emit('resync'), RESYNC_AFTER_MS);
   }
 
   /** For a change of network, which a socket does not survive, though it may take long to notice. */
@@ -150,6 +158,7 @@ export class LiveSocket {
   }
 
   private hangUp(): void {
+    clearTimeout(this.resyncTimer);
     clearTimeout(this.timer);
     if (this.socket) {
       this.socket.onmessage = null;

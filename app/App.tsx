@@ -1,6 +1,6 @@
 import './utils/schemaSetup';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { CrashBoundary } from './components/CrashBoundary';
@@ -30,6 +30,7 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 export function App(): ReactElement {
   const [services] = useState(() => ({ device: createDevice() }));
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  useEffect(() => services.device.diagnostics.run(), [services]);
 
   return (
     <ServicesContext value={services}>

@@ -1,5 +1,5 @@
 const UNCOMPILED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify/flash-list|gifted-charts-core|uuid';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify/flash-list|gifted-charts-core|uuid|country-to-currency';
 
 const phone = platform => ({
   displayName: platform,

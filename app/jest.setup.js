@@ -13,3 +13,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+jest.mock('react-native-keychain', () => {
+  let stored = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => stored,
+    setGenericPassword: async (username, password) => (stored = { username, password }),
+    resetGenericPassword: async () => (stored = false),
+  };
+});
+jest.mock('react-native-passkeys', () => ({}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-av', () => ({ Audio: {} }));
+
+// Like React Native's, this WebSocket takes headers.
+global.WebSocket = require('ws');

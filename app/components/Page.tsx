@@ -15,6 +15,7 @@ export function Page({ footer, children }: PropsWithChildren<{ footer?: ReactNod
   return (
     <View style={[styles.page, { backgroundColor: background }]}>
       <KeyboardScroll
+        tabIndex={0}
         bottomOffset={space.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, !footer && clearance]}

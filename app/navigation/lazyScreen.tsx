@@ -1,5 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Pending } from '../components/Pending';
+import { log } from '../utils/log';
 
 export type LazyScreen<Props = object> = ComponentType<Props> & { preload: () => Promise<unknown> };
 
@@ -17,7 +18,10 @@ export function lazyScreen<Props extends object>(load: () => Promise<{ default: 
       if (state !== 'loading') return;
       preload().then(
         () => setState('loaded'),
-        () => setState('failed')
+        error => {
+          log.warn(error);
+          setState('failed');
+        }
       );
     }, [state]);
     return Loaded ? <Loaded {...props} /> : <Pending failure={state === 'failed'} onRetry={() => setState('loading')} />;

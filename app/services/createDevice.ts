@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 import { speakLanguage } from '../locales/i18n';
@@ -24,8 +23,6 @@ import { LocalPushService } from './push/LocalPushService';
 import type { PushService } from './push/PushService';
 import { AccountService } from './session/AccountService';
 import { SessionService } from './session/SessionService';
-
-const DIAGNOSTICS_EVERY_MS = 5 * MINUTE_MS;
 
 /** The services that last as long as the app runs, whoever is signed in. */
 export interface Device extends ChannelHost {
@@ -60,7 +57,6 @@ export function createDevice(): Device {
   preferences.store.subscribe(({ language }) => speakLanguage(language));
   watchSoundLock(isLocked => alerts.setSoundLocked(isLocked));
   alerts.checkPermission().catch(tolerate);
-  setInterval(() => diagnostics.flush(), DIAGNOSTICS_EVERY_MS);
   foreground.subscribe(({ isInFront }) => {
     // The user may come back from the system's settings with another permission.
     if (isInFront) alerts.checkPermission().catch(tolerate);

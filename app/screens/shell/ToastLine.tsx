@@ -1,22 +1,35 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShownToast } from '../../hooks/useToast';
-import { size, space } from '../../utils/theme';
+import { size } from '../../utils/theme';
 
 const SHOWN_FOR_MS = 5000;
 
+/** Under the header, since the foot of a screen holds its main action, the composer or the keyboard. */
 export function ToastLine(): ReactElement | null {
   const { note, hide } = useShownToast();
+  const { top } = useSafeAreaInsets();
   if (!note) return null;
   return (
-    <Snackbar key={note.id} visible role="alert" duration={SHOWN_FOR_MS} onDismiss={hide} action={note.action} wrapperStyle={styles.place}>
-      {note.text}
-    </Snackbar>
+    <View pointerEvents={note.action ? 'box-none' : 'none'} style={[styles.place, { top: top + size.mainAction }]}>
+      <Snackbar
+        key={note.id}
+        visible
+        role="alert"
+        duration={SHOWN_FOR_MS}
+        onDismiss={hide}
+        action={note.action}
+        wrapperStyle={styles.inFlow}
+      >
+        {note.text}
+      </Snackbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Above a tab bar, a composer or a footer's main action.
-  place: { bottom: size.mainAction + space.xl, maxWidth: size.dialog, alignSelf: 'center' },
+  place: { position: 'absolute', width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
+  inFlow: { position: 'relative', paddingBottom: 0 },
 });

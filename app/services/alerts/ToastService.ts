@@ -6,7 +6,7 @@ export interface ToastNote {
   action?: { label: string; onPress: () => void };
 }
 
-/** A passing line at the foot of the screen. A new one replaces the last. */
+/** A passing line over the screen. A new one replaces the last. */
 export class ToastService {
   readonly store = createStore<{ note: ToastNote | null }>(() => ({ note: null }));
   private lastId = 0;

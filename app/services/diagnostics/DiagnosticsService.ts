@@ -1,6 +1,9 @@
 import { diagnosticsSchema, type Diagnostics } from '@merchant-delivery/domain/platform';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { tolerate } from '../../utils/failure';
 import type { ApiClient } from '../api/ApiClient';
+
+const SEND_EVERY_MS = 5 * MINUTE_MS;
 
 /** Counts screens and errors by their names in the code, and sends them with no token, id or text of the user's. */
 export class DiagnosticsService {
@@ -12,6 +15,12 @@ export class DiagnosticsService {
     private readonly anonymousApi: ApiClient,
     private readonly platform: Diagnostics['platform']
   ) {}
+
+  /** Sends the counts at intervals, until the returned function is called. */
+  run(): () => void {
+    const timer = setInterval(() => this.flush(), SEND_EVERY_MS);
+    return () => clearInterval(timer);
+  }
 
   countScreen(screen: string): void {
     if (screen === this.screen) return;

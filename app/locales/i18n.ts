@@ -1,28 +1,11 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import deCommon from './de/common.json';
-import deChat from './de/chat.json';
-import deDelivery from './de/delivery.json';
-import deShop from './de/shop.json';
-import enCommon from './en/common.json';
-import enChat from './en/chat.json';
-import enDelivery from './en/delivery.json';
-import enShop from './en/shop.json';
-import esCommon from './es/common.json';
-import esChat from './es/chat.json';
-import esDelivery from './es/delivery.json';
-import esShop from './es/shop.json';
-import frCommon from './fr/common.json';
-import frChat from './fr/chat.json';
-import frDelivery from './fr/delivery.json';
-import frShop from './fr/shop.json';
+import de from './de/common.json';
+import en from './en/common.json';
+import es from './es/common.json';
+import fr from './fr/common.json';
 import { LANGUAGE_NAMES, type Language } from './languages';
-
-const en = { ...enCommon, ...enChat, ...enDelivery, ...enShop };
-const es = { ...esCommon, ...esChat, ...esDelivery, ...esShop };
-const fr = { ...frCommon, ...frChat, ...frDelivery, ...frShop };
-const de = { ...deCommon, ...deChat, ...deDelivery, ...deShop };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

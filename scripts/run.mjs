@@ -31,10 +31,10 @@ async function startServer() {
   await import(pathToFileURL(inProject('dist/server/cli.js')));
 }
 
-async function bench() {
+async function runOnBuild(script) {
   await build();
   const { runTool } = await import('./tools.mjs');
-  await runTool('tsx', ['bench/run.ts', ...options], { stdio: 'inherit' });
+  await runTool('tsx', [script, ...options], { stdio: 'inherit' });
 }
 
 const COMMANDS = {
@@ -43,7 +43,8 @@ const COMMANDS = {
   build: () => build(options),
   test: async () => (await import('./test.mjs')).test(options),
   hooks: async () => console.log((await import('husky')).default() || 'Git hooks are on.'),
-  bench,
+  bench: () => runOnBuild('bench/run.ts'),
+  picture: () => runOnBuild('e2e/picture.ts'),
 };
 
 try {

@@ -12,11 +12,21 @@ export interface Transaction {
   emit: (notice: Notice) => void;
 }
 
+export type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
+/**
+ * Lets a write share its transaction with others that arrive with it. In return the work takes one lock,
+ * on the row with this id, in its first statement, and refuses only before it has changed anything.
+ */
+export interface Sharing {
+  locksOnly: string;
+}
+
 export interface Database {
   /** Sees only what is committed. Never use it inside `write`. */
   reader: Queries;
   /** `work` may wait for nothing but `tx`, and may run again after losing a race. */
-  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result>;
   /** Hands over the notices of every process on this database, in commit order. */
   listen(listener: NoticeListener): Promise<void>;
   close(): Promise<void>;

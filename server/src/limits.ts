@@ -19,6 +19,9 @@ const RATES = {
 /** A limit, and whom it is counted for. */
 export type Quota = readonly [rate: keyof typeof RATES, subject: string];
 
+/** A window that ends later than this was opened before the clock was set back, and would lock its subject out for too long. */
+const horizonOf = (rate: Quota[0], now: number): number => now + 2 * RATES[rate][1];
+
 /** Fixed windows that open at the first use, on the server's own clock. */
 export class Limits {
   private readonly windows = new LRUCache<string, { count: number; endsAt: number }>({ max: 50_000 });
@@ -29,7 +32,8 @@ export class Limits {
   takeLocally([rate, subject]: Quota, now: number): void {
     const key = rate + subject;
     let window = this.windows.get(key);
-    if (!window || now >= window.endsAt) this.windows.set(key, (window = { count: 0, endsAt: now + RATES[rate][1] }));
+    if (!window || now >= window.endsAt || window.endsAt > horizonOf(rate, now))
+      this.windows.set(key, (window = { count: 0, endsAt: now + RATES[rate][1] }));
     this.refuseAbove(rate, ++window.count, window.endsAt - now);
   }
 
@@ -37,7 +41,7 @@ export class Limits {
   async take({ tx, now }: Write, ...quotas: Quota[]): Promise<void> {
     for (const quota of quotas) {
       const fresh = { count: 1, expires_at: isoTime(now + RATES[quota[0]][1]) };
-      const isOver = sql`(attempts.expires_at <= ${isoTime(now)} or attempts.count = 0)`;
+      const isOver = sql`(attempts.expires_at <= ${isoTime(now)} or attempts.expires_at > ${isoTime(horizonOf(quota[0], now))} or attempts.count = 0)`;
       const { count, expires_at } = await tx
         .insertInto('attempts')
         .values({ key: keyOf(quota), ...fresh })

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
+import { diagnosticsSince } from '../src/features/platform/diagnostics';
 import { startTestServer } from './harness';
 import { plainPicture } from './pictures';
 import { foundBusiness, freshEmail, openShop, placeOrder, signIn } from './shop';
@@ -62,6 +63,31 @@ describe.each(ENGINES)('limits on %s', engine => {
     expect([await redeem(users[0], 2, code), await redeem(users[5], 1, code)]).toEqual([LIMITED, LIMITED]);
     server.clock.advance(HOUR_MS);
     expect(await redeem(users[0], 1, code)).toBe('201');
+  });
+
+  test('a clock that is set far back locks nobody out', async () => {
+    const { customer, thread_id } = await placeOrder(await openShop(server));
+    const email = freshEmail();
+    const post = () => customer.outcome('POST', `/threads/${thread_id}/messages`, { id: randomUUID(), body: 'Hello' });
+    const start = () => server.anonymous.outcome('POST', '/auth/start', { email });
+    await Promise.all([times(60, post), times(5, start)]);
+    server.clock.advance(-1000);
+    expect([await post(), await start()]).toEqual([LIMITED, LIMITED]);
+    server.clock.advance(-DAY_MS);
+    expect([await post(), await start()]).toEqual(['201', '204']);
+  });
+
+  test('a day of diagnostics holds 1,000 names, and those go on being counted', async () => {
+    const nameOf = index => [...String(index)].map(digit => 'abcdefghij'[digit]).join('');
+    const report = first =>
+      server.anonymous.post('/diagnostics', {
+        platform: 'web',
+        screens: Array.from({ length: 50 }, (_, index) => ({ screen: nameOf(first + index), count: 1 })),
+      });
+    for (let first = 0; first < 1100; first += 50) await report(first);
+    await report(0);
+    const rows = await diagnosticsSince(server.context.reader, 0);
+    expect(tally(rows.map(({ count }) => count))).toEqual({ 1: 950, 2: 50 });
   });
 
   test('a member has 60 uploads an hour', async () => {

@@ -16,6 +16,19 @@ const OWNED_TABLES = [
 /** Leaves the orders' figures, and nothing that points to a person or a place. */
 export async function eraseBusiness(tx: Queries, businessId: string, now: number): Promise<void> {
   const orders = tx.selectFrom('orders').select('id').where('business_id', '=', businessId);
+  const nowhere = { address: '', lat: 0, lng: 0 };
+  const nobody = { customer_name: '', customer_phone: null, phone_key: '' };
+  // The orders go first: their locks keep a late proof or a new link from slipping in behind what follows.
+  await tx
+    .updateTable('orders')
+    .set({ ...nobody, ...nowhere, instructions: null, reject_reason: null, close_reason: null })
+    .where('business_id', '=', businessId)
+    .execute();
+  await tx.updateTable('assignments').set({ proof_photo_url: null, release_reason: null }).where('order_id', 'in', orders).execute();
+  await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
+  // A fingerprint is a hash of the order as it was sent, name and phone included.
+  await tx.updateTable('claimed_ids').set({ fingerprint: '' }).where('id', 'in', orders).execute();
+
   // Locked first, so that no message can slip in behind the deletion of the others.
   const threads = tx.selectFrom('threads').select('id').where('order_id', 'in', orders);
   await threads.forUpdate().execute();
@@ -23,15 +36,6 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
   await tx.deleteFrom('order_tokens').where('order_id', 'in', orders).execute();
   for (const table of OWNED_TABLES) await tx.deleteFrom(table).where('business_id', '=', businessId).execute();
 
-  const nowhere = { address: '', lat: 0, lng: 0 };
-  const nobody = { customer_name: '', customer_phone: null, phone_key: '' };
-  await tx.updateTable('assignments').set({ proof_photo_url: null, release_reason: null }).where('order_id', 'in', orders).execute();
-  await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
-  await tx
-    .updateTable('orders')
-    .set({ ...nobody, ...nowhere, instructions: null, reject_reason: null, close_reason: null })
-    .where('business_id', '=', businessId)
-    .execute();
   await tx
     .updateTable('businesses')
     .set({ ...nowhere, name: '', phone: '', email: '', deleted_at: isoTime(now) })

@@ -16,6 +16,7 @@ import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import type { Quota } from '../../limits';
 import { found } from '../../refusals';
+import { lockBusiness } from '../business/queries';
 import { findMembership, insertMembership } from './queries';
 
 /** Without 0, O, 1, I and L, which look alike. */
@@ -27,6 +28,8 @@ const toInvite = ({ position: _position, ...invite }: Row<'invites'>): Invite =>
 
 export function createInvite(context: Context, { businessId }: Member<'owner'>, role: Invite['role']): Promise<Invite> {
   return context.write(async ({ tx, now }) => {
+    // An invite must not outlive a business that is being deleted.
+    await lockBusiness(tx, businessId);
     for (;;) {
       const row = await tx
         .insertInto('invites')

@@ -6,6 +6,7 @@ import type { Member, Participant, Rider } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { found, invalidField } from '../../refusals';
+import { lockBusiness } from '../business/queries';
 import { cleanPhoto } from './image';
 
 export const UPLOAD_URL_PREFIX = '/uploads/';
@@ -27,12 +28,14 @@ export async function storeUpload(
   await context.write(write => context.limits.take(write, ['uploads', member.membershipId]));
   const { jpeg, width, height } = await cleanPhoto(file);
   const id = randomUUID();
-  await context.write(({ tx, now }) =>
-    tx
+  await context.write(async ({ tx, now }) => {
+    // The business may have been deleted during the decoding, and its photos with it.
+    await lockBusiness(tx, member.businessId);
+    await tx
       .insertInto('uploads')
       .values({ id, business_id: member.businessId, uploader_id: member.membershipId, purpose, created_at: isoTime(now), jpeg })
-      .execute()
-  );
+      .execute();
+  });
   return { url: UPLOAD_URL_PREFIX + id, bytes: jpeg.length, width, height };
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, MAX_INTEGER, reasonField, timestampField } from './fields';
+import { draftIdField, idField, MAX_INTEGER, optionalField, reasonField, timestampField } from './fields';
 import { uploadUrlField } from './photos';
 
 export const ASSIGNMENT_STATUSES = ['assigned', 'picked_up', 'delivered', 'released'] as const;
@@ -34,10 +34,10 @@ export const isOpenAssignment = (assignment: Pick<Assignment, 'status'> | null |
   OPEN_ASSIGNMENT_STATUSES.some(status => status === assignment?.status);
 
 export const assignmentDraftSchema = z.object({
-  id: idField.optional(),
+  id: draftIdField,
   order_id: idField,
   rider_id: idField,
-  order_version: z.int().min(0).max(MAX_INTEGER).optional(),
+  order_version: optionalField(z.int().min(0).max(MAX_INTEGER)),
 });
 export type AssignmentDraft = z.infer<typeof assignmentDraftSchema>;
 
@@ -45,6 +45,6 @@ export const assignmentStepSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('picked_up') }),
   z.object({ status: z.literal('delivered'), proof_photo_url: uploadUrlField.nullish() }),
   z.object({ status: z.literal('released'), release_reason: reasonField }),
-  z.object({ status: z.literal(undefined).optional(), proof_photo_url: uploadUrlField }),
+  z.object({ status: z.null().optional(), proof_photo_url: uploadUrlField }),
 ]);
 export type AssignmentStep = z.infer<typeof assignmentStepSchema>;

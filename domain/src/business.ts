@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { faulting } from './faults';
-import { addressField, emailField, idField, nameField, phoneField, pointShape, requiredText, timestampField } from './fields';
+import {
+  addressField,
+  draftIdField,
+  emailField,
+  idField,
+  nameField,
+  optionalField,
+  phoneField,
+  pointShape,
+  requiredText,
+  timestampField,
+} from './fields';
 import { membershipSchema } from './members';
 
 // ISO 4217 currencies with three or four decimals; every amount here has two.
@@ -21,7 +32,7 @@ export const businessContactSchema = z.object({
 // Whether a time zone exists is for the server to say: see `isTimeZone` in opening.ts.
 const businessProfileSchema = businessContactSchema.extend({ ...pointShape, timezone: requiredText(64), currency: currencyField });
 
-export const businessDraftSchema = businessProfileSchema.extend({ id: idField.optional(), display_name: nameField.optional() });
+export const businessDraftSchema = businessProfileSchema.extend({ id: draftIdField, display_name: optionalField(nameField) });
 export type BusinessDraft = z.infer<typeof businessDraftSchema>;
 
 export const businessChangeSchema = businessProfileSchema.extend({ is_closed: z.boolean() }).partial();

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idField, MAX_INTEGER, nameField, textField, timestampField } from './fields';
+import { defaultedField, draftIdField, idField, MAX_INTEGER, nameField, optionalField, textField, timestampField } from './fields';
 import { amountField, amountSchema } from './money';
 import { uploadUrlField } from './photos';
 
 const categoryFieldsSchema = z.object({ name: nameField, sort: z.int().min(-MAX_INTEGER).max(MAX_INTEGER) });
 
-export const categoryDraftSchema = categoryFieldsSchema.partial({ sort: true }).extend({ id: idField.optional() });
+export const categoryDraftSchema = categoryFieldsSchema.extend({ id: draftIdField, sort: optionalField(categoryFieldsSchema.shape.sort) });
 export type CategoryDraft = z.infer<typeof categoryDraftSchema>;
 
 export const categoryChangeSchema = categoryFieldsSchema.partial();
@@ -16,7 +16,9 @@ export type Category = z.infer<typeof categorySchema>;
 
 export const productFieldsSchema = z.object({
   name: nameField,
-  description: textField(500),
+  description: textField(500)
+    .nullable()
+    .transform(text => text ?? ''),
   price: amountField(1, 9_999_999),
   category_id: idField.nullable(),
   photo_url: uploadUrlField.nullable(),
@@ -24,11 +26,11 @@ export const productFieldsSchema = z.object({
 });
 
 export const productDraftSchema = productFieldsSchema.extend({
-  id: idField.optional(),
+  id: draftIdField,
   description: productFieldsSchema.shape.description.default(''),
   category_id: productFieldsSchema.shape.category_id.default(null),
   photo_url: productFieldsSchema.shape.photo_url.default(null),
-  available: productFieldsSchema.shape.available.default(true),
+  available: defaultedField(z.boolean(), true),
 });
 export type ProductDraft = z.infer<typeof productDraftSchema>;
 

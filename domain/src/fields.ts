@@ -10,6 +10,19 @@ export interface Point {
   lng: number;
 }
 
+// Many clients write `null` for a field that they leave out, so an optional field takes both alike.
+export const optionalField = <Field extends z.ZodType>(field: Field) =>
+  field
+    .nullable()
+    .transform(value => value ?? undefined)
+    .optional();
+
+export const defaultedField = <Field extends z.ZodType>(field: Field, fallback: NonNullable<z.output<Field>>) =>
+  field.nullish().transform(value => value ?? fallback);
+
+/** The id that makes a create safe to repeat. Without one, the server makes its own. */
+export const draftIdField = optionalField(idField);
+
 export const codePointCount = (value: string): number => Array.from(value).length;
 
 // PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
@@ -39,16 +52,24 @@ export const nameField = requiredText(80);
 export const addressField = requiredText(300);
 export const reasonField = requiredText(300);
 
+/** An address such as `info@panadería.es` is as real as a plain one. */
+const ACCENTED_LETTERS = /[ß-öø-ɏ]/g;
+
 export const emailField = requiredText(254)
   .toLowerCase()
-  .refine(value => z.regexes.html5Email.test(value) && /@.+\../.test(value), faulting('not_email'));
+  .normalize()
+  .refine(value => z.regexes.html5Email.test(value.replace(ACCENTED_LETTERS, 'a')) && /@.+\../.test(value), faulting('not_email'));
 
 export const phoneDigits = (phone: string): string => phone.replace(/\D/g, '');
 
-export const phoneField = requiredText(40).refine(
-  value => /^[+\d\s().\-–/]+$/.test(value) && phoneDigits(value).length >= 3,
-  faulting('not_phone')
-);
+/** A number copied from a phone's contacts comes wrapped in invisible direction marks. */
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+export const isPhoneLike = (text: string): boolean => /^[+\d\s().\-\u2010-\u2013/]+$/.test(text.replace(DIRECTION_MARKS, ''));
+
+export const phoneField = requiredText(40)
+  .overwrite(value => value.replace(DIRECTION_MARKS, ''))
+  .refine(value => isPhoneLike(value) && phoneDigits(value).length >= 3, faulting('not_phone'));
 
 /** A whole number, sent as a number or typed into a form or query string. */
 export const wholeNumberField = (min: number, max: number) =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, nameField, requiredText, timestampField } from './fields';
+import { draftIdField, idField, nameField, optionalField, requiredText, timestampField } from './fields';
 import { HOUR_MS } from './time';
 
 export const ROLES = ['owner', 'staff', 'rider'] as const;
@@ -19,7 +19,7 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const memberChangeSchema = z.object({ active: z.boolean(), display_name: nameField }).partial();
+export const memberChangeSchema = z.object({ active: optionalField(z.boolean()), display_name: optionalField(nameField) });
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 
 export const ownershipTransferSchema = z.object({ membership_id: idField });
@@ -38,7 +38,7 @@ export const inviteSchema = inviteDraftSchema.extend({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const inviteRedemptionSchema = z.object({
-  id: idField.optional(),
+  id: draftIdField,
   code: requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase()),
   display_name: nameField,
 });

@@ -36,3 +36,7 @@ export const amountField = (minCents = 0, maxCents = MAX_CENTS) =>
     if (cents > maxCents) return refuse({ fault: 'too_big', limit: amountOf(maxCents) });
     return amountOf(cents);
   });
+
+export const amountOrZeroField = amountField()
+  .nullable()
+  .transform(amount => amount ?? amountOf(0));

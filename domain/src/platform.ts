@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defaultedField } from './fields';
 
 export const appConfigSchema = z.object({ mapbox_token: z.string().nullable(), demo: z.boolean() });
 export type AppConfig = z.infer<typeof appConfigSchema>;
@@ -9,13 +10,7 @@ const countField = z.int().min(1).max(10_000);
 
 export const diagnosticsSchema = z.object({
   platform: z.enum(['ios', 'android', 'web']),
-  screens: z
-    .array(z.object({ screen: codeNameField, count: countField }))
-    .max(50)
-    .default([]),
-  errors: z
-    .array(z.object({ screen: codeNameField, kind: codeNameField, count: countField }))
-    .max(50)
-    .default([]),
+  screens: defaultedField(z.array(z.object({ screen: codeNameField, count: countField })).max(50), []),
+  errors: defaultedField(z.array(z.object({ screen: codeNameField, kind: codeNameField, count: countField })).max(50), []),
 });
 export type Diagnostics = z.infer<typeof diagnosticsSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { faulting, type FieldFault } from './faults';
-import { blankableText, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
-import { amountField, amountSchema, centsOf } from './money';
+import { blankableText, defaultedField, draftIdField, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
+import { amountOrZeroField, amountSchema, centsOf } from './money';
 import { isoTime } from './time';
 
 export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
@@ -20,8 +20,8 @@ const instantField = timestampField
 const promotionFieldsSchema = z.object({
   title: nameField,
   kind: z.enum(PROMOTION_KINDS),
-  value: amountField(),
-  min_order: amountField(),
+  value: amountOrZeroField,
+  min_order: amountOrZeroField,
   code: promotionCodeField,
   starts_at: instantField,
   ends_at: instantField,
@@ -39,12 +39,12 @@ function valueFault(kind: PromotionKind, hundredths: number): FieldFault | null 
 /** A whole promotion. A change is valid when the stored promotion, with the change laid over it, passes this too. */
 export const promotionDraftSchema = promotionFieldsSchema
   .extend({
-    id: idField.optional(),
+    id: draftIdField,
     value: promotionFieldsSchema.shape.value.default('0.00'),
     min_order: promotionFieldsSchema.shape.min_order.default('0.00'),
     code: promotionFieldsSchema.shape.code.default(null),
     max_uses: promotionFieldsSchema.shape.max_uses.default(null),
-    active: promotionFieldsSchema.shape.active.default(true),
+    active: defaultedField(z.boolean(), true),
   })
   .superRefine(({ kind, value, starts_at, ends_at }, context) => {
     const params = valueFault(kind, centsOf(value));

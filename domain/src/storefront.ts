@@ -2,17 +2,19 @@
 import { z } from 'zod';
 import { businessSchema } from './business';
 import { categorySchema, productSchema } from './catalog';
-import { addressField, blankableText, idField, nameField, phoneField, pointShape } from './fields';
+import { addressField, blankableText, defaultedField, idField, nameField, optionalField, phoneField, pointShape } from './fields';
 import { openingWindowSchema } from './hours';
 import { amountField } from './money';
 import { orderSchema } from './orders';
 import { promotionCodeField } from './promotions';
 
+export const MAX_QTY = 999;
+
 const lineSchema = z.object({
   product_id: idField,
-  qty: z.int().min(1).max(999),
+  qty: z.int().min(1).max(MAX_QTY),
   note: blankableText(300).default(null),
-  options: z.array(nameField).max(20).default([]),
+  options: defaultedField(z.array(nameField).max(20), []),
 });
 
 export const quoteRequestSchema = z.object({
@@ -29,7 +31,7 @@ export const orderRequestSchema = quoteRequestSchema.extend({
   customer_phone: phoneField,
   address: addressField,
   instructions: blankableText(500).default(null),
-  expected_total: amountField().optional(),
+  expected_total: optionalField(amountField()),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
 

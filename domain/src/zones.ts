@@ -2,17 +2,19 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { kinks } from '@turf/kinks';
 import { z } from 'zod';
 import { faulting } from './faults';
-import { idField, nameField, pointShape, type Point } from './fields';
-import { amountField, amountSchema } from './money';
+import { draftIdField, idField, nameField, pointShape, type Point } from './fields';
+import { amountField, amountOrZeroField, amountSchema } from './money';
 
 export const MIN_ZONE_POINTS = 3;
 export const MAX_ZONE_POINTS = 50;
 
 type Position = [lng: number, lat: number];
 
+const positionSchema = z.tuple([pointShape.lng, pointShape.lat]);
+
 const geoJsonPolygonSchema = z.object({
   type: z.literal('Polygon'),
-  coordinates: z.array(z.array(z.tuple([pointShape.lng, pointShape.lat]))),
+  coordinates: z.array(z.array(positionSchema)),
 });
 export type Polygon = z.infer<typeof geoJsonPolygonSchema>;
 
@@ -35,16 +37,20 @@ function enclosesArea(polygon: Polygon): boolean {
   return !!a && !!b && others.some(c => Math.abs((b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng)) > 1e-14);
 }
 
+/** GeoJSON allows an altitude, and map editors export one. */
+const positionField = z.preprocess((position: Position) => (Array.isArray(position) ? position.slice(0, 2) : position), positionSchema);
+
 export const polygonField = geoJsonPolygonSchema
+  .extend({ coordinates: z.array(z.array(positionField)) })
   .refine(isOneClosedRing, { ...faulting('not_polygon'), abort: true })
   .refine(polygon => cornersOf(polygon).length >= MIN_ZONE_POINTS, { ...faulting('too_few', MIN_ZONE_POINTS), abort: true })
   .refine(polygon => cornersOf(polygon).length <= MAX_ZONE_POINTS, { ...faulting('too_many', MAX_ZONE_POINTS), abort: true })
   .refine(enclosesArea, { ...faulting('not_polygon'), abort: true })
   .refine(polygon => kinks(polygonOf(distinctCorners(polygon))).features.length === 0, faulting('crosses_itself'));
 
-export const zoneFieldsSchema = z.object({ name: nameField, polygon: polygonField, fee: amountField(), min_order: amountField() });
+export const zoneFieldsSchema = z.object({ name: nameField, polygon: polygonField, fee: amountField(), min_order: amountOrZeroField });
 
-export const zoneDraftSchema = zoneFieldsSchema.extend({ id: idField.optional(), min_order: amountField().default('0.00') });
+export const zoneDraftSchema = zoneFieldsSchema.extend({ id: draftIdField, min_order: amountOrZeroField.default('0.00') });
 export type ZoneDraft = z.infer<typeof zoneDraftSchema>;
 
 export const zoneChangeSchema = zoneFieldsSchema.partial();

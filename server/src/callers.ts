@@ -46,9 +46,11 @@ export type CallerKind = keyof Callers;
 
 export const PARTICIPANTS = [...ROLES, 'customer'] as const;
 
+export const allowsMembers = (allowed: readonly CallerKind[]): boolean => ROLES.some(role => allowed.includes(role));
+
 export function admit<Allowed extends CallerKind>(caller: Caller, allowed: readonly Allowed[]): Callers[Allowed] {
   if (allowed.some(kind => kind === caller.role || (kind === 'user' && 'userId' in caller))) return caller as Callers[Allowed];
-  const needsMembership = caller.role === 'user' && allowed.some(kind => ROLES.some(role => role === kind));
+  const needsMembership = caller.role === 'user' && allowsMembers(allowed);
   throw new Refusal('forbidden', needsMembership ? { message: 'X-Membership-Id must name one of your active memberships' } : {});
 }
 

@@ -88,12 +88,14 @@ describe.each(ENGINES)('orders on %s', engine => {
     await shop.staff.post(`/orders/${(await orderAt(shop, 'accepted')).id}/close`, { reason: 'Nobody home' });
     expect(await numbersAt('status=new,accepted&limit=1')).toEqual([4, 2, 1]);
     expect(await numbersAt('status=new,accepted&finished=false')).toEqual([2, 1]);
+    expect(await numbersAt('status=new&status=delivered')).toEqual([3, 1]);
+    expect(await numbersAt('status=&finished=&q=&limit=')).toEqual([4, 3, 2, 1]);
     expect(await numbersAt('finished=true')).toEqual([4, 3]);
     expect(await shop.staff.outcome('GET', '/orders?status=lost')).toBe('400 invalid');
   });
 
   test('a search finds an order number, or a phone however it is written', async () => {
-    for (const customer_phone of ['+34 600 123 456', '06 12 34 56 78', '(212) 555-0101', '(312) 555-0101'])
+    for (const customer_phone of ['+34 600 123 456', '06 12 34 56 78', '(212) 555-0101', '(312) 555-0101', '+44 (0)7700 900987'])
       await placeOrder(shop, { customer_phone });
     const expected = {
       '2': [2],
@@ -104,6 +106,14 @@ describe.each(ENGINES)('orders on %s', engine => {
       '+33 6 12 34 56 78': [2],
       '+1 212 555 0101': [3],
       '555 0101': [4, 3],
+      '0101': [4, 3],
+      '600 123': [1],
+      '+34 600': [1],
+      '06 12': [2],
+      '+44 7700 900987': [5],
+      '\u202a07700 900987\u202c': [5],
+      '+49 600 123 456': [],
+      '600': [],
       '99999999999999999999': [],
       '%': [],
       'Carmen 2': [],

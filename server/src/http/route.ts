@@ -24,6 +24,8 @@ interface Contract<Allowed extends CallerKind, Body, Query, Answer> {
   summary: string;
   allow: readonly Allowed[];
   body?: z.ZodType<Body>;
+  /** A multipart body, for the OpenAPI document. The handler reads it for itself. */
+  form?: z.ZodType;
   query?: z.ZodType<Query>;
   /** Without one, the route answers 204. */
   answer?: z.ZodType<Answer>;

@@ -5,7 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { errorBodySchema, Refusal } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
-import { admit, type CallerKind, type Caller, type Callers } from '../callers';
+import { admit, allowsMembers, type CallerKind, type Caller, type Callers } from '../callers';
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { authenticate } from '../features/accounts/authenticate';
@@ -18,14 +18,27 @@ function callerOf(context: Context, { headers }: FastifyRequest): Promise<Caller
   return authenticate(context, bearerOf(headers), headers['x-membership-id']?.toString());
 }
 
-function documentationOf({ url, summary, allow, body, query, answer, creates }: Route): FastifySchema {
+type QueryString = Record<string, string | string[]>;
+
+/** A blank parameter counts as left out, and a repeated one as a list with commas. */
+function filledIn(query: QueryString): QueryString {
+  return Object.fromEntries(Object.entries(query).flatMap(([name, value]) => (value === '' ? [] : [[name, String(value)]])));
+}
+
+const membershipHeaderSchema = z.object({
+  'x-membership-id': idField.optional().describe('The membership to act as. A user who has only one may leave it out.'),
+});
+
+function documentationOf({ url, summary, allow, body, form, query, answer, creates }: Route): FastifySchema {
   const success = answer ? { 200: answer, ...(creates && { 201: answer }) } : { 204: z.null() };
   return {
     summary,
     description: `Callers: ${allow.join(', ')}.`,
     security: allow.includes('anyone') ? [] : [{ bearer: [] }],
     ...(url.includes(':id') && { params: z.object({ id: idField }) }),
+    ...(allowsMembers(allow) && { headers: membershipHeaderSchema }),
     ...(body && { body }),
+    ...(form && { body: form, consumes: ['multipart/form-data'] }),
     ...(query && { querystring: query }),
     response: { ...success, default: errorBodySchema },
   };
@@ -33,7 +46,7 @@ function documentationOf({ url, summary, allow, body, query, answer, creates }: 
 
 function mount(app: FastifyInstance, context: Context, route: Route): void {
   const { method, url, allow } = route;
-  app.route<{ Params: { id?: string } }>({
+  app.route<{ Params: { id?: string }; Querystring: QueryString }>({
     method,
     url,
     schema: documentationOf(route),
@@ -47,7 +60,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
         context,
         caller: request.getDecorator<Callers[CallerKind]>('caller'),
         id: request.params.id === undefined ? '' : found(idField.safeParse(request.params.id).data),
-        query: route.query && parse(route.query, request.query),
+        query: route.query && parse(route.query, filledIn(request.query)),
         body: route.body && parse(route.body, request.body ?? {}),
         request,
         reply,

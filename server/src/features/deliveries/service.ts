@@ -99,7 +99,7 @@ async function riderStep(
   rider: Rider,
   step: AssignmentStep
 ): Promise<OrderWithHistory> {
-  if (step.status === undefined) return attachProof(write, order, assignment, rider, step.proof_photo_url);
+  if (!step.status) return attachProof(write, order, assignment, rider, step.proof_photo_url);
   const url = step.status === 'delivered' && step.proof_photo_url;
   if (isStepDone(assignment, step.status)) {
     return url && !objectionToProof(assignment, write.now) ? attachProof(write, order, assignment, rider, url) : order;

@@ -79,10 +79,11 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
   return context.write(async write => {
     const { tx } = write;
     await lockAsOwner(tx, owner);
-    const member = { ...found(await findMembership(tx, owner.businessId, id)), ...change };
-    if (!member.active) await standDown(write, member);
-    await tx.updateTable('memberships').set({ active: member.active, display_name: member.display_name }).where('id', '=', id).execute();
-    return member;
+    const member = found(await findMembership(tx, owner.businessId, id));
+    const { active = member.active, display_name = member.display_name } = change;
+    if (!active) await standDown(write, member);
+    await tx.updateTable('memberships').set({ active, display_name }).where('id', '=', id).execute();
+    return { ...member, active, display_name };
   });
 }
 

@@ -1,4 +1,4 @@
-import { MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
+import { isPhoneLike, MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
 import { isFinalStatus } from '@merchant-delivery/domain/order-flow';
 import { withoutHistory } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
@@ -10,29 +10,36 @@ import { pageBy, pageQuery } from '../../db/paging';
 import { completeOrders } from './queries';
 
 const NEWEST_FIRST = ['orders.number', 'desc'] as const;
-const MIN_PHONE_ENDING = 4;
+const MIN_PHONE_PART = 4;
 const MIN_NATIONAL_NUMBER = 7;
 
 /** A phone is the same number with or without its country code or leading zero, so it is indexed by its end: its digits, backwards. */
-export const phoneKeyOf = (phone: string): string => [...phoneDigits(phone).replace(/^0+/, '')].reverse().join('');
+export const phoneKeyOf = (phone: string): string => [...phoneDigits(phone.replace('(0)', '')).replace(/^0+/, '')].reverse().join('');
 
-/** The numbers of the orders that `q` finds: by their own number, or by a phone that ends as `q` does. */
-function numbersFoundBy(queries: Queries, businessId: string, q: string) {
+/**
+ * The numbers of the orders that `q` finds: by their own number, or by a phone that ends as `q` does.
+ * Any other part of a phone takes a walk through all of the shop's, so it is looked for only when those find nothing.
+ */
+async function searchFor(queries: Queries, businessId: string, q: string) {
   const orders = queries.selectFrom('orders').select('number').where('business_id', '=', businessId);
   const number = Number(/^#?\s*(\d+)$/.exec(q)?.[1] ?? 0);
   const byNumber = orders.where('number', '=', number > MAX_INTEGER ? 0 : number);
-  const key = /^[+\d\s().\-–/]+$/.test(q) ? phoneKeyOf(q) : '';
-  if (key.length < MIN_PHONE_ENDING) return byNumber;
+  const key = isPhoneLike(q) && phoneDigits(q).length >= MIN_PHONE_PART ? phoneKeyOf(q) : '';
+  // One of the digits typed may be a leading zero, which no key holds.
+  if (key.length < MIN_PHONE_PART - 1) return { numbers: byNumber };
+
   const shorterKeys = Array.from(key, (_, index) => key.slice(0, index)).slice(MIN_NATIONAL_NUMBER);
-  const byEnding = byNumber.unionAll(orders.where('phone_key', '>=', key).where('phone_key', '<', `${key}a`));
-  return shorterKeys.length > 0 ? byEnding.unionAll(orders.where('phone_key', 'in', shorterKeys)) : byEnding;
+  let indexed = byNumber.unionAll(orders.where('phone_key', '>=', key).where('phone_key', '<', `${key}a`));
+  if (shorterKeys.length > 0) indexed = indexed.unionAll(orders.where('phone_key', 'in', shorterKeys));
+  // Wrapped, as a query builder cannot be the value of a promise.
+  return { numbers: (await indexed.limit(1).executeTakeFirst()) ? indexed : orders.where('phone_key', 'like', `%${key}%`) };
 }
 
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
   const { status, finished, q } = query;
   let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
   if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
-  if (q) orders = orders.where('number', 'in', numbersFoundBy(reader, businessId, q));
+  if (q) orders = orders.where('number', 'in', (await searchFor(reader, businessId, q)).numbers);
   if (status) {
     const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
     // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.

@@ -28,8 +28,9 @@ export const uploadRoutes = [
   route(
     'POST /uploads',
     {
-      summary: "Store a photo, sent as the multipart field `file`: a rider's proof or the shop's product photo",
+      summary: "Store a photo: a rider's proof or the shop's product photo",
       allow: ROLES,
+      form: z.object({ file: z.file() }),
       query: uploadQuerySchema,
       answer: uploadSchema,
       creates: true,

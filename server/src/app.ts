@@ -87,7 +87,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   let port = settings.PORT;
   const context: Context = {
     reader: database.reader,
-    write: work => database.write(({ tx, emit }) => work({ tx, emit, now: clock.now() })),
+    write: (work, sharing) => database.write(({ tx, emit }) => work({ tx, emit, now: clock.now() }), sharing),
     clock,
     mailer,
     limits: new Limits(settings.RATE_LIMIT_FACTOR),

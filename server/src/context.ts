@@ -1,4 +1,4 @@
-import type { Queries, Transaction } from './db/database';
+import type { Queries, Sharing, Transaction } from './db/database';
 import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -15,7 +15,7 @@ export interface Write extends Transaction {
 /** All that a service may reach. The composition root, app.ts, makes it. */
 export interface Context {
   reader: Queries;
-  write<Result>(work: (write: Write) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (write: Write) => Promise<Result>, sharing?: Sharing): Promise<Result>;
   clock: Clock;
   mailer: Mailer;
   limits: Limits;

@@ -108,7 +108,7 @@ async function riderStep(
     case 'picked_up':
       return pickUp(write, order, assignment);
     case 'delivered':
-      return deliver(write, order, assignment, rider, url ? { rider, url } : undefined);
+      return deliver(write, order, assignment, rider, step.proof_photo_url);
     case 'released':
       return release(write, order, assignment, step.release_reason);
   }

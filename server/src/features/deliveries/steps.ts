@@ -25,8 +25,8 @@ export async function pickUp(write: Write, order: OrderWithHistory, assignment: 
   return saveOrder(write, order, { status: 'out_for_delivery' });
 }
 
-async function storeProof(write: Write, assignment: Assignment, rider: Rider, url: string): Promise<void> {
-  await claimProof(write.tx, rider, url, assignment.order_id);
+async function storeProof(write: Write, assignment: Assignment, uploader: Member, url: string): Promise<void> {
+  await claimProof(write.tx, uploader, url, assignment.order_id);
   await change(write, assignment, { proof_photo_url: url, proof_attached_at: isoTime(write.now) });
 }
 
@@ -35,12 +35,12 @@ export async function deliver(
   order: OrderWithHistory,
   assignment: Assignment | null,
   confirmer: Member,
-  proof?: { rider: Rider; url: string }
+  proofUrl?: string | null
 ): Promise<OrderWithHistory> {
   refuseOn(objectionToDeliver(order, assignment));
   const at = isoTime(write.now);
   await change(write, found(assignment), { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
-  if (proof) await storeProof(write, found(assignment), proof.rider, proof.url);
+  if (proofUrl) await storeProof(write, found(assignment), confirmer, proofUrl);
   await write.tx
     .updateTable('order_items')
     .set({ sold_quarter: quarterOf(Date.parse(order.created_at)) })

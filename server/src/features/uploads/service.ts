@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@merchant-delivery/domain/errors';
 import type { Upload, UploadPurpose } from '@merchant-delivery/domain/photos';
 import { isoTime } from '@merchant-delivery/domain/time';
-import type { Member, Participant, Rider } from '../../callers';
+import type { Member, Participant } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { found, invalidField } from '../../refusals';
@@ -67,8 +67,8 @@ export async function checkProductPhoto(tx: Queries, businessId: string, url: st
 }
 
 /** A proof serves one delivery, and only its uploader may attach it. */
-export async function claimProof(tx: Queries, rider: Rider, url: string, orderId: string): Promise<void> {
-  const upload = await lockUpload(tx, rider.businessId, url);
-  if (upload?.uploader_id !== rider.membershipId || upload.order_id !== null) throw invalidField('proof_photo_url', 'invalid');
+export async function claimProof(tx: Queries, member: Member, url: string, orderId: string): Promise<void> {
+  const upload = await lockUpload(tx, member.businessId, url);
+  if (upload?.uploader_id !== member.membershipId || upload.order_id !== null) throw invalidField('proof_photo_url', 'invalid');
   await tx.updateTable('uploads').set({ order_id: orderId }).where('id', '=', upload.id).execute();
 }

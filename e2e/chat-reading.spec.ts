@@ -119,3 +119,15 @@ test('on a computer, list and thread sit side by side, and Enter sends', async (
   await expect(button(page, /^Carmen Díaz, Order #1/)).toHaveAccessibleName(/One Two, Sent, [^,]+$/);
   await expect(button(page, /^Luis Mora/)).toHaveAccessibleName(/1 unread$/);
 });
+
+test('a screen reader hears what arrives in an open thread, and nothing else', async ({ shop, open }) => {
+  const { customer, thread_id } = await placeOrder(shop);
+  await say(customer, thread_id, 'Hello');
+  const page = await open(shop.staff, { path: threadPath(thread_id) });
+  await send(page, 'Good morning');
+  await expect(bubble(page, 'Good morning')).toContainText('Sent');
+  await expect(page.getByRole('log')).toBeEmpty();
+
+  await say(customer, thread_id, 'No nuts, please');
+  await expect(page.getByRole('log')).toHaveText('Carmen Díaz: No nuts, please');
+});

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
-import { fontSize, radius, size } from '../utils/theme';
-import type { GlyphName } from './Glyph';
-
-const MODES = { main: 'contained', filled: 'contained', outlined: 'outlined', plain: 'text' } as const;
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { fontSize, radius, size, space, type AppTheme } from '../utils/theme';
+import { Glyph, type GlyphName } from './Glyph';
 
 export interface ActionButtonProps {
   label: string;
   onPress: () => void;
   /** `main` is the one dominant action of a screen. */
-  kind?: keyof typeof MODES;
+  kind?: 'main' | 'filled' | 'outlined' | 'plain';
   icon?: GlyphName;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -20,31 +17,71 @@ export interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function paintOf({ colors }: AppTheme, isDestructive: boolean, isInert: boolean): Record<'fill' | 'onFill' | 'ink' | 'edge', string> {
+  const { surfaceDisabled, onSurfaceDisabled, outline } = colors;
+  if (isInert) return { fill: surfaceDisabled, onFill: onSurfaceDisabled, ink: onSurfaceDisabled, edge: surfaceDisabled };
+  if (isDestructive) return { fill: colors.error, onFill: colors.onError, ink: colors.error, edge: outline };
+  return { fill: colors.primary, onFill: colors.onPrimary, ink: colors.primary, edge: outline };
+}
+
+/** Its label wraps. Paper's `Button` cuts it to one line, which German and large text do not fit. */
 export function ActionButton(props: ActionButtonProps): ReactElement {
-  const { label, onPress, kind = 'outlined', icon, isDestructive, isDisabled, isLoading, accessibilityLabel = label, style } = props;
-  const { error, onError } = usePalette();
-  const destructiveColors = MODES[kind] === 'contained' ? { buttonColor: error, textColor: onError } : { textColor: error };
+  const {
+    label,
+    onPress,
+    kind = 'outlined',
+    icon,
+    isDestructive = false,
+    isDisabled,
+    isLoading,
+    accessibilityLabel = label,
+    style,
+  } = props;
+  const isInert = Boolean(isDisabled || isLoading);
+  const paint = paintOf(useTheme<AppTheme>(), isDestructive, isInert);
+  const isMain = kind === 'main';
+  const isFilled = isMain || kind === 'filled';
+  const color = isFilled ? paint.onFill : paint.ink;
+
   return (
-    <Button
-      mode={MODES[kind]}
-      icon={icon}
-      loading={isLoading}
-      disabled={isDisabled || isLoading}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isInert}
       onPress={() => onPress()}
-      accessibilityLabel={accessibilityLabel}
-      style={[styles.button, style]}
-      contentStyle={kind === 'main' ? styles.mainContent : styles.content}
-      labelStyle={kind === 'main' && styles.mainLabel}
-      {...(isDestructive && destructiveColors)}
+      style={[
+        styles.button,
+        isMain && styles.main,
+        isFilled && { backgroundColor: paint.fill },
+        kind === 'outlined' && [styles.outlined, { borderColor: paint.edge }],
+        style,
+      ]}
     >
-      {label}
-    </Button>
+      <View style={[styles.face, kind === 'plain' && styles.plainFace]}>
+        {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} color={color} size={size.smallIcon} />}
+        <Text variant="labelLarge" selectable={false} style={[styles.label, isMain && styles.mainLabel, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.md },
-  content: { minHeight: size.touch },
-  mainContent: { minHeight: size.mainAction },
+  button: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.md },
+  main: { minHeight: size.mainAction },
+  outlined: { borderWidth: 1 },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  plainFace: { paddingHorizontal: space.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
   mainLabel: { fontSize: fontSize.lg, lineHeight: fontSize.xxl, fontWeight: '600' },
 });

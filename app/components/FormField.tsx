@@ -46,5 +46,5 @@ export function FormField<Values extends FieldValues, Output>(props: FormFieldPr
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.md },
-  note: { paddingHorizontal: space.md, paddingTop: space.xs },
+  note: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

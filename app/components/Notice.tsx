@@ -24,7 +24,7 @@ export function Notice({ text, tone = 'info', icon, action, isBanner }: NoticePr
       <Text variant="bodyMedium" style={[styles.text, { color: ink }]}>
         {text}
       </Text>
-      {action && <ActionButton kind="plain" {...action} />}
+      {action && <ActionButton kind="plain" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -32,5 +32,6 @@ export function Notice({ text, tone = 'info', icon, action, isBanner }: NoticePr
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.md, paddingRight: space.sm },
   rounded: { borderRadius: radius.md },
+  action: { maxWidth: '45%' },
   text: { flex: 1, paddingVertical: space.sm },
 });

@@ -6,8 +6,14 @@ import { usePalette } from '../hooks/usePalette';
 import { size, space } from '../utils/theme';
 import { KeyboardScroll } from './keyboard/keyboardViews';
 
+type PageProps = PropsWithChildren<{
+  footer?: ReactNode;
+  /** Makes room for two columns. */
+  isBroad?: boolean;
+}>;
+
 /** A screen's scrolling column. The footer stays in reach of the thumb, and holds the main action. */
-export function Page({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>): ReactElement {
+export function Page({ footer, isBroad, children }: PageProps): ReactElement {
   const { background, surface, border } = usePalette();
   const { bottom } = useSafeAreaInsets();
   // A tab bar has cleared the home bar already.
@@ -18,7 +24,7 @@ export function Page({ footer, children }: PropsWithChildren<{ footer?: ReactNod
         tabIndex={0}
         bottomOffset={space.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, !footer && clearance]}
+        contentContainerStyle={[styles.column, styles.content, isBroad && styles.broad, !footer && clearance]}
       >
         {children}
       </KeyboardScroll>
@@ -34,6 +40,7 @@ export function Page({ footer, children }: PropsWithChildren<{ footer?: ReactNod
 const styles = StyleSheet.create({
   page: { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: space.md },
+  broad: { maxWidth: size.twoColumns },
   content: { gap: space.md },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   actions: { gap: space.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
@@ -16,9 +16,10 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { surface, border, text, mutedText } = usePalette();
+  const { surface, border, primary, text, mutedText } = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.field, { backgroundColor: surface, borderColor: border }]}>
+    <View style={[styles.field, { backgroundColor: surface, borderColor: isFocused ? primary : border }]}>
       <Glyph name="search" color={mutedText} />
       <TextInput
         role="searchbox"
@@ -27,6 +28,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholderTextColor={mutedText}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
@@ -39,5 +42,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, borderRadius: radius.md, borderWidth: 1 },
-  input: { flex: 1, minWidth: 0, minHeight: size.touch, paddingHorizontal: space.xs, fontSize: fontSize.md },
+  // The frame shows the focus.
+  input: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.xs,
+    fontSize: fontSize.md,
+  },
 });

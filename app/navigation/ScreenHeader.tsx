@@ -3,18 +3,21 @@ import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TopBar } from '../components/TopBar';
+import { NextOrderButton } from '../screens/shell/NextOrderButton';
 import { OfflineBanner } from '../screens/shell/OfflineBanner';
+import type { StackRoutes } from './types';
 
 /** Every screen's header, so that the offline banner is on all of them. */
-export function screenHeader(props: NativeStackHeaderProps | BottomTabHeaderProps): ReactElement {
-  const { title = '', headerTitle, headerRight } = props.options;
+export function screenHeader(props: NativeStackHeaderProps | BottomTabHeaderProps, takesOrders = false): ReactElement {
+  const { title = '', headerTitle } = props.options;
   const canGoBack = 'back' in props && props.back !== undefined;
+  const shown = props.route.name === 'OrderDetail' ? (props.route.params as StackRoutes['OrderDetail']) : undefined;
   return (
     <View>
       <TopBar
         title={typeof headerTitle === 'function' ? headerTitle({ children: title }) : title}
         onBack={canGoBack ? () => props.navigation.goBack() : undefined}
-        trailing={headerRight?.({ canGoBack })}
+        trailing={takesOrders && <NextOrderButton shownOrderId={shown?.orderId} />}
       />
       <OfflineBanner />
     </View>

@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { useDevice } from '../contexts/ServicesContext';
 import { usePalette } from '../hooks/usePalette';
 import { maySee, type Viewer } from '../utils/screenAccess';
@@ -26,43 +25,49 @@ export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
   const { push, diagnostics } = useDevice();
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   const linking = useMemo(() => linkingFor(viewer), [viewer]);
   const countScreen = (): void => diagnostics.countScreen(navigation.getCurrentRoute()?.name ?? 'Start');
 
-  useEffect(
-    () =>
-      push.onNotification(target => {
-        if (!maySee(viewer, target.screen)) return;
-        if (target.screen === 'Thread') navigation.navigate('Thread', { threadId: target.threadId });
-        else if (target.screen === 'OrderDetail') navigation.navigate('OrderDetail', { orderId: target.orderId });
-        else navigation.navigate('Tabs', { screen: target.screen }, { pop: true });
-      }),
-    [push, navigation, viewer]
-  );
+  function start(): void {
+    setIsReady(true);
+    countScreen();
+  }
+
+  useEffect(() => {
+    // The tap that launched the app is handed over at once, and navigating before the container is ready does nothing.
+    if (!isReady) return undefined;
+    return push.onNotification(target => {
+      if (!maySee(viewer, target.screen)) return;
+      if (target.screen === 'Thread') navigation.navigate('Thread', { threadId: target.threadId });
+      else if (target.screen === 'OrderDetail') navigation.navigate('OrderDetail', { orderId: target.orderId });
+      else navigation.navigate('Tabs', { screen: target.screen }, { pop: true });
+    });
+  }, [push, navigation, viewer, isReady]);
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={countScreen} onStateChange={countScreen}>
-      {/* Dialogs are drawn here, where the membership's services are in reach. */}
-      <Portal.Host>
-        <Stack.Navigator initialRouteName={firstScreenOf(viewer)} screenOptions={{ header: screenHeader }}>
-          {viewer !== 'visitor' && viewer !== 'newcomer' && (
-            <Stack.Screen name="Tabs" options={{ headerShown: false }}>
-              {() => <RoleTabs role={viewer} />}
-            </Stack.Screen>
-          )}
-          {STACK_NAMES.filter(name => maySee(viewer, name)).map(name => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={STACK_SCREENS[name].component as ComponentType<never> as ComponentType}
-              // Another order or thread is another screen, with none of the last one's state.
-              getId={({ params }) => JSON.stringify(params)}
-              options={{ title: t(`screens.${name}`) }}
-            />
-          ))}
-        </Stack.Navigator>
-      </Portal.Host>
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={start} onStateChange={countScreen}>
+      <Stack.Navigator
+        initialRouteName={firstScreenOf(viewer)}
+        screenOptions={{ header: props => screenHeader(props, maySee(viewer, 'Orders')) }}
+      >
+        {viewer !== 'visitor' && viewer !== 'newcomer' && (
+          <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+            {() => <RoleTabs role={viewer} />}
+          </Stack.Screen>
+        )}
+        {STACK_NAMES.filter(name => maySee(viewer, name)).map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={STACK_SCREENS[name].component as ComponentType<never> as ComponentType}
+            // Another order or thread is another screen, with none of the last one's state.
+            getId={({ params }) => JSON.stringify(params)}
+            options={{ title: t(`screens.${name}`) }}
+          />
+        ))}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

@@ -9,7 +9,7 @@ import { useBusinessProfile, useIsOwner } from '../hooks/useBusiness';
 import { useIsOffline } from '../hooks/useConnection';
 import type { ScreenProps } from '../navigation/types';
 import { OwnershipPanel } from './profile/OwnershipPanel';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 
 const PARTS = [
   { screen: 'Hours', icon: 'schedule' },

@@ -10,7 +10,7 @@ import { useCatalog } from '../hooks/useCatalog';
 import { size, space } from '../utils/theme';
 import { DraftsNotice } from './catalog/DraftsNotice';
 import { ProductList } from './catalog/ProductList';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 
 export default function CatalogScreen(): ReactElement {
   const { t } = useTranslation();

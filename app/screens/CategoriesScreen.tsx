@@ -12,9 +12,9 @@ import { useAction } from '../hooks/useAction';
 import { useCatalog, useCategoryWrites } from '../hooks/useCatalog';
 import type { Catalog } from '../services/catalog/catalogGroups';
 import { DraftsNotice } from './catalog/DraftsNotice';
-import { ConfirmDialog } from './shop/ConfirmDialog';
-import { Loaded } from './shop/Loaded';
-import { NameDialog } from './shop/NameDialog';
+import { ConfirmDialog } from './shared/ConfirmDialog';
+import { Loaded } from './shared/Loaded';
+import { NameDialog } from './shared/NameDialog';
 
 type Question = { about: 'add' } | { about: 'rename' | 'delete'; category: Category };
 

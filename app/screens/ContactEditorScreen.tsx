@@ -10,8 +10,8 @@ import { useEditor } from '../hooks/useEditor';
 import { failedWith, WordedFailure } from '../utils/failure';
 import { ContactFields } from './onboarding/ContactFields';
 import { PinPicker } from './onboarding/PinPicker';
-import { EditorPage } from './shop/EditorPage';
-import { Loaded } from './shop/Loaded';
+import { EditorPage } from './shared/EditorPage';
+import { Loaded } from './shared/Loaded';
 
 const contactSchema = businessDraftSchema.omit({ id: true, display_name: true });
 const CODE_INPUT = { autoCorrect: false, autoCapitalize: 'none' } as const;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { Pending } from '../components/Pending';
 import { OrderVisitProvider } from '../contexts/OrderVisitProvider';
@@ -11,7 +12,11 @@ const TOKEN_SHAPE = /^[\w.~-]{1,400}$/;
 
 function DeadLink(): ReactElement {
   const { t } = useTranslation();
-  return <EmptyNote icon="link-off" title={t('orderPage.deadLink')} hint={t('orderPage.deadLinkHint')} />;
+  return (
+    <View role="main" style={styles.centred}>
+      <EmptyNote icon="link-off" title={t('orderPage.deadLink')} hint={t('orderPage.deadLinkHint')} />
+    </View>
+  );
 }
 
 function LinkedOrder(): ReactElement {
@@ -28,3 +33,7 @@ export default function CustomerOrderScreen({ token }: { token: string }): React
     </OrderVisitProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  centred: { flex: 1, justifyContent: 'center' },
+});

@@ -7,7 +7,7 @@ import { useIsOwner, useOpeningHours } from '../hooks/useBusiness';
 import { useFormats } from '../hooks/useFormats';
 import { MONDAY_TO_SUNDAY } from '../utils/wallClock';
 import { HoursForm } from './hours/HoursForm';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 
 export default function HoursScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,9 @@ export default function HoursScreen(): ReactElement {
           <Page>
             <Panel isFlush>
               {MONDAY_TO_SUNDAY.map(weekday => {
-                const spans = items.filter(window => window.weekday === weekday).map(({ open, close }) => `${open}–${close}`);
+                const spans = items
+                  .filter(window => window.weekday === weekday)
+                  .map(({ open, close }) => (open === close ? t('hours.roundTheClock') : `${open}–${close}`));
                 return <ListRow key={weekday} title={formats.weekday(weekday)} detail={spans.join(', ') || t('hours.closed')} />;
               })}
             </Panel>

@@ -14,9 +14,9 @@ import type { EditedProduct } from '../services/catalog/catalogDrafts';
 import type { KeptPhoto } from '../services/photos/photoParts';
 import { CategoryField } from './catalog/CategoryField';
 import { PhotoField } from './catalog/PhotoField';
-import { AmountField } from './shop/AmountField';
-import { EditorPage } from './shop/EditorPage';
-import { Loaded } from './shop/Loaded';
+import { AmountField } from './shared/AmountField';
+import { EditorPage } from './shared/EditorPage';
+import { Loaded } from './shared/Loaded';
 
 const productFormSchema = productFieldsSchema.extend({ photo: z.custom<KeptPhoto | null>() });
 const BLANK_PRODUCT = { name: '', description: '', price: '', category_id: null, photo_url: null, photo: null, available: true };

@@ -13,9 +13,9 @@ import { useNowUntil } from '../hooks/useServerTime';
 import type { ScreenProps } from '../navigation/types';
 import { PeriodPanel } from './promotions/PeriodPanel';
 import { blankPromotionForm, promotionFormOf, promotionFormSchema } from './promotions/promotionForm';
-import { AmountField } from './shop/AmountField';
-import { EditorPage } from './shop/EditorPage';
-import { Loaded } from './shop/Loaded';
+import { AmountField } from './shared/AmountField';
+import { EditorPage } from './shared/EditorPage';
+import { Loaded } from './shared/Loaded';
 
 function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { usePromotions } from '../hooks/usePromotions';
 import { useNow } from '../hooks/useServerTime';
 import type { ScreenProps } from '../navigation/types';
 import { PromotionRow } from './promotions/PromotionRow';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 
 const PHASES: PromotionPhase[] = ['active', 'scheduled', 'ended'];
 

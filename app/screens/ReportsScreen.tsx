@@ -2,6 +2,7 @@ import { reportRangeSchema, type ReportRange } from '@merchant-delivery/domain/r
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../components/EmptyNote';
+import { FieldRow } from '../components/FieldRow';
 import { MutedText } from '../components/MutedText';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
@@ -16,9 +17,8 @@ import { FigureCards } from './reports/FigureCards';
 import { OrdersChart } from './reports/OrdersChart';
 import { PeakHours } from './reports/PeakHours';
 import { TopProducts } from './reports/TopProducts';
-import { DateField } from './shop/DateField';
-import { FieldRow } from './shop/FieldRow';
-import { Loaded } from './shop/Loaded';
+import { DateField } from './shared/DateField';
+import { Loaded } from './shared/Loaded';
 
 const PRESET_DAYS = { today: 1, week: 7, month: 30 };
 const CHOICES = ['today', 'week', 'month', 'custom'] as const;

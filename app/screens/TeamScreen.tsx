@@ -5,7 +5,7 @@ import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
 import { useIsOwner } from '../hooks/useBusiness';
 import { useMembers } from '../hooks/useTeam';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 import { InvitesPanel } from './team/InvitesPanel';
 import { MemberRow } from './team/MemberRow';
 

@@ -8,9 +8,9 @@ import { useEditor } from '../hooks/useEditor';
 import { useOpenedRecord } from '../hooks/useReplica';
 import { useZones, useZoneWrites } from '../hooks/useZones';
 import type { ScreenProps } from '../navigation/types';
-import { AmountField } from './shop/AmountField';
-import { EditorPage } from './shop/EditorPage';
-import { Loaded } from './shop/Loaded';
+import { AmountField } from './shared/AmountField';
+import { EditorPage } from './shared/EditorPage';
+import { Loaded } from './shared/Loaded';
 import { OutlineField } from './zones/OutlineField';
 
 const BLANK_ZONE = { name: '', polygon: polygonOf([]), fee: '', min_order: '0' };

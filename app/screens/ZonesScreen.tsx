@@ -10,7 +10,7 @@ import { Panel } from '../components/Panel';
 import { useIsOwner, useMoney } from '../hooks/useBusiness';
 import { useZones } from '../hooks/useZones';
 import type { ScreenProps } from '../navigation/types';
-import { Loaded } from './shop/Loaded';
+import { Loaded } from './shared/Loaded';
 import { ZoneMap } from './zones/ZoneMap';
 
 export default function ZonesScreen({ navigation }: ScreenProps<'Zones'>): ReactElement {

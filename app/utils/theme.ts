@@ -80,7 +80,16 @@ export const palettes = { light, dark };
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radius = { sm: 4, md: 8, lg: 16, pill: 999 } as const;
 export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, xxxl: 30 } as const;
-export const size = { touch: 48, mainAction: 56, icon: 24, smallIcon: 18, column: 720, dialog: 440, wideFrom: 768 } as const;
+export const size = {
+  touch: 48,
+  mainAction: 56,
+  icon: 24,
+  smallIcon: 18,
+  column: 720,
+  twoColumns: 1080,
+  dialog: 440,
+  wideFrom: 768,
+} as const;
 export const cardShadow = '0 1px 2px rgba(0, 0, 0, 0.14)';
 
 export type AppTheme = MD3Theme & { palette: Palette };

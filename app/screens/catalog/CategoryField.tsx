@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Panel } from '../../components/Panel';
 import { useCategoryWrites } from '../../hooks/useCatalog';
-import { NameDialog } from '../shop/NameDialog';
+import { NameDialog } from '../shared/NameDialog';
 
 interface CategoryFieldProps {
   categories: Category[];

@@ -7,7 +7,7 @@ import { Panel } from '../../components/Panel';
 import { useWaitingDrafts } from '../../hooks/useCatalog';
 import type { CatalogDraft } from '../../services/catalog/catalogDrafts';
 import { space } from '../../utils/theme';
-import { ConfirmDialog } from '../shop/ConfirmDialog';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
 
 export function DraftsPanel(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
+import { PausedWhileHidden } from '../../components/PausedWhileHidden';
+import { ReadingOrderCell } from '../../components/ReadingOrderCell';
 import { useWaitingDrafts } from '../../hooks/useCatalog';
 import { groupCatalog, type Catalog } from '../../services/catalog/catalogGroups';
 import { space } from '../../utils/theme';
@@ -16,6 +19,7 @@ type Line = { key: string } & ({ heading: string } | { row: Omit<ProductRowProps
 export function ProductList({ catalog, query, empty }: { catalog: Catalog; query: string; empty: ReactElement }): ReactElement {
   const { t, i18n } = useTranslation();
   const { drafts } = useWaitingDrafts();
+  const isFocused = useIsFocused();
   const lines = useMemo(
     () =>
       groupCatalog(catalog, query, i18n.language).flatMap(({ category, products }): Line[] => [
@@ -29,25 +33,28 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
   );
 
   return (
-    <FlashList
-      data={lines}
-      keyExtractor={line => line.key}
-      getItemType={line => ('heading' in line ? 'heading' : 'row')}
-      renderItem={({ item }) =>
-        'heading' in item ? (
-          <Text variant="titleMedium" role="heading" aria-level={2} style={styles.heading}>
-            {item.heading}
-          </Text>
-        ) : (
-          <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
-        )
-      }
-      maintainVisibleContentPosition={NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-      ListFooterComponent={DraftsPanel}
-      ListEmptyComponent={empty}
-    />
+    <PausedWhileHidden isShown={isFocused}>
+      <FlashList
+        data={lines}
+        keyExtractor={line => line.key}
+        CellRendererComponent={ReadingOrderCell}
+        getItemType={line => ('heading' in line ? 'heading' : 'row')}
+        renderItem={({ item }) =>
+          'heading' in item ? (
+            <Text variant="titleMedium" role="heading" aria-level={2} style={styles.heading}>
+              {item.heading}
+            </Text>
+          ) : (
+            <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
+          )
+        }
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListFooterComponent={DraftsPanel}
+        ListEmptyComponent={empty}
+      />
+    </PausedWhileHidden>
   );
 }
 

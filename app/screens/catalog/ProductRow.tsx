@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
+import { SwitchButton } from '../../components/SwitchButton';
 import { useMoney } from '../../hooks/useBusiness';
 import { useProductWrites } from '../../hooks/useCatalog';
 import { usePalette } from '../../hooks/usePalette';
@@ -12,7 +13,6 @@ import { useToast } from '../../hooks/useToast';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
 import { failureText } from '../../utils/failure';
 import { radius, size, space } from '../../utils/theme';
-import { SwitchButton } from '../shop/SwitchButton';
 import { ProductPicture } from './ProductPicture';
 
 export interface ProductRowProps {

@@ -17,7 +17,7 @@ export function ChatButton({ label, unread = 0, onPress, style }: ChatButtonProp
   const spoken = unread > 0 ? `${label}, ${t('orders.unread', { count: unread })}` : label;
   return (
     <View style={style}>
-      <ActionButton icon="chat" label={label} accessibilityLabel={spoken} onPress={onPress} />
+      <ActionButton icon="chat" label={label} accessibilityLabel={spoken} onPress={onPress} style={styles.button} />
       <View style={styles.badge}>
         <CountBadge count={unread} />
       </View>
@@ -26,5 +26,6 @@ export function ChatButton({ label, unread = 0, onPress, style }: ChatButtonProp
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   badge: { position: 'absolute', top: -space.xs, right: -space.xs, pointerEvents: 'none' },
 });

@@ -2,10 +2,6 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { Panel } from '../../components/Panel';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useOrderLink } from '../../hooks/useOrderLink';
 import { useOrderThreads } from '../../hooks/useOrderThreads';
 import { space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
@@ -14,48 +10,31 @@ import { ChatButton } from './ChatButton';
 export function OrderChatButtons({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { threads, open } = useOrderThreads(order);
-  const { copy, share } = useOrderLink(order);
-  const isOffline = useIsOffline();
   const riderId = order.assignment?.rider_id ?? null;
   const withCustomer = threads.find(thread => thread.kind === 'customer');
   const withRider = threads.find(thread => thread.kind === 'rider' && thread.rider_id === riderId);
   const withEarlierRiders = threads.filter(thread => thread.kind === 'rider' && thread !== withRider && thread.last_seq > 0);
 
   return (
-    <Panel>
-      <View style={styles.buttons}>
-        <ChatButton label={t('chat.withCustomer')} unread={withCustomer?.unread} onPress={() => open(null)} style={styles.button} />
-        {riderId !== null && (
-          <ChatButton label={t('chat.withRider')} unread={withRider?.unread} onPress={() => open(riderId)} style={styles.button} />
-        )}
-        {withEarlierRiders.map(thread => (
-          <ChatButton
-            key={thread.id}
-            label={t('chat.withNamed', { name: threadTitle(thread) })}
-            unread={thread.unread}
-            onPress={() => open(thread.rider_id)}
-            style={styles.button}
-          />
-        ))}
-      </View>
-      <View style={styles.buttons}>
-        <ActionButton kind="plain" icon="link" label={t('chat.copyLink')} onPress={copy.run} isDisabled={isOffline} style={styles.button} />
-        {share && (
-          <ActionButton
-            kind="plain"
-            icon="share"
-            label={t('chat.shareLink')}
-            onPress={share.run}
-            isDisabled={isOffline}
-            style={styles.button}
-          />
-        )}
-      </View>
-    </Panel>
+    <View style={styles.buttons}>
+      <ChatButton label={t('chat.withCustomer')} unread={withCustomer?.unread} onPress={() => open(null)} style={styles.button} />
+      {riderId !== null && (
+        <ChatButton label={t('chat.withRider')} unread={withRider?.unread} onPress={() => open(riderId)} style={styles.button} />
+      )}
+      {withEarlierRiders.map(thread => (
+        <ChatButton
+          key={thread.id}
+          label={t('chat.withNamed', { name: threadTitle(thread) })}
+          unread={thread.unread}
+          onPress={() => open(thread.rider_id)}
+          style={styles.button}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1, flexBasis: 140 },
 });

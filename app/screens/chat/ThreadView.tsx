@@ -9,6 +9,7 @@ import { Pending } from '../../components/Pending';
 import { usePalette } from '../../hooks/usePalette';
 import { useTranscript, type Transcript } from '../../hooks/useTranscript';
 import { threadTitle } from '../../utils/threadTitle';
+import { ArrivalAnnouncement } from './ArrivalAnnouncement';
 import { MessageList } from './MessageList';
 import { ThreadFoot } from './ThreadFoot';
 
@@ -63,6 +64,7 @@ export function ThreadView({ threadId, isShown, order, shopPhone }: ThreadViewPr
           </View>
         )}
       </AboveKeyboard>
+      {isShown && transcript.thread && <ArrivalAnnouncement rows={transcript.rows} lastSeq={transcript.thread.last_seq} />}
     </View>
   );
 }

@@ -30,6 +30,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
   const now = useNow(MINUTE_MS);
   const standing = isClosedUndelivered(order) ? 'not_delivered' : order.status;
   const reached = STEPS.findIndex(step => step === standing);
+  const isHeldUp = standing === 'out_for_delivery' && order.assignment?.status !== 'picked_up';
   const reason = order.reject_reason ?? order.close_reason;
   const photoUrl = order.assignment?.proof_photo_url;
   const photo = photoUrl ? <ProofPhoto url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
@@ -42,7 +43,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
             <Text variant="titleMedium">{t('orders.named', { number: order.number })}</Text>
             <StatusPill {...orderStanding(order)} />
           </View>
-          <MutedText>{t(`orderPage.standing.${standing}`, { time: moment(timeOf(order), now) })}</MutedText>
+          <MutedText>{t(`orderPage.standing.${isHeldUp ? 'held_up' : standing}`, { time: moment(timeOf(order), now) })}</MutedText>
           {reason !== null && <Text numberOfLines={isCompact ? 2 : undefined}>{t('orders.reasonGiven', { reason })}</Text>}
         </View>
         {isCompact && photo}

@@ -15,7 +15,7 @@ import { dial } from '../../utils/links';
 import { itemCountOf } from '../../utils/orderStanding';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
-import { ReasonDialog } from '../orders/ReasonDialog';
+import { ReasonDialog } from '../shared/ReasonDialog';
 import { JobProgress } from './JobProgress';
 import { JobStop } from './JobStop';
 

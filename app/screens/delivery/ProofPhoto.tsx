@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph } from '../../components/Glyph';
 import { GlyphButton } from '../../components/GlyphButton';
+import { Overlay } from '../../components/Overlay';
 import { TopBar } from '../../components/TopBar';
 import { usePalette } from '../../hooks/usePalette';
 import { usePrivateImage } from '../../hooks/usePrivateImage';
@@ -40,12 +41,12 @@ export function ProofPhoto({ url, label, isSmall }: ProofPhotoProps): ReactEleme
         {state === 'failed' ? <Glyph name="refresh" color={tones.neutral.ink} /> : <Image {...image} style={StyleSheet.absoluteFill} />}
       </TouchableRipple>
       {state === 'open' && (
-        <Modal aria-label={label} onRequestClose={close} supportedOrientations={['portrait', 'landscape']}>
+        <Overlay label={label} onClose={close}>
           <View style={[styles.fill, { backgroundColor: background, paddingBottom: bottom }]}>
             <TopBar title={label} trailing={<GlyphButton icon="close" label={t('common.close')} onPress={close} />} />
             <Image {...image} contentFit="contain" style={styles.fill} />
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );

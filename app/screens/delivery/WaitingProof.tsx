@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { GlyphButton } from '../../components/GlyphButton';
 import { Panel } from '../../components/Panel';
-import { PromptDialog } from '../../components/PromptDialog';
 import { usePhoto } from '../../hooks/usePhoto';
 import { useProofSending } from '../../hooks/useProof';
 import type { PendingProof } from '../../stores/proofStore';
 import { radius, size, space } from '../../utils/theme';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ProofStatus } from './ProofStatus';
 
 /** The photo of a finished delivery that the shop does not have yet. It cannot be taken again, so removing it is asked first. */
@@ -31,11 +31,12 @@ export function WaitingProof({ proof }: { proof: PendingProof }): ReactElement {
       </View>
       <ProofStatus proof={proof} />
       {isAsking && (
-        <PromptDialog
+        <ConfirmDialog
           title={t('photo.removeQuestion')}
           text={t('photo.removeHint')}
-          confirm={{ label: t('common.discard'), isDestructive: true, onPress: discard }}
-          onCancel={() => setIsAsking(false)}
+          confirm={{ label: t('common.discard') }}
+          onConfirm={discard}
+          onClose={() => setIsAsking(false)}
         />
       )}
     </Panel>

@@ -12,7 +12,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useFormats } from '../../hooks/useFormats';
 import { space } from '../../utils/theme';
 import { MONDAY_TO_SUNDAY } from '../../utils/wallClock';
-import { EditorPage } from '../shop/EditorPage';
+import { EditorPage } from '../shared/EditorPage';
 import { WindowFields } from './WindowFields';
 
 const MAX_WINDOWS_A_DAY = 10;
@@ -73,5 +73,5 @@ export function HoursForm({ windows, save }: HoursFormProps): ReactElement {
 const styles = StyleSheet.create({
   day: { gap: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  name: { flex: 1, textTransform: 'capitalize' },
 });

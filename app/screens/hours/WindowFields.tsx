@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../components/FieldRow';
 import { FormField } from '../../components/FormField';
 import { GlyphButton } from '../../components/GlyphButton';
 import { space } from '../../utils/theme';
-import { FieldRow } from '../shop/FieldRow';
 
 interface WindowFieldsProps {
   control: Control<{ items: OpeningWindow[] }>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAction } from '../../hooks/useAction';
+import { useAnswer } from '../../hooks/useAnswer';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useOrderMoves } from '../../hooks/useOrder';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -14,13 +14,14 @@ const USUAL_PREP_MINUTES = [10, 15, 20, 30, 45, 60];
 export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(acceptanceSchema, { prep_minutes: 15 });
-  const accept = useAction(useOrderMoves(order.id).transition);
+  const accept = useAnswer(useOrderMoves(order.id).transition, onClose);
   const isOffline = useIsOffline();
   const submit = form.handleSubmit(acceptance => accept.run({ to: 'accepted', ...acceptance }));
 
   return (
     <PromptDialog
       title={t('orders.acceptQuestion')}
+      failure={isOffline ? t('common.unreachable') : accept.failure}
       onCancel={onClose}
       confirm={{ label: t('orders.acceptOrder'), isLoading: accept.isRunning, isDisabled: isOffline, onPress: submit }}
     >

@@ -8,20 +8,20 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
-import { useAction } from '../../hooks/useAction';
+import { Sheet } from '../../components/Sheet';
+import { useAnswer } from '../../hooks/useAnswer';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useAssignableRiders, useRiderMoves } from '../../hooks/useDispatch';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useServerTime';
 import { memberNameOf } from '../../utils/deliveryWords';
-import { Sheet } from './Sheet';
 
 export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { distance, duration } = useFormats();
   const now = useNow(5 * SECOND_MS);
   const { riders, failure } = useAssignableRiders();
-  const assign = useAction(useRiderMoves(order).assign, 'inline');
+  const assign = useAnswer(useRiderMoves(order).assign, onClose);
   const isOffline = useIsOffline();
   const replaced = isOpenAssignment(order.assignment) ? order.assignment : null;
 
@@ -30,12 +30,13 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
     return ms < MINUTE_MS ? t('delivery.justNow') : t('delivery.ago', { duration: duration(ms) });
   }
 
-  function whereabouts({ distance_m, located_at, last_seen }: AssignableRider): string {
+  function whereabouts({ rider_id, distance_m, located_at, last_seen }: AssignableRider): string {
     const place =
       distance_m === null || located_at === null
         ? t('delivery.noPosition')
         : t('delivery.fromStore', { distance: distance(distance_m), ago: ago(located_at) });
-    return `${place}\n${t('delivery.seen', { ago: ago(last_seen) })}`;
+    const hadIt = rider_id === order.assignment?.rider_id && t('delivery.hadThisOrder');
+    return [hadIt, place, t('delivery.seen', { ago: ago(last_seen) })].filter(Boolean).join('\n');
   }
 
   return (
@@ -52,7 +53,7 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
           title={rider.display_name}
           detail={whereabouts(rider)}
           isDisabled={isOffline || assign.isRunning}
-          onPress={() => void assign.run(rider.rider_id).then(isAssigned => isAssigned && onClose())}
+          onPress={() => void assign.run(rider.rider_id)}
         />
       ))}
     </Sheet>

@@ -7,7 +7,7 @@ import { useIsOffline } from '../../hooks/useConnection';
 import { useOrderMoves } from '../../hooks/useOrder';
 import { useOvertakenToast } from '../../hooks/useOvertakenToast';
 import { space } from '../../utils/theme';
-import { ReasonDialog } from '../orders/ReasonDialog';
+import { ReasonDialog } from '../shared/ReasonDialog';
 import { AcceptDialog } from './AcceptDialog';
 
 /** Accept or Reject. Mounted only while the order is new, so its dialogs go with any decision, made here or elsewhere. */

@@ -1,13 +1,12 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PromptDialog } from '../../components/PromptDialog';
-import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useRiderMoves, type DeliveryQuestion } from '../../hooks/useDispatch';
 import { useOrderMoves } from '../../hooks/useOrder';
 import { memberNameOf } from '../../utils/deliveryWords';
-import { ReasonDialog } from '../orders/ReasonDialog';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { ReasonDialog } from '../shared/ReasonDialog';
 import { AssignRiderSheet } from './AssignRiderSheet';
 
 const RELEASE_REASONS = ['riderUnreachable', 'breakdown', 'wrongRider'] as const;
@@ -23,7 +22,6 @@ export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsPro
   const { t } = useTranslation();
   const { close } = useOrderMoves(order.id);
   const moves = useRiderMoves(order);
-  const confirm = useAction(moves.confirm);
   const isOffline = useIsOffline();
   const { assignment, number } = order;
   const name = memberNameOf(assignment?.rider_name ?? null);
@@ -33,11 +31,12 @@ export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsPro
       return <AssignRiderSheet order={order} onClose={onClose} />;
     case 'confirm':
       return (
-        <PromptDialog
+        <ConfirmDialog
           title={t('delivery.confirmQuestion', { number })}
           text={t('delivery.confirmHint', { name })}
-          confirm={{ label: t('rider.confirm'), isLoading: confirm.isRunning, isDisabled: isOffline, onPress: confirm.run }}
-          onCancel={onClose}
+          confirm={{ label: t('rider.confirm'), isDestructive: false, isDisabled: isOffline }}
+          onConfirm={moves.confirm}
+          onClose={onClose}
         />
       );
     case 'release':

@@ -4,24 +4,29 @@ import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { GlyphButton } from '../../components/GlyphButton';
 import { MutedText } from '../../components/MutedText';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/useFormats';
 import { useNow } from '../../hooks/useServerTime';
-import { memberNameOf } from '../../utils/deliveryWords';
+import { memberNameOf, releaseReasonText } from '../../utils/deliveryWords';
+import { dial } from '../../utils/links';
 import { orderStanding } from '../../utils/orderStanding';
 import { space } from '../../utils/theme';
+import { OrderChatButtons } from '../chat/OrderChatButtons';
 
-/** What the counter must know before anything else: where the order stands, and what the customer asked for. */
+/** What the counter must know before anything else: where the order stands, whose it is, and how to reach them. */
 export function StandingPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { moment } = useFormats();
   const now = useNow(30 * SECOND_MS);
-  const { status, finished_at, accepted_at, prep_minutes } = order;
+  const { status, finished_at, accepted_at, prep_minutes, assignment, customer_phone: phone } = order;
   const reason = order.reject_reason ?? order.close_reason;
-  const rider = order.assignment?.status === 'assigned' ? order.assignment : null;
+  const rider = assignment?.status === 'assigned' ? assignment : null;
+  const dropout = needsRider(order) && assignment?.status === 'released' ? assignment : null;
   const isPreparing = status === 'accepted' && finished_at === null;
   const dueAt = isPreparing && accepted_at !== null ? Date.parse(accepted_at) + (prep_minutes ?? 0) * MINUTE_MS : null;
 
@@ -36,11 +41,28 @@ export function StandingPanel({ order }: { order: Order }): ReactElement {
         </MutedText>
       </View>
       {reason !== null && <Notice tone="neutral" text={t('orders.reasonGiven', { reason })} />}
+      {dropout && (
+        <Notice
+          tone="warning"
+          icon="undo"
+          text={`${t('delivery.releasedFrom', { name: memberNameOf(dropout.rider_name) })}. ${releaseReasonText(dropout)}`}
+        />
+      )}
+      <View style={styles.customer}>
+        <View style={styles.grow}>
+          <Text variant="titleMedium">{order.customer_name}</Text>
+          {phone !== null && <MutedText selectable>{phone}</MutedText>}
+        </View>
+        {phone !== null && <GlyphButton icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} />}
+      </View>
       {order.instructions !== null && <Notice tone="accent" icon="sticky-note-2" text={order.instructions} />}
+      <OrderChatButtons order={order} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  customer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  grow: { flex: 1 },
 });

@@ -6,8 +6,8 @@ import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useMembers, useTeam } from '../../hooks/useTeam';
-import { ConfirmDialog } from '../shop/ConfirmDialog';
-import { Loaded } from '../shop/Loaded';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { Loaded } from '../shared/Loaded';
 
 export function OwnershipPanel({ businessName }: { businessName: string }): ReactElement {
   const { t } = useTranslation();

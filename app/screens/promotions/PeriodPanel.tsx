@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../components/FieldRow';
 import { FormField } from '../../components/FormField';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { DateField } from '../shop/DateField';
-import { FieldRow } from '../shop/FieldRow';
+import { DateField } from '../shared/DateField';
 import type { PromotionForm } from './promotionForm';
 
 export function PeriodPanel({ control }: { control: Control<PromotionForm, unknown, PromotionDraft> }): ReactElement {

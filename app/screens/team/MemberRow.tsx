@@ -1,15 +1,15 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/FieldRow';
 import { GlyphButton } from '../../components/GlyphButton';
 import { ListRow } from '../../components/ListRow';
+import { SwitchButton } from '../../components/SwitchButton';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useTeam } from '../../hooks/useTeam';
-import { ConfirmDialog } from '../shop/ConfirmDialog';
-import { FieldRow } from '../shop/FieldRow';
-import { NameDialog } from '../shop/NameDialog';
-import { SwitchButton } from '../shop/SwitchButton';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { NameDialog } from '../shared/NameDialog';
 
 export function MemberRow({ member, isEditable }: { member: Membership; isEditable: boolean }): ReactElement {
   const { t } = useTranslation();

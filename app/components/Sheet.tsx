@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GlyphButton } from '../../components/GlyphButton';
-import { usePalette } from '../../hooks/usePalette';
-import { radius, size, space } from '../../utils/theme';
+import { usePalette } from '../hooks/usePalette';
+import { radius, size, space } from '../utils/theme';
+import { GlyphButton } from './GlyphButton';
+import { Backdrop, Overlay } from './Overlay';
 
 const TALLEST_SHARE = 0.85;
 
@@ -19,21 +20,14 @@ function Handle(): ReactElement {
 /** Shows for as long as it is mounted. It brings its own gesture root, which keeps reanimated out of the app's first load. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>): ReactElement {
   const { t } = useTranslation();
-  const { surface, scrim } = usePalette();
+  const { surface } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: scrim }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <Overlay label={title} onClose={onClose}>
+      <GestureHandlerRootView style={styles.fill}>
+        <Backdrop onTap={onClose} />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -56,7 +50,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../utils/theme';
+import { space } from '../utils/theme';
 
 export function FieldRow({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.row}>{children}</View>;

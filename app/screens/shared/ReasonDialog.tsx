@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAction } from '../../hooks/useAction';
+import { useAnswer } from '../../hooks/useAnswer';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
@@ -21,14 +21,15 @@ interface ReasonDialogProps {
 export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onConfirm, onClose }: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(closingSchema, { reason: '' });
-  const action = useAction(onConfirm);
+  const action = useAnswer(onConfirm, onClose);
   const isOffline = useIsOffline();
-  const submit = form.handleSubmit(async ({ reason }) => (await action.run(reason)) && onClose());
+  const submit = form.handleSubmit(({ reason }) => action.run(reason));
 
   return (
     <PromptDialog
       title={title}
       text={text}
+      failure={isOffline ? t('common.unreachable') : action.failure}
       onCancel={onClose}
       confirm={{ label: confirmLabel, isDestructive: true, isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
     >
@@ -38,7 +39,7 @@ export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onCo
         selected={form.watch('reason')}
         onSelect={reason => form.setValue('reason', reason, { shouldValidate: true })}
       />
-      <FormField control={form.control} name="reason" label={t('orders.reason')} />
+      <FormField control={form.control} name="reason" label={t('orders.reason')} onSubmitEditing={() => void submit()} />
     </PromptDialog>
   );
 }

@@ -1,27 +1,23 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { GlyphButton } from '../../components/GlyphButton';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
 import { ListRow } from '../../components/ListRow';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { Panel } from '../../components/Panel';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useOrderLink } from '../../hooks/useOrderLink';
 import { useOrderMarkers } from '../../hooks/useOrderMarkers';
 import { useMapboxToken } from '../../hooks/useSession';
-import { dial } from '../../utils/links';
 
-export function CustomerPanel({ order }: { order: Order }): ReactElement {
+export function AddressPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const markers = useOrderMarkers(order);
-  const phone = order.customer_phone;
+  const { copy, share } = useOrderLink(order);
+  const isOffline = useIsOffline();
   return (
-    <Panel isFlush title={t('orders.customer')}>
-      <ListRow
-        icon="person"
-        title={order.customer_name}
-        detail={phone ?? undefined}
-        trailing={phone !== null && <GlyphButton icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} />}
-      />
+    <Panel isFlush>
       <ListRow icon="place" title={order.address} />
       <MapCanvas
         mapboxToken={useMapboxToken()}
@@ -31,10 +27,15 @@ export function CustomerPanel({ order }: { order: Order }): ReactElement {
         isInteractive={false}
         style={styles.map}
       />
+      <View style={styles.links}>
+        <ActionButton kind="plain" icon="link" label={t('chat.copyLink')} onPress={copy.run} isDisabled={isOffline} />
+        {share && <ActionButton kind="plain" icon="share" label={t('chat.shareLink')} onPress={share.run} isDisabled={isOffline} />}
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   map: { height: 180 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAction } from '../../hooks/useAction';
+import { useAnswer } from '../../hooks/useAnswer';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const nameSchema = z.object({ name: nameField });
@@ -19,7 +19,7 @@ interface NameDialogProps {
 export function NameDialog({ title, name = '', onSave, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(nameSchema, { name });
-  const action = useAction((typed: string) => onSave(typed).then(onClose), 'inline');
+  const action = useAnswer(onSave, onClose);
   const submit = form.handleSubmit(values => action.run(values.name));
   return (
     <PromptDialog

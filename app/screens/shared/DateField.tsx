@@ -8,15 +8,15 @@ import { useFormats } from '../../hooks/useFormats';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, size, space } from '../../utils/theme';
 import { noonOf } from '../../utils/wallClock';
-import type { CalendarSheetProps } from './CalendarSheet';
+import type { CalendarDialogProps } from './CalendarDialog';
 
 /** A date, written as the user's language writes it and picked from a calendar. */
-export function DateField({ label, date, onPick }: Omit<CalendarSheetProps, 'onClose'>): ReactElement {
+export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'onClose'>): ReactElement {
   const { outline, surface, primary } = usePalette();
   const written = useFormats().date(noonOf(date));
-  const [sheet, setSheet] = useState<{ default: ComponentType<CalendarSheetProps> } | null>(null);
+  const [calendar, setCalendar] = useState<{ default: ComponentType<CalendarDialogProps> } | null>(null);
   // What two screens import is part of the web app's first load, and the calendar is large.
-  const open = useAction(async () => setSheet(await import('./CalendarSheet')));
+  const open = useAction(async () => setCalendar(await import('./CalendarDialog')));
 
   return (
     <>
@@ -35,7 +35,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarSheetProps, 'onC
           <Glyph name="event" color={primary} size={size.smallIcon} />
         </View>
       </TouchableRipple>
-      {sheet && <sheet.default label={label} date={date} onPick={onPick} onClose={() => setSheet(null)} />}
+      {calendar && <calendar.default label={label} date={date} onPick={onPick} onClose={() => setCalendar(null)} />}
     </>
   );
 }

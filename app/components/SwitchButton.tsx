@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { SwitchMark } from '../../components/SwitchMark';
-import { radius } from '../../utils/theme';
+import { radius } from '../utils/theme';
+import { SwitchMark } from './SwitchMark';
 
 interface SwitchButtonProps {
   label: string;

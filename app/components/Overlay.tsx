@@ -1,0 +1,47 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { usePalette } from '../hooks/usePalette';
+
+/** `useIsFocused` throws on the customer's page, which has no navigator. */
+function useIsScreenInFront(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [navigation?.addListener('focus', onChange), navigation?.addListener('blur', onChange)];
+      return () => stops.forEach(stop => stop?.());
+    },
+    [navigation]
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/**
+ * The layer of every dialog and sheet: it holds the focus, and closes on Escape and on Android's Back.
+ * While another screen covers its own, as after a tap on a notification, it waits out of sight.
+ */
+export function Overlay({ label, onClose, children }: PropsWithChildren<{ label: string; onClose: () => void }>): ReactElement {
+  const { scrim } = usePalette();
+  return (
+    <Modal
+      visible={useIsScreenInFront()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <View style={[styles.fill, { backgroundColor: scrim }]}>{children}</View>
+    </Modal>
+  );
+}
+
+/** Takes a tap beside a dialog. Unlike a `Pressable`, it can never be given the focus. */
+export function Backdrop({ onTap }: { onTap: () => void }): ReactElement {
+  return <View onStartShouldSetResponder={() => true} onResponderRelease={() => onTap()} style={StyleSheet.absoluteFill} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { failedWith, failureText } from '../utils/failure';
+import { useAction, type Action } from './useAction';
+import { useToast } from './useToast';
+
+/** The work behind a dialog's answer. The dialog closes when it is done, and stays open with the `failure` while another try can help. */
+export function useAnswer<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>, onClose: () => void): Action<Args> {
+  const toast = useToast();
+  return useAction(async (...args: Args) => {
+    try {
+      await work(...args);
+    } catch (error) {
+      if (!failedWith(error, 'order_changed')) throw error;
+      toast(failureText(error));
+    }
+    onClose();
+  }, 'inline');
+}

@@ -1,16 +1,22 @@
 import { expect, type Page } from '@playwright/test';
+import de from '../app/locales/de/common.json';
+import es from '../app/locales/es/common.json';
 import type { Client } from '../server/test/client';
 import { uploadPhoto } from '../server/test/pictures';
 import { INSIDE_ZONE, orderAt, placeOrder, say, signIn, type Shop } from '../server/test/shop';
 import { faultsOn } from './support/audit';
-import { shown } from './support/controls';
-import { COMPUTER } from './support/devices';
+import { button, shown } from './support/controls';
+import { COMPUTER, originOf } from './support/devices';
 import { test } from './support/fixtures';
 
 const SETUPS = {
-  'in German and dark on a small phone': { locale: 'de-DE', colorScheme: 'dark', viewport: { width: 360, height: 640 } },
-  'in Spanish and light on a computer': { locale: 'es-ES', colorScheme: 'light', viewport: COMPUTER },
+  'in German and dark on a small phone': { words: de, locale: 'de-DE', colorScheme: 'dark', viewport: { width: 360, height: 640 } },
+  'in Spanish and light on a computer': { words: es, locale: 'es-ES', colorScheme: 'light', viewport: COMPUTER },
 } as const;
+
+/** A path, or a path and the buttons there that each open a dialog. */
+type Stop = string | [path: string, ...openers: string[]];
+type Tour = (shop: Shop, day: Awaited<ReturnType<typeof fillDay>>, words: typeof de) => Promise<[Client, Stop[]]>;
 
 /** A shop in the middle of its day, with names long enough to strain a layout. */
 async function fillDay(shop: Shop) {
@@ -32,22 +38,49 @@ async function fillDay(shop: Shop) {
   return { promotion, delivered, riding, waiting };
 }
 
-async function screensOf(shop: Shop): Promise<Record<string, [Client, string[]]>> {
-  const { promotion, delivered, riding, waiting } = await fillDay(shop);
-  const orders = [waiting, riding, delivered].map(({ id }) => `orders/${id}`);
-  const business = ['', '/contact', '/hours', '/zones', `/zone/${shop.zone.id}`, '/team'].map(path => `business${path}`);
-  return {
-    'the first steps': [await signIn(shop.target), ['welcome', 'new-business', 'join']],
-    'sign-in and the order page': [shop.target.anonymous, ['sign-in', riding.link, delivered.link, 'order#expired']],
-    'orders and chats': [shop.owner, ['orders', ...orders, `orders/${riding.id}/tracking`, 'chats', `chats/${riding.thread_id}`]],
-    'catalog, promotions and reports': [
-      shop.owner,
-      ['catalog', `product/${shop.product.id}`, 'categories', 'promotions', `promotion/${promotion.id}`, 'reports'],
+const TOURS: Record<string, Tour> = {
+  'the first steps': async shop => [await signIn(shop.target), ['welcome', 'new-business', 'join']],
+  'sign-in and the order page': async (shop, { waiting, riding, delivered }, { orderPage }) => [
+    shop.target.anonymous,
+    ['sign-in', [waiting.link, orderPage.cancel], riding.link, delivered.link, 'order#expired'],
+  ],
+  orders: async (shop, { waiting, riding, delivered }, { orders, delivery }) => [
+    shop.staff,
+    [
+      'orders',
+      [`orders/${waiting.id}`, orders.accept, orders.reject],
+      [`orders/${riding.id}`, delivery.reassign, delivery.release, delivery.markDelivered, delivery.close],
+      [`orders/${delivered.id}`, delivery.proofOf.replace('{{number}}', '1')],
+      `orders/${riding.id}/tracking`,
     ],
-    'profile and settings': [shop.owner, ['more', ...business, 'settings']],
-    'the rider': [shop.rider, ['deliveries', `deliveries/${riding.assignment.id}`, `chats/${riding.riderThreadId}`]],
-  };
-}
+  ],
+  'chats and the catalog': async (shop, { riding }, { common, catalog }) => [
+    shop.owner,
+    ['chats', `chats/${riding.thread_id}`, 'catalog', [`product/${shop.product.id}`, common.delete], ['categories', catalog.newCategory]],
+  ],
+  'promotions, reports and settings': async (shop, { promotion }, { promotions, settings }) => [
+    shop.owner,
+    [
+      'promotions',
+      [`promotion/${promotion.id}`, promotions.starts_at],
+      'reports',
+      'more',
+      ['settings', settings.signOut, settings.deleteAccount],
+    ],
+  ],
+  'the profile': async (shop, _day, { profile }) => [
+    shop.owner,
+    [
+      ['business', profile.transfer, profile.delete],
+      ...['contact', 'hours', 'zones', `zone/${shop.zone.id}`, 'team'].map(part => `business/${part}`),
+    ],
+  ],
+  'what staff may only read': async shop => [shop.staff, ['business', 'business/hours', 'business/zones', 'business/team', 'promotions']],
+  'the rider': async (shop, { riding }, { rider }) => [
+    shop.rider,
+    [['deliveries', rider.cantDeliver], `deliveries/${riding.assignment.id}`, `chats/${riding.riderThreadId}`],
+  ],
+};
 
 async function settled(page: Page): Promise<void> {
   await expect(shown(page, /\w/).first()).toBeVisible();
@@ -55,28 +88,36 @@ async function settled(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar', { name: /Wird geladen|Cargando/ })).toHaveCount(0);
 }
 
-const GROUPS = [
-  'the first steps',
-  'sign-in and the order page',
-  'orders and chats',
-  'catalog, promotions and reports',
-  'profile and settings',
-  'the rider',
-];
-
-for (const [setup, options] of Object.entries(SETUPS)) {
-  for (const group of GROUPS) {
-    test(`${group}: every screen is usable ${setup}`, async ({ shop, open }) => {
+for (const [setup, { words, ...options }] of Object.entries(SETUPS)) {
+  for (const [name, tour] of Object.entries(TOURS)) {
+    test(`${name}: every screen and dialog is usable ${setup}, and calls only its own server`, async ({ shop, open }) => {
       test.slow();
-      const [caller, paths] = (await screensOf(shop))[group];
+      const [caller, stops] = await tour(shop, await fillDay(shop), words);
       const page = await open(caller, { ...options, path: '/health', reducedMotion: 'reduce' });
-      for (const [index, path] of paths.entries()) {
+      const origins = new Set<string>();
+      page.on('request', request => origins.add(new URL(request.url()).origin));
+      let pictures = 0;
+
+      async function inspect(place: string): Promise<void> {
+        await settled(page);
+        await page.screenshot({ path: test.info().outputPath(`${pictures++}.png`) });
+        expect.soft(await faultsOn(page), place).toEqual([]);
+      }
+
+      for (const stop of stops) {
+        const [path, ...openers] = [stop].flat();
         await page.goto('about:blank');
         await page.goto(path);
-        await settled(page);
-        await page.screenshot({ path: test.info().outputPath(`${index}.png`) });
-        expect.soft(await faultsOn(page), path).toEqual([]);
+        await inspect(path);
+        for (const opener of openers) {
+          await button(page, new RegExp(`^${opener}(,|$)`)).click();
+          await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
+          await inspect(opener);
+          await page.keyboard.press('Escape');
+          await expect(page.getByRole('dialog')).toBeHidden();
+        }
       }
+      expect([...origins]).toEqual([originOf(caller.url)]);
     });
   }
 }

@@ -18,7 +18,7 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
   const orders = tx.selectFrom('orders').select('id').where('business_id', '=', businessId);
   const nowhere = { address: '', lat: 0, lng: 0 };
   const nobody = { customer_name: '', customer_phone: null, phone_key: '' };
-  // The orders go first: their locks keep a late proof or a new link from slipping in behind what follows.
+  // The orders go first: their locks keep a late proof from slipping in behind what follows.
   await tx
     .updateTable('orders')
     .set({ ...nobody, ...nowhere, instructions: null, reject_reason: null, close_reason: null })

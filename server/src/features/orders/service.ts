@@ -10,6 +10,7 @@ import type { Context, Write } from '../../context';
 import type { Tables } from '../../db/schema';
 import { eventFor } from '../../live/notices';
 import { found } from '../../refusals';
+import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { countUse } from '../promotions/service';
 import { customerThreadId } from '../threads/queries';
@@ -70,6 +71,8 @@ export async function readOrder({ reader }: Context, member: ShopMember | Rider,
 
 export function linkToOrder(context: Context, { businessId }: ShopMember, id: string): Promise<{ link: string }> {
   return context.write(async ({ tx }) => {
+    // A link must not outlive a business that is being deleted.
+    await lockBusiness(tx, businessId);
     const { link } = await issueLink(context, tx, await lockOrder(tx, businessId, id));
     return { link };
   });

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import type { FastifyBaseLogger } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
@@ -49,6 +50,7 @@ export class SocketClient {
   constructor(
     private readonly host: SocketHost,
     readonly socket: WebSocket,
+    readonly stream: Writable,
     readonly caller: Participant
   ) {
     this.checkedAt = host.context.clock.now();
@@ -62,7 +64,7 @@ export class SocketClient {
   }
 
   tellTime(type: 'ready' | 'pong'): void {
-    sendFrame(this.socket, eventFrame(type, { now: isoTime(this.host.context.clock.now()) }));
+    sendFrame(this, eventFrame(type, { now: isoTime(this.host.context.clock.now()) }));
   }
 
   checkPulse(): void {
@@ -118,12 +120,12 @@ export class SocketClient {
       result = recordOf(await handler.handle({ context, caller, data: parse(clientEventSchemas[handler.type], data) }));
     } else if (type === 'ping') this.tellTime('pong');
     else throw invalidField('type', 'invalid');
-    if (ref !== undefined && ref !== null) sendFrame(this.socket, JSON.stringify({ type: 'ack', ref, data: result }));
+    if (ref !== undefined && ref !== null) sendFrame(this, JSON.stringify({ type: 'ack', ref, data: result }));
   }
 
   private fail(error: unknown, ref?: FrameRef): void {
     const refusal = describeFailure(error, this.host.log, 'socket frame');
-    sendFrame(this.socket, JSON.stringify({ type: 'error', ref, data: errorOf(refusal) }));
+    sendFrame(this, JSON.stringify({ type: 'error', ref, data: errorOf(refusal) }));
     if (refusal.code === 'unauthenticated') this.socket.close(CLOSE_SESSION_ENDED);
   }
 }

@@ -53,7 +53,7 @@ export function serveSockets(app: FastifyInstance, context: Context, handlers: S
   }
 
   function open(request: IncomingMessage, stream: Duplex, head: Buffer, caller: Participant): void {
-    server.handleUpgrade(request, stream.off('error', destroy), head, socket => new SocketClient(host, socket, caller));
+    server.handleUpgrade(request, stream.off('error', destroy), head, socket => new SocketClient(host, socket, stream, caller));
   }
 
   app.server.on('upgrade', (request, stream, head) => {

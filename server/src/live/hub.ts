@@ -1,20 +1,26 @@
+import type { Writable } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { CLOSE_SESSION_ENDED } from '@merchant-delivery/domain/events';
 import { audienceOf, type Participant } from '../callers';
-import type { Ground, Notice, NoticeListener } from './notices';
+import { gatherWrites } from './gather-writes';
+import type { Notice, NoticeListener } from './notices';
 
 const CLOSE_TRY_AGAIN_LATER = 1013;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 
 export interface Subscriber {
   socket: WebSocket;
+  /** The connection under the socket. */
+  stream: Writable;
   caller: Participant;
 }
 
 /** A client that has stopped reading is dropped. It refetches when it comes back, so nothing is lost. */
-export function sendFrame(socket: WebSocket, frame: string): void {
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else socket.send(frame);
+export function sendFrame({ socket, stream }: Subscriber, frame: string): void {
+  const isGathering = stream.writableCorked > 0;
+  if (!isGathering && socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
+  gatherWrites(stream);
+  socket.send(frame);
 }
 
 /** This process's open sockets, by audience. */
@@ -42,10 +48,16 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
   }
 
   hear(notices: Notice[]): void {
+    // A sweep ends thousands of tokens at once, so endings that come in a row share one walk over the sockets.
+    const ended = new Set<string>();
     for (const notice of notices) {
-      if ('ended' in notice) this.end(notice.ended, notice.id);
-      else for (const audience of notice.to) this.audiences.get(audience)?.forEach(({ socket }) => sendFrame(socket, notice.frame));
+      if ('ended' in notice) ended.add(notice.ended + notice.id);
+      else {
+        this.end(ended);
+        for (const audience of notice.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, notice.frame));
+      }
     }
+    this.end(ended);
   }
 
   /** Clients refetch on every connect, so closing their sockets is how a missed event is made good. */
@@ -59,11 +71,12 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
     this.isLive = true;
   }
 
-  private end(ground: Ground, id: string): void {
+  private end(ended: Set<string>): void {
+    if (ended.size === 0) return;
     this.endings++;
     for (const { socket, caller } of this.clients()) {
-      const grounds: Partial<Record<Ground, string>> = caller;
-      if (grounds[ground] === id) socket.close(CLOSE_SESSION_ENDED);
+      if (Object.entries(caller).some(([ground, id]) => ended.has(ground + id))) socket.close(CLOSE_SESSION_ENDED);
     }
+    ended.clear();
   }
 }

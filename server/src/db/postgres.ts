@@ -1,10 +1,22 @@
 import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kysely, type QueryResult } from 'kysely';
 import pg from 'pg';
+import { gatherWrites } from '../live/gather-writes';
 import type { Notice, NoticeListener } from '../live/notices';
 import { StartupError } from '../startup-error';
-import { diskFull, queriesOver, unavailable, vanished, type Database, type Queries, type Transaction } from './database';
+import {
+  diskFull,
+  queriesOver,
+  unavailable,
+  vanished,
+  type Database,
+  type Queries,
+  type Sharing,
+  type Transaction,
+  type Work,
+} from './database';
 import { migrate } from './migrations';
 import { NoticeFeed, notifyStatement } from './postgres-notices';
+import { SharedWrites } from './postgres-sharing';
 import type { NamedQuery } from './prepared';
 
 const POSTGRES_DIALECT = {
@@ -46,6 +58,7 @@ const rethrow = (error: unknown): never => {
 
 function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
   return queriesOver(POSTGRES_DIALECT, async ({ sql, parameters, name }: NamedQuery): Promise<QueryResult<unknown>> => {
+    if (client instanceof pg.Client) gatherWrites(client.connection.stream);
     const { rows, rowCount } = await client.query({ text: sql, values: [...parameters], name }).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   });
@@ -55,10 +68,14 @@ class PostgresDatabase implements Database {
   readonly reader: Queries;
   private readonly pool: pg.Pool;
   private readonly queriesByClient = new WeakMap<pg.PoolClient, Queries>();
+  private readonly shared = new SharedWrites(
+    work => this.transact(work),
+    work => this.write(work)
+  );
   private feed: NoticeFeed | null = null;
 
   constructor(private readonly config: pg.PoolConfig) {
-    this.pool = new pg.Pool(config);
+    this.pool = new pg.Pool({ ...config, pipeline: true });
     // A broken connection also fails its next query, which is where it is reported.
     this.pool.on('error', () => {});
     this.pool.on('connect', client =>
@@ -70,10 +87,11 @@ class PostgresDatabase implements Database {
     this.reader = queriesOn(this.pool);
   }
 
-  async write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  async write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result> {
+    if (sharing) return this.shared.write(work, sharing.locksOnly);
     for (let tries = 1; ; tries++) {
       try {
-        return await this.inTransaction((client, emit) => work({ tx: this.queriesByClient.get(client)!, emit }));
+        return await this.transact(work);
       } catch (error) {
         if (tries === MAX_TRIES || !(error instanceof pg.DatabaseError) || !LOST_RACE.includes(error.code ?? '')) throw error;
       }
@@ -94,6 +112,10 @@ class PostgresDatabase implements Database {
 
   async close(): Promise<void> {
     await Promise.all([this.feed?.close(), this.pool.end()]);
+  }
+
+  private transact<Result>(work: Work<Result>): Promise<Result> {
+    return this.inTransaction((client, emit) => work({ tx: this.queriesByClient.get(client)!, emit }));
   }
 
   private async inTransaction<Result>(work: (client: pg.PoolClient, emit: Transaction['emit']) => Promise<Result>): Promise<Result> {

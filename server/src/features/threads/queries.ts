@@ -36,13 +36,19 @@ export type ThreadRow = Awaited<ReturnType<ReturnType<typeof selectThreads>['exe
 
 export const selectThread = prepared((queries, { id }: Slots<{ id: string }>) => selectThreads(queries).where('t.id', '=', id));
 
-/** Locks the thread, and reads in the same statement all that a send needs to know. */
-export const lockThread = prepared((queries, { id, senderId }: Slots<{ id: string; senderId: string }>) =>
-  threadsWithNames(queries)
-    .select(['t.shop_read_seq', 't.guest_read_seq'])
-    .select(eb => eb.selectFrom('memberships').select('display_name').where('memberships.id', '=', senderId).as('member_name'))
-    .where('t.id', '=', id)
-    .forNoKeyUpdate('t')
+const lockedThread = (queries: Queries, id: Expression<string>) => threadsWithNames(queries).where('t.id', '=', id).forNoKeyUpdate('t');
+
+export const lockThreadToRead = prepared((queries, { id }: Slots<{ id: string }>) =>
+  lockedThread(queries, id).select(['t.shop_read_seq', 't.guest_read_seq'])
+);
+
+/** Reads in the same statement all that a send needs to know. */
+export const lockThreadToSend = prepared(
+  (queries, { id, senderId, messageId }: Slots<{ id: string; senderId: string; messageId: string }>) =>
+    lockedThread(queries, id).select(eb => [
+      eb.selectFrom('memberships').select('display_name').where('memberships.id', '=', senderId).as('member_name'),
+      eb.selectFrom('messages').select('messages.id').where('messages.id', '=', messageId).as('stored_id'),
+    ])
 );
 
 export const selectMessages = (queries: Queries) =>
@@ -52,13 +58,8 @@ export const selectMessages = (queries: Queries) =>
     .selectAll('m')
     .select('sender.display_name as member_name');
 
-/** Gives no row if the id is taken. */
 export const insertMessage = prepared((queries, { id, thread_id, seq, sender_id, sender_side, body, sent_at }: Slots<Row<'messages'>>) =>
-  queries
-    .insertInto('messages')
-    .values({ id, thread_id, seq, sender_id, sender_side, body, sent_at })
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .returning('seq')
+  queries.insertInto('messages').values({ id, thread_id, seq, sender_id, sender_side, body, sent_at })
 );
 
 const forEachEnd = <Query>(build: (end: End) => Query): Record<End, Query> => ({ shop: build('shop'), guest: build('guest') });

@@ -12,7 +12,7 @@ import {
 } from '@merchant-delivery/domain/threads';
 import { isoTime } from '@merchant-delivery/domain/time';
 import { audienceOf, isShop, participantId, type Participant } from '../../callers';
-import type { Context } from '../../context';
+import type { Context, Write } from '../../context';
 import { Repeat, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
@@ -71,8 +71,7 @@ export async function listMessages({ reader }: Context, caller: Participant, id:
 
 async function storedRepeat(tx: Queries, sent: MessageRow): Promise<MessageRow> {
   const stored = await queries.selectMessages(tx).where('m.id', '=', sent.id).executeTakeFirst();
-  if (!stored) throw new Refusal('thread_read_only');
-  if (stored.thread_id !== sent.thread_id || stored.sender_id !== sent.sender_id || stored.body !== sent.body)
+  if (stored?.thread_id !== sent.thread_id || stored.sender_id !== sent.sender_id || stored.body !== sent.body)
     throw new Refusal('id_reused');
   return stored;
 }
@@ -84,8 +83,8 @@ export function sendMessage(
   { id, body }: MessageDraft
 ): Promise<Creation<Message>> {
   const senderId = participantId(caller);
-  return context.write(async ({ tx, emit, now }) => {
-    const thread = ownThread(caller, await queries.lockThread(tx, { id: threadId, senderId }));
+  const send = async ({ tx, emit, now }: Write): Promise<Creation<Message>> => {
+    const thread = ownThread(caller, await queries.lockThreadToSend(tx, { id: threadId, senderId, messageId: id }));
     const row: MessageRow = {
       id,
       thread_id: threadId,
@@ -97,10 +96,11 @@ export function sendMessage(
       sent_at: isoTime(now),
       read_at: null,
     };
-    const isNew = !isReadOnly(readOnlyAt(thread.finished_at), now) && (await queries.insertMessage(tx, row)).length > 0;
-    if (!isNew) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
-    // Only now, so that a repeat is never refused for its rate.
+    // First, so that a repeat is refused neither as too late nor for its rate.
+    if (thread.stored_id) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
+    if (isReadOnly(readOnlyAt(thread.finished_at), now)) throw new Refusal('thread_read_only');
     context.limits.takeLocally(['messages', senderId], now);
+    await queries.insertMessage(tx, row);
     await queries.noteMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
 
     const whole = messageAs({ role: 'owner' }, row, thread);
@@ -109,14 +109,15 @@ export function sendMessage(
       emit(eventFor([thread.guest_id], 'message.new', messageAs({ role: 'customer' }, row, thread)));
     } else emit(eventFor([thread.business_id, thread.guest_id], 'message.new', whole));
     return whole;
-  });
+  };
+  return context.write(send, { locksOnly: threadId });
 }
 
 /** The marker only moves forward, and never past the last message, so nothing is read before it is sent. */
 export function markRead(context: Context, caller: Participant, id: string, seq: number): Promise<Thread> {
   const [end, side] = [endOf(caller), sideOf(caller.role)];
-  return context.write(async ({ tx, emit, now }) => {
-    const thread = ownThread(caller, await queries.lockThread(tx, { id, senderId: participantId(caller) }));
+  const mark = async ({ tx, emit, now }: Write): Promise<Thread> => {
+    const thread = ownThread(caller, await queries.lockThreadToRead(tx, { id }));
     const [after, upTo] = [thread[`${end}_read_seq`], Math.min(seq, thread.last_seq)];
     if (upTo > after) {
       const at = isoTime(now);
@@ -125,5 +126,6 @@ export function markRead(context: Context, caller: Participant, id: string, seq:
       emit(eventFor([thread.business_id, thread.guest_id], 'message.read', { thread_id: id, side, seq: upTo, read_at: at }));
     }
     return threadAs(caller, ownThread(caller, await queries.selectThread(tx, { id })), now);
-  });
+  };
+  return context.write(mark, { locksOnly: id });
 }

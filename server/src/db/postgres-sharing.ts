@@ -1,0 +1,68 @@
+import { Refusal } from '@merchant-delivery/domain/errors';
+import type { Transaction, Work } from './database';
+
+/** Bounds how long one transaction holds its locks. */
+const MAX_WRITES_PER_COMMIT = 64;
+
+type Run = <Result>(work: Work<Result>) => Promise<Result>;
+type Outcomes = Map<string, PromiseSettledResult<unknown>>;
+
+interface Batch {
+  /** By the row that each locks. */
+  works: Map<string, Work<unknown>>;
+  outcomes: Promise<Outcomes>;
+}
+
+/** One work's statement failed, and PostgreSQL gives up the whole transaction for that. */
+class Spoiled extends Error {}
+
+const isFault = (outcome: PromiseSettledResult<unknown>): boolean =>
+  outcome.status === 'rejected' && !(outcome.reason instanceof Refusal && outcome.reason.code !== 'unavailable');
+
+/** Side by side, so that their statements share round trips. They start in the order of their rows, so two batches cannot deadlock. */
+async function runTogether(works: Batch['works'], transaction: Transaction): Promise<Outcomes> {
+  const rows = [...works.keys()].sort();
+  const outcomes = await Promise.allSettled(rows.map(row => works.get(row)!(transaction)));
+  if (outcomes.some(isFault)) throw new Spoiled();
+  return new Map(rows.map((row, index) => [row, outcomes[index]!]));
+}
+
+/**
+ * Transactions that notify commit one at a time, each waiting for the disk. So writes on different rows that arrive
+ * while a transaction is being opened all go into that one.
+ */
+export class SharedWrites {
+  private boarding: Batch | null = null;
+
+  constructor(
+    private readonly inTransaction: Run,
+    private readonly alone: Run
+  ) {}
+
+  async write<Result>(work: Work<Result>, row: string): Promise<Result> {
+    const { boarding } = this;
+    const batch = boarding && !boarding.works.has(row) && boarding.works.size < MAX_WRITES_PER_COMMIT ? boarding : this.open();
+    batch.works.set(row, work);
+    let outcome;
+    try {
+      outcome = (await batch.outcomes).get(row)!;
+    } catch (error) {
+      if (error instanceof Spoiled) return this.alone(work);
+      throw error;
+    }
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value as Result;
+  }
+
+  private open(): Batch {
+    const works: Batch['works'] = new Map();
+    const close = (): void => {
+      if (this.boarding?.works === works) this.boarding = null;
+    };
+    const outcomes = this.inTransaction(transaction => {
+      close();
+      return runTogether(works, transaction);
+    });
+    return (this.boarding = { works, outcomes: outcomes.finally(close) });
+  }
+}

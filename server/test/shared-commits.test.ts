@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { openShop, placeOrder } from './shop';
+import { ENGINES, serverOn, tally, times } from './suite';
+
+describe.each(ENGINES)('sends that arrive together on %s', engine => {
+  const server = serverOn(engine, { env: { RATE_LIMIT_FACTOR: '100' } });
+  let shop, threadIds, socket;
+  beforeEach(async () => {
+    shop = await openShop(server);
+    threadIds = (await times(12, () => placeOrder(shop))).map(order => order.thread_id);
+    socket = await shop.owner.socket();
+  });
+  const send = (thread_id, id = randomUUID()) => socket.outcome('message.send', { id, thread_id, body: 'Hello' });
+  const stored = async () => (await Promise.all(threadIds.map(id => shop.owner.all(`/threads/${id}/messages`)))).flat();
+
+  test('a refused one takes none of the others with it', async () => {
+    const strangers = (await placeOrder(await openShop(server))).thread_id;
+    const outcomes = await Promise.all([strangers, ...threadIds, randomUUID()].map(id => send(id)));
+    expect(outcomes).toEqual(['not_found', ...Array(12).fill('ack'), 'not_found']);
+    expect(await stored()).toHaveLength(12);
+  });
+
+  test('of several with one id, one is stored, and the rest are stored and heard once each', async () => {
+    const contested = randomUUID();
+    const outcomes = await Promise.all(threadIds.map((id, index) => send(id, index % 3 === 0 ? contested : undefined)));
+    expect(tally(outcomes)).toEqual({ ack: 9, id_reused: 3 });
+    await send(threadIds[1]);
+    await socket.next('message.new', ({ seq }) => seq === 2);
+    const ids = messages => messages.map(({ id }) => id).sort();
+    expect(ids(socket.heard('message.new'))).toEqual(ids(await stored()));
+    expect((await shop.owner.all('/threads')).map(thread => thread.last_seq).sort()).toEqual([...Array(8).fill(1), 2]);
+  });
+
+  test('two senders who go through the same threads in opposite orders leave no gap in any', async () => {
+    const other = await shop.staff.socket();
+    const sendAsOther = thread_id => other.outcome('message.send', { id: randomUUID(), thread_id, body: 'Hi' });
+    const rounds = await times(5, () => Promise.all([...threadIds.map(id => send(id)), ...threadIds.toReversed().map(sendAsOther)]));
+    expect(tally(rounds.flat())).toEqual({ ack: 120 });
+    expect((await stored()).map(({ seq }) => seq)).toEqual(threadIds.flatMap(() => [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]));
+  });
+});

@@ -5,6 +5,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PausedWhileHidden } from '../components/PausedWhileHidden';
+import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { SearchField } from '../components/SearchField';
 import { SegmentTabs } from '../components/SegmentTabs';
 import { useOrderBoard } from '../hooks/useOrderBoard';
@@ -27,7 +29,8 @@ export default function OrdersScreen(): ReactElement {
   const board = useOrderBoard(tab, query);
   const now = useNow(10 * SECOND_MS);
   const columns = Math.max(1, Math.floor(useWindowDimensions().width / TICKET_MIN_WIDTH));
-  useScreenAwake(useIsFocused());
+  const isFocused = useIsFocused();
+  useScreenAwake(isFocused);
 
   const tabs = BOARD_TABS.map(value => ({
     value,
@@ -46,19 +49,22 @@ export default function OrdersScreen(): ReactElement {
           <SearchField label={t('orders.search')} value={query} onChange={setQuery} />
         </View>
       )}
-      <FlashList
-        key={`${tab} ${columns}`}
-        data={board.orders}
-        numColumns={columns}
-        keyExtractor={order => order.id}
-        renderItem={({ item }) => <OrderTicket order={item} now={now} />}
-        onEndReached={board.loadMore}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}
-        ListFooterComponent={tab === 'new' ? SetupChecklist : null}
-      />
+      <PausedWhileHidden isShown={isFocused}>
+        <FlashList
+          key={`${tab} ${columns}`}
+          data={board.orders}
+          numColumns={columns}
+          keyExtractor={order => order.id}
+          CellRendererComponent={ReadingOrderCell}
+          renderItem={({ item }) => <OrderTicket order={item} now={now} />}
+          onEndReached={board.loadMore}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}
+          ListFooterComponent={tab === 'new' ? SetupChecklist : null}
+        />
+      </PausedWhileHidden>
     </View>
   );
 }

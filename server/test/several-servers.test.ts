@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { startTestServer } from './harness';
 import { createDatabase, queryPostgres, startCluster } from './postgres';
 import { finishCommand, startProcess, stopProcesses } from './process';
+import { relayTo } from './relay';
 import { freshEmail, openShop, orderAt, orderRequest, placeOrder, say } from './shop';
 import { HAS_POSTGRES, tally, tempFolder, times } from './suite';
 import { eventually } from './wait';
@@ -113,4 +115,31 @@ if (HAS_POSTGRES) {
       await cluster.remove();
     }
   });
+
+  test('a PostgreSQL link that hangs without closing gives 503, and the server recovers by itself', async () => {
+    const link = await relayTo(await createDatabase());
+    const server = await startTestServer({ env: { DATABASE_URL: link.url } });
+    try {
+      const shop = await openShop(server);
+      const socket = await shop.owner.socket();
+      const request = orderRequest(shop);
+      link.hang();
+
+      const outcomes = await Promise.all([
+        server.customerApp.outcome('POST', '/customer/orders', request),
+        shop.owner.outcome('GET', '/orders'),
+        server.anonymous.outcome('GET', '/health'),
+      ]);
+      expect(outcomes).toEqual(Array(3).fill('503 unavailable'));
+      expect(await socket.closed).toBe(1013);
+
+      link.mend();
+      const again = await eventually(() => shop.owner.socket());
+      expect(await server.customerApp.outcome('POST', '/customer/orders', request)).toBe('201');
+      expect((await again.next('order.new')).id).toBe(request.id);
+    } finally {
+      await server.close();
+      link.close();
+    }
+  }, 50_000);
 }

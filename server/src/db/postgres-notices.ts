@@ -5,7 +5,8 @@ const CHANNEL = 'merchant_delivery';
 /** A payload must stay under 8,000 bytes. */
 const PART_LENGTH = 7900;
 const RECONNECT_MS = 500;
-const PROBE_MS = 10_000;
+const PROBE_MS = 2000;
+const SILENCE_MS = 5000;
 
 /**
  * A transaction's notices, as numbered parts that count down to 0. PostgreSQL delivers them together, in order and only on commit.
@@ -26,11 +27,12 @@ export class NoticeFeed {
 
   constructor(
     private readonly config: pg.ClientConfig,
-    private readonly listener: NoticeListener
+    private readonly listener: NoticeListener,
+    private readonly onSilence: () => void
   ) {}
 
   async connect(): Promise<void> {
-    const client = (this.client = new pg.Client({ ...this.config, query_timeout: PROBE_MS }));
+    const client = (this.client = new pg.Client({ ...this.config, query_timeout: SILENCE_MS }));
     const lose = (): void => this.lose(client);
     let text = '';
     client.on('error', lose).on('end', lose);
@@ -49,8 +51,7 @@ export class NoticeFeed {
     }
     if (this.client !== client) return;
     this.listener.resume();
-    // A connection that dies silently shows it only when it is used.
-    this.timer = setInterval(() => client.query(`listen ${CHANNEL}`).catch(lose), PROBE_MS);
+    this.probeSoon(client);
   }
 
   async close(): Promise<void> {
@@ -58,6 +59,18 @@ export class NoticeFeed {
     this.client = null;
     clearTimeout(this.timer);
     await client?.end();
+  }
+
+  /** A connection that dies silently shows it only when it is used. */
+  private probeSoon(client: pg.Client): void {
+    this.timer = setTimeout(async () => {
+      const isAlive = await client.query(`listen ${CHANNEL}`).catch(() => false);
+      // One that was closed, or broke openly, has been given up by now.
+      if (this.client !== client) return;
+      if (isAlive) return this.probeSoon(client);
+      this.onSilence();
+      this.lose(client);
+    }, PROBE_MS);
   }
 
   private lose(client: pg.Client): void {

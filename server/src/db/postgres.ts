@@ -67,7 +67,7 @@ function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
 class PostgresDatabase implements Database {
   readonly reader: Queries;
   private readonly pool: pg.Pool;
-  private readonly queriesByClient = new WeakMap<pg.PoolClient, Queries>();
+  private readonly queriesByClient = new Map<pg.PoolClient, Queries>();
   private readonly shared = new SharedWrites(
     work => this.transact(work),
     work => this.write(work)
@@ -84,6 +84,7 @@ class PostgresDatabase implements Database {
         queriesOn(client)
       )
     );
+    this.pool.on('remove', client => this.queriesByClient.delete(client));
     this.reader = queriesOn(this.pool);
   }
 
@@ -106,7 +107,7 @@ class PostgresDatabase implements Database {
   }
 
   async listen(listener: NoticeListener): Promise<void> {
-    this.feed = new NoticeFeed(this.config, listener);
+    this.feed = new NoticeFeed(this.config, listener, () => this.cutConnections());
     await this.feed.connect();
   }
 
@@ -116,6 +117,11 @@ class PostgresDatabase implements Database {
 
   private transact<Result>(work: Work<Result>): Promise<Result> {
     return this.inTransaction((client, emit) => work({ tx: this.queriesByClient.get(client)!, emit }));
+  }
+
+  /** Behind a link that hangs, every request would otherwise wait out the long timeout that a slow statement needs. */
+  private cutConnections(): void {
+    for (const client of this.queriesByClient.keys()) client.connection.stream.destroy();
   }
 
   private async inTransaction<Result>(work: (client: pg.PoolClient, emit: Transaction['emit']) => Promise<Result>): Promise<Result> {

@@ -55,3 +55,13 @@ test('the clock moves, runs on from there, and open apps follow', async () => {
   for (const body of [{}, { advance_ms: 1e18 }, { now: 'soon' }])
     expect(await server.anonymous.outcome('POST', '/demo/clock', body)).toBe('400 invalid');
 });
+
+test('a session that is used while the clock is set back still works once the clock returns', async () => {
+  const moveTo = now => server.anonymous.post('/demo/clock', { now });
+  await moveTo('2030-01-01T00:00:00Z');
+  const user = await signInAs(freshEmail());
+  for (const now of ['2029-01-01T00:00:00Z', '2030-01-02T00:00:00Z']) {
+    await moveTo(now);
+    expect(await user.outcome('GET', '/me')).toBe('200');
+  }
+});

@@ -57,7 +57,8 @@ async function userOf(context: Context, tokenHash: string, wantedId?: string): P
   const [session] = rows;
   const now = context.clock.now();
   if (!session || now - Date.parse(session.last_used_at) >= SESSION_IDLE_MS) throw new Refusal('unauthenticated');
-  if (isOlderThan(SESSION_USE_STEP_MS, session.last_used_at, now)) await stamp(context, markUsed, tokenHash);
+  // Only ever forward: a use while the clock is set back must not shorten the session.
+  if (now - Date.parse(session.last_used_at) >= SESSION_USE_STEP_MS) await stamp(context, markUsed, tokenHash);
 
   const userId = session.user_id;
   const held = wantedId ? rows.find(row => row.id === wantedId.toLowerCase()) : rows.length === 1 ? session : undefined;

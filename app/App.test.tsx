@@ -23,6 +23,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: () => {},
   getPermissionsAsync: async () => ({ status: 'denied' }),
   dismissNotificationAsync: async () => {},
+  dismissAllNotificationsAsync: async () => {},
+  getLastNotificationResponse: () => null,
   addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
 }));
 jest.mock('./utils/host', () =>

@@ -1,8 +1,9 @@
 import './utils/schemaSetup';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
 import { Glyph, type GlyphName } from './components/Glyph';
 import { KeyboardRoot } from './components/keyboard/keyboardViews';
@@ -37,13 +38,13 @@ export function App(): ReactElement {
       <KeyboardRoot>
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style="auto" />
-          <View style={[styles.app, { backgroundColor: theme.palette.background }]}>
+          <SafeAreaView edges={['left', 'right']} style={[styles.app, { backgroundColor: theme.palette.background }]}>
             <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
               {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
               {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
             </CrashBoundary>
             <ToastLine />
-          </View>
+          </SafeAreaView>
         </PaperProvider>
       </KeyboardRoot>
     </ServicesContext>

@@ -72,8 +72,8 @@ export class AlertService {
   }
 
   private notify(notice: PushNotice): void {
-    if (this.store.getState().permission !== 'granted' || !this.preferences.store.getState().areNotificationsOn) return;
-    this.push.raise(notice).catch(log.warn);
+    const { areNotificationsOn, isSoundOn } = this.preferences.store.getState();
+    if (this.store.getState().permission === 'granted' && areNotificationsOn) this.push.raise(notice, isSoundOn).catch(log.warn);
   }
 
   private stopRinging(tag: string): void {

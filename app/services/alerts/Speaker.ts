@@ -24,8 +24,15 @@ export class Speaker {
   }
 
   private async play(name: SoundName, isLooping: boolean): Promise<void> {
-    const sound = await (this.loaded[name] ??= this.load(name));
-    await sound.replayAsync({ isLooping });
+    const loading = (this.loaded[name] ??= this.load(name));
+    try {
+      await (await loading).replayAsync({ isLooping });
+    } catch (error) {
+      // A sound that failed to load once would stay mute for good.
+      delete this.loaded[name];
+      await (await loading).unloadAsync();
+      throw error;
+    }
   }
 
   private async load(name: SoundName): Promise<Audio.Sound> {

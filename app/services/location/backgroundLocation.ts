@@ -46,10 +46,11 @@ export async function stopBackgroundLocation(membershipId: string | null): Promi
 
 async function post({ coords }: LocationObject): Promise<void> {
   const fix = { lat: coords.latitude, lng: coords.longitude, accuracy_m: coords.accuracy ?? Infinity };
-  if (!isAccurateEnough(fix) || Math.abs(Date.now() - lastSentAt) < LEAST_GAP_MS) return;
-  lastSentAt = Date.now();
+  if (Math.abs(Date.now() - lastSentAt) < LEAST_GAP_MS) return;
+  if (isAccurateEnough(fix)) lastSentAt = Date.now();
   const [token, membershipId] = await Promise.all([keychain.read(), deviceStorage.read<string>(RIDER_KEY)]);
   if (!token || !membershipId) return stopBackgroundLocation(membershipId);
+  if (!isAccurateEnough(fix)) return;
   try {
     await new ApiClient(serverUrl, { token, membershipId }).post('/rider/location', fix);
   } catch (error) {

@@ -14,7 +14,7 @@ jest.mock('expo-location', () => {
     startLocationUpdatesAsync: jest.fn(async () => (isRunning = true)),
     stopLocationUpdatesAsync: async () => (isRunning = false),
     hasStartedLocationUpdatesAsync: async () => isRunning,
-    getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+    getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
     hasServicesEnabledAsync: jest.fn(),
   };
 });
@@ -56,9 +56,9 @@ test.each([
   expect(await isRunning()).toBe(runsOn);
 });
 
-test('after a sign-out it sends nothing, and ends', async () => {
+test.each([5, 2000])('after a sign-out it sends nothing, and ends, at a fix of %d m', async accuracy => {
   keychain.read.mockResolvedValue(null);
-  await report(5);
+  await report(accuracy);
   expect(post).not.toHaveBeenCalled();
   expect(await isRunning()).toBe(false);
 });
@@ -68,6 +68,12 @@ test('only the membership that started it stops it', async () => {
   expect(await isRunning()).toBe(true);
   await locator.stop();
   expect(await isRunning()).toBe(false);
+});
+
+test('Android’s approximate location is not enough to ride', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'granted', android: { accuracy: 'coarse' } });
+  expect(await locator.access()).toBe('denied');
 });
 
 test('a permission is worth nothing while the phone’s location is off', async () => {

@@ -8,8 +8,10 @@ import { startBackgroundLocation, stopBackgroundLocation } from './backgroundLoc
 import type { LocationAccess, Locator } from './Locator';
 
 async function accessFrom(permission: Promise<LocationPermissionResponse>): Promise<LocationAccess> {
-  const [{ status }, isOn] = await Promise.all([permission, hasServicesEnabledAsync()]);
-  return isOn ? status : 'off';
+  const [{ status, android }, isOn] = await Promise.all([permission, hasServicesEnabledAsync()]);
+  if (!isOn) return 'off';
+  // An approximate position is never accurate enough to be sent.
+  return android?.accuracy === 'coarse' ? 'denied' : status;
 }
 
 export const deviceLocatorFor = (membershipId: string): Locator => ({

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
+import { log } from '../../utils/log';
 import { pushTag, type PushNotice, type PushPermission, type PushService, type PushTarget } from './PushService';
 
 // Android takes a notification's sound from its channel; the files are listed in the app's config.
@@ -14,6 +15,8 @@ export class LocalPushService implements PushService {
     Notifications.setNotificationHandler({
       handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
     });
+    // Nothing would withdraw those of an earlier run, and what still waits is announced afresh.
+    Notifications.dismissAllNotificationsAsync().catch(log.warn);
   }
 
   async register(): Promise<PushPermission> {
@@ -27,18 +30,22 @@ export class LocalPushService implements PushService {
   }
 
   onNotification(listener: (target: PushTarget) => void): () => void {
-    const subscription = Notifications.addNotificationResponseReceivedListener(response =>
-      listener(response.notification.request.content.data as PushTarget)
-    );
+    const follow = (tap: Notifications.NotificationResponse | null): void => {
+      if (!tap) return;
+      Notifications.clearLastNotificationResponse();
+      listener(tap.notification.request.content.data as PushTarget);
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+    follow(Notifications.getLastNotificationResponse());
     return () => subscription.remove();
   }
 
-  async raise({ title, body, target }: PushNotice): Promise<void> {
+  async raise({ title, body, target }: PushNotice, hasSound: boolean): Promise<void> {
     const channelId = target.screen === 'Thread' ? 'messages' : 'orders';
     await this.createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: pushTag(target),
-      content: { title, body, data: target, sound: CHANNELS[channelId].sound },
+      content: { title, body, data: target, sound: hasSound && CHANNELS[channelId].sound },
       trigger: { channelId },
     });
   }

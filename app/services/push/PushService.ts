@@ -14,10 +14,10 @@ export interface PushService {
   /** Asks for permission. */
   register(): Promise<PushPermission>;
   permissionState(): Promise<PushPermission>;
-  /** Calls back when the user taps a notification. */
+  /** Calls back when the user taps a notification, and at once for a tap that started the app. */
   onNotification(listener: (target: PushTarget) => void): () => void;
-  /** Replaces any earlier notification with the same target. */
-  raise(notice: PushNotice): Promise<void>;
+  /** Replaces any earlier notification with the same target. Its sound is for a phone's app in the background, which cannot play one. */
+  raise(notice: PushNotice, hasSound: boolean): Promise<void>;
   withdraw(target: PushTarget): Promise<void>;
 }
 

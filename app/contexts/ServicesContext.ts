@@ -4,7 +4,7 @@ import type { Device } from '../services/createDevice';
 import type { Workspace } from '../services/createWorkspace';
 import type { ChannelParts } from '../services/live/Channel';
 
-export interface Services {
+interface Services {
   device: Device;
   /** There for a member, and for a customer on the order page. */
   channel?: ChannelParts & { chat: ChatServices };

@@ -3,7 +3,7 @@ import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Amount } from '@merchant-delivery/domain/money';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useDevice, useWorkspace } from '../contexts/ServicesContext';
+import { useWorkspace } from '../contexts/ServicesContext';
 import { useFormats } from './useFormats';
 import { useReplica, type Watched } from './useReplica';
 
@@ -22,15 +22,7 @@ export const useChecklist = (): Checklist | null => useReplica(useWorkspace().bu
 
 export function useBusinessProfile(): Watched<Business> & { change: (change: BusinessChange) => Promise<void> } {
   const { business } = useWorkspace();
-  const { session } = useDevice();
-
-  async function change(fields: BusinessChange): Promise<void> {
-    await business.change(fields);
-    // A membership carries its business's name.
-    if (fields.name !== undefined) await session.recheck();
-  }
-
-  return { ...useReplica(business.profile), change };
+  return { ...useReplica(business.profile), change: change => business.change(change) };
 }
 
 export function useOpeningHours(): Watched<{ items: OpeningWindow[] }> & { save: (hours: { items: OpeningWindow[] }) => Promise<void> } {

@@ -3,27 +3,22 @@ import { useEffect, useMemo, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../contexts/ServicesContext';
-import { withDrafts, type CatalogDraft, type EditedProduct } from '../services/catalog/catalogDrafts';
-import { foldText, type Catalog } from '../services/catalog/catalogGroups';
+import type { CatalogDraft, EditedProduct } from '../services/catalog/catalogDrafts';
+import { catalogOf, foldText, type Catalog } from '../services/catalog/catalogGroups';
 import type { KeptPhoto } from '../services/photos/photoParts';
 import { usePhoto } from './usePhoto';
 import { useRecordId, useReplica, type RecordWrites, type Watched } from './useReplica';
 
-/** The catalog with this device's drafts laid over it. */
 export function useCatalog(): Watched<Catalog> {
   const { catalog } = useWorkspace().shop;
   const products = useReplica(catalog.products);
   const categories = useReplica(catalog.categories);
   const { drafts } = useStore(catalog.store);
 
-  const value = useMemo(() => {
-    if (!products.value || !categories.value) return null;
-    const sorted = [...withDrafts(categories.value, 'categories', drafts)].sort((a, b) => a.sort - b.sort);
-    const known = new Set<string | null>([null, ...sorted.map(({ id }) => id)]);
-    const placed = (product: EditedProduct): EditedProduct =>
-      known.has(product.category_id) ? product : { ...product, category_id: null };
-    return { categories: sorted, products: withDrafts(products.value, 'products', drafts).map(placed) };
-  }, [products.value, categories.value, drafts]);
+  const value = useMemo(
+    () => products.value && categories.value && catalogOf(products.value, categories.value, drafts),
+    [products.value, categories.value, drafts]
+  );
 
   function reload(): void {
     products.reload();

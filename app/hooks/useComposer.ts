@@ -3,7 +3,7 @@ import { MAX_MESSAGE_LENGTH } from '@merchant-delivery/domain/threads';
 import { useStore } from 'zustand';
 import { useChannel } from '../contexts/ServicesContext';
 
-export interface Composing {
+interface Composing {
   draft: string;
   /** As the server counts it. */
   length: number;

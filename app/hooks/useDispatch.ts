@@ -60,17 +60,17 @@ const deliveryStateOf = (order: Order | undefined): string => [order?.assignment
 
 /** The sheet or dialog that is open. It is withdrawn when the delivery moves on, so that nobody answers for a rider they never saw. */
 export function useDeliveryQuestion(orderId: string): [DeliveryQuestion | null, (question: DeliveryQuestion | null) => void] {
-  const { orders, toasts, delivery } = useWorkspace();
+  const { orders, toasts } = useWorkspace();
   const [question, ask] = useState<DeliveryQuestion | null>(null);
 
   useEffect(() => {
     if (!question) return undefined;
     return orders.store.subscribe((book, before) => {
       if (deliveryStateOf(book.orders[orderId]) === deliveryStateOf(before.orders[orderId])) return;
-      if (!delivery.dispatch.isWriting(orderId)) toasts.show(t('errors.order_changed'));
+      if (!orders.isWriting(orderId)) toasts.show(t('errors.order_changed'));
       ask(null);
     });
-  }, [orders, toasts, delivery, orderId, question]);
+  }, [orders, toasts, orderId, question]);
 
   return [question, ask];
 }

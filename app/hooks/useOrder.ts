@@ -6,7 +6,7 @@ import { useWorkspace } from '../contexts/ServicesContext';
 import { assignmentsOf } from '../stores/orderStore';
 import { failureText } from '../utils/failure';
 
-export interface WatchedOrder {
+interface WatchedOrder {
   order: Order | undefined;
   /** Oldest first. */
   assignments: Assignment[];

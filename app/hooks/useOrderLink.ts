@@ -3,16 +3,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import { useWorkspace } from '../contexts/ServicesContext';
-import { canShare, share } from '../services/chat/share';
+import { canShare, share } from '../services/device/share';
 import { WordedFailure } from '../utils/failure';
 import { useAction, type Action } from './useAction';
 
 /** Ways to hand the customer their order page. `share` is `null` where there is no share sheet. */
 export function useOrderLink({ id, number }: Order): { copy: Action<[]>; share: Action<[]> | null } {
-  const { api, toasts } = useWorkspace();
+  const { orders, toasts } = useWorkspace();
   // Kept, as Safari lets a page copy or share only straight after a tap: a second try then has nothing to wait for.
   const known = useRef<string>(null);
-  const link = async (): Promise<string> => (known.current ??= (await api.post<{ link: string }>(`/orders/${id}/link`)).link);
+  const link = async (): Promise<string> => (known.current ??= await orders.createLink(id));
 
   const copying = useAction(async () => {
     if (!(await setStringAsync(await link()))) throw new WordedFailure(t('chat.linkNotCopied'));

@@ -6,12 +6,12 @@ import type { PhotoService } from '../services/photos/PhotoService';
 import type { ShownPhoto } from '../stores/photoStore';
 import { tolerate } from '../utils/failure';
 
-export interface PhotoControls extends ShownPhoto, Pick<PhotoService, 'take' | 'upload' | 'discard'> {
+interface PhotoControls extends ShownPhoto, Pick<PhotoService, 'take'> {
   /** The gallery opened in place of the camera, and the screen should say why. */
   isCameraRefused: boolean;
 }
 
-/** Takes and uploads photos, and gives the preview and upload progress of the one that the screen holds. */
+/** Takes photos, and gives the preview and upload progress of the one that the screen holds. */
 export function usePhoto(held: Pick<KeptPhoto, 'id'> | null | undefined): PhotoControls {
   const { photos } = useWorkspace().delivery;
   const id = held?.id;
@@ -23,7 +23,5 @@ export function usePhoto(held: Pick<KeptPhoto, 'id'> | null | undefined): PhotoC
     ...useStore(photos.store, ({ shown }) => (id ? shown[id] : undefined)),
     isCameraRefused: useStore(photos.store, state => state.isCameraRefused),
     take: source => photos.take(source),
-    upload: (photo, purpose) => photos.upload(photo, purpose),
-    discard: photo => photos.discard(photo),
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useChannel } from '../contexts/ServicesContext';
 
-export interface PrivateImage {
+interface PrivateImage {
   uri: string;
   headers: Record<string, string>;
 }

@@ -7,7 +7,7 @@ import type { LoadState } from '../stores/loadState';
 import { latestFirst } from '../stores/threadStore';
 import { useIsOffline } from './useConnection';
 
-export interface ThreadList {
+interface ThreadList {
   threads: Thread[];
   load: LoadState;
   reload: () => void;

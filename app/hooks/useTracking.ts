@@ -8,7 +8,7 @@ import { useWorkspace } from '../contexts/ServicesContext';
 import { useBusiness } from './useBusiness';
 import { useNow } from './useServerTime';
 
-export interface Tracking {
+interface Tracking {
   location: RiderLocation | null;
   isStale: boolean;
   ageMs: number | null;

@@ -1,4 +1,6 @@
-export interface KeyValueStorage {
+import { log } from '../utils/log';
+
+interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
@@ -18,8 +20,14 @@ export class LocalRepository {
     return new LocalRepository(this.storage, `${this.prefix}${name}/`);
   }
 
+  /** A damaged value counts as none, so that it is fetched again and replaced. */
   async read<Value>(key: string): Promise<Value | null> {
-    return JSON.parse((await this.storage.getItem(this.prefix + key)) ?? 'null') as Value | null;
+    try {
+      return JSON.parse((await this.storage.getItem(this.prefix + key)) ?? 'null') as Value | null;
+    } catch {
+      log.warn(`${key} could not be read from the device`);
+      return null;
+    }
   }
 
   /** Every value whose key starts with `keyPrefix`. With one key for each record, two browser tabs never undo each other's writes. */

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { LoadState } from '../stores/loadState';
 import { log } from '../utils/log';
 import type { LocalRepository } from './LocalRepository';
 
@@ -8,14 +9,20 @@ const WRITE_DELAY_MS = 200;
  * Keeps a copy of server data on the device, written a moment after each burst of changes.
  * What the user typed cannot be fetched again: write that at once instead.
  */
-export function mirror<State>(store: StoreApi<State>, cache: LocalRepository, key: string, copyOf: (state: State) => unknown): void {
+export function mirror<State extends { load: LoadState }>(
+  store: StoreApi<State>,
+  cache: LocalRepository,
+  key: string,
+  copyOf: (state: State) => unknown
+): void {
   let isDue = false;
   store.subscribe(() => {
     if (isDue) return;
     isDue = true;
     setTimeout(() => {
       isDue = false;
-      cache.write(key, copyOf(store.getState())).catch(log.warn);
+      const state = store.getState();
+      if (state.load === 'fresh' || state.load === 'cached') cache.write(key, copyOf(state)).catch(log.warn);
     }, WRITE_DELAY_MS);
   });
 }

@@ -7,6 +7,7 @@ import { Channel, type ChannelParts } from './live/Channel';
 import { NewOrderAlarm } from './orders/NewOrderAlarm';
 import { OrderBoardService } from './orders/OrderBoardService';
 import { OrderService } from './orders/OrderService';
+import { ReleaseAlerts } from './orders/ReleaseAlerts';
 import { createShopServices, type ShopServices } from './shop/createShopServices';
 
 /** The services and data of one membership. Switching makes a new one, so nothing of one shop can show in another. */
@@ -29,13 +30,13 @@ export function createWorkspace(device: Device, token: string, membership: Works
   // The role may have changed while the socket was down.
   parts.live.on('resync', () => void session.recheck());
 
-  const business = new BusinessService(parts);
+  const business = new BusinessService(parts, session);
   const orders = new OrderService(parts);
   const board = new OrderBoardService(parts, orders);
   const chat = createChatServices(parts, membership);
   const delivery = createDeliveryServices(parts, membership, orders, business);
   const shop = createShopServices(parts, membership, session, delivery.photos);
-  const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders)];
+  const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
 
   const run = (): (() => void) => channel.run([business, orders, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);
   return { ...parts, membership, business, orders, board, chat, delivery, shop, run };

@@ -8,7 +8,8 @@ export const NO_MESSAGES: MessageLog = [];
 
 /** Of two copies of a message, the one that is read is the later. */
 export function laterCopy(held: Message | undefined, incoming: Message): Message {
-  if (!held) return incoming;
+  // A server restored from a backup hands out a `seq` again.
+  if (held?.id !== incoming.id) return incoming;
   const read_at = incoming.read_at ?? held.read_at;
   return read_at === held.read_at && incoming.sender_name === held.sender_name ? held : { ...incoming, read_at };
 }

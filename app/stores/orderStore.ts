@@ -25,6 +25,9 @@ export interface OrderBook {
 export const createOrderStore = (): StoreApi<OrderBook> =>
   createStore<OrderBook>(() => ({ orders: {}, histories: {}, load: 'loading', nextFinished: null, search: null }));
 
+// An unchanged order keeps its identity, so that its card is not drawn again.
+const isAlike = (a: Order, b: Order | undefined): boolean => JSON.stringify(a) === JSON.stringify(b);
+
 /** The one merge, for HTTP answers and socket events alike: an order gives way only to a higher `version`. */
 export function withOrders(held: OrdersById, incoming: readonly Order[]): OrdersById {
   const newer = incoming.filter(order => order.version > (held[order.id]?.version ?? -1));
@@ -34,12 +37,33 @@ export function withOrders(held: OrdersById, incoming: readonly Order[]): Orders
   return merged;
 }
 
-export function withHistory(book: OrderBook, { assignments, ...order }: OrderWithHistory): Partial<OrderBook> {
-  const isStale = order.version < (book.histories[order.id]?.version ?? -1);
+/**
+ * The same for an answer, given what was held `before` asking. Where nothing has come in since, the answer is right even with
+ * a lower `version`: the server was restored from a backup.
+ */
+export function withAnswer(held: OrdersById, before: OrdersById, fetched: readonly Order[]): OrdersById {
+  const corrections = fetched.filter(order => held[order.id] === before[order.id] && !isAlike(order, held[order.id]));
+  return withOrders(
+    corrections.length > 0 ? { ...held, ...Object.fromEntries(corrections.map(order => [order.id, order])) } : held,
+    fetched
+  );
+}
+
+export function withHistory(book: OrderBook, before: OrderBook, { assignments, ...order }: OrderWithHistory): Partial<OrderBook> {
+  const { id, version } = order;
+  const held = book.histories[id];
+  const isOvertaken = held && held !== before.histories[id] && version < held.version;
   return {
-    orders: withOrders(book.orders, [order]),
-    histories: isStale ? book.histories : { ...book.histories, [order.id]: { version: order.version, assignments } },
+    orders: withAnswer(book.orders, before.orders, [order]),
+    histories: isOvertaken ? book.histories : { ...book.histories, [id]: { version, assignments } },
   };
+}
+
+/** Only the orders that are `isWanted`, and their histories. */
+export function withOnly({ orders, histories }: OrderBook, isWanted: (id: string) => boolean): Pick<OrderBook, 'orders' | 'histories'> {
+  const wantedOf = <Value>(byId: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(byId).filter(([id]) => isWanted(id)));
+  return { orders: wantedOf(orders), histories: wantedOf(histories) };
 }
 
 /** The order's assignments, oldest first. The latest is taken from the order, which may be ahead of its fetched history. */

@@ -13,7 +13,7 @@ export interface Outgoing {
   failure: FailureCode | null;
 }
 
-export interface Outbox {
+interface Outbox {
   /** Oldest first. */
   outgoing: readonly Outgoing[];
   /** By thread. */

@@ -6,7 +6,7 @@ export interface ShownPhoto {
   progress?: number;
 }
 
-export interface PhotoState {
+interface PhotoState {
   shown: Record<string, ShownPhoto>;
   isCameraRefused: boolean;
 }

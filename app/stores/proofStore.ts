@@ -17,7 +17,7 @@ export interface PendingProof extends KeptProof {
   failure?: string;
 }
 
-export interface ProofState {
+interface ProofState {
   /** By assignment. */
   proofs: Record<string, PendingProof>;
 }

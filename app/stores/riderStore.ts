@@ -22,11 +22,14 @@ export const createRiderStore = (): StoreApi<RiderState> =>
 const progressOf = ({ picked_up_at, delivered_at, released_at, proof_photo_url }: Assignment): number =>
   [picked_up_at, delivered_at, released_at, proof_photo_url].filter(Boolean).length;
 
-/** The one merge, for HTTP answers and socket events alike: neither an assignment nor its order ever moves back. */
-export function withJobs(held: Jobs, incoming: readonly Job[]): Jobs {
+/**
+ * The one merge, for HTTP answers and socket events alike: neither an assignment nor its order moves back. Only a job that is
+ * still as it was `before` the asking takes any answer, since the server may have been restored from a backup.
+ */
+export function withJobs(held: Jobs, incoming: readonly Job[], before: Jobs = {}): Jobs {
   const merged = { ...held };
   for (const job of incoming) {
-    const known = merged[job.id] ?? job;
+    const known = (merged[job.id] !== before[job.id] && merged[job.id]) || job;
     merged[job.id] = {
       ...(progressOf(known) > progressOf(job) ? known : job),
       order: known.order.version > job.order.version ? known.order : job.order,

@@ -8,7 +8,7 @@ export interface Session extends Account {
   membershipId: string | null;
 }
 
-export interface SessionState {
+interface SessionState {
   isRestoring: boolean;
   session: Session | null;
   config: AppConfig | null;

@@ -53,6 +53,9 @@ export const isBehind = (fetched: Thread, held: Thread): boolean =>
   fetched.peer_read_seq < held.peer_read_seq ||
   (fetched.read_only_at === null && held.read_only_at !== null);
 
+export const contradicts = (fetched: Thread, held: Thread): boolean =>
+  fetched.last_seq < held.last_seq || (fetched.last_seq === held.last_seq && fetched.last_message?.id !== held.last_message?.id);
+
 export function latestFirst(a: Thread, b: Thread): number {
   // A thread is listed without a message only when its first one has just failed.
   const [timeOfA, timeOfB] = [a.last_message?.sent_at ?? '~', b.last_message?.sent_at ?? '~'];

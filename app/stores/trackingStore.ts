@@ -1,8 +1,8 @@
 import type { RiderLocation } from '@merchant-delivery/domain/riders';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface TrackingState {
-  /** The last fix for each order that is being watched. */
+interface TrackingState {
+  /** The last fix for each order that was followed. */
   locations: Record<string, RiderLocation>;
 }
 

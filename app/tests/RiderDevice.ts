@@ -1,14 +1,11 @@
 // The app's delivery services on the real server, with a camera and a photo shelf in memory.
 import sharp from 'sharp';
-import { WebSocket } from 'ws';
-import { createStore } from 'zustand/vanilla';
 import { ProofService } from '../services/delivery/ProofService';
 import { RiderAlarm } from '../services/delivery/RiderAlarm';
 import { RiderService } from '../services/delivery/RiderService';
-import { Channel } from '../services/live/Channel';
-import { ServerClock } from '../services/live/ServerClock';
 import { PhotoService } from '../services/photos/PhotoService';
-import { cacheOn } from './cacheOn';
+import { Disk } from './Disk';
+import { TestDevice } from './TestDevice';
 
 export const fileOf = buffer => ({
   name: 'door.jpg',
@@ -38,43 +35,21 @@ async function decode(file) {
   return { ...(await picture.metadata()), encode, release() {} };
 }
 
-export class RiderDevice {
-  disk = new Map();
-  shelf = new Map();
-  alerts = { ring: jest.fn(), chime: jest.fn(), dismiss: jest.fn(), silence: jest.fn() };
+export class RiderDevice extends TestDevice {
+  shelf = new Disk();
   picker = { mayUseCamera: jest.fn(async () => true), pick: jest.fn(doorPhoto), recover: jest.fn(async () => null) };
 
-  constructor(caller) {
-    this.caller = caller;
-  }
-
-  /** Resolves once the server has answered. */
-  async start() {
-    const { disk, shelf, caller, alerts, picker } = this;
-    const host = {
-      serverUrl: caller.url,
-      openSocket: (url, token) => new WebSocket(url, ['bearer', token]),
-      onNetworkChange: () => () => {},
-      foreground: createStore(() => ({ isInFront: true })),
-      clock: new ServerClock(),
-      alerts,
-    };
-    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, cacheOn(disk), () => {});
-    this.api = channel.parts.api;
-    this.rider = new RiderService(channel.parts);
-    this.photos = new PhotoService(this.api, {
+  createServices(parts) {
+    const { shelf, picker } = this;
+    this.rider = new RiderService(parts);
+    this.store = this.rider.store;
+    this.photos = new PhotoService(parts.api, {
       picker,
       decode,
-      shelf: { put: async (id, file) => shelf.set(id, file), get: async id => shelf.get(id), remove: async id => shelf.delete(id) },
+      shelf: { put: async (id, file) => shelf.put(id, file), get: async id => shelf.get(id), remove: async id => shelf.delete(id) },
     });
-    this.proofs = new ProofService(channel.parts, this.rider, this.photos);
-    this.stop = channel.run([this.rider, this.proofs, new RiderAlarm(alerts, this.rider)]);
-    await new Promise(resolve => this.rider.store.subscribe(({ load }) => load === 'fresh' && resolve()));
-    return this;
-  }
-
-  get state() {
-    return this.rider.store.getState();
+    this.proofs = new ProofService(parts, this.rider, this.photos);
+    return [this.photos, this.rider, this.proofs, new RiderAlarm(parts.alerts, this.rider)];
   }
 
   jobOf({ assignment }) {

@@ -21,6 +21,9 @@ export class WordedFailure extends Error {}
 export const failedWith = (error: unknown, ...codes: FailureCode[]): error is CallFailure =>
   error instanceof CallFailure && codes.includes(error.code);
 
+/** Whether the same call may succeed in a while. */
+export const mayWorkLater = (error: unknown): boolean => failedWith(error, 'no_answer', 'unavailable', 'internal', 'rate_limited');
+
 export function failureText(error: unknown): string {
   if (error instanceof CallFailure) return t(`errors.${error.code}`);
   if (error instanceof WordedFailure) return error.message;

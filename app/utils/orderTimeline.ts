@@ -6,7 +6,7 @@ import { confirmerText, memberNameOf, releaseReasonText } from './deliveryWords'
 import { orderStanding } from './orderStanding';
 import type { Tone } from './theme';
 
-export interface Milestone {
+interface Milestone {
   at: string;
   title: string;
   detail?: string;

@@ -1,5 +1,5 @@
 /** A moment as this device's calendar and clock show it: `2027-01-31` and `18:00`. */
-export interface WallClock {
+interface WallClock {
   date: string;
   time: string;
 }

@@ -1,6 +1,7 @@
 import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { LiveService } from '../live/Channel';
+import type { SessionService } from '../session/SessionService';
 import { Replica, type ReplicaParts } from '../shop/Replica';
 
 type WeeklyHours = { items: OpeningWindow[] };
@@ -10,7 +11,10 @@ export class BusinessService implements LiveService {
   readonly hours: Replica<WeeklyHours>;
   readonly checklist: Replica<Checklist>;
 
-  constructor(private readonly parts: ReplicaParts) {
+  constructor(
+    private readonly parts: ReplicaParts,
+    private readonly session: Pick<SessionService, 'recheck'>
+  ) {
     const { api } = parts;
     this.profile = new Replica(parts, { key: 'business', fetch: () => api.get('/business'), isKeptFresh: true });
     this.hours = new Replica(parts, { key: 'hours', fetch: () => api.get('/hours') });
@@ -24,6 +28,8 @@ export class BusinessService implements LiveService {
   async change(change: BusinessChange): Promise<void> {
     const business = await this.parts.api.patch<Business>('/business', change);
     this.profile.update(() => business);
+    // A membership carries its business's name.
+    if (change.name !== undefined) await this.session.recheck();
   }
 
   async setHours(hours: WeeklyHours): Promise<void> {

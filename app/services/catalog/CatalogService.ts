@@ -1,7 +1,8 @@
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
-import { CallFailure, failedWith, failureText, tolerate } from '../../utils/failure';
+import { CallFailure, failedWith, failureText, mayWorkLater, tolerate } from '../../utils/failure';
+import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { KeptPhoto } from '../photos/photoParts';
 import type { PhotoService } from '../photos/PhotoService';
@@ -9,8 +10,6 @@ import { RecordList, withRecord } from '../shop/RecordList';
 import { mergeDrafts, type CatalogDraft } from './catalogDrafts';
 
 const DRAFT_KEY = 'catalog-drafts/';
-
-const mayWorkLater = (error: unknown): boolean => failedWith(error, 'no_answer', 'unavailable', 'internal', 'rate_limited');
 
 /**
  * Products and categories. Every edit is first a draft on the device, which ends when the server confirms it.
@@ -37,15 +36,18 @@ export class CatalogService implements LiveService {
     live.on('resync', () => this.offerRetry());
   }
 
-  /** Resolves once the edit is on the server or kept as a draft. One that the server refuses rejects, and leaves no trace. */
+  /** Resolves once the edit is on the server or kept as a draft. One that is neither rejects, and leaves no trace. */
   save(edit: CatalogDraft): Promise<void> {
     return this.inTurn(edit.id, async earlier => {
       const draft = mergeDrafts(earlier, edit);
-      await this.write(draft);
+      const isKept = await this.write(draft).then(
+        () => true,
+        () => false
+      );
       try {
         await this.send(draft);
       } catch (error) {
-        if (!mayWorkLater(error)) {
+        if (!isKept || !mayWorkLater(error)) {
           await this.restore(draft.id, earlier);
           throw error;
         }
@@ -137,7 +139,7 @@ export class CatalogService implements LiveService {
   private restore(id: string, earlier: CatalogDraft | undefined): Promise<void> {
     if (!earlier) return this.forget(id);
     this.show(earlier);
-    return this.write(earlier);
+    return this.write(earlier).catch(log.warn);
   }
 
   private async forget(id: string): Promise<void> {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { startTestServer } from '../../../server/test/harness';
 import { openShop } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
-import { LocalRepository } from '../../repositories/LocalRepository';
+import { Disk } from '../../tests/Disk';
 import { CallFailure } from '../../utils/failure';
 import { ToastService } from '../alerts/ToastService';
 import { ApiClient } from '../api/ApiClient';
@@ -18,20 +18,14 @@ beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR
 afterAll(() => server.close());
 beforeEach(async () => {
   shop = await openShop(server);
-  disk = new Map();
+  disk = new Disk();
   deliver = answer => answer;
   live = { store: createStore(() => ({ status: 'online' })), on: () => {} };
   photos = { discard: jest.fn(async () => {}) };
   const api = new ApiClient(server.url, { token: shop.owner.token });
   const request = api.request.bind(api);
   api.request = async config => deliver(await request(config), config.method);
-  const storage = {
-    getItem: async key => disk.get(key) ?? null,
-    setItem: async (key, value) => void disk.set(key, value),
-    getAllKeys: async () => [...disk.keys()],
-    multiRemove: async keys => keys.forEach(key => disk.delete(key)),
-  };
-  catalog = new CatalogService({ api, live, cache: new LocalRepository(storage, ''), toasts: new ToastService() }, photos);
+  catalog = new CatalogService({ api, live, cache: disk.open(), toasts: new ToastService() }, photos);
   await catalog.start();
   await catalog.products.refresh();
 });
@@ -80,6 +74,14 @@ test('a refused edit leaves the earlier draft as it was', async () => {
   await expect(edit('change', { name: '' })).rejects.toMatchObject({ code: 'invalid' });
   expect(drafts().map(draft => draft.fields)).toEqual([{ price: '1.80' }]);
   expect(JSON.parse(disk.get(`catalog-drafts/${shop.product.id}`)).fields).toEqual({ price: '1.80' });
+});
+
+test('on a full device an edit is sent, and one that cannot be is not passed off as a draft', async () => {
+  disk.isFull = true;
+  await edit('change', { price: '1.80' });
+  await offline(() => expect(edit('change', { price: '1.90' })).rejects.toMatchObject({ code: 'no_answer' }));
+  expect(await stored()).toMatchObject([{ price: '1.80' }]);
+  expect(drafts()).toEqual([]);
 });
 
 test('a draft whose category was deleted meanwhile is sent without one', async () => {

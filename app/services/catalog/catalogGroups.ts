@@ -1,5 +1,5 @@
-import type { Category } from '@merchant-delivery/domain/catalog';
-import type { EditedProduct } from './catalogDrafts';
+import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import { withDrafts, type CatalogDraft, type EditedProduct } from './catalogDrafts';
 
 export interface Catalog {
   /** In the shop's own order. */
@@ -7,10 +7,18 @@ export interface Catalog {
   products: EditedProduct[];
 }
 
-export interface CatalogGroup {
+interface CatalogGroup {
   /** `null` for the products that have none. */
   category: Category | null;
   products: EditedProduct[];
+}
+
+/** The catalog with this device's drafts laid over it. A product whose category has gone has none. */
+export function catalogOf(products: Product[], categories: Category[], drafts: readonly CatalogDraft[]): Catalog {
+  const sorted = [...withDrafts(categories, 'categories', drafts)].sort((a, b) => a.sort - b.sort);
+  const known = new Set<string | null>([null, ...sorted.map(({ id }) => id)]);
+  const placed = (product: EditedProduct): EditedProduct => (known.has(product.category_id) ? product : { ...product, category_id: null });
+  return { categories: sorted, products: withDrafts(products, 'products', drafts).map(placed) };
 }
 
 /** Text without its accents and letter case. Upper case also turns ß into SS. */

@@ -1,52 +1,45 @@
-import { SECOND_MS } from '@merchant-delivery/domain/time';
-import { failedWith, tolerate } from '../../utils/failure';
+import { mayWorkLater, tolerate } from '../../utils/failure';
+import type { LiveService } from '../live/Channel';
 import type { LiveSocket } from '../live/LiveSocket';
 
-const RETRY_AFTER_MS = 2 * SECOND_MS;
+type Errand = () => Promise<void>;
 
 /**
  * Background calls, one at a time for each name. One that is asked for while it runs goes again afterwards, as its answer
- * may predate the reason for asking. One that fails on a healthy socket is retried, as no reconnect will come to redo it.
+ * may predate the reason for asking. One that fails goes again at the next resync.
  */
-export class Errands {
-  private readonly waiting = new Map<string, () => Promise<void>>();
+export class Errands implements LiveService {
+  private readonly waiting = new Map<string, Errand>();
   private readonly running = new Set<string>();
-  private readonly retries = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly failed = new Map<string, Errand>();
 
-  constructor(private readonly live: Pick<LiveSocket, 'isOnline'>) {}
+  constructor(private readonly live: Pick<LiveSocket, 'on' | 'resyncSoon'>) {}
 
-  run(name: string, errand: () => Promise<void>): void {
+  async start(): Promise<void> {
+    this.live.on('resync', () => this.failed.forEach((errand, name) => this.run(name, errand)));
+  }
+
+  run(name: string, errand: Errand): void {
     this.waiting.set(name, errand);
     if (!this.running.has(name)) void this.work(name);
   }
 
-  stop(): void {
-    this.waiting.clear();
-    this.retries.forEach(timer => clearTimeout(timer));
-  }
-
   private async work(name: string): Promise<void> {
     this.running.add(name);
-    for (let errand = this.take(name); errand; errand = this.take(name)) await this.attempt(name, errand);
+    for (let errand = this.waiting.get(name); errand; errand = this.waiting.get(name)) await this.attempt(name, errand);
     this.running.delete(name);
   }
 
-  private take(name: string): (() => Promise<void>) | undefined {
-    const errand = this.waiting.get(name);
+  private async attempt(name: string, errand: Errand): Promise<void> {
     this.waiting.delete(name);
-    return errand;
-  }
-
-  private async attempt(name: string, errand: () => Promise<void>): Promise<void> {
-    clearTimeout(this.retries.get(name));
-    this.retries.delete(name);
+    this.failed.delete(name);
     try {
       await errand();
     } catch (error) {
       tolerate(error);
-      if (!this.live.isOnline || !failedWith(error, 'no_answer', 'unavailable', 'internal', 'rate_limited')) return;
-      const retry = (): void => this.run(name, errand);
-      this.retries.set(name, setTimeout(retry, RETRY_AFTER_MS));
+      if (!mayWorkLater(error)) return;
+      this.failed.set(name, errand);
+      this.live.resyncSoon();
     }
   }
 }

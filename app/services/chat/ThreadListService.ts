@@ -40,7 +40,7 @@ export class ThreadListService implements LiveService {
         load: 'cached',
       }));
     }
-    mirror(this.store, cache, 'threads', book => (book.load === 'fresh' || book.load === 'cached' ? this.worthCaching(book) : null));
+    mirror(this.store, cache, 'threads', book => this.worthCaching(book));
   }
 
   refresh(): void {

@@ -2,7 +2,15 @@ import type { ReadReceipt } from '@merchant-delivery/domain/events';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { readOnlyAt, type Message, type Side, type Thread } from '@merchant-delivery/domain/threads';
 import { NO_MESSAGES, withMessages, type MessageLog } from '../../stores/messageLog';
-import { afterMessage, afterReceipt, createThreadStore, isBehind, type Advance, type ThreadsById } from '../../stores/threadStore';
+import {
+  afterMessage,
+  afterReceipt,
+  contradicts,
+  createThreadStore,
+  isBehind,
+  type Advance,
+  type ThreadsById,
+} from '../../stores/threadStore';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { Errands } from './Errands';
 
@@ -23,10 +31,6 @@ export class ThreadService implements LiveService {
     live.on('message.new', message => this.receive(message.thread_id, [message]));
     live.on('message.read', receipt => this.receiveReceipt(receipt));
     live.on('order.updated', order => this.followOrder(order));
-  }
-
-  stop(): void {
-    this.errands.stop();
   }
 
   find(id: string): Thread | undefined {
@@ -119,8 +123,8 @@ export class ThreadService implements LiveService {
         overtaken.push(id);
         continue;
       }
-      // With no event in between, only a server restored from a backup answers with fewer messages. It is right.
-      if (held && thread.last_seq < held.last_seq) logs = { ...logs, [id]: NO_MESSAGES };
+      // With no event in between, only a server restored from a backup answers with fewer messages, or others. It is right.
+      if (held && contradicts(thread, held)) logs = { ...logs, [id]: NO_MESSAGES };
       threads[id] = thread;
     }
     this.store.setState({ threads, logs });

@@ -11,7 +11,7 @@ beforeEach(async () => {
   shop = await openShop(server);
   order = await placeOrder(shop);
   threadId = order.thread_id;
-  device = await new ChatDevice(shop.owner, 'owner').start().ready();
+  device = await new ChatDevice(shop.owner).start().ready();
 });
 afterEach(() => device.stop());
 
@@ -24,7 +24,7 @@ describe('reading', () => {
   test('goes no further than what was seen', async () => {
     await customerSays(5);
     (await device.open(threadId)).see(2);
-    await eventually(() => device.book.threads[threadId].unread === 3);
+    await eventually(() => device.state.threads[threadId].unread === 3);
     expect(await storedThread()).toMatchObject({ read_seq: 2, unread: 3 });
   });
 
@@ -85,9 +85,9 @@ test('the count takes in unread threads that are older than the first page of th
   const later = await Promise.all(range(1, 55).map(() => placeOrder(shop)));
   await Promise.all(later.map(({ thread_id }) => say(shop.staff, thread_id, 'Thank you')));
   await device.start().ready();
-  expect(unreadTally(device.book.threads)).toEqual({ total: 2, byOrder: new Map([[order.id, 2]]) });
+  expect(unreadTally(device.state.threads)).toEqual({ total: 2, byOrder: new Map([[order.id, 2]]) });
   device.chat.list.loadMore();
-  await eventually(() => Object.keys(device.book.threads).length === 56);
+  await eventually(() => Object.keys(device.state.threads).length === 56);
 });
 
 describe('a message whose ack is lost', () => {

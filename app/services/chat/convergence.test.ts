@@ -55,10 +55,10 @@ const stepsFrom = names =>
 
 async function expectFreshFetch({ device, shop, readers }) {
   const listed = await shop.owner.all('/threads');
-  const held = Object.values(device.book.threads).filter(thread => thread.last_seq > 0);
+  const held = Object.values(device.state.threads).filter(thread => thread.last_seq > 0);
   const byId = threads => asJson(Object.fromEntries(threads.map(thread => [thread.id, thread])));
   expect(byId(held)).toEqual(byId(listed));
-  expect(unreadTally(device.book.threads).total).toBe((await shop.owner.get('/threads/unread')).unread);
+  expect(unreadTally(device.state.threads).total).toBe((await shop.owner.get('/threads/unread')).unread);
 
   for (const id of Object.keys(readers)) {
     const stored = await shop.owner.all(`/threads/${id}/messages?after=0`);
@@ -83,7 +83,7 @@ async function play(steps, { afterAwaitedStep, atEnd }) {
   ];
   // The device starts with only the last of these.
   for (const { id, guest } of [...threads, ...threads, ...threads]) await say(guest, id, 'From before');
-  const world = { ...delivery, shop, device: await new ChatDevice(shop.owner, 'owner').start().ready(), readers: {} };
+  const world = { ...delivery, shop, device: await new ChatDevice(shop.owner).start().ready(), readers: {} };
   try {
     const racing = [];
     for (const { name, thread, seq, isAwaited } of steps) {

@@ -31,6 +31,6 @@ export function createChatServices(parts: ChannelParts, { id, role }: { id: stri
     list,
     reading,
     outbox,
-    running: [threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],
+    running: [errands, threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],
   };
 }

@@ -27,8 +27,11 @@ export class TrackedOrderService implements LiveService {
   }
 
   async load(): Promise<void> {
+    const before = this.latest;
     try {
       const order = await this.parts.api.get<TrackedOrder>('/customer/order');
+      // With no event in between, the answer is right whatever its `version`: the server may have been restored from a backup.
+      if (this.latest === before) this.latest = null;
       this.store.setState({ order: { ...order, ...this.newest(order) }, problem: null });
     } catch (error) {
       tolerate(error);

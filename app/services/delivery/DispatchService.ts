@@ -8,8 +8,6 @@ import type { OrderService } from '../orders/OrderService';
 
 /** The shop's hand on its riders. Closing an order is `OrderService`'s. */
 export class DispatchService {
-  private readonly writing = new Set<string>();
-
   constructor(
     private readonly api: ChannelParts['api'],
     private readonly orders: OrderService
@@ -38,25 +36,19 @@ export class DispatchService {
     return this.write(orderId, call, latest => latest.status === 'delivered');
   }
 
-  /** Whether a change to the order may be this device's own. */
-  isWriting(orderId: string): boolean {
-    return this.writing.has(orderId) || this.orders.isWriting(orderId);
-  }
-
   private async write(orderId: string, call: Promise<unknown>, isShownBy: (latest: Assignment) => boolean): Promise<void> {
     const isShown = (): boolean => {
       const latest = this.orders.store.getState().orders[orderId]?.assignment;
       return latest ? isShownBy(latest) : false;
     };
-    this.writing.add(orderId);
     try {
-      await this.orders.reloadingOnFailure(orderId, call);
-      // The answer holds no order, and its event may be late.
-      if (!isShown()) await this.orders.load(orderId).catch(tolerate);
+      await this.orders.write(orderId, async () => {
+        await call;
+        // The answer holds no order, and its event may be late.
+        if (!isShown()) await this.orders.load(orderId).catch(tolerate);
+      });
     } catch (error) {
       if (!failedWith(error, 'no_answer') || !isShown()) throw error;
-    } finally {
-      this.writing.delete(orderId);
     }
   }
 }

@@ -1,15 +1,17 @@
 import { createProofStore, type KeptProof, type PendingProof } from '../../stores/proofStore';
 import type { Job } from '../../stores/riderStore';
 import { failedWith, failureText, tolerate } from '../../utils/failure';
+import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { PhotoSource } from '../photos/photoParts';
 import type { PhotoService } from '../photos/PhotoService';
 import type { RiderService } from './RiderService';
 
-type Errand = Omit<KeptProof, 'photo' | 'url'>;
+/** The assignment that the camera was opened for. */
+type PhotoRequest = Omit<KeptProof, 'photo' | 'url'>;
 
 const PROOFS = 'proofs/';
-const ERRAND = 'camera-errand';
+const REQUEST = 'photo-request';
 
 /** The server removes an upload that stays unattached. */
 const isUploadGone = (error: unknown): boolean => failedWith(error, 'invalid', 'not_found');
@@ -34,8 +36,8 @@ export class ProofService implements LiveService {
     this.unsubscribe = this.rider.store.subscribe(() => this.pending.forEach(proof => this.advance(proof.assignmentId)));
     // A photo may have outlived its day's list.
     live.on('resync', () => this.pending.forEach(proof => void this.rider.lookUp(proof.orderId).catch(tolerate)));
-    const errand = await cache.read<Errand>(ERRAND);
-    if (errand) this.runErrand(errand, () => this.photos.recover()).catch(error => toasts.show(failureText(error)));
+    const request = await cache.read<PhotoRequest>(REQUEST);
+    if (request) this.fulfil(request, () => this.photos.recover()).catch(error => toasts.show(failureText(error)));
   }
 
   stop(): void {
@@ -52,12 +54,12 @@ export class ProofService implements LiveService {
     if (this.proofOf(job.id)?.stage === 'unsent') void this.send(job.id);
   }
 
-  /** Resolves once the photo is safe on the device. It replaces an earlier one, and starts to upload. */
+  /** Resolves once the photo is kept. It replaces an earlier one, and starts to upload. */
   async take(job: Job, source: PhotoSource): Promise<void> {
-    const errand = { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number };
+    const request = { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number };
     // Android may kill the app while the camera is open.
-    await this.parts.cache.write(ERRAND, errand);
-    await this.runErrand(errand, () => this.photos.take(source));
+    await this.parts.cache.write(REQUEST, request).catch(log.warn);
+    await this.fulfil(request, () => this.photos.take(source));
   }
 
   /** Never rejects: a failure is kept with the photo. */
@@ -80,7 +82,7 @@ export class ProofService implements LiveService {
     } catch (error) {
       if (!isHeld()) return;
       const failure = failedWith(error, 'no_answer') ? undefined : failureText(error);
-      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', failure }).catch(tolerate);
+      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', failure });
     }
   }
 
@@ -104,12 +106,12 @@ export class ProofService implements LiveService {
     return this.rider.store.getState().jobs[assignmentId];
   }
 
-  private async runErrand(errand: Errand, fetchPhoto: PhotoService['recover']): Promise<void> {
-    const photo = await fetchPhoto().finally(() => this.parts.cache.remove(ERRAND));
+  private async fulfil(request: PhotoRequest, fetchPhoto: PhotoService['recover']): Promise<void> {
+    const photo = await fetchPhoto().finally(() => this.parts.cache.remove(REQUEST));
     if (!photo) return;
-    const replaced = this.proofOf(errand.assignmentId);
-    const saving = this.save({ ...errand, photo, url: null, stage: 'unsent' });
-    void this.send(errand.assignmentId);
+    const replaced = this.proofOf(request.assignmentId);
+    const saving = this.save({ ...request, photo, url: null, stage: 'unsent' });
+    void this.send(request.assignmentId);
     await saving;
     if (replaced) await this.photos.discard(replaced.photo);
   }
@@ -122,10 +124,11 @@ export class ProofService implements LiveService {
     else if (job.status === 'delivered' && proof.stage === 'uploaded') void this.send(assignmentId);
   }
 
+  /** On a full device the photo is still sent, though it would not outlast a restart. */
   private save(proof: PendingProof): Promise<void> {
     const { stage: _stage, failure: _failure, ...kept } = proof;
     this.show(proof);
-    return this.parts.cache.write(PROOFS + proof.assignmentId, kept);
+    return this.parts.cache.write(PROOFS + proof.assignmentId, kept).catch(log.warn);
   }
 
   private show(proof: PendingProof): void {

@@ -5,12 +5,17 @@ import type { RiderStatus } from '@merchant-delivery/domain/riders';
 import { t } from 'i18next';
 import { mirror } from '../../repositories/mirror';
 import { afterFailedLoad } from '../../stores/loadState';
-import { createRiderStore, jobsOf, withJobs, type Job, type RiderState } from '../../stores/riderStore';
+import { createRiderStore, jobsOf, withJobs, type Job, type Jobs, type RiderState } from '../../stores/riderStore';
 import { CallFailure, failedWith, tolerate, WordedFailure } from '../../utils/failure';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 const shows = (assignment: Assignment, step: AssignmentStep): boolean =>
   step.status ? isStepDone(assignment, step.status) : assignment.proof_photo_url === step.proof_photo_url;
+
+/** A server restored from a backup may never have heard of the order. */
+function unlessGone(error: unknown): void {
+  if (!failedWith(error, 'not_found')) throw error;
+}
 
 /** A rider's availability, open assignment and day. */
 export class RiderService implements LiveService {
@@ -23,12 +28,12 @@ export class RiderService implements LiveService {
 
   async start(): Promise<void> {
     const { live, cache } = this.parts;
-    const cached = await cache.read<RiderState>('rider');
-    if (cached) this.store.setState({ ...cached, load: 'cached' });
-    mirror(this.store, cache, 'rider', state => (state.load === 'fresh' || state.load === 'cached' ? state : null));
     live.on('assignment.created', job => this.merge([job]));
     live.on('order.updated', order => this.merge(jobsOf(order)));
     live.on('resync', () => void this.refresh());
+    mirror(this.store, cache, 'rider', state => state);
+    const cached = await cache.read<RiderState>('rider');
+    if (cached) this.store.setState({ ...cached, load: 'cached' });
   }
 
   async refresh(): Promise<void> {
@@ -39,8 +44,9 @@ export class RiderService implements LiveService {
       const [status, listed] = await Promise.all([api.get<RiderStatus>('/rider/status'), api.getAll<Job>('/assignments')]);
       const isListed = (id: string): boolean => listed.some(job => job.id === id);
       // The list holds today's only, and the rider is owed the end of a job that was open when the app last ran.
-      await Promise.all(Object.values(before).map(job => isOpenAssignment(job) && !isListed(job.id) && this.lookUp(job.order_id)));
-      this.merge(listed);
+      const unlisted = Object.values(before).filter(job => isOpenAssignment(job) && !isListed(job.id));
+      await Promise.all(unlisted.map(job => this.lookUp(job.order_id).catch(unlessGone)));
+      this.merge(listed, before);
       this.store.setState(({ jobs, takenAwayId, isAvailable }) => ({
         jobs: Object.fromEntries(Object.entries(jobs).filter(([id, job]) => isListed(id) || job !== before[id] || id === takenAwayId)),
         isAvailable: changesBefore === this.availabilityChanges ? status.available : isAvailable,
@@ -95,11 +101,11 @@ export class RiderService implements LiveService {
     return this.store.getState().jobs[job.id] ?? job;
   }
 
-  private merge(incoming: readonly Job[]): void {
+  private merge(incoming: readonly Job[], before?: Jobs): void {
     this.store.setState(({ jobs, takenAwayId }) => {
       const takenAway = incoming.find(({ id, status }) => status === 'released' && isOpenAssignment(jobs[id]) && !this.givenBack.has(id));
       const isWorkingAgain = incoming.some(({ id, status }) => status === 'picked_up' && jobs[id]?.status === 'assigned');
-      return { jobs: withJobs(jobs, incoming), takenAwayId: takenAway?.id ?? (isWorkingAgain ? null : takenAwayId) };
+      return { jobs: withJobs(jobs, incoming, before), takenAwayId: takenAway?.id ?? (isWorkingAgain ? null : takenAwayId) };
     });
   }
 }

@@ -59,6 +59,6 @@ export function createDeliveryServices(
     proofs,
     location,
     alarm,
-    running: isRider ? [rider, proofs, location, alarm] : [],
+    running: isRider ? [photos, rider, proofs, location, alarm] : [photos],
   };
 }

@@ -13,7 +13,7 @@ beforeEach(async () => {
   server = await startTestServer();
   shop = await openShop(server);
   delivery = await orderAt(shop, 'picked_up');
-  device = await new RiderDevice(shop.rider).start();
+  device = await new RiderDevice(shop.rider).start().ready();
   await eventually(() => device.disk.has('rider'));
 });
 afterEach(async () => {
@@ -30,7 +30,7 @@ const leavesNothingBehind = () => eventually(() => device.shelf.size === 0 && [.
 async function restartAfter(meanwhile) {
   device.stop();
   await meanwhile();
-  await device.start();
+  await device.start().ready();
 }
 
 async function deliverWithUnsentPhoto() {
@@ -105,6 +105,20 @@ describe('a proof photo', () => {
     expect(device.proofOf(delivery)).toMatchObject({ stage: 'unsent', failure: 'errors.proof_closed' });
     await device.proofs.discard(delivery.assignment.id);
     await leavesNothingBehind();
+  });
+
+  test('is sent from a device that is full', async () => {
+    device.disk.isFull = device.shelf.isFull = true;
+    await take();
+    await reach('uploaded');
+    await deliver();
+    expect((await stored()).proof_photo_url).not.toBeNull();
+  });
+
+  test('that is still in the camera at sign-out is not kept', async () => {
+    device.picker.pick.mockImplementation(() => (device.stop(), doorPhoto()));
+    await take();
+    expect(device.shelf.size).toBe(0);
   });
 
   test('goes with an assignment that is released', async () => {

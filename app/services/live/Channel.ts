@@ -1,5 +1,5 @@
 import type { LocalRepository } from '../../repositories/LocalRepository';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, mayWorkLater, tolerate } from '../../utils/failure';
 import type { AlertService } from '../alerts/AlertService';
 import type { ToastService } from '../alerts/ToastService';
 import { ApiClient, type Credentials } from '../api/ApiClient';
@@ -9,7 +9,7 @@ import type { ServerClock } from './ServerClock';
 
 /** A service that lives as long as its channel. `start` restores its cache and subscribes; the socket opens after that. */
 export interface LiveService {
-  start(): Promise<void>;
+  start?(): Promise<void>;
   /** Socket listeners end by themselves; this is for timers and other subscriptions. */
   stop?(): void;
 }
@@ -48,7 +48,7 @@ export class Channel {
     live.on('refused', onRefused);
     const api = new ApiClient(serverUrl, credentials, (failure, isRead) => {
       if (failedWith(failure, 'unauthenticated', 'forbidden')) onRefused();
-      if (isRead && failedWith(failure, 'no_answer', 'unavailable')) live.resyncSoon();
+      if (isRead && mayWorkLater(failure)) live.resyncSoon();
     });
     this.parts = { api, live, cache, foreground, clock, alerts, toasts };
   }
@@ -57,7 +57,7 @@ export class Channel {
   run(services: readonly LiveService[]): () => void {
     const { live, cache, foreground, alerts } = this.parts;
     let isEnded = false;
-    const starting = Promise.all(services.map(service => service.start().catch(tolerate)));
+    const starting = Promise.all(services.map(service => service.start?.().catch(tolerate)));
     void starting.then(() => isEnded || live.start());
     const unsubscribes = [
       foreground.subscribe(({ isInFront }) => isInFront && live.wake()),

@@ -6,7 +6,7 @@ import {
   type ServerEvents,
   type ServerFrame,
 } from '@merchant-delivery/domain/events';
-import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { HOUR_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import { EventEmitter } from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
 import { CallFailure } from '../../utils/failure';
@@ -16,11 +16,13 @@ import type { ServerClock } from './ServerClock';
 const PING_EVERY_MS = 15 * SECOND_MS;
 const ANSWER_WITHIN_MS = 10 * SECOND_MS;
 const RESYNC_AFTER_MS = 3 * SECOND_MS;
+/** A refetch also drops what is old, which at a counter that never loses its line would pile up for weeks. */
+const RESYNC_EVERY_MS = HOUR_MS;
 const FIRST_RETRY_MS = SECOND_MS / 2;
 const LONGEST_RETRY_MS = 8 * SECOND_MS;
 
 /** `connecting` is the first try only, which is no reason yet for an offline banner. */
-export type LiveStatus = 'connecting' | 'online' | 'offline';
+type LiveStatus = 'connecting' | 'online' | 'offline';
 
 interface LiveEvents extends ServerEvents {
   /** Events reach this socket from now on, and earlier ones may have been missed: refetch. */
@@ -44,6 +46,7 @@ export class LiveSocket {
   /** The one thing that is due next: a retry, a ping, or giving up on an answer. */
   private timer?: ReturnType<typeof setTimeout>;
   private resyncTimer?: ReturnType<typeof setTimeout>;
+  private resyncedAt = 0;
   private lastRef = 0;
   private retries = 0;
   private isStopped = true;
@@ -80,7 +83,7 @@ export class LiveSocket {
       const ref = String(++this.lastRef);
       const timer = setTimeout(() => this.settle(ref)?.reject(new CallFailure('no_answer')), ANSWER_WITHIN_MS);
       this.pending.set(ref, { resolve, reject, timer });
-      this.socket?.send(JSON.stringify({ type, data, ref }));
+      this.send({ type, data, ref });
     });
   }
 
@@ -88,7 +91,7 @@ export class LiveSocket {
   wake(): void {
     if (this.isOnline) {
       this.ping();
-      this.events.emit('resync');
+      this.resync();
     } else if (!this.socket && !this.isStopped) {
       this.connect();
     }
@@ -96,8 +99,7 @@ export class LiveSocket {
 
   /** For a fetch that failed while the socket stayed up, so that no reconnect will come to repeat it. */
   resyncSoon(): void {
-    clearTimeout(this.resyncTimer);
-    if (this.isOnline) this.resyncTimer = setTimeout(() => this.events.emit('resync'), RESYNC_AFTER_MS);
+    if (this.isOnline) this.resyncTimer ??= setTimeout(() => this.resync(), RESYNC_AFTER_MS);
   }
 
   /** For a change of network, which a socket does not survive, though it may take long to notice. */
@@ -117,6 +119,8 @@ export class LiveSocket {
     };
     // Every error is followed by `close`.
     socket.onerror = () => {};
+    // Android ignores `close` during the handshake, and would keep the socket open for nobody.
+    socket.onopen = () => socket !== this.socket && socket.close();
     this.socket = socket;
     this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
   }
@@ -131,13 +135,25 @@ export class LiveSocket {
         this.heard(frame.data.now);
         this.retries = 0;
         this.store.setState({ status: 'online' });
-        this.events.emit('resync');
-        return;
+        return this.resync();
       case 'pong':
-        return this.heard(frame.data.now);
+        this.heard(frame.data.now);
+        if (this.clock.now() - this.resyncedAt >= RESYNC_EVERY_MS) this.resync();
+        return;
       default:
         this.events.emit(frame.type, frame.data);
     }
+  }
+
+  private resync(): void {
+    this.cancelResync();
+    this.resyncedAt = this.clock.now();
+    this.events.emit('resync');
+  }
+
+  private cancelResync(): void {
+    clearTimeout(this.resyncTimer);
+    this.resyncTimer = undefined;
   }
 
   private heard(serverNow: string): void {
@@ -146,8 +162,14 @@ export class LiveSocket {
   }
 
   private ping(): void {
-    this.socket?.send(JSON.stringify({ type: 'ping', data: {} }));
+    this.send({ type: 'ping', data: {} });
     this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
+  }
+
+  /** A socket that is closing takes nothing, and its `close` will fail what waits. */
+  private send(frame: object): void {
+    const { socket } = this;
+    if (socket && socket.readyState === socket.OPEN) socket.send(JSON.stringify(frame));
   }
 
   private retryLater(): void {
@@ -158,7 +180,7 @@ export class LiveSocket {
   }
 
   private hangUp(): void {
-    clearTimeout(this.resyncTimer);
+    this.cancelResync();
     clearTimeout(this.timer);
     if (this.socket) {
       this.socket.onmessage = null;

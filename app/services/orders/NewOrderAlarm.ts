@@ -42,8 +42,10 @@ export class NewOrderAlarm implements LiveService {
 
   private ringIfDue(order: Order): void {
     const repeat = repeatAlertsDue(order, this.parts.clock.now());
-    if (repeat <= (this.rung.get(order.id) ?? -1)) return;
+    const isDue = repeat > (this.rung.get(order.id) ?? -1);
+    // Also downward: a clock that ran ahead for a moment must not use up the repeats.
     this.rung.set(order.id, repeat);
+    if (!isDue) return;
     this.parts.alerts.ring({
       title: t(repeat === 0 ? 'orders.alertNew' : 'orders.alertWaiting', { number: order.number }),
       body: `${order.customer_name} · ${t('orders.itemCount', { count: itemCountOf(order) })}`,

@@ -2,7 +2,7 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import { mirror } from '../../repositories/mirror';
 import { afterFailedLoad } from '../../stores/loadState';
-import { withOrders, type OrderBook, type OrderSearch } from '../../stores/orderStore';
+import { withAnswer, withOnly, withOrders, type OrderBook, type OrderSearch } from '../../stores/orderStore';
 import { tolerate } from '../../utils/failure';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { OrderService } from './OrderService';
@@ -29,10 +29,10 @@ export class OrderBoardService implements LiveService {
 
   async start(): Promise<void> {
     const { live, cache } = this.parts;
+    live.on('resync', () => void this.refresh());
+    mirror(this.store, cache, 'orders', worthCaching);
     const cached = await cache.read<Order[]>('orders');
     if (cached) this.store.setState(book => ({ orders: withOrders(book.orders, cached), load: 'cached' }));
-    mirror(this.store, cache, 'orders', book => (book.load === 'fresh' || book.load === 'cached' ? worthCaching(book) : null));
-    live.on('resync', () => void this.refresh());
   }
 
   async refresh(): Promise<void> {
@@ -80,10 +80,10 @@ export class OrderBoardService implements LiveService {
 
   /** The fetched lists replace the old ones, but for what is on screen, and what arrived while they were on their way. */
   private replace(before: OrderBook['orders'], fetched: Order[], nextFinished: string | null): void {
-    this.store.setState(({ orders, search }) => {
-      const wanted = new Set([...fetched.map(order => order.id), ...(search?.ids ?? [])]);
-      const kept = Object.entries(orders).filter(([id, order]) => wanted.has(id) || order !== before[id] || this.orders.isWatched(id));
-      return { orders: withOrders(Object.fromEntries(kept), fetched), nextFinished, load: 'fresh' };
+    this.store.setState(book => {
+      const listed = new Set([...fetched.map(order => order.id), ...(book.search?.ids ?? [])]);
+      const { orders, histories } = withOnly(book, id => listed.has(id) || book.orders[id] !== before[id] || this.orders.isWatched(id));
+      return { orders: withAnswer(orders, before, fetched), histories, nextFinished, load: 'fresh' };
     });
   }
 }

@@ -1,5 +1,5 @@
 import type { Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
-import { createOrderStore, withHistory, withOrders } from '../../stores/orderStore';
+import { createOrderStore, withHistory, withOnly, withOrders } from '../../stores/orderStore';
 import { failedWith, tolerate } from '../../utils/failure';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
@@ -47,19 +47,27 @@ export class OrderService implements LiveService {
     return this.writing.has(id);
   }
 
-  async load(id: string): Promise<OrderWithHistory> {
-    const order = await this.parts.api.get<OrderWithHistory>(`/orders/${encodeURIComponent(id)}`);
-    this.store.setState(book => withHistory(book, order));
-    return order;
+  async load(id: string): Promise<void> {
+    const before = this.store.getState();
+    try {
+      const order = await this.parts.api.get<OrderWithHistory>(`/orders/${encodeURIComponent(id)}`);
+      this.store.setState(book => withHistory(book, before, order));
+    } catch (error) {
+      if (failedWith(error, 'not_found')) this.store.setState(book => withOnly(book, other => other !== id));
+      throw error;
+    }
   }
 
   /** Runs a write on an order. If the order has changed elsewhere, or the reply is lost, it is reloaded before the failure is told. */
-  async reloadingOnFailure<Answer>(id: string, write: Promise<Answer>): Promise<Answer> {
+  async write(id: string, work: () => Promise<void>): Promise<void> {
+    this.writing.add(id);
     try {
-      return await write;
+      await work();
     } catch (error) {
       if (failedWith(error, 'order_changed', 'no_answer')) await this.load(id).catch(tolerate);
       throw error;
+    } finally {
+      this.writing.delete(id);
     }
   }
 
@@ -71,12 +79,12 @@ export class OrderService implements LiveService {
     return this.change(id, 'close', { reason });
   }
 
-  private async change(id: string, verb: string, body: unknown): Promise<void> {
-    this.writing.add(id);
-    try {
-      this.merge([await this.reloadingOnFailure(id, this.parts.api.post<Order>(`/orders/${id}/${verb}`, body))]);
-    } finally {
-      this.writing.delete(id);
-    }
+  /** To the order page, for the customer. */
+  async createLink(id: string): Promise<string> {
+    return (await this.parts.api.post<{ link: string }>(`/orders/${id}/link`)).link;
+  }
+
+  private change(id: string, verb: string, body: unknown): Promise<void> {
+    return this.write(id, async () => this.merge([await this.parts.api.post<Order>(`/orders/${id}/${verb}`, body)]));
   }
 }

@@ -4,29 +4,36 @@ import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
 import { createPhotoStore, withShown } from '../../stores/photoStore';
 import { WordedFailure } from '../../utils/failure';
+import { log } from '../../utils/log';
 import type { ApiClient } from '../api/ApiClient';
+import type { LiveService } from '../live/Channel';
 import { compressPhoto } from './compressPhoto';
 import type { KeptPhoto, PhotoDecoder, PhotoFile, PhotoPicker, PhotoShelf, PhotoSource } from './photoParts';
 
 /** A slow upload may take as long as it likes; one that stops moving is given up. */
 const STALLED_AFTER_MS = 30 * SECOND_MS;
 
-export interface PhotoAdapters {
+interface PhotoAdapters {
   picker: PhotoPicker;
   decode: PhotoDecoder;
   shelf: PhotoShelf;
 }
 
 /** Takes photos, keeps them on the device until they are discarded, and uploads them. */
-export class PhotoService {
+export class PhotoService implements LiveService {
   readonly store = createPhotoStore();
   private readonly opened = new Map<string, Promise<PhotoFile | null>>();
   private readonly uploads = new Map<string, AbortController>();
+  private isStopped = false;
 
   constructor(
     private readonly api: Pick<ApiClient, 'request'>,
     private readonly adapters: PhotoAdapters
   ) {}
+
+  stop(): void {
+    this.isStopped = true;
+  }
 
   /** The gallery stands in for a camera that is refused. `null` when the user backs out. */
   async take(source: PhotoSource): Promise<KeptPhoto | null> {
@@ -102,8 +109,20 @@ export class PhotoService {
   private async keep(picked: PhotoFile | null): Promise<KeptPhoto | null> {
     if (!picked) return null;
     const { file, width, height } = await compressPhoto(picked, this.adapters.decode).finally(() => picked.discard());
+    // Signing out has wiped the shelf meanwhile.
+    if (this.isStopped) {
+      file.discard();
+      return null;
+    }
     const id = uuid();
-    await this.adapters.shelf.put(id, file).finally(() => file.discard());
+    try {
+      await this.adapters.shelf.put(id, file);
+      file.discard();
+    } catch (error) {
+      // The device is full. The photo can still be sent from where it is.
+      log.warn(error);
+      this.opened.set(id, Promise.resolve(file));
+    }
     return { id, bytes: file.bytes, width, height };
   }
 }

@@ -1,4 +1,4 @@
-export type PhotoFormat = 'JPEG' | 'PNG' | 'WebP' | 'HEIC' | 'AVIF' | 'SVG';
+type PhotoFormat = 'JPEG' | 'PNG' | 'WebP' | 'HEIC' | 'AVIF' | 'SVG';
 
 const SIGNATURES: [PhotoFormat, RegExp][] = [
   ['JPEG', /^\xff\xd8\xff/],

@@ -1,0 +1,71 @@
+import { DEFAULT_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
+import { HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
+import { startTestServer } from '../../../server/test/harness';
+import { assign, openShop, orderAt, placeOrder } from '../../../server/test/shop';
+import { eventually } from '../../../server/test/wait';
+import { CounterDevice } from '../../tests/CounterDevice';
+import { DispatchService } from '../delivery/DispatchService';
+
+let server, shop, device;
+beforeEach(async () => {
+  server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } });
+  shop = await openShop(server);
+  device = await new CounterDevice(shop.owner).start().ready();
+});
+afterEach(async () => {
+  device.stop();
+  await server.close();
+});
+
+const heldCount = () => Object.keys(device.state.orders).length;
+const rings = count => eventually(() => device.alerts.ring.mock.calls.length === count);
+
+test.each(['[{"id":"cut o', '{"of":"another shape"}'])('the counter opens and rings when its cache holds %s', async damaged => {
+  device.stop();
+  device.disk.set('orders', damaged);
+  const { id } = await placeOrder(shop);
+  device.start();
+  await rings(1);
+  await eventually(() => device.disk.get('orders').includes(id));
+});
+
+test('a counter that never loses its line lets go of old orders', async () => {
+  const placed = await Promise.all(Array.from({ length: DEFAULT_PAGE_LIMIT + 5 }, () => placeOrder(shop)));
+  for (const { id, customer } of placed) await Promise.all([customer.post('/customer/order/cancel'), device.orders.load(id)]);
+  await eventually(() => Object.values(device.state.orders).filter(order => order.status === 'cancelled').length === placed.length);
+  server.clock.advance(HOUR_MS);
+  await eventually(() => heldCount() === DEFAULT_PAGE_LIMIT);
+  expect(Object.keys(device.state.histories).sort()).toEqual(Object.keys(device.state.orders).sort());
+});
+
+test('a clock that ran ahead for a moment does not use up the repeat alerts', async () => {
+  await placeOrder(shop);
+  await rings(1);
+  const now = device.clock.now();
+  for (const instant of [now + HOUR_MS, now]) device.clock.sync(new Date(instant).toISOString());
+  device.alerts.ring.mockClear();
+  server.clock.advance(11 * MINUTE_MS);
+  await rings(1);
+});
+
+test('the counter hears of a rider who gives an order back, and not of its own release', async () => {
+  const delivery = await orderAt(shop, 'assigned');
+  await shop.rider.patch(`/assignments/${delivery.assignment.id}`, { status: 'released', release_reason: 'Flat tyre' });
+  await eventually(() => device.alerts.chime.mock.calls.length === 1);
+
+  device.alerts.dismiss.mockClear();
+  const { assignment } = await assign(shop, delivery);
+  await eventually(() => device.alerts.dismiss.mock.calls.length === 1);
+  await new DispatchService(device.api, device.orders).release(assignment, 'Wrong rider');
+  expect(device.state.orders[delivery.id].assignment.status).toBe('released');
+  expect(device.alerts.chime).toHaveBeenCalledTimes(1);
+});
+
+test('an order that a refetch finds unchanged stays the same object', async () => {
+  const { id } = await placeOrder(shop);
+  const announced = await eventually(() => device.state.orders[id]);
+  device.live.wake();
+  await device.ready();
+  await device.orders.load(id);
+  expect(device.state.orders[id]).toBe(announced);
+});

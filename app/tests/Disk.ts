@@ -1,0 +1,21 @@
+import { LocalRepository } from '../repositories/LocalRepository';
+
+/** A device's storage, which a test can read, change, fill up and keep across a restart. */
+export class Disk extends Map {
+  isFull = false;
+
+  open() {
+    const storage = {
+      getItem: async key => this.get(key) ?? null,
+      setItem: async (key, value) => this.put(key, value),
+      getAllKeys: async () => [...this.keys()],
+      multiRemove: async keys => keys.forEach(key => this.delete(key)),
+    };
+    return new LocalRepository(storage, '');
+  }
+
+  put(key, value) {
+    if (this.isFull) throw new Error('The disk is full');
+    this.set(key, value);
+  }
+}

@@ -5,6 +5,7 @@ import type { LocalRepository } from '../../repositories/LocalRepository';
 import type { TokenVault } from '../../repositories/TokenVault';
 import { createSessionStore, type Session } from '../../stores/sessionStore';
 import { failedWith, tolerate } from '../../utils/failure';
+import { log } from '../../utils/log';
 import { ApiClient } from '../api/ApiClient';
 import type { ServerClock } from '../live/ServerClock';
 
@@ -19,9 +20,11 @@ interface SessionParts {
   forgetAllBut: (membershipIds: string[]) => Promise<unknown>;
 }
 
-/** Who is signed in, and which of their memberships is in use. */
+/** Who is signed in, and which of their memberships is in use. A browser's tabs share one storage, and so one session. */
 export class SessionService {
   readonly store = createSessionStore();
+  /** Counts questions to the server and changes made here. Only the latest question's answer is taken. */
+  private lastTurn = 0;
 
   constructor(private readonly parts: SessionParts) {}
 
@@ -33,6 +36,7 @@ export class SessionService {
   /** Opens on what the device remembers, without waiting for the server. */
   async restore(): Promise<void> {
     const { vault, storage } = this.parts;
+    vault.onChange?.(() => void this.followVault().catch(tolerate));
     try {
       const [token, stored, config] = await Promise.all([
         vault.read(),
@@ -42,7 +46,7 @@ export class SessionService {
       this.store.setState({ config, session: token && stored ? { ...stored, token } : null });
       this.loadConfig().catch(tolerate);
       if (stored) void this.recheck();
-      else if (token) await this.adopt(token, await this.apiFor(token).get<Me>('/me'));
+      else if (token) await this.ask(token);
     } finally {
       this.store.setState({ isRestoring: false });
     }
@@ -50,22 +54,13 @@ export class SessionService {
 
   async begin({ token, ...account }: SignedIn): Promise<void> {
     await this.parts.vault.write(token);
-    await this.adopt(token, account);
+    await this.confirm(token, account);
     this.loadConfig().catch(tolerate);
   }
 
   /** Asks the server what still holds. A refused token ends the session; a lost membership is left. */
   async recheck(): Promise<void> {
-    const asked = this.session;
-    if (!asked) return;
-    try {
-      const me = await this.api.get<Me>('/me');
-      this.parts.clock.sync(me.now);
-      // An answer from before a sign-out, a switch or a new membership must not undo it.
-      if (this.session === asked) await this.adopt(asked.token, me);
-    } catch (error) {
-      tolerate(error);
-    }
+    if (this.session) await this.ask(this.session.token).catch(tolerate);
   }
 
   /** Switches to a membership, which may be one that the user has just gained. */
@@ -84,8 +79,12 @@ export class SessionService {
   }
 
   async end(): Promise<void> {
-    this.store.setState({ session: null });
-    await Promise.all([this.parts.vault.clear(), this.parts.storage.remove('session'), this.parts.forgetAllBut([])]);
+    if (!this.session) return;
+    const { token } = this.session;
+    this.show(null);
+    // A tab that slept may learn late that its session is over, when the storage is someone else's.
+    const stored = await this.parts.vault.read().catch(tolerate);
+    await (stored && stored !== token ? this.followVault() : Promise.all([this.parts.vault.clear(), this.wipe()]));
   }
 
   private get session(): Session | null {
@@ -99,12 +98,43 @@ export class SessionService {
     });
   }
 
-  private async adopt(token: string, account: Account, wantedId = this.session?.membershipId): Promise<void> {
-    const memberships = account.memberships.filter(membership => membership.active);
+  private async followVault(): Promise<void> {
+    const token = await this.parts.vault.read();
+    if (token === this.session?.token) return;
+    this.show(null);
+    await (token ? this.ask(token).catch(tolerate) : this.wipe());
+  }
+
+  private async wipe(): Promise<void> {
+    await Promise.all([this.parts.storage.remove('session'), this.parts.forgetAllBut([])]);
+  }
+
+  private async ask(token: string): Promise<void> {
+    const turn = ++this.lastTurn;
+    const me = await this.apiFor(token).get<Me>('/me');
+    this.parts.clock.sync(me.now);
+    if (turn === this.lastTurn) await this.confirm(token, me);
+  }
+
+  /** Takes the server's word on the account. Only that can tell that a membership is gone: another tab may have just gained one. */
+  private async confirm(token: string, account: Account): Promise<void> {
+    const kept = account.memberships.filter(membership => membership.active);
+    await Promise.all([
+      this.adopt(token, { ...account, memberships: kept }),
+      this.parts.forgetAllBut(kept.map(({ id }) => id)).catch(tolerate),
+    ]);
+  }
+
+  private async adopt(token: string, { user, memberships }: Account, wantedId = this.session?.membershipId): Promise<void> {
     const membershipId = (memberships.find(({ id }) => id === wantedId) ?? memberships[0])?.id ?? null;
-    const stored: StoredSession = { user: account.user, memberships, membershipId };
-    this.store.setState({ session: { ...stored, token } });
-    await Promise.all([this.parts.storage.write('session', stored), this.parts.forgetAllBut(memberships.map(({ id }) => id))]);
+    const stored: StoredSession = { user, memberships, membershipId };
+    this.show({ ...stored, token });
+    await this.parts.storage.write('session', stored).catch(log.warn);
+  }
+
+  private show(session: Session | null): void {
+    this.lastTurn++;
+    this.store.setState({ session });
   }
 
   private async loadConfig(): Promise<void> {

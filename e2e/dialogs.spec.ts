@@ -48,3 +48,10 @@ test('an answer that fails says so in its dialog, and can be given again', async
   await dialogButton(page, 'Accept order').click();
   await expect(button(page, 'Mark Ready')).toBeVisible();
 });
+
+test('with the keyboard taking half the screen, a dialog keeps its buttons in sight', async ({ shop, open }) => {
+  const page = await open(shop.staff, { ...detailOf(await placeOrder(shop)), viewport: { width: 360, height: 320 } });
+  await button(page, 'Reject').click();
+  await field(page, 'Reason').fill('The oven is down');
+  for (const part of [field(page, 'Reason'), dialogButton(page, 'Reject order')]) await expect(part).toBeInViewport();
+});

@@ -26,7 +26,7 @@ export function EmptyNote({ icon, title, hint, action }: EmptyNoteProps): ReactE
         {title}
       </Text>
       {hint !== undefined && <MutedText style={styles.centred}>{hint}</MutedText>}
-      {action && <ActionButton kind="filled" {...action} />}
+      {action && <ActionButton kind="filled" {...action} style={styles.action} />}
     </View>
   );
 }
@@ -34,5 +34,6 @@ export function EmptyNote({ icon, title, hint, action }: EmptyNoteProps): ReactE
 const styles = StyleSheet.create({
   note: { alignItems: 'center', alignSelf: 'center', gap: space.sm, maxWidth: size.dialog, padding: space.xl },
   disc: { borderRadius: radius.pill, padding: space.md },
+  action: { marginTop: space.sm },
   centred: { textAlign: 'center' },
 });

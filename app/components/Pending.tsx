@@ -20,7 +20,7 @@ export function Pending({ failure, onRetry }: PendingProps): ReactElement {
     <EmptyNote
       icon="cloud-off"
       title={t('common.notLoaded')}
-      hint={failure === true ? t('errors.no_answer') : failure}
+      hint={failure === true ? t('common.notLoadedHint') : failure}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -28,17 +28,21 @@ export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, fail
         </Text>
         {text !== undefined && <Text variant="bodyLarge">{text}</Text>}
         {children}
+      </ScrollView>
+      {/* Outside the scroll, so that the keyboard leaves the buttons in sight. */}
+      <View style={styles.foot}>
         {failure ? <Notice tone="danger" text={failure} /> : null}
         <View style={styles.actions}>
           <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
           <ActionButton kind="filled" {...confirm} />
         </View>
-      </ScrollView>
+      </View>
     </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg, gap: space.md },
+  content: { padding: space.lg, paddingBottom: space.sm, gap: space.md },
+  foot: { padding: space.lg, paddingTop: space.sm, gap: space.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
 });

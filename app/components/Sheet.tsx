@@ -1,13 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../hooks/usePalette';
 import { radius, size, space } from '../utils/theme';
-import { GlyphButton } from './GlyphButton';
+import { DialogHeading } from './DialogHeading';
 import { Backdrop, Overlay } from './Overlay';
 
 const TALLEST_SHARE = 0.85;
@@ -19,7 +17,6 @@ function Handle(): ReactElement {
 
 /** Shows for as long as it is mounted. It brings its own gesture root, which keeps reanimated out of the app's first load. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>): ReactElement {
-  const { t } = useTranslation();
   const { surface } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -40,12 +37,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<{ title: s
           style={[styles.sheet, { backgroundColor: surface, marginHorizontal: Math.max(0, (width - size.column) / 2) }]}
         >
           <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottom + space.md }}>
-            <View style={styles.heading}>
-              <Text variant="titleLarge" role="heading" aria-level={2} style={styles.fill}>
-                {title}
-              </Text>
-              <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
+            <DialogHeading title={title} onClose={onClose} />
             {children}
           </BottomSheetScrollView>
         </BottomSheet>
@@ -58,5 +50,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheet: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   handle: { alignSelf: 'center', width: space.xl, height: space.xs, borderRadius: radius.pill, marginTop: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
 });

@@ -23,7 +23,7 @@ export function TopBar({ title, onBack, trailing }: TopBarProps): ReactElement {
       {onBack && <GlyphButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.indented]}>
         {typeof title === 'string' ? (
-          <Text variant="titleLarge" role="heading" aria-level={1} numberOfLines={1} style={styles.text}>
+          <Text variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} style={styles.text}>
             {title}
           </Text>
         ) : (

@@ -37,7 +37,7 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
         tabBarInactiveTintColor: palette.mutedText,
         tabBarActiveBackgroundColor: isWide ? palette.tones.info.ground : undefined,
         tabBarStyle: !isWide && { height: size.mainAction + space.xs + bottom },
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, !isWide && styles.fullWidth],
         tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.accent, color: palette.onAccent }],
       }}
     >
@@ -65,5 +65,7 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
 
 const styles = StyleSheet.create({
   label: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontSize: fontSize.xs, lineHeight: fontSize.md },
+  // Into the tab's padding, or "Commandes" is cut on a small phone.
+  fullWidth: { maxWidth: '120%', marginHorizontal: -space.xs },
   badge: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontWeight: '700', end: -space.sm },
 });

@@ -49,7 +49,7 @@ export function ThreadView({ threadId, isShown, order, shopPhone }: ThreadViewPr
   return (
     <View
       ref={frame}
-      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+      onLayout={() => frame.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY))}
       style={[styles.fill, { backgroundColor: background }]}
     >
       <AboveKeyboard behavior="padding" keyboardVerticalOffset={top - bottom} style={styles.fill}>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Calendar, de, en, es, fr, registerTranslation, type TranslationsType } from 'react-native-paper-dates';
 import { DialogCard } from '../../components/DialogCard';
-import { GlyphButton } from '../../components/GlyphButton';
+import { DialogHeading } from '../../components/DialogHeading';
 import type { Language } from '../../locales/languages';
 import { space } from '../../utils/theme';
 import { noonOf, wallClockAt } from '../../utils/wallClock';
@@ -23,7 +22,7 @@ export interface CalendarDialogProps {
 }
 
 export default function CalendarDialog({ label, date, onPick, onClose }: CalendarDialogProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const shown = new Date(noonOf(date));
   registerTranslation(i18n.language, WORDS[i18n.resolvedLanguage as Language]);
 
@@ -35,12 +34,7 @@ export default function CalendarDialog({ label, date, onPick, onClose }: Calenda
   return (
     <DialogCard label={label} onClose={onClose}>
       <View style={styles.month}>
-        <View style={styles.heading}>
-          <Text variant="titleLarge" role="heading" aria-level={2} style={styles.grow}>
-            {label}
-          </Text>
-          <GlyphButton icon="close" label={t('common.cancel')} onPress={onClose} />
-        </View>
+        <DialogHeading title={label} onClose={onClose} />
         <Calendar
           mode="single"
           locale={i18n.language}
@@ -56,7 +50,5 @@ export default function CalendarDialog({ label, date, onPick, onClose }: Calenda
 }
 
 const styles = StyleSheet.create({
-  month: { height: HEIGHT, flexShrink: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingTop: space.sm, paddingRight: space.xs },
-  grow: { flex: 1 },
+  month: { height: HEIGHT, flexShrink: 1, paddingTop: space.sm },
 });

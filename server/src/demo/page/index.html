@@ -12,9 +12,11 @@
     <header>
       <h1>Merchant Delivery <span>demo</span></h1>
       <p id="status" role="status"></p>
-      <button id="new-order" class="main" disabled>New order</button>
-      <button id="replay" disabled>Replay the script</button>
-      <button id="advance" disabled>Move the clock 24 h</button>
+      <div class="controls">
+        <button id="new-order" class="main" disabled>New order</button>
+        <button id="replay" disabled>Replay the script</button>
+        <button id="advance" disabled>Move the clock 24 h</button>
+      </div>
     </header>
     <main>
       <section>

@@ -29,8 +29,8 @@ header {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 8px;
-  padding: 8px 24px;
+  gap: 8px 16px;
+  padding: 8px 16px;
   background: var(--card);
 }
 
@@ -45,9 +45,12 @@ p {
 }
 
 #status {
-  flex: 1;
-  padding: 0 16px;
-  text-align: end;
+  flex: 1 1 240px;
+}
+
+.controls {
+  display: flex;
+  gap: 8px;
 }
 
 button {
@@ -76,14 +79,14 @@ main {
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 24px;
+  gap: 16px;
   padding: 16px;
 }
 
 section {
   display: grid;
-  flex: 1 1 320px;
-  grid-template-rows: auto 48px 1fr;
+  flex: 1 1 300px;
+  grid-template-rows: auto minmax(48px, auto) 1fr;
   max-width: 420px;
 }
 

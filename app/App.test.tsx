@@ -1,5 +1,5 @@
 // The whole app as a phone would run it, against the real server. Only the device's own modules are stood in for.
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { startProcess, stopProcesses } from '../server/test/process';
 import { openShop, orderAt, say, signIn } from '../server/test/shop';
 import { App } from './App';
@@ -108,4 +108,20 @@ test.each(Object.entries(TOURS))('each screen of the %s renders', async (viewer,
     await act(async () => mockNavigation.reset({ routes: [route] }));
     expect(await screen.findAllByText(text, {}, PATIENCE)).not.toHaveLength(0);
   }
+});
+
+test('a dialog opens over its screen, and waits while another is in front', async () => {
+  await deviceStorage.clear();
+  await keychain.write(scene.shop.owner.token);
+  render(<App />);
+  await screen.findByText('Active · 1', {}, PATIENCE);
+  await act(async () => mockNavigation.navigate('Settings'));
+  fireEvent.press(await screen.findByText('Sign out', {}, PATIENCE));
+  const warning = () => screen.queryByText(/no more alerts/, { includeHiddenElements: true });
+  expect(warning()).not.toBeNull();
+
+  await act(async () => mockNavigation.navigate('Categories'));
+  expect(warning()).toBeNull();
+  await act(async () => mockNavigation.goBack());
+  expect(warning()).not.toBeNull();
 });

@@ -186,7 +186,7 @@ test('Available needs location permission, and explains a refusal', async ({ sho
   await shop.rider.put('/rider/status', { available: false });
   const rider = await open(shop.rider);
   await available(rider).click();
-  await expect(rider.getByRole('alert')).toContainText('Riding needs your location');
+  await expect(rider.getByRole('alert')).toContainText('Riding needs your precise location');
   await expect(available(rider)).not.toBeChecked();
   expect((await shop.rider.get('/rider/status')).available).toBe(false);
 

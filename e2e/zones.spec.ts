@@ -43,7 +43,7 @@ test('a zone takes 50 points and no more', async ({ shop, open }) => {
   ]);
   await shop.owner.patch(`/zones/${shop.zone.id}`, { polygon: { type: 'Polygon', coordinates: [ring] } });
   const page = await open(shop.owner, { path: `business/zone/${shop.zone.id}` });
-  await tapMap(page, [[30, 30]]);
+  await tapMap(page, [[-20, 30]]);
   await expectText(page, 'A zone has at most 50 points');
   await expectText(page, /^50 points$/);
 });

@@ -75,8 +75,6 @@ const dark: Palette = {
   },
 };
 
-export const palettes = { light, dark };
-
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radius = { sm: 4, md: 8, lg: 16, pill: 999 } as const;
 export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, xxxl: 30 } as const;

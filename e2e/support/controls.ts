@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export type Scope = Pick<Page, 'getByRole' | 'getByText'>;
+export type Scope = Pick<Page, 'getByRole' | 'getByText' | 'locator'>;
 
 export const button = (scope: Scope, name: string | RegExp): Locator => scope.getByRole('button', { name, exact: true });
 export const field = (scope: Scope, name: string): Locator => scope.getByRole('textbox', { name, exact: true });
@@ -10,7 +10,8 @@ export const tab = (scope: Scope, name: string): Locator => scope.getByRole('tab
 
 export const ticket = (scope: Scope, number: number): Locator => button(scope, new RegExp(`^Order #${number},`));
 
-/** Text on the screen in front: those behind it stay in the page. */
-export const shown = (scope: Scope, text: string | RegExp): Locator => scope.getByText(text).filter({ visible: true });
+/** Text on the screen in front: those behind it stay in the page, and so does what was read out to a screen reader. */
+export const shown = (scope: Scope, text: string | RegExp): Locator =>
+  scope.getByText(text).filter({ visible: true }).and(scope.locator(':not([role=log] *)'));
 
 export const offlineBanner = (scope: Scope): Locator => scope.getByRole('status').filter({ hasText: 'Offline.' });

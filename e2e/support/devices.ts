@@ -1,10 +1,10 @@
 // Free of the test runner, so that benchmarks and the picture script can use it too.
-import { resolve } from 'node:path';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { resolve } from 'node:path';
 import type { Client } from '../../server/test/client';
 
 export const WEB_DIR = resolve('dist/web');
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const COMPUTER = { width: 1280, height: 800 };
 
 export interface DeviceOptions extends BrowserContextOptions {

@@ -23,7 +23,7 @@ export class NewOrderAlarm implements LiveService {
   async start(): Promise<void> {
     const check = (): void => this.check();
     this.timer = setInterval(check, CHECK_EVERY_MS);
-    this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.onJump(check)];
+    this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.store.subscribe(check)];
   }
 
   stop(): void {

@@ -13,6 +13,7 @@ export const ERRORS = {
   no_open_assignment: { status: 409, message: 'Location is taken only during a delivery' },
   proof_closed: { status: 409, message: 'This delivery takes no photo now' },
   thread_read_only: { status: 409, message: 'This chat is read-only' },
+  link_expired: { status: 409, message: 'The order finished too long ago to have a link' },
   id_reused: { status: 409, message: 'That id belongs to another record' },
   price_changed: { status: 409, message: 'The total is not the expected one' },
   owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },

@@ -14,7 +14,7 @@ import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { countUse } from '../promotions/service';
 import { customerThreadId } from '../threads/queries';
-import { issueLink, startLinkExpiry } from './links';
+import { issueLink, objectionToLink, startLinkExpiry } from './links';
 import { loadOrder, lockOrder } from './queries';
 
 export const customerView = (order: OrderWithHistory): Order => withoutHistory(orderForCustomer(order));
@@ -70,10 +70,12 @@ export async function readOrder({ reader }: Context, member: ShopMember | Rider,
 }
 
 export function linkToOrder(context: Context, { businessId }: ShopMember, id: string): Promise<{ link: string }> {
-  return context.write(async ({ tx }) => {
+  return context.write(async ({ tx, now }) => {
     // A link must not outlive a business that is being deleted.
     await lockBusiness(tx, businessId);
-    const { link } = await issueLink(context, tx, await lockOrder(tx, businessId, id));
+    const order = await lockOrder(tx, businessId, id);
+    refuseOn(objectionToLink(order, now));
+    const { link } = await issueLink(context, tx, order);
     return { link };
   });
 }

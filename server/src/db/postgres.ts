@@ -39,6 +39,8 @@ const configOf = (url: string): pg.PoolConfig => ({
   application_name: 'merchant-delivery',
   keepAlive: true,
   connectionTimeoutMillis: 5000,
+  // A connection holds its prepared statements, so it is worth keeping through a lull.
+  idleTimeoutMillis: 60_000,
   query_timeout: 60_000,
   // A process that freezes must not hold its row locks against the others for good.
   idle_in_transaction_session_timeout: 30_000,

@@ -12,12 +12,27 @@ type PageProps = PropsWithChildren<{
   isBroad?: boolean;
 }>;
 
-/** A screen's scrolling column. The footer stays in reach of the thumb, and holds the main action. */
-export function Page({ footer, isBroad, children }: PageProps): ReactElement {
-  const { background, surface, border } = usePalette();
+function useFootClearance(): { paddingBottom: number } {
   const { bottom } = useSafeAreaInsets();
   // A tab bar has cleared the home bar already.
-  const clearance = { paddingBottom: space.md + (useContext(BottomTabBarHeightContext) ? 0 : bottom) };
+  return { paddingBottom: space.md + (useContext(BottomTabBarHeightContext) ? 0 : bottom) };
+}
+
+/** Stays in reach of the thumb, and holds the main action. */
+export function PageFoot({ children }: PropsWithChildren): ReactElement {
+  const { surface, border } = usePalette();
+  const clearance = useFootClearance();
+  return (
+    <View style={[styles.footer, { backgroundColor: surface, borderColor: border }]}>
+      <View style={[styles.column, styles.actions, clearance]}>{children}</View>
+    </View>
+  );
+}
+
+/** A screen's scrolling column. */
+export function Page({ footer, isBroad, children }: PageProps): ReactElement {
+  const { background } = usePalette();
+  const clearance = useFootClearance();
   return (
     <View style={[styles.page, { backgroundColor: background }]}>
       <KeyboardScroll
@@ -28,11 +43,7 @@ export function Page({ footer, isBroad, children }: PageProps): ReactElement {
       >
         {children}
       </KeyboardScroll>
-      {footer ? (
-        <View style={[styles.footer, { backgroundColor: surface, borderColor: border }]}>
-          <View style={[styles.column, styles.actions, clearance]}>{footer}</View>
-        </View>
-      ) : null}
+      {footer ? <PageFoot>{footer}</PageFoot> : null}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyNote } from '../components/EmptyNote';
 import { GlyphButton } from '../components/GlyphButton';
+import { PageFoot } from '../components/Page';
 import { SearchField } from '../components/SearchField';
 import { useCatalog } from '../hooks/useCatalog';
 import { size, space } from '../utils/theme';
@@ -24,21 +25,23 @@ export default function CatalogScreen(): ReactElement {
   );
 
   return (
-    <View style={styles.column}>
-      <View style={styles.tools}>
-        <View style={styles.grow}>
-          <SearchField label={t('catalog.search')} value={query} onChange={setQuery} />
+    <>
+      <View style={styles.column}>
+        <View style={styles.tools}>
+          <View style={styles.grow}>
+            <SearchField label={t('catalog.search')} value={query} onChange={setQuery} />
+          </View>
+          <GlyphButton icon="category" label={t('screens.Categories')} onPress={() => navigate('Categories')} />
         </View>
-        <GlyphButton icon="category" label={t('screens.Categories')} onPress={() => navigate('Categories')} />
+        <View style={styles.grow}>
+          <Loaded data={data}>{catalog => <ProductList catalog={catalog} query={query} empty={empty} />}</Loaded>
+        </View>
       </View>
-      <View style={styles.grow}>
-        <Loaded data={data}>{catalog => <ProductList catalog={catalog} query={query} empty={empty} />}</Loaded>
-      </View>
-      <View style={styles.foot}>
+      <PageFoot>
         <DraftsNotice />
         <ActionButton kind="main" icon="add" label={t('catalog.add')} onPress={() => navigate('ProductEditor')} />
-      </View>
-    </View>
+      </PageFoot>
+    </>
   );
 }
 
@@ -46,5 +49,4 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   grow: { flex: 1 },
-  foot: { gap: space.sm, padding: space.md, paddingTop: space.sm },
 });

@@ -17,15 +17,8 @@ import { paperThemes } from './utils/theme';
 
 const CustomerOrderScreen = lazyScreen(() => import('./screens/CustomerOrderScreen'));
 
-/** The calendar asks Paper for these by their names in another icon set. */
-const CALENDAR_GLYPHS: Record<string, GlyphName> = {
-  'menu-down': 'arrow-drop-down',
-  'menu-up': 'arrow-drop-up',
-  'chevron-left': 'chevron-left',
-};
-
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => <Glyph name={CALENDAR_GLYPHS[name] ?? (name as GlyphName)} color={color} size={size} />,
+  icon: ({ name, color, size }) => <Glyph name={name as GlyphName} color={color} size={size} />,
 };
 
 export function App(): ReactElement {

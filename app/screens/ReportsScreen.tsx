@@ -17,7 +17,7 @@ import { FigureCards } from './reports/FigureCards';
 import { OrdersChart } from './reports/OrdersChart';
 import { PeakHours } from './reports/PeakHours';
 import { TopProducts } from './reports/TopProducts';
-import { DateField } from './shared/DateField';
+import { DateField } from '../components/DateField';
 import { Loaded } from './shared/Loaded';
 
 const PRESET_DAYS = { today: 1, week: 7, month: 30 };

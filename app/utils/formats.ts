@@ -13,6 +13,7 @@ export interface Formats {
   duration: (ms: number) => string;
   time: (instant: Instant) => string;
   date: (instant: Instant) => string;
+  month: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
   /** "Today", "Yesterday", "Tomorrow" or the date. */
   day: (instant: Instant, now: number) => string;
@@ -62,6 +63,7 @@ export function formatsFor(locale: string, t: TFunction): Formats {
     },
     time: instant => dates(clockFace).format(new Date(instant)),
     date: instant => dates({ ...dayOfYear, year: 'numeric' }).format(new Date(instant)),
+    month: instant => dates({ month: 'long', year: 'numeric' }).format(new Date(instant)),
     dateTime: instant => dates({ ...dayOfYear, ...clockFace }).format(new Date(instant)),
     day: (instant, now) => nearDays[daysFrom(now, instant)] ?? formats.date(instant),
     moment: (instant, now) => (daysFrom(now, instant) === 0 ? formats.time(instant) : formats.dateTime(instant)),

@@ -2,8 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 const MIN_CONTROL_PX = 48;
-/** The calendar's library fixes the sizes of its own controls. */
-const MIN_CALENDAR_CONTROL_PX = 40;
 
 async function axeFaults(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -13,31 +11,27 @@ async function axeFaults(page: Page): Promise<string[]> {
 }
 
 const layoutFaults = (page: Page): Promise<string[]> =>
-  page.evaluate(
-    ([usualPx, calendarPx]) => {
-      const minPx = document.querySelector('[data-testid^=react-native-paper-dates]') ? calendarPx : usualPx;
-      const faults = document.documentElement.scrollWidth > window.innerWidth ? ['the page scrolls sideways'] : [];
-      const inSight = (selector: string) =>
-        [...document.querySelectorAll<HTMLElement>(selector)].filter(
-          element => element.checkVisibility() && !element.closest('[aria-hidden=true]')
-        );
+  page.evaluate(minPx => {
+    const faults = document.documentElement.scrollWidth > window.innerWidth ? ['the page scrolls sideways'] : [];
+    const inSight = (selector: string) =>
+      [...document.querySelectorAll<HTMLElement>(selector)].filter(
+        element => element.checkVisibility() && !element.closest('[aria-hidden=true]')
+      );
 
-      for (const control of inSight('button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch]')) {
-        const { width, height, left, right } = control.getBoundingClientRect();
-        const name = control.ariaLabel ?? control.textContent;
-        if (Math.round(Math.min(width, height)) < minPx) faults.push(`"${name}" is only ${width} × ${height}`);
-        // Quick replies scroll sideways.
-        if ((left < 0 || right > window.innerWidth + 1) && !control.closest('[role=group]')) faults.push(`"${name}" sticks out`);
-      }
-      for (const text of inSight('[role=tab] [dir=auto], h1')) {
-        if (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4)
-          faults.push(`"${text.textContent}" is clipped`);
-      }
-      const rawKey = /\b[a-z]+\.[a-z]+[A-Z_]\w+|\{\{|undefined|NaN/.exec(document.body.innerText);
-      return rawKey ? [...faults, `"${rawKey[0]}" is not wording`] : faults;
-    },
-    [MIN_CONTROL_PX, MIN_CALENDAR_CONTROL_PX]
-  );
+    for (const control of inSight('button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch]')) {
+      const { width, height, left, right } = control.getBoundingClientRect();
+      const name = control.ariaLabel ?? control.textContent;
+      if (Math.round(Math.min(width, height)) < minPx) faults.push(`"${name}" is only ${width} × ${height}`);
+      // Quick replies scroll sideways.
+      if ((left < 0 || right > window.innerWidth + 1) && !control.closest('[role=group]')) faults.push(`"${name}" sticks out`);
+    }
+    for (const text of inSight('[role=tab] [dir=auto], h1')) {
+      if (text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 4)
+        faults.push(`"${text.textContent}" is clipped`);
+    }
+    const rawKey = /\b[a-z]+\.[a-z]+[A-Z_]\w+|\{\{|undefined|NaN/.exec(document.body.innerText);
+    return rawKey ? [...faults, `"${rawKey[0]}" is not wording`] : faults;
+  }, MIN_CONTROL_PX);
 
 /** What is wrong with the screen in front: serious faults of access, small controls, clipped labels and missing wording. */
 export async function faultsOn(page: Page): Promise<string[]> {

@@ -47,11 +47,11 @@ export async function tapMap(page: Page, offsets: number[][]): Promise<void> {
 
 /** Picks a day of the month that the field is in, or of a later one. */
 export async function pickDate(page: Page, label: string, date: string, monthsOn = 0): Promise<void> {
-  const [year, month, day] = date.split('-').map(Number);
+  const name = new Date(date).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
   await button(page, new RegExp(`^${label}, `)).click();
-  for (let turn = 0; turn < monthsOn; turn++) await button(page, 'Next').click();
-  await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
-  await expect(button(page, 'Next')).toBeHidden();
+  for (let turn = 0; turn < monthsOn; turn++) await button(page, 'Next month').click();
+  await page.getByRole('radio', { name }).click();
+  await expect(button(page, 'Next month')).toBeHidden();
 }
 
 export const storefront = ({ target, business }: Pick<Shop, 'target' | 'business'>) =>

@@ -7,7 +7,7 @@ import { FieldRow } from '../../components/FieldRow';
 import { FormField } from '../../components/FormField';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { DateField } from '../shared/DateField';
+import { DateField } from '../../components/DateField';
 import type { PromotionForm } from './promotionForm';
 
 export function PeriodPanel({ control }: { control: Control<PromotionForm, unknown, PromotionDraft> }): ReactElement {

@@ -1,22 +1,19 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Glyph } from '../../components/Glyph';
-import { MutedText } from '../../components/MutedText';
-import { useAction } from '../../hooks/useAction';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { radius, size, space } from '../../utils/theme';
-import { noonOf } from '../../utils/wallClock';
-import type { CalendarDialogProps } from './CalendarDialog';
+import { CalendarDialog, type CalendarDialogProps } from './CalendarDialog';
+import { Glyph } from './Glyph';
+import { MutedText } from './MutedText';
+import { useFormats } from '../hooks/useFormats';
+import { usePalette } from '../hooks/usePalette';
+import { radius, size, space } from '../utils/theme';
+import { noonOf } from '../utils/wallClock';
 
 /** A date, written as the user's language writes it and picked from a calendar. */
 export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'onClose'>): ReactElement {
   const { outline, surface, primary } = usePalette();
   const written = useFormats().date(noonOf(date));
-  const [calendar, setCalendar] = useState<{ default: ComponentType<CalendarDialogProps> } | null>(null);
-  // What two screens import is part of the web app's first load, and the calendar is large.
-  const open = useAction(async () => setCalendar(await import('./CalendarDialog')));
+  const [isOpen, setOpen] = useState(false);
 
   return (
     <>
@@ -24,7 +21,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
         borderless
         role="button"
         aria-label={`${label}, ${written}`}
-        onPress={() => void open.run()}
+        onPress={() => setOpen(true)}
         style={[styles.field, { borderColor: outline, backgroundColor: surface }]}
       >
         <View style={styles.face}>
@@ -35,7 +32,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
           <Glyph name="event" color={primary} size={size.smallIcon} />
         </View>
       </TouchableRipple>
-      {calendar && <calendar.default label={label} date={date} onPick={onPick} onClose={() => setCalendar(null)} />}
+      {isOpen && <CalendarDialog label={label} date={date} onPick={onPick} onClose={() => setOpen(false)} />}
     </>
   );
 }

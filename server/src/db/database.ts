@@ -15,12 +15,15 @@ export interface Transaction {
 export type Work<Result> = (transaction: Transaction) => Promise<Result>;
 
 /**
- * Lets a write share its transaction with others that arrive with it. In return the work takes one lock,
- * on the row with this id, in its first statement, and refuses only before it has changed anything.
+ * Lets a write share its transaction, with no savepoint, with others that arrive with it. In return the work takes
+ * one lock, on the row with this id, in its first statement, and refuses only before it has changed anything.
  */
 export interface Sharing {
   locksOnly: string;
 }
+
+/** As against a fault, which may have struck halfway through the work. */
+export const isRefusalByRule = (error: unknown): boolean => error instanceof Refusal && error.code !== 'unavailable';
 
 export interface Database {
   /** Sees only what is committed. Never use it inside `write`. */

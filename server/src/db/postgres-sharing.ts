@@ -1,5 +1,4 @@
-import { Refusal } from '@merchant-delivery/domain/errors';
-import type { Transaction, Work } from './database';
+import { isRefusalByRule, type Transaction, type Work } from './database';
 
 /** Bounds how long one transaction holds its locks. */
 const MAX_WRITES_PER_COMMIT = 64;
@@ -16,14 +15,11 @@ interface Batch {
 /** One work's statement failed, and PostgreSQL gives up the whole transaction for that. */
 class Spoiled extends Error {}
 
-const isFault = (outcome: PromiseSettledResult<unknown>): boolean =>
-  outcome.status === 'rejected' && !(outcome.reason instanceof Refusal && outcome.reason.code !== 'unavailable');
-
 /** Side by side, so that their statements share round trips. They start in the order of their rows, so two batches cannot deadlock. */
 async function runTogether(works: Batch['works'], transaction: Transaction): Promise<Outcomes> {
   const rows = [...works.keys()].sort();
   const outcomes = await Promise.allSettled(rows.map(row => works.get(row)!(transaction)));
-  if (outcomes.some(isFault)) throw new Spoiled();
+  if (outcomes.some(outcome => outcome.status === 'rejected' && !isRefusalByRule(outcome.reason))) throw new Spoiled();
   return new Map(rows.map((row, index) => [row, outcomes[index]!]));
 }
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { Notice, NoticeListener } from '../live/notices';
 import { StartupError } from '../startup-error';
-import { queriesOver, type Database, type Queries, type Transaction } from './database';
+import { isRefusalByRule, queriesOver, type Database, type Queries, type Sharing, type Transaction, type Work } from './database';
 import { migrate } from './migrations';
 import { SQLITE_DIALECT, sqliteExecutor, translateSqliteError } from './sqlite-statements';
 
@@ -13,12 +13,13 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant
 const MAX_WRITES_PER_COMMIT = 256;
 
 interface Write {
-  work: (transaction: Transaction) => Promise<unknown>;
+  work: Work<unknown>;
+  needsSavepoint: boolean;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
 }
 
-/** Writes that arrive together share one commit, and so one fsync. Each has a savepoint, so it fails alone. */
+/** Writes that arrive together share one commit, and so one fsync. One that is refused takes no other with it. */
 class SqliteDatabase implements Database {
   readonly reader: Queries;
   private readonly tx: Queries;
@@ -40,9 +41,10 @@ class SqliteDatabase implements Database {
     });
   }
 
-  write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.push({ work, resolve: resolve as Write['resolve'], reject }) === 1) this.commitSoon();
+      const write = { work, needsSavepoint: !sharing, resolve: resolve as Write['resolve'], reject };
+      if (this.waiting.push(write) === 1) this.commitSoon();
     });
   }
 
@@ -72,20 +74,21 @@ class SqliteDatabase implements Database {
     const transaction: Transaction = { tx: this.tx, emit: notice => void notices.push(notice) };
     try {
       this.run('begin immediate');
-      for (const { work, resolve, reject } of batch) {
+      for (const { work, needsSavepoint, resolve, reject } of batch) {
         const noticesBefore = notices.length;
-        this.run('savepoint work');
+        if (needsSavepoint) this.run('savepoint work');
         try {
           const result = await work(transaction);
           answers.push(() => resolve(result));
         } catch (error) {
           // A full disk rolls the whole transaction back by itself.
           if (!this.connection.inTransaction) throw error;
-          this.run('rollback to work');
+          if (needsSavepoint) this.run('rollback to work');
+          else if (!isRefusalByRule(error)) throw error;
           notices.length = noticesBefore;
           answers.push(() => reject(error));
         }
-        this.run('release work');
+        if (needsSavepoint) this.run('release work');
       }
       this.run('commit');
     } catch (error) {

@@ -11,6 +11,8 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant
 
 /** Bounds how long one commit keeps the thread from the sockets. */
 const MAX_WRITES_PER_COMMIT = 256;
+/** At SQLite's 1,000, a busy chat has the same pages copied from the log into the database every few commits. */
+const CHECKPOINT_PAGES = 4000;
 
 interface Write {
   work: Work<unknown>;
@@ -126,7 +128,7 @@ export async function openSqlite(dataDir?: string): Promise<Database> {
     const opened = (connection = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:'));
     opened.exec('pragma synchronous = full; pragma temp_store = memory; pragma secure_delete = fast; begin immediate');
     await migrate({ run: script => opened.exec(script), rows: query => opened.prepare(query).all() });
-    opened.exec('commit; pragma journal_mode = wal; pragma synchronous = full');
+    opened.exec(`commit; pragma journal_mode = wal; pragma synchronous = full; pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
     return new SqliteDatabase(opened, lock);
   } catch (error) {
     connection?.close();

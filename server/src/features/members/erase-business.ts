@@ -1,17 +1,7 @@
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Queries } from '../../db/database';
 
-const OWNED_TABLES = [
-  'threads',
-  'uploads',
-  'products',
-  'categories',
-  'promotions',
-  'zones',
-  'opening_hours',
-  'invites',
-  'memberships',
-] as const;
+const OWNED_TABLES = ['uploads', 'products', 'categories', 'promotions', 'zones', 'opening_hours', 'invites', 'memberships'] as const;
 
 /** Leaves the orders' figures, and nothing that points to a person or a place. */
 export async function eraseBusiness(tx: Queries, businessId: string, now: number): Promise<void> {
@@ -33,7 +23,7 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
   const threads = tx.selectFrom('threads').select('id').where('order_id', 'in', orders);
   await threads.forUpdate().execute();
   await tx.deleteFrom('messages').where('thread_id', 'in', threads).execute();
-  await tx.deleteFrom('order_tokens').where('order_id', 'in', orders).execute();
+  for (const table of ['threads', 'order_tokens'] as const) await tx.deleteFrom(table).where('order_id', 'in', orders).execute();
   for (const table of OWNED_TABLES) await tx.deleteFrom(table).where('business_id', '=', businessId).execute();
 
   await tx

@@ -41,7 +41,7 @@ const zones = [
   forbid('app/components', ['app/services', 'app/stores'], 'A component takes props and gives callbacks.'),
   {
     ...forbid('app/components', 'app/hooks', 'A component takes props and gives callbacks.'),
-    except: ['./usePalette.ts', './useFormats.ts'],
+    except: ['./display'],
   },
 ];
 

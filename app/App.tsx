@@ -5,7 +5,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
-import { Glyph, type GlyphName } from './components/Glyph';
+import { AppIcon, type IconName } from './components/AppIcon';
 import { KeyboardRoot } from './components/keyboard/keyboardViews';
 import { ServicesContext } from './contexts/ServicesContext';
 import { lazyScreen } from './navigation/lazyScreen';
@@ -18,7 +18,7 @@ import { paperThemes } from './utils/theme';
 const CustomerOrderScreen = lazyScreen(() => import('./screens/CustomerOrderScreen'));
 
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => <Glyph name={name as GlyphName} color={color} size={size} />,
+  icon: ({ name, color, size }) => <AppIcon name={name as IconName} color={color} size={size} />,
 };
 
 export function App(): ReactElement {

@@ -9,7 +9,7 @@ import {
   deleteRecord,
   dialogButton,
   expectText,
-  fault,
+  shownError,
   fillIn,
   save,
   storefront,
@@ -43,7 +43,7 @@ test('acceptance check 3: reject a bad price', async ({ shop, open }) => {
     ['1,234', 'This is ambiguous'],
   ]) {
     await field(page, 'Price').fill(price);
-    await expect(fault(page, message)).toBeVisible();
+    await expect(shownError(page, message)).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();
   }
 });

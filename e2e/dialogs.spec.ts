@@ -5,7 +5,7 @@ import { bubble } from './support/chat';
 import { button, field, ticket } from './support/controls';
 import { test } from './support/fixtures';
 import { detailOf } from './support/riding';
-import { dialogButton, fault } from './support/shop-screens';
+import { dialogButton, shownError } from './support/shop-screens';
 
 test('a dialog holds the focus, and Escape gives it back', async ({ shop, open }) => {
   const page = await open(shop.staff, detailOf(await placeOrder(shop)));
@@ -43,7 +43,7 @@ test('an answer that fails says so in its dialog, and can be given again', async
   await page.route('**/transition', route => route.abort(), { times: 1 });
   await button(page, 'Accept').click();
   await dialogButton(page, 'Accept order').click();
-  await expect(page.getByRole('dialog').filter({ has: fault(page, 'did not answer') })).toBeVisible();
+  await expect(page.getByRole('dialog').filter({ has: shownError(page, 'did not answer') })).toBeVisible();
 
   await dialogButton(page, 'Accept order').click();
   await expect(button(page, 'Mark Ready')).toBeVisible();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { orderRequest } from '../server/test/shop';
 import { button, field } from './support/controls';
 import { test } from './support/fixtures';
-import { expectText, fault, fillIn, save, storefront, tapMap, toggle } from './support/shop-screens';
+import { expectText, shownError, fillIn, save, storefront, tapMap, toggle } from './support/shop-screens';
 
 test('the Closed switch stops orders', async ({ shop, open }) => {
   const page = await open(shop.owner, { path: 'business' });
@@ -21,7 +21,7 @@ test('the owner edits contact details, the pin, time zone and currency', async (
   await tapMap(page, [[80, 40]]);
   await fillIn(page, { 'Business name': 'Sol y Luna', Phone: '910 111 222', 'Time zone': 'Madrid', Currency: 'chf' });
   await button(page, 'Save').click();
-  await expect(fault(page, 'Enter a time zone')).toBeVisible();
+  await expect(shownError(page, 'Enter a time zone')).toBeVisible();
 
   await field(page, 'Time zone').fill('Europe/Zurich');
   await save(page);
@@ -41,7 +41,7 @@ test('hours of Friday 18:00–02:00 run into Saturday', async ({ server, shop, o
   await button(page, 'Remove these hours on Monday').click();
   await fillIn(page, { 'Friday, Opens': '18', 'Friday, Closes': '25:00' });
   await button(page, 'Save').click();
-  await expect(fault(page, 'Enter a time')).toBeVisible();
+  await expect(shownError(page, 'Enter a time')).toBeVisible();
   await field(page, 'Friday, Closes').fill('2.00');
   await expectText(page, 'The next day');
   await save(page);

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { orderRequest, placeOrder, type Shop } from '../server/test/shop';
 import { button, field, ticket } from './support/controls';
 import { test } from './support/fixtures';
-import { choice, deleteRecord, expectText, fault, fillIn, pickDate, save, toggle } from './support/shop-screens';
+import { choice, deleteRecord, expectText, shownError, fillIn, pickDate, save, toggle } from './support/shop-screens';
 
 test.beforeEach(({ server }) => server.clock.set(Date.parse('2030-06-04T12:00:00+02:00')));
 
@@ -16,7 +16,7 @@ test('a percentage applies from its minimum, until it is switched off', async ({
   await button(page, 'Add promotion').click();
   await fillIn(page, { Title: 'Tenth', Discount: '91', 'Minimum order': '10' });
   await button(page, 'Save').click();
-  await expect(fault(page, 'Must be at most 90')).toBeVisible();
+  await expect(shownError(page, 'Must be at most 90')).toBeVisible();
   await field(page, 'Discount').fill('10');
   await save(page);
   await expect(listed(page, 'Active', 'Tenth')).toContainText('10% off · from €10.00');
@@ -52,7 +52,7 @@ test('free delivery is scheduled from the calendar, starts by itself and can be 
   await pickDate(page, 'Starts', '2030-06-21');
   await field(page, 'Starts, Time').fill('18');
   await button(page, 'Save').click();
-  await expect(fault(page, 'The end must come after the start')).toBeVisible();
+  await expect(shownError(page, 'The end must come after the start')).toBeVisible();
   await pickDate(page, 'Ends', '2030-07-02', 1);
   await save(page);
 

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { orderAt, placeOrder } from '../server/test/shop';
 import { tab } from './support/controls';
 import { test } from './support/fixtures';
-import { expectText, fault, pickDate } from './support/shop-screens';
+import { expectText, shownError, pickDate } from './support/shop-screens';
 
 // Wednesday has begun at the shop in Madrid, while it is still Tuesday in UTC and in America.
 test.beforeEach(({ server }) => server.clock.set(Date.parse('2030-06-12T00:30:00+02:00')));
@@ -44,5 +44,5 @@ test('each range counts its own days, and an empty one says so', async ({ server
   await expectText(page, 'Jun 1, 2030 – Jun 12, 2030');
   await expect(card(page, 'Revenue')).toContainText('from 1 order');
   await pickDate(page, 'From', '2030-06-14');
-  await expect(fault(page, 'Must come after the start')).toBeVisible();
+  await expect(shownError(page, 'Must come after the start')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { placeOrder, signIn } from '../server/test/shop';
 import { button, field, shown, tab } from './support/controls';
 import { setInFront } from './support/devices';
 import { test } from './support/fixtures';
-import { choice, dialogButton, expectText, fault, toggle } from './support/shop-screens';
+import { choice, dialogButton, expectText, shownError, toggle } from './support/shop-screens';
 
 const CODE = /^[A-Z\d]{6}$/;
 
@@ -59,7 +59,7 @@ test('the business can be deleted once no order is open', async ({ shop, open })
   const page = await open(shop.owner, { path: 'business' });
   await button(page, 'Delete the business').click();
   await dialogButton(page, 'Delete').click();
-  await expect(fault(page, 'Finish or close the open orders first')).toBeVisible();
+  await expect(shownError(page, 'Finish or close the open orders first')).toBeVisible();
 
   await order.customer.post('/customer/order/cancel');
   await dialogButton(page, 'Delete').click();

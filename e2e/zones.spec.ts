@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { foundBusiness, orderRequest, OUTSIDE_ZONE, STORE } from '../server/test/shop';
 import { button, field } from './support/controls';
 import { test } from './support/fixtures';
-import { deleteRecord, expectText, fault, fillIn, save, SQUARE, tapMap } from './support/shop-screens';
+import { deleteRecord, expectText, shownError, fillIn, save, SQUARE, tapMap } from './support/shop-screens';
 
 test('a zone is drawn, moved and undone on a map with a scale and no Mapbox token', async ({ server, open }) => {
   const { owner } = await foundBusiness(server);
@@ -14,9 +14,9 @@ test('a zone is drawn, moved and undone on a map with a scale and no Mapbox toke
 
   await tapMap(page, SQUARE.slice(0, 2));
   await button(page, 'Save').click();
-  await expect(fault(page, 'At least 3 are needed')).toBeVisible();
+  await expect(shownError(page, 'At least 3 are needed')).toBeVisible();
   await tapMap(page, [SQUARE[3], SQUARE[2]]);
-  await expect(fault(page, 'must not cross itself')).toBeVisible();
+  await expect(shownError(page, 'must not cross itself')).toBeVisible();
   await button(page, 'Undo').click();
   await button(page, 'Undo').click();
   await tapMap(page, SQUARE.slice(2));

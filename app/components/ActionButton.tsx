@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { fontSize, radius, size, space, type AppTheme } from '../utils/theme';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 
 export interface ActionButtonProps {
   label: string;
   onPress: () => void;
   /** `main` is the one dominant action of a screen. */
   kind?: 'main' | 'filled' | 'outlined' | 'plain';
-  icon?: GlyphName;
+  icon?: IconName;
   isDestructive?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -17,11 +17,15 @@ export interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function paintOf({ colors }: AppTheme, isDestructive: boolean, isInert: boolean): Record<'fill' | 'onFill' | 'ink' | 'edge', string> {
+function paintOf(
+  { colors }: AppTheme,
+  isDestructive: boolean,
+  isInert: boolean
+): Record<'fill' | 'onFill' | 'foreground' | 'edge', string> {
   const { surfaceDisabled, onSurfaceDisabled, outline } = colors;
-  if (isInert) return { fill: surfaceDisabled, onFill: onSurfaceDisabled, ink: onSurfaceDisabled, edge: surfaceDisabled };
-  if (isDestructive) return { fill: colors.error, onFill: colors.onError, ink: colors.error, edge: outline };
-  return { fill: colors.primary, onFill: colors.onPrimary, ink: colors.primary, edge: outline };
+  if (isInert) return { fill: surfaceDisabled, onFill: onSurfaceDisabled, foreground: onSurfaceDisabled, edge: surfaceDisabled };
+  if (isDestructive) return { fill: colors.error, onFill: colors.onError, foreground: colors.error, edge: outline };
+  return { fill: colors.primary, onFill: colors.onPrimary, foreground: colors.primary, edge: outline };
 }
 
 /** Its label wraps. Paper's `Button` cuts it to one line, which German and large text do not fit. */
@@ -41,7 +45,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const paint = paintOf(useTheme<AppTheme>(), isDestructive, isInert);
   const isMain = kind === 'main';
   const isFilled = isMain || kind === 'filled';
-  const color = isFilled ? paint.onFill : paint.ink;
+  const color = isFilled ? paint.onFill : paint.foreground;
 
   return (
     <TouchableRipple
@@ -60,7 +64,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       ]}
     >
       <View style={[styles.face, kind === 'plain' && styles.plainFace]}>
-        {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} color={color} size={size.smallIcon} />}
+        {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <AppIcon name={icon} color={color} size={size.smallIcon} />}
         <Text variant="labelLarge" selectable={false} style={[styles.label, isMain && styles.mainLabel, { color }]}>
           {label}
         </Text>

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { useFormats } from '../hooks/useFormats';
-import { usePalette } from '../hooks/usePalette';
+import { useFormats } from '../hooks/display/useFormats';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { monthAfter, MONDAY_TO_SUNDAY, noonOf, weeksOfMonth } from '../utils/wallClock';
 import { DialogCard } from './DialogCard';
 import { DialogHeading } from './DialogHeading';
-import { GlyphButton } from './GlyphButton';
+import { IconAction } from './IconAction';
 import { MutedText } from './MutedText';
 
 export interface CalendarDialogProps {
@@ -53,11 +53,11 @@ export function CalendarDialog({ label, date, onPick, onClose }: CalendarDialogP
       <ScrollView contentContainerStyle={styles.content}>
         <DialogHeading title={label} onClose={onClose} />
         <View style={styles.row}>
-          <GlyphButton icon="chevron-left" label={t('time.previousMonth')} onPress={() => setMonth(monthAfter(month, -1))} />
+          <IconAction icon="chevron-left" label={t('time.previousMonth')} onPress={() => setMonth(monthAfter(month, -1))} />
           <Text variant="titleMedium" role="status" style={styles.centred}>
             {formats.month(noonOf(month))}
           </Text>
-          <GlyphButton icon="chevron-right" label={t('time.nextMonth')} onPress={() => setMonth(monthAfter(month, 1))} />
+          <IconAction icon="chevron-right" label={t('time.nextMonth')} onPress={() => setMonth(monthAfter(month, 1))} />
         </View>
         <View aria-hidden style={styles.row}>
           {MONDAY_TO_SUNDAY.map(weekday => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, space } from '../utils/theme';
 
 export const badgeText = (count: number): string => (count > 99 ? '99+' : String(count));

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { CalendarDialog, type CalendarDialogProps } from './CalendarDialog';
-import { Glyph } from './Glyph';
+import { AppIcon } from './AppIcon';
 import { MutedText } from './MutedText';
-import { useFormats } from '../hooks/useFormats';
-import { usePalette } from '../hooks/usePalette';
+import { useFormats } from '../hooks/display/useFormats';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { noonOf } from '../utils/wallClock';
 
@@ -29,7 +29,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
             <MutedText variant="bodySmall">{label}</MutedText>
             <Text variant="bodyLarge">{written}</Text>
           </View>
-          <Glyph name="event" color={primary} size={size.smallIcon} />
+          <AppIcon name="event" color={primary} size={size.smallIcon} />
         </View>
       </TouchableRipple>
       {isOpen && <CalendarDialog label={label} date={date} onPick={onPick} onClose={() => setOpen(false)} />}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { AboveKeyboard } from './keyboard/keyboardViews';
 import { Backdrop, Overlay } from './Overlay';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space } from '../utils/theme';
-import { GlyphButton } from './GlyphButton';
+import { IconAction } from './IconAction';
 
 /** For a dialog or sheet that has no buttons at its foot. */
 export function DialogHeading({ title, onClose }: { title: string; onClose: () => void }): ReactElement {
@@ -13,7 +13,7 @@ export function DialogHeading({ title, onClose }: { title: string; onClose: () =
       <Text variant="titleLarge" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
-      <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
+      <IconAction icon="close" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { MutedText } from './MutedText';
 
 interface EmptyNoteProps {
-  icon: GlyphName;
+  icon: IconName;
   title: string;
   hint?: string;
   action?: ActionButtonProps;
@@ -16,11 +16,11 @@ interface EmptyNoteProps {
 
 /** Stands where there is nothing to show, and says what to do next. */
 export function EmptyNote({ icon, title, hint, action }: EmptyNoteProps): ReactElement {
-  const { ground, ink } = usePalette().tones.info;
+  const { background, foreground } = usePalette().tones.info;
   return (
     <View style={styles.note}>
-      <View style={[styles.disc, { backgroundColor: ground }]}>
-        <Glyph name={icon} color={ink} size={space.xl} />
+      <View style={[styles.disc, { backgroundColor: background }]}>
+        <AppIcon name={icon} color={foreground} size={space.xl} />
       </View>
       <Text variant="titleMedium" style={styles.centred}>
         {title}

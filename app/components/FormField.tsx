@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, space } from '../utils/theme';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextInputProps, 'label' | 'style'> {
@@ -13,12 +13,12 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextIn
   style?: StyleProp<ViewStyle>;
 }
 
-/** A text input with its label, and its fault or hint beneath it. */
+/** A text input with its label, and its error or hint beneath it. */
 export function FormField<Values extends FieldValues, Output>(props: FormFieldProps<Values, Output>): ReactElement {
   const { control, name, label, hint, style, ...input } = props;
   const { field, fieldState } = useController({ control, name });
   const { error, mutedText, surface } = usePalette();
-  const fault = fieldState.error?.message;
+  const fieldError = fieldState.error?.message;
   return (
     <View style={style}>
       <TextInput
@@ -26,18 +26,18 @@ export function FormField<Values extends FieldValues, Output>(props: FormFieldPr
         mode="outlined"
         label={label}
         accessibilityLabel={label}
-        aria-invalid={fault !== undefined}
+        aria-invalid={fieldError !== undefined}
         value={String(field.value ?? '')}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
-        error={fault !== undefined}
+        error={fieldError !== undefined}
         outlineStyle={styles.outline}
         style={{ backgroundColor: surface }}
         {...input}
       />
-      {(fault ?? hint) !== undefined && (
-        <Text variant="bodySmall" role={fault ? 'alert' : undefined} style={[styles.note, { color: fault ? error : mutedText }]}>
-          {fault ?? hint}
+      {(fieldError ?? hint) !== undefined && (
+        <Text variant="bodySmall" role={fieldError ? 'alert' : undefined} style={[styles.note, { color: fieldError ? error : mutedText }]}>
+          {fieldError ?? hint}
         </Text>
       )}
     </View>

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppIcon, type IconName } from './AppIcon';
 import { MutedText } from './MutedText';
 
 interface ListRowProps {
   title: string;
   detail?: string;
-  icon?: GlyphName;
+  icon?: IconName;
   /** In place of the chevron of a row that can be pressed. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -22,15 +22,15 @@ interface ListRowProps {
 export function ListRow({ title, detail, icon, trailing, onPress, isDisabled, isChecked, isSwitch }: ListRowProps): ReactElement {
   const { primary, mutedText } = usePalette();
   const isRadio = isChecked !== undefined && !isSwitch;
-  const radioGlyph = isChecked ? 'radio-button-checked' : 'radio-button-unchecked';
+  const radioIcon = isChecked ? 'radio-button-checked' : 'radio-button-unchecked';
   const content = (
     <View style={[styles.row, isDisabled && styles.disabled]}>
-      {icon && <Glyph name={icon} color={primary} />}
+      {icon && <AppIcon name={icon} color={primary} />}
       <View style={styles.texts}>
         <Text variant="bodyLarge">{title}</Text>
         {detail !== undefined && <MutedText>{detail}</MutedText>}
       </View>
-      {trailing ?? (onPress && <Glyph name={isRadio ? radioGlyph : 'chevron-right'} color={isChecked ? primary : mutedText} />)}
+      {trailing ?? (onPress && <AppIcon name={isRadio ? radioIcon : 'chevron-right'} color={isChecked ? primary : mutedText} />)}
     </View>
   );
   if (!onPress) return content;

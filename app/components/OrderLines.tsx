@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { useFormats } from '../hooks/useFormats';
-import { usePalette } from '../hooks/usePalette';
+import { useFormats } from '../hooks/display/useFormats';
+import { usePalette } from '../hooks/display/usePalette';
 import { space } from '../utils/theme';
 import { MutedText } from './MutedText';
 
@@ -13,7 +13,7 @@ import { MutedText } from './MutedText';
 export function OrderLines({ order, currency }: { order: Order; currency?: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const noteColor = { color: usePalette().tones.accent.ink };
+  const noteColor = { color: usePalette().tones.accent.foreground };
   const sums = [
     [t('orders.subtotal'), money(order.subtotal, currency)],
     [t('orders.discount'), `${centsOf(order.discount) > 0 ? '−' : ''}${money(order.discount, currency)}`],

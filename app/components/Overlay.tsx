@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 
 /** `useIsFocused` throws on the customer's page, which has no navigator. */
 function useIsScreenInFront(): boolean {

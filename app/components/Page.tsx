@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
 import { KeyboardScroll } from './keyboard/keyboardViews';
 

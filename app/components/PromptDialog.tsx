@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { space } from '../utils/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { DialogCard } from './DialogCard';
-import { Notice } from './Notice';
+import { InlineBanner } from './InlineBanner';
 
 type PromptDialogProps = PropsWithChildren<{
   title: string;
@@ -14,11 +14,11 @@ type PromptDialogProps = PropsWithChildren<{
   cancelLabel?: string;
   onCancel: () => void;
   /** Why confirming failed. */
-  failure?: string | null;
+  error?: string | null;
 }>;
 
 /** A question, with any fields that it needs. It shows for as long as it is mounted, so each asking starts afresh. */
-export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, failure, children }: PromptDialogProps): ReactElement {
+export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, error, children }: PromptDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <DialogCard label={title} onClose={onCancel} holdsInput={Boolean(children)}>
@@ -31,7 +31,7 @@ export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, fail
       </ScrollView>
       {/* Outside the scroll, so that the keyboard leaves the buttons in sight. */}
       <View style={styles.foot}>
-        {failure ? <Notice tone="danger" text={failure} /> : null}
+        {error ? <InlineBanner tone="danger" text={error} /> : null}
         <View style={styles.actions}>
           <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
           <ActionButton kind="filled" {...confirm} />

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { fontSize, radius, size, space } from '../utils/theme';
-import { Glyph } from './Glyph';
-import { GlyphButton } from './GlyphButton';
+import { AppIcon } from './AppIcon';
+import { IconAction } from './IconAction';
 
 const MAX_QUERY_LENGTH = 40;
 
@@ -20,7 +20,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, { backgroundColor: surface, borderColor: isFocused ? primary : border }]}>
-      <Glyph name="search" color={mutedText} />
+      <AppIcon name="search" color={mutedText} />
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -35,7 +35,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         enterKeyHint="search"
         style={[styles.input, { color: text }]}
       />
-      {value !== '' && <GlyphButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
+      {value !== '' && <IconAction icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { DialogHeading } from './DialogHeading';
 import { Backdrop, Overlay } from './Overlay';

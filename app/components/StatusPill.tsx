@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { radius, space, type Tone } from '../utils/theme';
 
 export function StatusPill({ label, tone }: { label: string; tone: Tone }): ReactElement {
-  const { ground, ink } = usePalette().tones[tone];
+  const { background, foreground } = usePalette().tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor: ground }]}>
-      <View style={[styles.dot, { backgroundColor: ink }]} />
-      <Text variant="labelLarge" style={{ color: ink }}>
+    <View style={[styles.pill, { backgroundColor: background }]}>
+      <View style={[styles.dot, { backgroundColor: foreground }]} />
+      <Text variant="labelLarge" style={{ color: foreground }}>
         {label}
       </Text>
     </View>

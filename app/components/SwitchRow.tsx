@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { GlyphName } from './Glyph';
+import type { IconName } from './AppIcon';
 import { ListRow } from './ListRow';
 import { SwitchMark } from './SwitchMark';
 
 interface SwitchRowProps {
   title: string;
   detail?: string;
-  icon?: GlyphName;
+  icon?: IconName;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
-import { GlyphButton } from './GlyphButton';
+import { IconAction } from './IconAction';
 
 interface TopBarProps {
   /** Text, or an element that takes its place. */
@@ -20,7 +20,7 @@ export function TopBar({ title, onBack, trailing }: TopBarProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { backgroundColor: surface, borderColor: border, paddingTop: top, minHeight: size.mainAction + top }]}>
-      {onBack && <GlyphButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
+      {onBack && <IconAction icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.indented]}>
         {typeof title === 'string' ? (
           <Text variant="titleLarge" role="heading" aria-level={1} numberOfLines={2} style={styles.text}>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { badgeText } from '../components/CountBadge';
-import { Glyph } from '../components/Glyph';
-import { useIsWide } from '../hooks/useIsWide';
-import { useNewOrderCount } from '../hooks/useOrderBoard';
-import { usePalette } from '../hooks/usePalette';
-import { useUnreadTotal } from '../hooks/useUnread';
+import { AppIcon } from '../components/AppIcon';
+import { useIsWide } from '../hooks/display/useIsWide';
+import { useNewOrderCount } from '../hooks/orders/useOrderBoard';
+import { usePalette } from '../hooks/display/usePalette';
+import { useUnreadTotal } from '../hooks/chat/useUnread';
 import { maySee } from '../utils/screenAccess';
 import { fontSize, paperThemes, size, space } from '../utils/theme';
 import { screenHeader } from './ScreenHeader';
@@ -35,7 +35,7 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.mutedText,
-        tabBarActiveBackgroundColor: isWide ? palette.tones.info.ground : undefined,
+        tabBarActiveBackgroundColor: isWide ? palette.tones.info.background : undefined,
         tabBarStyle: !isWide && { height: size.mainAction + space.xs + bottom },
         tabBarLabelStyle: [styles.label, !isWide && styles.fullWidth],
         tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.accent, color: palette.onAccent }],
@@ -52,7 +52,7 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
             component={component}
             options={{
               title,
-              tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,
+              tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
               tabBarBadge: count ? badgeText(count) : undefined,
               tabBarAccessibilityLabel: count ? `${title}, ${count}` : title,
             }}

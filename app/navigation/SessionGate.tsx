@@ -3,9 +3,9 @@ import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../contexts/ServicesContext';
 import { WorkspaceProvider } from '../contexts/WorkspaceProvider';
-import { useMembership, useSession } from '../hooks/useSession';
+import { useMembership, useSession } from '../hooks/account/useSession';
 import { viewerKey } from '../stores/sessionStore';
-import { tolerate } from '../utils/failure';
+import { logIfUnexpected } from '../utils/errors';
 import { forgetAddress, keepAppOnDevice } from '../utils/host';
 import { maySee, type ScreenName, type Viewer } from '../utils/screenAccess';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -31,8 +31,8 @@ export function SessionGate(): ReactElement | null {
   const role = membership?.role;
 
   useEffect(() => {
-    preferences.restore().catch(tolerate);
-    sessions.restore().catch(tolerate);
+    preferences.restore().catch(logIfUnexpected);
+    sessions.restore().catch(logIfUnexpected);
     return sessions.store.subscribe((state, before) => {
       if (!before.isRestoring && viewerKey(state) !== viewerKey(before)) forgetAddress();
     });

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../contexts/ServicesContext';
-import { usePalette } from '../hooks/usePalette';
+import { usePalette } from '../hooks/display/usePalette';
 import { maySee, type Viewer } from '../utils/screenAccess';
 import type { Palette } from '../utils/theme';
 import { firstScreenOf, linkingFor } from './linking';

@@ -24,7 +24,7 @@ export function lazyScreen<Props extends object>(load: () => Promise<{ default: 
         }
       );
     }, [state]);
-    return Loaded ? <Loaded {...props} /> : <Pending failure={state === 'failed'} onRetry={() => setState('loading')} />;
+    return Loaded ? <Loaded {...props} /> : <Pending error={state === 'failed'} onRetry={() => setState('loading')} />;
   }
 
   return Object.assign(Screen, { preload });

@@ -1,11 +1,11 @@
-import type { GlyphName } from '../components/Glyph';
+import type { IconName } from '../components/AppIcon';
 import { lazyScreen, type LazyScreen } from './lazyScreen';
 import type { ScreenProps, StackRoutes, TabRoutes } from './types';
 
 export type StackScreenName = Exclude<keyof StackRoutes, 'Tabs'>;
 
 /** In the order of the tab bar. `path` is the screen's address in the web build. */
-export const TAB_SCREENS: Record<keyof TabRoutes, { path: string; icon: GlyphName; component: LazyScreen }> = {
+export const TAB_SCREENS: Record<keyof TabRoutes, { path: string; icon: IconName; component: LazyScreen }> = {
   Orders: { path: 'orders', icon: 'receipt-long', component: lazyScreen(() => import('../screens/OrdersScreen')) },
   RiderHome: { path: 'deliveries', icon: 'delivery-dining', component: lazyScreen(() => import('../screens/RiderHomeScreen')) },
   Chats: { path: 'chats', icon: 'chat', component: lazyScreen(() => import('../screens/ChatsScreen')) },

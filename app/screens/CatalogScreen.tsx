@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyNote } from '../components/EmptyNote';
-import { GlyphButton } from '../components/GlyphButton';
+import { IconAction } from '../components/IconAction';
 import { PageFoot } from '../components/Page';
 import { SearchField } from '../components/SearchField';
-import { useCatalog } from '../hooks/useCatalog';
+import { useCatalog } from '../hooks/shop/useCatalog';
 import { size, space } from '../utils/theme';
-import { DraftsNotice } from './catalog/DraftsNotice';
+import { DraftsBanner } from './catalog/DraftsBanner';
 import { ProductList } from './catalog/ProductList';
 import { Loaded } from './shared/Loaded';
 
@@ -31,14 +31,14 @@ export default function CatalogScreen(): ReactElement {
           <View style={styles.grow}>
             <SearchField label={t('catalog.search')} value={query} onChange={setQuery} />
           </View>
-          <GlyphButton icon="category" label={t('screens.Categories')} onPress={() => navigate('Categories')} />
+          <IconAction icon="category" label={t('screens.Categories')} onPress={() => navigate('Categories')} />
         </View>
         <View style={styles.grow}>
           <Loaded data={data}>{catalog => <ProductList catalog={catalog} query={query} empty={empty} />}</Loaded>
         </View>
       </View>
       <PageFoot>
-        <DraftsNotice />
+        <DraftsBanner />
         <ActionButton kind="main" icon="add" label={t('catalog.add')} onPress={() => navigate('ProductEditor')} />
       </PageFoot>
     </>

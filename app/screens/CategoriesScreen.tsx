@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyNote } from '../components/EmptyNote';
-import { GlyphButton } from '../components/GlyphButton';
+import { IconAction } from '../components/IconAction';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { useAction } from '../hooks/useAction';
-import { useCatalog, useCategoryWrites } from '../hooks/useCatalog';
+import { useAction } from '../hooks/forms/useAction';
+import { useCatalog, useCategoryWrites } from '../hooks/shop/useCatalog';
 import type { Catalog } from '../services/catalog/catalogGroups';
-import { DraftsNotice } from './catalog/DraftsNotice';
+import { DraftsBanner } from './catalog/DraftsBanner';
 import { ConfirmDialog } from './shared/ConfirmDialog';
 import { Loaded } from './shared/Loaded';
 import { NameDialog } from './shared/NameDialog';
@@ -29,9 +29,9 @@ function CategoryPage({ categories, products }: Catalog): ReactElement {
     const { id, name } = category;
     const buttons = (
       <View style={styles.buttons}>
-        {index > 0 && <GlyphButton icon="arrow-upward" label={t('catalog.moveUp', { name })} onPress={() => moving.run(category)} />}
-        <GlyphButton icon="edit" label={t('editor.rename', { name })} onPress={() => setQuestion({ about: 'rename', category })} />
-        <GlyphButton icon="delete" label={t('catalog.delete', { name })} onPress={() => setQuestion({ about: 'delete', category })} />
+        {index > 0 && <IconAction icon="arrow-upward" label={t('catalog.moveUp', { name })} onPress={() => moving.run(category)} />}
+        <IconAction icon="edit" label={t('editor.rename', { name })} onPress={() => setQuestion({ about: 'rename', category })} />
+        <IconAction icon="delete" label={t('catalog.delete', { name })} onPress={() => setQuestion({ about: 'delete', category })} />
       </View>
     );
     const count = products.filter(product => product.category_id === id).length;
@@ -42,7 +42,7 @@ function CategoryPage({ categories, products }: Catalog): ReactElement {
     <Page
       footer={
         <>
-          <DraftsNotice />
+          <DraftsBanner />
           <ActionButton kind="main" icon="add" label={t('catalog.newCategory')} onPress={() => setQuestion({ about: 'add' })} />
         </>
       }

@@ -8,11 +8,11 @@ import { EmptyNote } from '../components/EmptyNote';
 import { PausedWhileHidden } from '../components/PausedWhileHidden';
 import { Pending } from '../components/Pending';
 import { ReadingOrderCell } from '../components/ReadingOrderCell';
-import { useIsWide } from '../hooks/useIsWide';
-import { usePalette } from '../hooks/usePalette';
-import { useNow } from '../hooks/useServerTime';
-import { useThreadList } from '../hooks/useThreadList';
-import { useChatSide } from '../hooks/useTranscript';
+import { useIsWide } from '../hooks/display/useIsWide';
+import { usePalette } from '../hooks/display/usePalette';
+import { useNow } from '../hooks/device/useServerTime';
+import { useThreadList } from '../hooks/chat/useThreadList';
+import { useChatSide } from '../hooks/chat/useTranscript';
 import { ThreadPane } from './chat/ThreadPane';
 import { ThreadRow } from './chat/ThreadRow';
 
@@ -32,7 +32,7 @@ export default function ChatsScreen(): ReactElement {
   const open = useCallback((threadId: string) => (isWide ? setSelectedId(threadId) : navigate('Thread', { threadId })), [isWide, navigate]);
 
   if (threads.length === 0) {
-    if (load === 'loading' || load === 'failed') return <Pending failure={load === 'failed'} onRetry={reload} />;
+    if (load === 'loading' || load === 'failed') return <Pending error={load === 'failed'} onRetry={reload} />;
     return (
       <EmptyNote
         icon="forum"

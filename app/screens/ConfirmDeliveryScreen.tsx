@@ -1,13 +1,13 @@
-import { objectionToDeliver } from '@merchant-delivery/domain/delivery-flow';
+import { deliverError } from '@merchant-delivery/domain/delivery-flow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyNote } from '../components/EmptyNote';
-import { Notice } from '../components/Notice';
+import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
 import { Pending } from '../components/Pending';
-import { useJob, useJobSteps } from '../hooks/useRider';
+import { useJob, useJobSteps } from '../hooks/delivery/useRider';
 import type { ScreenProps } from '../navigation/types';
 import type { Job } from '../stores/riderStore';
 import { releaseReasonText } from '../utils/deliveryWords';
@@ -18,9 +18,7 @@ import { StepButton } from './delivery/StepButton';
 
 function ConfirmButton({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <StepButton icon="check" label={t('rider.confirm')} objection={objectionToDeliver(job.order, job)} step={useJobSteps(job).deliver} />
-  );
+  return <StepButton icon="check" label={t('rider.confirm')} ruleError={deliverError(job.order, job)} step={useJobSteps(job).deliver} />;
 }
 
 /** Asks before a delivery is recorded, and is its receipt afterwards. */
@@ -30,7 +28,7 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
   const back = { label: t('rider.backToDeliveries'), onPress: () => navigation.popTo('Tabs', { screen: 'RiderHome' }) };
 
   if (!job && load === 'fresh') return <EmptyNote icon="search-off" title={t('errors.not_found')} action={back} />;
-  if (!job) return <Pending failure={load === 'failed'} onRetry={reload} />;
+  if (!job) return <Pending error={load === 'failed'} onRetry={reload} />;
   if (job.status === 'released') {
     return <EmptyNote icon="undo" title={t('errors.order_changed')} hint={releaseReasonText(job)} action={back} />;
   }
@@ -42,7 +40,7 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
       {isDelivered && <DeliveredNote job={job} />}
       <Panel title={t('orders.named', { number: order.number })}>
         <JobStop isNext={!isDelivered} icon="place" caption={order.customer_name} address={order.address} />
-        {!isDelivered && order.instructions !== null && <Notice tone="accent" icon="sticky-note-2" text={order.instructions} />}
+        {!isDelivered && order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
       </Panel>
       {job.status !== 'assigned' && <ProofPanel job={job} />}
     </Page>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../components/FormField';
 import { MutedText } from '../components/MutedText';
 import { Panel } from '../components/Panel';
-import { useBusinessProfile } from '../hooks/useBusiness';
-import { useEditor } from '../hooks/useEditor';
-import { failedWith, WordedFailure } from '../utils/failure';
+import { useBusinessProfile } from '../hooks/shop/useBusiness';
+import { useEditor } from '../hooks/forms/useEditor';
+import { failedWith, TranslatedError } from '../utils/errors';
 import { ContactFields } from './onboarding/ContactFields';
 import { PinPicker } from './onboarding/PinPicker';
 import { EditorPage } from './shared/EditorPage';
@@ -21,7 +21,7 @@ function ContactForm({ business, change }: { business: Business; change: (change
   const editor = useEditor(contactSchema, business, (_fields, changed) =>
     change(changed).catch((error: unknown) => {
       // Only the server knows the time zones.
-      throw failedWith(error, 'invalid') && error.fields.timezone ? new WordedFailure(t('faults.not_time_zone')) : error;
+      throw failedWith(error, 'invalid') && error.fields.timezone ? new TranslatedError(t('fieldErrors.not_time_zone')) : error;
     })
   );
   const { control, watch, setValue } = editor.form;

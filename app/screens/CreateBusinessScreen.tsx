@@ -9,11 +9,11 @@ import { DiscardDialog } from '../components/DiscardDialog';
 import { FormField } from '../components/FormField';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { useAccount } from '../hooks/useAccount';
-import { useAction } from '../hooks/useAction';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useSchemaForm } from '../hooks/useSchemaForm';
-import { useSession } from '../hooks/useSession';
+import { useAccount } from '../hooks/account/useAccount';
+import { useAction } from '../hooks/forms/useAction';
+import { useLeaveGuard } from '../hooks/forms/useLeaveGuard';
+import { useSchemaForm } from '../hooks/forms/useSchemaForm';
+import { useSession } from '../hooks/account/useSession';
 import { ContactFields } from './onboarding/ContactFields';
 import { PinStep, type BusinessDetails } from './onboarding/PinStep';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { Pending } from '../components/Pending';
 import { OrderVisitProvider } from '../contexts/OrderVisitProvider';
-import { useTrackedOrder } from '../hooks/useTrackedOrder';
+import { useTrackedOrder } from '../hooks/orders/useTrackedOrder';
 import { OrderPage } from './customer/OrderPage';
 
 /** Anything else could not even be put in a header. */
@@ -20,9 +20,9 @@ function DeadLink(): ReactElement {
 }
 
 function LinkedOrder(): ReactElement {
-  const { order, problem, retry } = useTrackedOrder();
+  const { order, error, retry } = useTrackedOrder();
   if (order) return <OrderPage order={order} />;
-  return problem === 'refused' ? <DeadLink /> : <Pending failure={problem === 'unreachable'} onRetry={retry} />;
+  return error === 'refused' ? <DeadLink /> : <Pending error={error === 'unreachable'} onRetry={retry} />;
 }
 
 export default function CustomerOrderScreen({ token }: { token: string }): ReactElement {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../components/ActionButton';
 import { FormField } from '../components/FormField';
-import { Notice } from '../components/Notice';
+import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { useAccount } from '../hooks/useAccount';
-import { useAction } from '../hooks/useAction';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useAccount } from '../hooks/account/useAccount';
+import { useAction } from '../hooks/forms/useAction';
+import { useSchemaForm } from '../hooks/forms/useSchemaForm';
 
 export default function JoinScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export default function JoinScreen(): ReactElement {
           autoComplete="name"
           onSubmitEditing={() => submit()}
         />
-        {join.failure !== null && <Notice tone="danger" text={join.failure} />}
+        {join.error !== null && <InlineBanner tone="danger" text={join.error} />}
         <ActionButton kind="main" label={t('welcome.join')} isLoading={join.isRunning} onPress={submit} />
       </Panel>
     </Page>

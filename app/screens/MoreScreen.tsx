@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { useMembership } from '../hooks/useSession';
+import { useMembership } from '../hooks/account/useSession';
 import { maySee } from '../utils/screenAccess';
 
 const ENTRIES = [

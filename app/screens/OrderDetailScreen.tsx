@@ -6,37 +6,37 @@ import { OrderLines } from '../components/OrderLines';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
 import { Pending } from '../components/Pending';
-import { useBusiness } from '../hooks/useBusiness';
-import { useDeliveryQuestion } from '../hooks/useDispatch';
-import { useIsWide } from '../hooks/useIsWide';
-import { useAnsweredRing, useOrder } from '../hooks/useOrder';
+import { useBusiness } from '../hooks/shop/useBusiness';
+import { useDeliveryQuestion } from '../hooks/delivery/useDispatch';
+import { useIsWide } from '../hooks/display/useIsWide';
+import { useStopRinging, useOrder } from '../hooks/orders/useOrder';
 import type { ScreenProps } from '../navigation/types';
 import { space } from '../utils/theme';
 import { AddressPanel } from './order-detail/AddressPanel';
 import { DeliveryDialogs } from './order-detail/DeliveryDialogs';
 import { DeliveryPanel } from './order-detail/DeliveryPanel';
 import { OrderActions } from './order-detail/OrderActions';
-import { StandingPanel } from './order-detail/StandingPanel';
+import { StatusPanel } from './order-detail/StatusPanel';
 import { TimelinePanel } from './order-detail/TimelinePanel';
 
 export default function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { order, assignments, failure, retry } = useOrder(route.params.orderId);
+  const { order, assignments, error, retry } = useOrder(route.params.orderId);
   const [question, ask] = useDeliveryQuestion(route.params.orderId);
   const currency = useBusiness()?.currency;
   const number = order?.number;
   const isWide = useIsWide();
-  useAnsweredRing(route.params.orderId);
+  useStopRinging(route.params.orderId);
 
   useLayoutEffect(() => {
     if (number !== undefined) navigation.setOptions({ title: t('orders.named', { number }) });
   }, [navigation, number, t]);
 
-  if (!order) return <Pending failure={failure} onRetry={retry} />;
+  if (!order) return <Pending error={error} onRetry={retry} />;
 
   // While the order is in the kitchen its items come first; afterwards, what has become of it.
   const isInKitchen = order.finished_at === null && (order.status === 'new' || order.status === 'accepted');
-  const standing = <StandingPanel order={order} />;
+  const status = <StatusPanel order={order} />;
   const timeline = <TimelinePanel order={order} assignments={assignments} />;
   const items = (
     <Panel title={t('orders.items')}>
@@ -44,31 +44,31 @@ export default function OrderDetailScreen({ route, navigation }: ScreenProps<'Or
     </Panel>
   );
   const address = <AddressPanel order={order} />;
-  const remedies = isUnderway(order) && <DeliveryPanel order={order} onAsk={ask} />;
+  const deliveryPanel = isUnderway(order) && <DeliveryPanel order={order} onAsk={ask} />;
 
   return (
     <Page isBroad={isWide} footer={order.finished_at === null && <OrderActions order={order} onAssign={() => ask('assign')} />}>
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.column}>
-            {standing}
+            {status}
             {items}
             {!isInKitchen && address}
           </View>
           <View style={styles.column}>
             {isInKitchen && address}
             {timeline}
-            {remedies}
+            {deliveryPanel}
           </View>
         </View>
       ) : (
         <>
-          {standing}
+          {status}
           {!isInKitchen && timeline}
           {items}
           {address}
           {isInKitchen && timeline}
-          {remedies}
+          {deliveryPanel}
         </>
       )}
       {question && <DeliveryDialogs order={order} question={question} onClose={() => ask(null)} />}

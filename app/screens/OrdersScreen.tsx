@@ -9,15 +9,15 @@ import { PausedWhileHidden } from '../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { SearchField } from '../components/SearchField';
 import { SegmentTabs } from '../components/SegmentTabs';
-import { useOrderBoard } from '../hooks/useOrderBoard';
-import { useScreenAwake } from '../hooks/useScreenAwake';
-import { useNow } from '../hooks/useServerTime';
+import { useOrderBoard } from '../hooks/orders/useOrderBoard';
+import { useScreenAwake } from '../hooks/device/useScreenAwake';
+import { useNow } from '../hooks/device/useServerTime';
 import { space } from '../utils/theme';
-import { ClosedNotice } from './orders/ClosedNotice';
+import { ClosedBanner } from './orders/ClosedBanner';
 import { EmptyBoard } from './orders/EmptyBoard';
 import { OrderTicket } from './orders/OrderTicket';
 import { SetupChecklist } from './orders/SetupChecklist';
-import { AlertNotices } from './shell/AlertNotices';
+import { AlertBanners } from './shell/AlertBanners';
 
 const TICKET_MIN_WIDTH = 380;
 const NO_ANCHOR = { disabled: true };
@@ -42,8 +42,8 @@ export default function OrdersScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <SegmentTabs tabs={tabs} selected={tab} onSelect={setTab} />
-      <ClosedNotice />
-      <AlertNotices />
+      <ClosedBanner />
+      <AlertBanners />
       {tab === 'done' && (
         <View style={styles.search}>
           <SearchField label={t('orders.search')} value={query} onChange={setQuery} />

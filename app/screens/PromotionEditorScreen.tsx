@@ -6,10 +6,10 @@ import { ChoiceChips } from '../components/ChoiceChips';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
 import { SwitchRow } from '../components/SwitchRow';
-import { useEditor } from '../hooks/useEditor';
-import { usePromotions, usePromotionWrites } from '../hooks/usePromotions';
-import { useOpenedRecord } from '../hooks/useReplica';
-import { useNowUntil } from '../hooks/useServerTime';
+import { useEditor } from '../hooks/forms/useEditor';
+import { usePromotions, usePromotionWrites } from '../hooks/shop/usePromotions';
+import { useOpenedRecord } from '../hooks/shop/useReplica';
+import { useNowUntil } from '../hooks/device/useServerTime';
 import type { ScreenProps } from '../navigation/types';
 import { PeriodPanel } from './promotions/PeriodPanel';
 import { blankPromotionForm, promotionFormOf, promotionFormSchema } from './promotions/promotionForm';
@@ -25,11 +25,11 @@ function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactE
   const { control, formState } = editor.form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: active } = useController({ control, name: 'active' });
-  const periodFault = formState.errors.ends_at?.message ?? formState.errors.ends_at?.root?.message;
+  const periodError = formState.errors.ends_at?.message ?? formState.errors.ends_at?.root?.message;
 
   return (
     <EditorPage
-      editor={{ ...editor, failure: periodFault ? t('promotions.endsBeforeStart') : editor.failure }}
+      editor={{ ...editor, error: periodError ? t('promotions.endsBeforeStart') : editor.error }}
       removal={promotion && { name: promotion.title, warning: t('promotions.deleteWarning'), remove }}
     >
       <Panel>

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../components/EmptyNote';
 import { FieldRow } from '../components/FieldRow';
 import { MutedText } from '../components/MutedText';
-import { Notice } from '../components/Notice';
+import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { SegmentTabs } from '../components/SegmentTabs';
-import { useBusiness } from '../hooks/useBusiness';
-import { useFormats } from '../hooks/useFormats';
-import { useReport } from '../hooks/useReport';
-import { wordFault } from '../hooks/useSchemaForm';
-import { useNowUntil } from '../hooks/useServerTime';
+import { useBusiness } from '../hooks/shop/useBusiness';
+import { useFormats } from '../hooks/display/useFormats';
+import { useReport } from '../hooks/shop/useReport';
+import { translateFieldError } from '../hooks/forms/useSchemaForm';
+import { useNowUntil } from '../hooks/device/useServerTime';
 import { noonOf, wallClockAt } from '../utils/wallClock';
 import { FigureCards } from './reports/FigureCards';
 import { OrdersChart } from './reports/OrdersChart';
@@ -57,7 +57,7 @@ export default function ReportsScreen(): ReactElement {
   const [choice, setChoice] = useState<(typeof CHOICES)[number]>('today');
   const [picked, setPicked] = useState<ReportRange | null>(null);
   const custom = useMemo(() => picked ?? { from: `${date.slice(0, 8)}01`, to: date }, [picked, date]);
-  const fault = choice === 'custom' && reportRangeSchema.safeParse(custom, { error: wordFault }).error?.issues[0]?.message;
+  const cause = choice === 'custom' && reportRangeSchema.safeParse(custom, { error: translateFieldError }).error?.issues[0]?.message;
 
   return (
     <>
@@ -69,8 +69,8 @@ export default function ReportsScreen(): ReactElement {
             <DateField label={t('reports.to')} date={custom.to} onPick={to => setPicked({ ...custom, to })} />
           </FieldRow>
         )}
-        {fault ? (
-          <Notice tone="danger" text={t('reports.badEnd', { fault })} />
+        {cause ? (
+          <InlineBanner tone="danger" text={t('reports.badEnd', { cause })} />
         ) : (
           <ReportBody period={choice === 'custom' ? custom : PRESET_DAYS[choice]} />
         )}

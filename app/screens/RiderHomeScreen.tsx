@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
-import { Notice } from '../components/Notice';
+import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { Pending } from '../components/Pending';
-import { usePendingProofs } from '../hooks/useProof';
-import { useRiderDay } from '../hooks/useRider';
-import { useScreenAwake } from '../hooks/useScreenAwake';
+import { usePendingProofs } from '../hooks/delivery/useProof';
+import { useRiderDay } from '../hooks/delivery/useRider';
+import { useScreenAwake } from '../hooks/device/useScreenAwake';
 import { releaseReasonText } from '../utils/deliveryWords';
 import { AvailabilityPanel } from './delivery/AvailabilityPanel';
 import { DayHistory } from './delivery/DayHistory';
 import { JobCard } from './delivery/JobCard';
-import { LocationNotice } from './delivery/LocationNotice';
+import { LocationBanner } from './delivery/LocationBanner';
 import { NextStepButton } from './delivery/NextStepButton';
 import { WaitingProof } from './delivery/WaitingProof';
-import { AlertNotices } from './shell/AlertNotices';
+import { AlertBanners } from './shell/AlertBanners';
 
 export default function RiderHomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,15 +23,15 @@ export default function RiderHomeScreen(): ReactElement {
   const waitingProofs = usePendingProofs().filter(proof => proof.assignmentId !== openJob?.id);
   useScreenAwake(isAvailable || openJob !== undefined);
 
-  if (load === 'loading' || load === 'failed') return <Pending failure={load === 'failed'} onRetry={reload} />;
+  if (load === 'loading' || load === 'failed') return <Pending error={load === 'failed'} onRetry={reload} />;
   return (
     // Any touch answers the ring, so that it needs no button of its own.
     <View style={styles.screen} onTouchStart={answerRing} onPointerDown={answerRing}>
-      <AlertNotices />
+      <AlertBanners />
       <Page footer={openJob && <NextStepButton key={openJob.id} job={openJob} />}>
-        {openJob ? <LocationNotice /> : <AvailabilityPanel isAvailable={isAvailable} />}
+        {openJob ? <LocationBanner /> : <AvailabilityPanel isAvailable={isAvailable} />}
         {takenAway && (
-          <Notice
+          <InlineBanner
             tone="warning"
             icon="undo"
             text={`${t('rider.takenAway', { number: takenAway.order.number })}\n${releaseReasonText(takenAway)}`}

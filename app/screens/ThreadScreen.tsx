@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useThreadOrder } from '../hooks/useThreadOrder';
+import { useThreadOrder } from '../hooks/chat/useThreadOrder';
 import type { ScreenProps } from '../navigation/types';
 import { ThreadHeading } from './chat/ThreadHeading';
 import { ThreadView } from './chat/ThreadView';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import type { ScreenProps } from '../navigation/types';
-import { WaysIn } from './onboarding/WaysIn';
+import { JoinChoices } from './onboarding/JoinChoices';
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
   return (
     <Page>
       <Panel isFlush title={t('welcome.question')}>
-        <WaysIn />
+        <JoinChoices />
       </Panel>
       <Panel isFlush>
         <ListRow

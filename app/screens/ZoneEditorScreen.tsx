@@ -4,9 +4,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
-import { useEditor } from '../hooks/useEditor';
-import { useOpenedRecord } from '../hooks/useReplica';
-import { useZones, useZoneWrites } from '../hooks/useZones';
+import { useEditor } from '../hooks/forms/useEditor';
+import { useOpenedRecord } from '../hooks/shop/useReplica';
+import { useZones, useZoneWrites } from '../hooks/shop/useZones';
 import type { ScreenProps } from '../navigation/types';
 import { AmountField } from './shared/AmountField';
 import { EditorPage } from './shared/EditorPage';
@@ -21,11 +21,11 @@ function ZoneForm({ zone, zones }: { zone: Zone | null; zones: Zone[] | null }):
   const editor = useEditor(zoneFieldsSchema, zone ?? BLANK_ZONE, save);
   const { control } = editor.form;
   const { field: outline, fieldState } = useController({ control, name: 'polygon' });
-  // The map may be scrolled out of sight, so its fault is shown beside Save.
-  const failure = fieldState.error ? t('zones.badOutline', { fault: fieldState.error.message }) : editor.failure;
+  // The map may be scrolled out of sight, so its error is shown beside Save.
+  const error = fieldState.error ? t('zones.badOutline', { cause: fieldState.error.message }) : editor.error;
 
   return (
-    <EditorPage editor={{ ...editor, failure }} removal={zone && { name: zone.name, warning: t('zones.deleteWarning'), remove }}>
+    <EditorPage editor={{ ...editor, error }} removal={zone && { name: zone.name, warning: t('zones.deleteWarning'), remove }}>
       <OutlineField polygon={outline.value} otherZones={(zones ?? []).filter(({ id }) => id !== zone?.id)} onChange={outline.onChange} />
       <Panel>
         <FormField control={control} name="name" label={t('editor.name')} />

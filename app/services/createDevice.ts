@@ -4,7 +4,7 @@ import { speakLanguage } from '../locales/i18n';
 import { deviceStorage } from '../repositories/deviceStorage';
 import { keychain } from '../repositories/keychain';
 import type { LocalRepository } from '../repositories/LocalRepository';
-import { tolerate } from '../utils/failure';
+import { logIfUnexpected } from '../utils/errors';
 import { serverUrl } from '../utils/host';
 import { AlertService } from './alerts/AlertService';
 import { watchSoundLock } from './alerts/soundLock';
@@ -17,7 +17,7 @@ import { DiagnosticsService } from './diagnostics/DiagnosticsService';
 import type { ChannelHost } from './live/Channel';
 import { openSocket } from './live/openSocket';
 import { ServerClock } from './live/ServerClock';
-import { forgetPhotosOfAllBut } from './photos/photoShelf';
+import { forgetPhotosOfAllBut } from './photos/photoStorage';
 import { PreferenceService } from './preferences/PreferenceService';
 import { LocalPushService } from './push/LocalPushService';
 import type { PushService } from './push/PushService';
@@ -56,10 +56,10 @@ export function createDevice(): Device {
   speakLanguage(null);
   preferences.store.subscribe(({ language }) => speakLanguage(language));
   watchSoundLock(isLocked => alerts.setSoundLocked(isLocked));
-  alerts.checkPermission().catch(tolerate);
+  alerts.checkPermission().catch(logIfUnexpected);
   foreground.subscribe(({ isInFront }) => {
     // The user may come back from the system's settings with another permission.
-    if (isInFront) alerts.checkPermission().catch(tolerate);
+    if (isInFront) alerts.checkPermission().catch(logIfUnexpected);
     else diagnostics.flush();
   });
 

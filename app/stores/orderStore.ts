@@ -12,7 +12,7 @@ export interface OrderSearch {
   load: LoadState;
 }
 
-export interface OrderBook {
+export interface OrderStoreState {
   orders: OrdersById;
   /** All assignments of the orders that were opened, as of `version`. */
   histories: Record<string, { version: number; assignments: Assignment[] }>;
@@ -22,8 +22,8 @@ export interface OrderBook {
   search: OrderSearch | null;
 }
 
-export const createOrderStore = (): StoreApi<OrderBook> =>
-  createStore<OrderBook>(() => ({ orders: {}, histories: {}, load: 'loading', nextFinished: null, search: null }));
+export const createOrderStore = (): StoreApi<OrderStoreState> =>
+  createStore<OrderStoreState>(() => ({ orders: {}, histories: {}, load: 'loading', nextFinished: null, search: null }));
 
 // An unchanged order keeps its identity, so that its card is not drawn again.
 const isAlike = (a: Order, b: Order | undefined): boolean => JSON.stringify(a) === JSON.stringify(b);
@@ -49,18 +49,25 @@ export function withAnswer(held: OrdersById, before: OrdersById, fetched: readon
   );
 }
 
-export function withHistory(book: OrderBook, before: OrderBook, { assignments, ...order }: OrderWithHistory): Partial<OrderBook> {
+export function withHistory(
+  state: OrderStoreState,
+  before: OrderStoreState,
+  { assignments, ...order }: OrderWithHistory
+): Partial<OrderStoreState> {
   const { id, version } = order;
-  const held = book.histories[id];
+  const held = state.histories[id];
   const isOvertaken = held && held !== before.histories[id] && version < held.version;
   return {
-    orders: withAnswer(book.orders, before.orders, [order]),
-    histories: isOvertaken ? book.histories : { ...book.histories, [id]: { version, assignments } },
+    orders: withAnswer(state.orders, before.orders, [order]),
+    histories: isOvertaken ? state.histories : { ...state.histories, [id]: { version, assignments } },
   };
 }
 
 /** Only the orders that are `isWanted`, and their histories. */
-export function withOnly({ orders, histories }: OrderBook, isWanted: (id: string) => boolean): Pick<OrderBook, 'orders' | 'histories'> {
+export function withOnly(
+  { orders, histories }: OrderStoreState,
+  isWanted: (id: string) => boolean
+): Pick<OrderStoreState, 'orders' | 'histories'> {
   const wantedOf = <Value>(byId: Record<string, Value>): Record<string, Value> =>
     Object.fromEntries(Object.entries(byId).filter(([id]) => isWanted(id)));
   return { orders: wantedOf(orders), histories: wantedOf(histories) };

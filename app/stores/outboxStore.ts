@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { FailureCode } from '../utils/failure';
+import type { RequestErrorCode } from '../utils/errors';
 
 /** A message that the server has not confirmed. */
 export interface Outgoing {
@@ -10,7 +10,7 @@ export interface Outgoing {
   /** The thread's last `seq` when it was written: if the server has it, it has it after that. */
   after_seq: number;
   /** `null` while it is on its way. */
-  failure: FailureCode | null;
+  errorCode: RequestErrorCode | null;
 }
 
 interface Outbox {

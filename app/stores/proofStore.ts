@@ -14,7 +14,7 @@ export interface PendingProof extends KeptProof {
   /** An `uploaded` photo waits for its delivery, and an `unsent` one for Retry. */
   stage: 'sending' | 'uploaded' | 'unsent';
   /** Why it is unsent, where that is more than a bad line or a restart. */
-  failure?: string;
+  error?: string;
 }
 
 interface ProofState {

@@ -6,7 +6,7 @@ import { laterCopy, type MessageLog } from './messageLog';
 
 export type ThreadsById = Record<string, Thread>;
 
-export interface ThreadBook {
+export interface ThreadStoreState {
   /** The latest threads, those on screen, and every one with an unread message. */
   threads: ThreadsById;
   logs: Record<string, MessageLog>;
@@ -15,8 +15,8 @@ export interface ThreadBook {
   next: string | null;
 }
 
-export const createThreadStore = (): StoreApi<ThreadBook> =>
-  createStore<ThreadBook>(() => ({ threads: {}, logs: {}, load: 'loading', next: null }));
+export const createThreadStore = (): StoreApi<ThreadStoreState> =>
+  createStore<ThreadStoreState>(() => ({ threads: {}, logs: {}, load: 'loading', next: null }));
 
 /** A thread after an event. Unless it `isExact`, something was missed, and its unread count is a guess. */
 export interface Advance {

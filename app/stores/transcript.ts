@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
 import type { Message, Side, Thread } from '@merchant-delivery/domain/threads';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
-import type { FailureCode } from '../utils/failure';
+import type { RequestErrorCode } from '../utils/errors';
 import { daysFrom } from '../utils/formats';
 import { isRead, unbrokenUntil, type MessageLog } from './messageLog';
 import type { Outgoing } from './outboxStore';
@@ -24,7 +24,7 @@ export interface TranscriptRow {
   /** `null` for the other side's. */
   state: 'sending' | 'failed' | 'sent' | 'read' | null;
   readAt: string | null;
-  failure: FailureCode | null;
+  errorCode: RequestErrorCode | null;
   isMine: boolean;
   senderName: string | null;
   startsDay: boolean;
@@ -39,18 +39,18 @@ function bubbleOf(message: Message, thread: Thread, viewer: ChatViewer): Bubble 
   const isOwnSide = sender_side === viewer.side;
   const state = isOwnSide ? (isRead(message, thread, viewer.side) ? 'read' : 'sent') : null;
   const isMine = isOwnSide && (viewer.side !== 'merchant' || sender_id === viewer.id);
-  return { id, seq, body, at: Date.parse(message.sent_at), state, readAt, failure: null, isMine, senderName };
+  return { id, seq, body, at: Date.parse(message.sent_at), state, readAt, errorCode: null, isMine, senderName };
 }
 
-function unsentBubbleOf({ id, body, failure, written_at }: Outgoing): Bubble {
+function unsentBubbleOf({ id, body, errorCode, written_at }: Outgoing): Bubble {
   return {
     id,
     seq: null,
     body,
     at: written_at,
-    state: failure ? 'failed' : 'sending',
+    state: errorCode ? 'failed' : 'sending',
     readAt: null,
-    failure,
+    errorCode,
     isMine: true,
     senderName: null,
   };

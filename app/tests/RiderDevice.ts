@@ -36,17 +36,17 @@ async function decode(file) {
 }
 
 export class RiderDevice extends TestDevice {
-  shelf = new Disk();
+  storage = new Disk();
   picker = { mayUseCamera: jest.fn(async () => true), pick: jest.fn(doorPhoto), recover: jest.fn(async () => null) };
 
   createServices(parts) {
-    const { shelf, picker } = this;
+    const { storage, picker } = this;
     this.rider = new RiderService(parts);
     this.store = this.rider.store;
     this.photos = new PhotoService(parts.api, {
       picker,
       decode,
-      shelf: { put: async (id, file) => shelf.put(id, file), get: async id => shelf.get(id), remove: async id => shelf.delete(id) },
+      storage: { put: async (id, file) => storage.put(id, file), get: async id => storage.get(id), remove: async id => storage.delete(id) },
     });
     this.proofs = new ProofService(parts, this.rider, this.photos);
     return [this.photos, this.rider, this.proofs, new RiderAlarm(parts.alerts, this.rider)];

@@ -3,7 +3,7 @@ import { isClosedUndelivered } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { t } from 'i18next';
 import { confirmerText, memberNameOf, releaseReasonText } from './deliveryWords';
-import { orderStanding } from './orderStanding';
+import { orderStatusLook } from './orderStatusLook';
 import type { Tone } from './theme';
 
 interface Milestone {
@@ -36,7 +36,7 @@ function milestonesOf(assignment: Assignment): Milestone[] {
 
 /** What has happened to an order, oldest first. The order of events is known, so equal times cannot shuffle them. */
 export function timelineOf(order: Order, assignments: readonly Assignment[]): Milestone[] {
-  const { label, tone } = orderStanding(order);
+  const { label, tone } = orderStatusLook(order);
   const hasFailed = isClosedUndelivered(order) || order.status === 'rejected' || order.status === 'cancelled';
   return [
     ...happened(order.created_at, { title: t('delivery.placed'), tone: 'info' }),

@@ -19,8 +19,8 @@ export interface Palette {
   error: string;
   onError: string;
   scrim: string;
-  /** A tinted ground, and the ink that reads on it. */
-  tones: Record<Tone, { ground: string; ink: string }>;
+  /** A tinted background, and a text colour that reads on it. */
+  tones: Record<Tone, { background: string; foreground: string }>;
 }
 
 const light: Palette = {
@@ -40,12 +40,12 @@ const light: Palette = {
   onError: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
   tones: {
-    info: { ground: '#E3F2FD', ink: '#0D5BB5' },
-    accent: { ground: '#FFF3E0', ink: '#9A4500' },
-    success: { ground: '#E8F5E9', ink: '#1B6B20' },
-    warning: { ground: '#FFF3CD', ink: '#735500' },
-    danger: { ground: '#FFEBEE', ink: '#B00020' },
-    neutral: { ground: '#EEEEEE', ink: '#545454' },
+    info: { background: '#E3F2FD', foreground: '#0D5BB5' },
+    accent: { background: '#FFF3E0', foreground: '#9A4500' },
+    success: { background: '#E8F5E9', foreground: '#1B6B20' },
+    warning: { background: '#FFF3CD', foreground: '#735500' },
+    danger: { background: '#FFEBEE', foreground: '#B00020' },
+    neutral: { background: '#EEEEEE', foreground: '#545454' },
   },
 };
 
@@ -66,12 +66,12 @@ const dark: Palette = {
   onError: '#37000A',
   scrim: 'rgba(0, 0, 0, 0.7)',
   tones: {
-    info: { ground: '#14304A', ink: '#A6D4FA' },
-    accent: { ground: '#422A08', ink: '#FFCC80' },
-    success: { ground: '#17351A', ink: '#A5D6A7' },
-    warning: { ground: '#3B3006', ink: '#FFE082' },
-    danger: { ground: '#45161D', ink: '#FFB3BC' },
-    neutral: { ground: '#2C2C2C', ink: '#CFCFCF' },
+    info: { background: '#14304A', foreground: '#A6D4FA' },
+    accent: { background: '#422A08', foreground: '#FFCC80' },
+    success: { background: '#17351A', foreground: '#A5D6A7' },
+    warning: { background: '#3B3006', foreground: '#FFE082' },
+    danger: { background: '#45161D', foreground: '#FFB3BC' },
+    neutral: { background: '#2C2C2C', foreground: '#CFCFCF' },
   },
 };
 
@@ -103,16 +103,16 @@ function paperThemeOf(palette: Palette): AppTheme {
       ...base.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
-      primaryContainer: tones.info.ground,
-      onPrimaryContainer: tones.info.ink,
+      primaryContainer: tones.info.background,
+      onPrimaryContainer: tones.info.foreground,
       secondary: palette.primary,
-      secondaryContainer: tones.info.ground,
-      onSecondaryContainer: tones.info.ink,
+      secondaryContainer: tones.info.background,
+      onSecondaryContainer: tones.info.foreground,
       background: palette.background,
       onBackground: palette.text,
       surface,
       onSurface: palette.text,
-      surfaceVariant: tones.neutral.ground,
+      surfaceVariant: tones.neutral.background,
       onSurfaceVariant: palette.mutedText,
       inverseSurface: palette.text,
       inverseOnSurface: surface,
@@ -121,8 +121,8 @@ function paperThemeOf(palette: Palette): AppTheme {
       outlineVariant: palette.border,
       error: palette.error,
       onError: palette.onError,
-      errorContainer: tones.danger.ground,
-      onErrorContainer: tones.danger.ink,
+      errorContainer: tones.danger.background,
+      onErrorContainer: tones.danger.foreground,
       backdrop: palette.scrim,
       elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
     },

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 import { emailField, idField, timestampField } from './fields';
 import { membershipSchema } from './members';
 
@@ -12,7 +12,7 @@ export const signInVerifySchema = z.object({
   code: z
     .string()
     .overwrite(code => code.replace(/[\s-]/g, ''))
-    .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), faulting('not_sign_in_code')),
+    .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), withFieldError('not_sign_in_code')),
 });
 
 export const userSchema = z.object({ id: idField, email: z.string() });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 import {
   addressField,
   draftIdField,
@@ -19,7 +19,7 @@ const FINER_CURRENCIES = ['BHD', 'CLF', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'
 
 const currencyField = requiredText(10)
   .toUpperCase()
-  .refine(code => /^[A-Z]{3}$/.test(code) && !FINER_CURRENCIES.includes(code), faulting('not_currency'));
+  .refine(code => /^[A-Z]{3}$/.test(code) && !FINER_CURRENCIES.includes(code), withFieldError('not_currency'));
 
 export const businessContactSchema = z.object({
   name: nameField,

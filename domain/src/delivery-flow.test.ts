@@ -1,13 +1,5 @@
 import { ASSIGNMENT_STATUSES } from './assignments';
-import {
-  isStepDone,
-  objectionToAssign,
-  objectionToDeliver,
-  objectionToPickUp,
-  objectionToProof,
-  objectionToRelease,
-  objectionToRider,
-} from './delivery-flow';
+import { isStepDone, assignError, deliverError, pickUpError, proofError, releaseError, riderError } from './delivery-flow';
 import { isFinalStatus } from './order-flow';
 import { ORDER_STATUSES } from './orders';
 import { etaMinutes, isAccurateEnough, isLocationStale, metresBetween } from './riders';
@@ -18,7 +10,7 @@ const after = span => Date.parse(TIME) + span;
 const orderIn = status => ({ status, finished_at: isFinalStatus(status) ? TIME : null });
 
 test('an order can be assigned from its acceptance until it finishes', () => {
-  expect(ORDER_STATUSES.filter(status => objectionToAssign(orderIn(status)) === null)).toEqual(['accepted', 'ready', 'out_for_delivery']);
+  expect(ORDER_STATUSES.filter(status => assignError(orderIn(status)) === null)).toEqual(['accepted', 'ready', 'out_for_delivery']);
 });
 
 test.each([
@@ -27,8 +19,8 @@ test.each([
   ['never seen', { last_seen: null }, 0, 'rider_unavailable'],
   ['not available', { available: false }, 0, 'rider_unavailable'],
   ['on another delivery', { isBusy: true }, 0, 'rider_busy'],
-])('assigning a rider who is %s', (_title, changes, wait, objection) => {
-  expect(objectionToRider({ available: true, last_seen: TIME, isBusy: false, ...changes }, after(wait))).toBe(objection);
+])('assigning a rider who is %s', (_title, changes, wait, error) => {
+  expect(riderError({ available: true, last_seen: TIME, isBusy: false, ...changes }, after(wait))).toBe(error);
 });
 
 test.each([
@@ -41,25 +33,25 @@ test.each([
   ['out_for_delivery', 'released', 'order_changed', 'order_changed'],
   ['delivered', 'delivered', 'order_changed', 'order_changed'],
 ])('order %s, assignment %s: Picked Up meets %s, and Delivered %s', (orderStatus, status, toPickUp, toDeliver) => {
-  expect(objectionToPickUp(orderIn(orderStatus), { status })).toBe(toPickUp);
-  expect(objectionToDeliver(orderIn(orderStatus), { status })).toBe(toDeliver);
+  expect(pickUpError(orderIn(orderStatus), { status })).toBe(toPickUp);
+  expect(deliverError(orderIn(orderStatus), { status })).toBe(toDeliver);
 });
 
 test('in no state can an order be delivered without a pickup', () => {
   const assignments = [null, ...ASSIGNMENT_STATUSES.filter(status => status !== 'picked_up').map(status => ({ status }))];
-  const objections = ORDER_STATUSES.flatMap(status => assignments.map(assignment => objectionToDeliver(orderIn(status), assignment)));
-  expect(new Set(objections)).toEqual(new Set(['order_changed', 'pickup_required']));
+  const errors = ORDER_STATUSES.flatMap(status => assignments.map(assignment => deliverError(orderIn(status), assignment)));
+  expect(new Set(errors)).toEqual(new Set(['order_changed', 'pickup_required']));
 });
 
 test('a closed order takes no further step', () => {
   const closed = { status: 'out_for_delivery', finished_at: TIME };
-  expect(objectionToAssign(closed)).toBe('order_changed');
-  expect(objectionToPickUp(closed, { status: 'assigned' })).toBe('order_changed');
-  expect(objectionToDeliver(closed, { status: 'picked_up' })).toBe('order_changed');
+  expect(assignError(closed)).toBe('order_changed');
+  expect(pickUpError(closed, { status: 'assigned' })).toBe('order_changed');
+  expect(deliverError(closed, { status: 'picked_up' })).toBe('order_changed');
 });
 
 test('only an open assignment can be released', () => {
-  expect(ASSIGNMENT_STATUSES.filter(status => objectionToRelease({ status }) === null)).toEqual(['assigned', 'picked_up']);
+  expect(ASSIGNMENT_STATUSES.filter(status => releaseError({ status }) === null)).toEqual(['assigned', 'picked_up']);
 });
 
 test.each([
@@ -76,8 +68,8 @@ test.each([
   ['where there is one', { proof_photo_url: '/uploads/first' }, 0, 'proof_closed'],
   ['before delivery', { status: 'picked_up', delivered_at: null }, 0, 'proof_closed'],
   ['after a release', { status: 'released', delivered_at: null }, 0, 'order_changed'],
-])('attaching a photo %s', (_title, changes, wait, objection) => {
-  expect(objectionToProof({ status: 'delivered', delivered_at: TIME, proof_photo_url: null, ...changes }, after(wait))).toBe(objection);
+])('attaching a photo %s', (_title, changes, wait, error) => {
+  expect(proofError({ status: 'delivered', delivered_at: TIME, proof_photo_url: null, ...changes }, after(wait))).toBe(error);
 });
 
 test('a fix counts up to an accuracy of 200 m, and goes stale after two minutes', () => {

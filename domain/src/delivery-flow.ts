@@ -1,5 +1,5 @@
 import { isOpenAssignment, type Assignment } from './assignments';
-import type { Objection } from './errors';
+import type { RuleError } from './errors';
 import { isUnderway, type OrderState } from './order-flow';
 import { HOUR_MS, MINUTE_MS } from './time';
 
@@ -14,30 +14,30 @@ interface RiderState {
   isBusy: boolean;
 }
 
-export function objectionToRider({ available, last_seen, isBusy }: RiderState, now: number): Objection {
+export function riderError({ available, last_seen, isBusy }: RiderState, now: number): RuleError {
   if (isBusy) return 'rider_busy';
   return available && last_seen !== null && now - Date.parse(last_seen) <= RIDER_SEEN_WITHIN_MS ? null : 'rider_unavailable';
 }
 
-export const objectionToAssign = (order: OrderState): Objection => (isUnderway(order) ? null : 'order_changed');
+export const assignError = (order: OrderState): RuleError => (isUnderway(order) ? null : 'order_changed');
 
-export const objectionToClose = objectionToAssign;
+export const closeError = assignError;
 
 /** An order that is already out for delivery is picked up again by the rider who takes it over. */
-export function objectionToPickUp(order: OrderState, assignment: AssignmentState): Objection {
+export function pickUpError(order: OrderState, assignment: AssignmentState): RuleError {
   if (!isUnderway(order) || assignment.status !== 'assigned') return 'order_changed';
   return order.status === 'accepted' ? 'order_not_ready' : null;
 }
 
 /** For the shop, which confirms an order rather than an assignment, pass the open assignment or `null`. */
-export function objectionToDeliver(order: OrderState, assignment: AssignmentState | null): Objection {
+export function deliverError(order: OrderState, assignment: AssignmentState | null): RuleError {
   if (!isUnderway(order) || (assignment && !isOpenAssignment(assignment))) return 'order_changed';
   return assignment?.status === 'picked_up' ? null : 'pickup_required';
 }
 
-export const objectionToRelease = (assignment: AssignmentState): Objection => (isOpenAssignment(assignment) ? null : 'order_changed');
+export const releaseError = (assignment: AssignmentState): RuleError => (isOpenAssignment(assignment) ? null : 'order_changed');
 
-export function objectionToProof(assignment: Pick<Assignment, 'status' | 'delivered_at' | 'proof_photo_url'>, now: number): Objection {
+export function proofError(assignment: Pick<Assignment, 'status' | 'delivered_at' | 'proof_photo_url'>, now: number): RuleError {
   if (assignment.status === 'released') return 'order_changed';
   const isInTime = assignment.delivered_at !== null && now < Date.parse(assignment.delivered_at) + PROOF_WINDOW_MS;
   return isInTime && assignment.proof_photo_url === null ? null : 'proof_closed';

@@ -42,25 +42,25 @@ export const errorBodySchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
-interface RefusalDetails {
+interface ApiErrorDetails {
   message?: string;
   fields?: Record<string, string>;
   retryAfterSeconds?: number;
 }
 
 /** A request that a rule turns down. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
-    readonly details: RefusalDetails = {}
+    readonly details: ApiErrorDetails = {}
   ) {
     super(details.message ?? ERRORS[code].message);
   }
 }
 
 /** What a rule says about a step: why not, or `null` for yes. The app words it as a hint; the server throws it. */
-export type Objection = ErrorCode | null;
+export type RuleError = ErrorCode | null;
 
-export function refuseOn(objection: Objection): void {
-  if (objection) throw new Refusal(objection);
+export function throwIfError(error: RuleError): void {
+  if (error) throw new ApiError(error);
 }

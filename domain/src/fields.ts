@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 
 export const idField = z.guid().toLowerCase();
 export const timestampField = z.iso.datetime({ offset: true });
@@ -34,13 +34,13 @@ export const textField = (max: number) =>
     .string()
     .trim()
     .refine(value => value.length <= max || (value.length <= 2 * max && codePointCount(value) <= max), {
-      ...faulting('too_long', max),
+      ...withFieldError('too_long', max),
       abort: true,
     })
-    .refine(isStorable, faulting('not_text'))
+    .refine(isStorable, withFieldError('not_text'))
     .meta({ maxLength: max });
 
-export const requiredText = (max: number) => textField(max).refine(value => value !== '', { ...faulting('required'), abort: true });
+export const requiredText = (max: number) => textField(max).refine(value => value !== '', { ...withFieldError('required'), abort: true });
 
 /** Text that is `null` when left blank. */
 export const blankableText = (max: number) =>
@@ -58,7 +58,7 @@ const ACCENTED_LETTERS = /[ß-öø-ɏ]/g;
 export const emailField = requiredText(254)
   .toLowerCase()
   .normalize()
-  .refine(value => z.regexes.html5Email.test(value.replace(ACCENTED_LETTERS, 'a')) && /@.+\../.test(value), faulting('not_email'));
+  .refine(value => z.regexes.html5Email.test(value.replace(ACCENTED_LETTERS, 'a')) && /@.+\../.test(value), withFieldError('not_email'));
 
 export const phoneDigits = (phone: string): string => phone.replace(/\D/g, '');
 
@@ -69,7 +69,7 @@ export const isPhoneLike = (text: string): boolean => /^[+\d\s().\-\u2010-\u2013
 
 export const phoneField = requiredText(40)
   .overwrite(value => value.replace(DIRECTION_MARKS, ''))
-  .refine(value => isPhoneLike(value) && phoneDigits(value).length >= 3, faulting('not_phone'));
+  .refine(value => isPhoneLike(value) && phoneDigits(value).length >= 3, withFieldError('not_phone'));
 
 /** A whole number, sent as a number or typed into a form or query string. */
 export const wholeNumberField = (min: number, max: number) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { timeOfDayField, windowCovers } from './hours';
 import { isOpenAt, isTimeZone } from './opening';
-import { faultIn, holds } from './testing/checks';
+import { fieldErrorIn, holds } from './testing/checks';
 
 const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6];
 const madrid = { timezone: 'Europe/Madrid', is_closed: false };
@@ -82,7 +82,7 @@ test.each([
 });
 
 test.each(['', '25', '24:01', '9:60', '9:3', 'noon'])('"%s" is not a time', typed => {
-  expect(faultIn(timeOfDayField, typed)).toBe('not_time');
+  expect(fieldErrorIn(timeOfDayField, typed)).toBe('not_time');
 });
 
 test('a time zone must exist', () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 
 /** Takes `9`, `9:00`, `9.00`, `9h00` and `09:00:00` alike, and gives `09:00`. Midnight may be written `24:00`. */
 function padTime(typed: string): string {
@@ -10,7 +10,7 @@ function padTime(typed: string): string {
 export const timeOfDayField = z
   .string()
   .overwrite(padTime)
-  .refine(time => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), faulting('not_time'));
+  .refine(time => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), withFieldError('not_time'));
 
 /** Weekday 0 is Sunday. */
 export const openingWindowSchema = z.object({ weekday: z.int().min(0).max(6), open: timeOfDayField, close: timeOfDayField });

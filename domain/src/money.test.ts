@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { productFieldsSchema } from './catalog';
 import { amountField, amountOf, centsOf, divideRounded, MAX_CENTS } from './money';
-import { faultIn, holds } from './testing/checks';
+import { fieldErrorIn, holds } from './testing/checks';
 
 const anyCents = fc.integer({ min: 0, max: MAX_CENTS });
 const { price } = productFieldsSchema.shape;
@@ -47,14 +47,14 @@ test.each([
   ['1e3', 'not_amount'],
   [',', 'not_amount'],
   ['two', 'not_amount'],
-])('price %# is refused with the cause', (typed, fault) => {
-  expect(faultIn(price, typed)).toBe(fault);
+])('price %# is refused with the cause', (typed, code) => {
+  expect(fieldErrorIn(price, typed)).toBe(code);
 });
 
 test('whatever is typed gives an amount or a fault', () => {
   holds(fc.string({ unit: fc.constantFrom(...'0123456789.,- e') }), typed => {
     const { data, error } = amountField().safeParse(typed);
-    expect(data ?? error.issues[0].params.fault).toMatch(/^(\d+\.\d\d|[a-z_]+)$/);
+    expect(data ?? error.issues[0].params.code).toMatch(/^(\d+\.\d\d|[a-z_]+)$/);
   });
 });
 

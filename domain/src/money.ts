@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting, type FieldFault } from './faults';
+import { withFieldError, type FieldError } from './field-errors';
 
 /** An amount as it travels: a string with two decimals. Arithmetic is done on integer cents. */
 export type Amount = string;
@@ -15,10 +15,10 @@ export const amountOf = (cents: number): Amount => `${Math.trunc(cents / 100)}.$
 /** Whole-number division that rounds half up. */
 export const divideRounded = (dividend: number, divisor: number): number => Math.floor((2 * dividend + divisor) / (2 * divisor));
 
-function readCents(typed: string): number | FieldFault {
-  if (typed === '') return { fault: 'required' };
+function readCents(typed: string): number | FieldError {
+  if (typed === '') return { code: 'required' };
   const parts = /^(-?)(\d*)(?:[.,](\d{0,2}))?$/.exec(typed);
-  if (!parts || !/\d/.test(typed)) return { fault: /^\d[\d., ]*$/.test(typed) ? 'ambiguous_amount' : 'not_amount' };
+  if (!parts || !/\d/.test(typed)) return { code: /^\d[\d., ]*$/.test(typed) ? 'ambiguous_amount' : 'not_amount' };
   const [, sign, whole, fraction = ''] = parts;
   return Number(`${sign}${whole}${fraction.padEnd(2, '0')}`);
 }
@@ -26,14 +26,14 @@ function readCents(typed: string): number | FieldFault {
 /** Takes `1.5`, `"1,50"` and `" 1.50 "` alike, and gives the canonical `"1.50"`. */
 export const amountField = (minCents = 0, maxCents = MAX_CENTS) =>
   z.union([z.string(), z.number()]).transform((input, context): Amount => {
-    const refuse = ({ fault, limit }: FieldFault): never => {
-      context.issues.push({ code: 'custom', input, ...faulting(fault, limit) });
+    const refuse = ({ code, limit }: FieldError): never => {
+      context.issues.push({ code: 'custom', input, ...withFieldError(code, limit) });
       return z.NEVER;
     };
     const cents = readCents(String(input).trim());
     if (typeof cents !== 'number') return refuse(cents);
-    if (cents < minCents) return refuse({ fault: 'too_small', limit: amountOf(minCents) });
-    if (cents > maxCents) return refuse({ fault: 'too_big', limit: amountOf(maxCents) });
+    if (cents < minCents) return refuse({ code: 'too_small', limit: amountOf(minCents) });
+    if (cents > maxCents) return refuse({ code: 'too_big', limit: amountOf(maxCents) });
     return amountOf(cents);
   });
 

@@ -1,6 +1,6 @@
-import { boardTabOf, isClosedUndelivered, isFinalStatus, needsRider, objectionToMove, repeatAlertsDue } from './order-flow';
+import { boardTabOf, isClosedUndelivered, isFinalStatus, needsRider, moveError, repeatAlertsDue } from './order-flow';
 import { ORDER_STATUSES, transitionSchema } from './orders';
-import { faultIn } from './testing/checks';
+import { fieldErrorIn } from './testing/checks';
 import { MINUTE_MS } from './time';
 
 const TIME = '2027-01-08T12:00:00.000Z';
@@ -8,12 +8,12 @@ const orderIn = status => ({ status, finished_at: isFinalStatus(status) ? TIME :
 const closedIn = status => ({ status, finished_at: TIME });
 
 const movesOf = (by, stateIn) =>
-  ORDER_STATUSES.flatMap(from => ORDER_STATUSES.filter(to => objectionToMove(stateIn(from), to, by) === null).map(to => `${from} → ${to}`));
+  ORDER_STATUSES.flatMap(from => ORDER_STATUSES.filter(to => moveError(stateIn(from), to, by) === null).map(to => `${from} → ${to}`));
 
 test('the shop accepts, rejects and marks ready; the customer cancels a new order; nothing else is a move', () => {
   expect(movesOf('shop', orderIn)).toEqual(['new → accepted', 'new → rejected', 'accepted → ready']);
   expect(movesOf('customer', orderIn)).toEqual(['new → cancelled']);
-  expect(objectionToMove(orderIn('accepted'), 'cancelled', 'customer')).toBe('order_changed');
+  expect(moveError(orderIn('accepted'), 'cancelled', 'customer')).toBe('order_changed');
 });
 
 test('an order closed as not delivered moves no further, and is done', () => {
@@ -58,6 +58,6 @@ test.each([
   [{ to: 'accepted' }, 'required'],
   [{ to: 'rejected', reject_reason: 'Sin stock' }, undefined],
   [{ to: 'rejected', reject_reason: '  ' }, 'required'],
-])('the transition %j has the fault %s', (transition, fault) => {
-  expect(faultIn(transitionSchema, transition)).toBe(fault);
+])('the transition %j has the fault %s', (transition, code) => {
+  expect(fieldErrorIn(transitionSchema, transition)).toBe(code);
 });

@@ -1,5 +1,5 @@
 import { isOpenAssignment } from './assignments';
-import type { Objection } from './errors';
+import type { RuleError } from './errors';
 import type { Order, OrderStatus } from './orders';
 import { MINUTE_MS } from './time';
 
@@ -11,7 +11,7 @@ const MOVES: Record<'shop' | 'customer', Partial<Record<OrderStatus, OrderStatus
   customer: { cancelled: 'new' },
 };
 
-export function objectionToMove(order: OrderState, to: OrderStatus, by: keyof typeof MOVES): Objection {
+export function moveError(order: OrderState, to: OrderStatus, by: keyof typeof MOVES): RuleError {
   return order.finished_at === null && MOVES[by][to] === order.status ? null : 'order_changed';
 }
 

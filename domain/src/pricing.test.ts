@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { amountOf, centsOf } from './money';
 import { priceOrder } from './pricing';
 import { PROMOTION_KINDS, promotionDraftSchema, promotionPhase } from './promotions';
-import { faultIn, holds } from './testing/checks';
+import { fieldErrorIn, holds } from './testing/checks';
 
 const START = '2027-01-01T00:00:00.000Z';
 const END = '2027-02-01T00:00:00.000Z';
@@ -31,14 +31,14 @@ const quote = (subtotal, changes) =>
     ...changes,
   });
 
-const refusal = code => expect.objectContaining({ code });
+const apiError = code => expect.objectContaining({ code });
 
 describe('the zone', () => {
   const zone = { fee: '2.00', min_order: '10.00' };
 
   test('accepts a subtotal equal to its minimum, and refuses one cent less', () => {
     expect(quote('10.00', { zone })).toEqual({ subtotal: '10.00', discount: '0.00', fee: '2.00', total: '12.00', promotion_id: null });
-    expect(() => quote('9.99', { zone })).toThrow(refusal('below_minimum'));
+    expect(() => quote('9.99', { zone })).toThrow(apiError('below_minimum'));
   });
 
   test('holds its minimum against the subtotal before the discount', () => {
@@ -46,7 +46,7 @@ describe('the zone', () => {
   });
 
   test('must exist', () => {
-    expect(() => quote('10.00', { zone: undefined })).toThrow(refusal('outside_coverage'));
+    expect(() => quote('10.00', { zone: undefined })).toThrow(apiError('outside_coverage'));
   });
 });
 
@@ -82,7 +82,7 @@ describe('a promotion', () => {
     const promotions = [promotion({ id: 'coded', code: 'AÑO' }), promotion({ id: 'open', value: '50.00' })];
     expect(quote('10.00', { promotions, code: 'año'.normalize('NFD') }).promotion_id).toBe('coded');
     expect(quote('10.00', { promotions: promotions.slice(0, 1) }).promotion_id).toBeNull();
-    expect(() => quote('10.00', { promotions, code: 'other' })).toThrow(refusal('promotion_not_applicable'));
+    expect(() => quote('10.00', { promotions, code: 'other' })).toThrow(apiError('promotion_not_applicable'));
   });
 
   test.each([
@@ -108,14 +108,14 @@ describe('a promotion', () => {
     [{ kind: 'free_delivery', value: undefined }, undefined],
     [{ ends_at: '2027-01-01T01:00:00+01:00' }, 'ends_before_start'],
     [{ ends_at: 'tomorrow' }, 'invalid'],
-  ])('drafted with %j has the fault %s', (changes, fault) => {
-    expect(faultIn(promotionDraftSchema, promotion({ id: undefined, ...changes }))).toBe(fault);
+  ])('drafted with %j has the fault %s', (changes, code) => {
+    expect(fieldErrorIn(promotionDraftSchema, promotion({ id: undefined, ...changes }))).toBe(code);
   });
 });
 
 test('an order too large to store is refused', () => {
   const lines = Array(2).fill({ unit_price: '99999.99', qty: 999 });
-  expect(() => quote('', { lines })).toThrow(refusal('invalid'));
+  expect(() => quote('', { lines })).toThrow(apiError('invalid'));
 });
 
 describe('for any basket and promotions', () => {

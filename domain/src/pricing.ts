@@ -1,5 +1,5 @@
-import { Refusal } from './errors';
-import { faultInEnglish } from './faults';
+import { ApiError } from './errors';
+import { fieldErrorText } from './field-errors';
 import { amountOf, centsOf, divideRounded, MAX_CENTS, type Amount } from './money';
 import type { Quote } from './orders';
 import { promotionPhase, type Promotion } from './promotions';
@@ -41,20 +41,20 @@ function bestOffer({ promotions, code, now }: PricingFacts, subtotal: number, fe
     .map(promotion => offerOf(promotion, subtotal, fee));
   // Without a code, a promotion that saves nothing must not use up one of its uses.
   if (!code) offers.unshift({ promotion_id: null, discount: 0, fee });
-  if (offers.length === 0) throw new Refusal('promotion_not_applicable');
+  if (offers.length === 0) throw new ApiError('promotion_not_applicable');
   return offers.reduce((best, offer) => (offer.fee - offer.discount < best.fee - best.discount ? offer : best));
 }
 
 export function priceOrder(facts: PricingFacts): Quote {
   const { lines, zone } = facts;
-  if (!zone) throw new Refusal('outside_coverage');
+  if (!zone) throw new ApiError('outside_coverage');
   const subtotal = lines.reduce((sum, line) => sum + centsOf(line.unit_price) * line.qty, 0);
-  if (subtotal < centsOf(zone.min_order)) throw new Refusal('below_minimum');
+  if (subtotal < centsOf(zone.min_order)) throw new ApiError('below_minimum');
 
   const { promotion_id, discount, fee } = bestOffer(facts, subtotal, centsOf(zone.fee));
   const total = subtotal - discount + fee;
   if (Math.max(subtotal, total) > MAX_CENTS) {
-    throw new Refusal('invalid', { fields: { total: faultInEnglish({ fault: 'too_big', limit: amountOf(MAX_CENTS) }) } });
+    throw new ApiError('invalid', { fields: { total: fieldErrorText({ code: 'too_big', limit: amountOf(MAX_CENTS) }) } });
   }
   return { subtotal: amountOf(subtotal), discount: amountOf(discount), fee: amountOf(fee), total: amountOf(total), promotion_id };
 }

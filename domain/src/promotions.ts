@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting, type FieldFault } from './faults';
+import { withFieldError, type FieldError } from './field-errors';
 import { blankableText, defaultedField, draftIdField, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
 import { amountOrZeroField, amountSchema, centsOf } from './money';
 import { isoTime } from './time';
@@ -15,7 +15,7 @@ export const promotionCodeField = blankableText(40);
 const instantField = timestampField
   .transform(time => isoTime(Date.parse(time)))
   // An offset can push the first or last day of the calendar outside the four-digit years.
-  .refine(time => /^\d/.test(time), faulting('not_date'));
+  .refine(time => /^\d/.test(time), withFieldError('not_date'));
 
 const promotionFieldsSchema = z.object({
   title: nameField,
@@ -29,10 +29,10 @@ const promotionFieldsSchema = z.object({
   active: z.boolean(),
 });
 
-function valueFault(kind: PromotionKind, hundredths: number): FieldFault | null {
-  if (kind === 'fixed' && hundredths === 0) return { fault: 'too_small', limit: '0.01' };
-  if (kind === 'percent' && hundredths < MIN_PERCENT * 100) return { fault: 'too_small', limit: MIN_PERCENT };
-  if (kind === 'percent' && hundredths > MAX_PERCENT * 100) return { fault: 'too_big', limit: MAX_PERCENT };
+function valueError(kind: PromotionKind, hundredths: number): FieldError | null {
+  if (kind === 'fixed' && hundredths === 0) return { code: 'too_small', limit: '0.01' };
+  if (kind === 'percent' && hundredths < MIN_PERCENT * 100) return { code: 'too_small', limit: MIN_PERCENT };
+  if (kind === 'percent' && hundredths > MAX_PERCENT * 100) return { code: 'too_big', limit: MAX_PERCENT };
   return null;
 }
 
@@ -47,9 +47,9 @@ export const promotionDraftSchema = promotionFieldsSchema
     active: defaultedField(z.boolean(), true),
   })
   .superRefine(({ kind, value, starts_at, ends_at }, context) => {
-    const params = valueFault(kind, centsOf(value));
+    const params = valueError(kind, centsOf(value));
     if (params) context.addIssue({ code: 'custom', path: ['value'], params });
-    if (ends_at <= starts_at) context.addIssue({ code: 'custom', path: ['ends_at'], ...faulting('ends_before_start') });
+    if (ends_at <= starts_at) context.addIssue({ code: 'custom', path: ['ends_at'], ...withFieldError('ends_before_start') });
   });
 export type PromotionDraft = z.infer<typeof promotionDraftSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 import { idField } from './fields';
 import { amountSchema } from './money';
 import { DAY_MS } from './time';
@@ -9,9 +9,9 @@ const MAX_REPORT_DAYS = 731;
 /** Dates in the business's time zone, both included. */
 export const reportRangeSchema = z
   .object({ from: z.iso.date(), to: z.iso.date() })
-  .refine(({ from, to }) => from <= to, { ...faulting('ends_before_start'), path: ['to'] })
+  .refine(({ from, to }) => from <= to, { ...withFieldError('ends_before_start'), path: ['to'] })
   .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_REPORT_DAYS * DAY_MS, {
-    ...faulting('range_too_long', MAX_REPORT_DAYS),
+    ...withFieldError('range_too_long', MAX_REPORT_DAYS),
     path: ['to'],
   });
 export type ReportRange = z.infer<typeof reportRangeSchema>;

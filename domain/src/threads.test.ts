@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { faultIn, holds } from './testing/checks';
+import { fieldErrorIn, holds } from './testing/checks';
 import { isReadOnly, messageDraftSchema, messageForCustomer, readOnlyAt, sideOf } from './threads';
 
 const { body } = messageDraftSchema.shape;
@@ -35,8 +35,8 @@ describe("a message's body", () => {
     ['white space alone', ' \n\t', 'required'],
     ['a NUL', 'a\0b', 'not_text'],
     ['half of an emoji', 'a\ud83e', 'not_text'],
-  ])('of %s', (_title, typed, fault) => {
-    expect(faultIn(body, typed)).toBe(fault);
+  ])('of %s', (_title, typed, code) => {
+    expect(fieldErrorIn(body, typed)).toBe(code);
   });
 });
 

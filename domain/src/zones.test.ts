@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { faultIn, holds } from './testing/checks';
+import { fieldErrorIn, holds } from './testing/checks';
 import { cornersOf, polygonField, polygonOf, zoneAt } from './zones';
 
 /** Takes corners as `"lng,lat lng,lat …"`. */
@@ -53,8 +53,8 @@ test.each([
   ['no ring', { ...square, coordinates: [] }, 'not_polygon'],
   ['a latitude past the pole', shape('0,0 1,0 1,91'), 'too_big'],
   ['a corner tapped twice', shape('0,0 4,0 4,0 4,4'), undefined],
-])('the fault of a polygon with %s', (_title, polygon, fault) => {
-  expect(faultIn(polygonField, polygon)).toBe(fault);
+])('the fault of a polygon with %s', (_title, polygon, code) => {
+  expect(fieldErrorIn(polygonField, polygon)).toBe(code);
 });
 
 test('any simple zone of 3 to 50 corners, drawn either way round, is valid and holds what it should', () => {
@@ -72,7 +72,7 @@ test('any simple zone of 3 to 50 corners, drawn either way round, is valid and h
     const polygon = polygonOf(corners);
     const holdsPoint = ({ lng, lat }) => isInside(polygon, lng, lat);
 
-    expect(faultIn(polygonField, polygon)).toBeUndefined();
+    expect(fieldErrorIn(polygonField, polygon)).toBeUndefined();
     expect(cornersOf(polygon)).toEqual(corners);
     expect([centre, ...corners, ...drawn(0.99)].every(holdsPoint)).toBe(true);
     expect(drawn(1.01).some(holdsPoint)).toBe(false);

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { kinks } from '@turf/kinks';
 import { z } from 'zod';
-import { faulting } from './faults';
+import { withFieldError } from './field-errors';
 import { draftIdField, idField, nameField, pointShape, type Point } from './fields';
 import { amountField, amountOrZeroField, amountSchema } from './money';
 
@@ -42,11 +42,11 @@ const positionField = z.preprocess((position: Position) => (Array.isArray(positi
 
 export const polygonField = geoJsonPolygonSchema
   .extend({ coordinates: z.array(z.array(positionField)) })
-  .refine(isOneClosedRing, { ...faulting('not_polygon'), abort: true })
-  .refine(polygon => cornersOf(polygon).length >= MIN_ZONE_POINTS, { ...faulting('too_few', MIN_ZONE_POINTS), abort: true })
-  .refine(polygon => cornersOf(polygon).length <= MAX_ZONE_POINTS, { ...faulting('too_many', MAX_ZONE_POINTS), abort: true })
-  .refine(enclosesArea, { ...faulting('not_polygon'), abort: true })
-  .refine(polygon => kinks(polygonOf(distinctCorners(polygon))).features.length === 0, faulting('crosses_itself'));
+  .refine(isOneClosedRing, { ...withFieldError('not_polygon'), abort: true })
+  .refine(polygon => cornersOf(polygon).length >= MIN_ZONE_POINTS, { ...withFieldError('too_few', MIN_ZONE_POINTS), abort: true })
+  .refine(polygon => cornersOf(polygon).length <= MAX_ZONE_POINTS, { ...withFieldError('too_many', MAX_ZONE_POINTS), abort: true })
+  .refine(enclosesArea, { ...withFieldError('not_polygon'), abort: true })
+  .refine(polygon => kinks(polygonOf(distinctCorners(polygon))).features.length === 0, withFieldError('crosses_itself'));
 
 export const zoneFieldsSchema = z.object({ name: nameField, polygon: polygonField, fee: amountField(), min_order: amountOrZeroField });
 

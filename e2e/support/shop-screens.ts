@@ -5,7 +5,7 @@ import { button, field, shown } from './controls';
 export const toggle = (page: Page, name: string | RegExp): Locator => page.getByRole('switch', { name, exact: true });
 export const choice = (page: Page, name: string): Locator => page.getByRole('radio', { name, exact: true });
 export const dialogButton = (page: Page, name: string): Locator => button(page.getByRole('dialog'), name);
-export const fault = (page: Page, text: string | RegExp): Locator => page.getByRole('alert').filter({ hasText: text });
+export const shownError = (page: Page, text: string | RegExp): Locator => page.getByRole('alert').filter({ hasText: text });
 
 export async function fillIn(page: Page, values: Record<string, string>): Promise<void> {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { HOUR_MS } from '@merchant-delivery/domain/time';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
@@ -19,7 +19,7 @@ import { promotionRoutes } from './features/promotions/routes';
 import { reportRoutes } from './features/reports/routes';
 import { threadEvents, threadRoutes } from './features/threads/routes';
 import { uploadRoutes } from './features/uploads/routes';
-import { describeFailure, sendFailure } from './http/failures';
+import { reportError, sendError } from './http/error-handler';
 import type { Route } from './http/route';
 import { mountRoutes } from './http/router';
 import { serveSockets } from './http/socket-server';
@@ -82,7 +82,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     return503OnClosing: false,
-    frameworkErrors: sendFailure,
+    frameworkErrors: sendError,
   });
   let port = settings.PORT;
   const context: Context = {
@@ -102,8 +102,8 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
 
   const routes = [...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }), ...FEATURE_ROUTES, ...(demo?.routes ?? [])];
-  app.setErrorHandler(sendFailure);
-  app.setNotFoundHandler((request, reply) => sendFailure(new Refusal('not_found'), request, reply));
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await secureHeaders(app, settings);
   await mountRoutes(app, context, routes);
   await app.register(multipart);
@@ -111,16 +111,16 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   if (webDir) await serveFolder(app, '/app', webDir);
   if (demo?.pageDir) await serveFolder(app, '/demo', demo.pageDir);
 
-  const sweepNow = (): Promise<unknown> => sweep(context).catch(error => describeFailure(error, app.log, 'sweep'));
+  const sweepNow = (): Promise<unknown> => sweep(context).catch(error => reportError(error, app.log, 'sweep'));
   await sweepNow();
   const sweeper = setInterval(sweepNow, HOUR_MS).unref();
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
     // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
-    const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+    const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();
-    clearInterval(reaper);
+    clearInterval(idleCloser);
     await database.close();
   }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { ROLES, type Role } from '@merchant-delivery/domain/members';
 import { sideOf } from '@merchant-delivery/domain/threads';
 
@@ -48,10 +48,10 @@ export const PARTICIPANTS = [...ROLES, 'customer'] as const;
 
 export const allowsMembers = (allowed: readonly CallerKind[]): boolean => ROLES.some(role => allowed.includes(role));
 
-export function admit<Allowed extends CallerKind>(caller: Caller, allowed: readonly Allowed[]): Callers[Allowed] {
+export function authorize<Allowed extends CallerKind>(caller: Caller, allowed: readonly Allowed[]): Callers[Allowed] {
   if (allowed.some(kind => kind === caller.role || (kind === 'user' && 'userId' in caller))) return caller as Callers[Allowed];
   const needsMembership = caller.role === 'user' && allowsMembers(allowed);
-  throw new Refusal('forbidden', needsMembership ? { message: 'X-Membership-Id must name one of your active memberships' } : {});
+  throw new ApiError('forbidden', needsMembership ? { message: 'X-Membership-Id must name one of your active memberships' } : {});
 }
 
 /** How a participant signs a message. */

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { Write } from './context';
 import { digest } from './secrets';
@@ -68,7 +68,7 @@ export class Limits {
 
   private refuseAbove(rate: Quota[0], count: number, remainingMs: number): void {
     if (count <= Math.ceil(RATES[rate][0] * this.factor)) return;
-    throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(remainingMs / SECOND_MS) });
+    throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(remainingMs / SECOND_MS) });
   }
 }
 

@@ -22,12 +22,12 @@ function isProxy(entry: string): boolean {
   return ['loopback', 'linklocal', 'uniquelocal'].includes(entry) || (!rest.length && /^\d+$/.test(bits) && +bits > 0 && +bits <= maxBits);
 }
 
-const PORT_FAULT = 'must be a port from 0 to 65535';
-const FACTOR_FAULT = 'must be a number above 0';
+const PORT_ERROR = 'must be a port from 0 to 65535';
+const FACTOR_ERROR = 'must be a number above 0';
 
 const settingsSchema = z
   .object({
-    PORT: z.coerce.number(PORT_FAULT).int(PORT_FAULT).min(0, PORT_FAULT).max(65_535, PORT_FAULT).default(4000),
+    PORT: z.coerce.number(PORT_ERROR).int(PORT_ERROR).min(0, PORT_ERROR).max(65_535, PORT_ERROR).default(4000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: originField.optional(),
     DATA_DIR: z.string().default('./data'),
@@ -41,7 +41,7 @@ const settingsSchema = z
     MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token, which starts with pk., since every app is given it').optional(),
     TRUST_PROXY: listOf(z.string().refine(isProxy, 'must list the addresses or ranges of proxies, such as 127.0.0.1,10.0.0.0/8')),
     CORS_ORIGINS: listOf(originField),
-    RATE_LIMIT_FACTOR: z.coerce.number(FACTOR_FAULT).positive(FACTOR_FAULT).default(1),
+    RATE_LIMIT_FACTOR: z.coerce.number(FACTOR_ERROR).positive(FACTOR_ERROR).default(1),
     IOS_APP_ID: z
       .string()
       .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be a team id and a bundle id, such as ABCDE12345.com.example.app')

@@ -18,11 +18,11 @@ describe.each(ENGINES)('the catalog on %s', engine => {
   });
 
   test('a price out of range or with more decimals is refused by name', async () => {
-    const faultOf = async price => (await shop.staff.send('POST', '/products', { name: 'Bun', price })).body.error.fields.price;
-    expect(await faultOf(0)).toBe('must be at least 0.01');
-    expect(await faultOf(100000)).toBe('must be at most 99999.99');
-    expect(await faultOf('1,234')).toMatch(/^is ambiguous/);
-    expect(await faultOf(1.005)).toMatch(/at most two decimals/);
+    const fieldErrorOf = async price => (await shop.staff.send('POST', '/products', { name: 'Bun', price })).body.error.fields.price;
+    expect(await fieldErrorOf(0)).toBe('must be at least 0.01');
+    expect(await fieldErrorOf(100000)).toBe('must be at most 99999.99');
+    expect(await fieldErrorOf('1,234')).toMatch(/^is ambiguous/);
+    expect(await fieldErrorOf(1.005)).toMatch(/at most two decimals/);
   });
 
   test('a change touches only the fields sent, and reaches the customer side at once', async () => {

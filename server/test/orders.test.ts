@@ -139,11 +139,11 @@ describe.each(ENGINES)('orders on %s', engine => {
     const line = { product_id: shop.product.id, qty: 999, note: '🥐'.repeat(200), options: ['é'.repeat(80)] };
     const { order } = await placeOrder(shop, { items: Array(200).fill(line) });
     expect(await socket.next('order.new')).toEqual(order);
-    const refusalOf = items => server.customerApp.outcome('POST', '/customer/orders', orderRequest(shop, { items }));
-    expect(await refusalOf(Array(201).fill({ ...line, note: null }))).toBe('400 invalid');
-    expect(await refusalOf([{ ...line, qty: 1000 }])).toBe('400 invalid');
+    const toApiError = items => server.customerApp.outcome('POST', '/customer/orders', orderRequest(shop, { items }));
+    expect(await toApiError(Array(201).fill({ ...line, note: null }))).toBe('400 invalid');
+    expect(await toApiError([{ ...line, qty: 1000 }])).toBe('400 invalid');
     await shop.owner.patch(`/products/${shop.product.id}`, { price: 99999.99 });
-    expect(await refusalOf([line])).toBe('201');
-    expect(await refusalOf([line, line])).toBe('400 invalid');
+    expect(await toApiError([line])).toBe('201');
+    expect(await toApiError([line, line])).toBe('400 invalid');
   });
 });

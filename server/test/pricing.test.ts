@@ -104,10 +104,10 @@ describe.each(ENGINES)('pricing on %s', engine => {
 
   test('a change must leave a valid promotion', async () => {
     const { id } = await promote({ kind: 'fixed', value: 95 });
-    const faultsOf = async change => (await shop.owner.send('PATCH', `/promotions/${id}`, change)).body.error?.fields;
-    expect(await faultsOf({ kind: 'percent' })).toEqual({ value: 'must be at most 90' });
-    expect(await faultsOf({ ends_at: '2019-01-01T00:00:00Z' })).toEqual({ ends_at: 'must come after the start' });
-    expect(await faultsOf({ kind: 'percent', value: 90, active: false })).toBeUndefined();
+    const fieldErrorsOf = async change => (await shop.owner.send('PATCH', `/promotions/${id}`, change)).body.error?.fields;
+    expect(await fieldErrorsOf({ kind: 'percent' })).toEqual({ value: 'must be at most 90' });
+    expect(await fieldErrorsOf({ ends_at: '2019-01-01T00:00:00Z' })).toEqual({ ends_at: 'must come after the start' });
+    expect(await fieldErrorsOf({ kind: 'percent', value: 90, active: false })).toBeUndefined();
     expect((await quote(10)).promotion_id).toBeNull();
   });
 

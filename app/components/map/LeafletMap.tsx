@@ -22,7 +22,7 @@ export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }):
   useEffect(() => scene.current?.show(props));
 
   const colours = {
-    '--map-ground': palette.tones.neutral.ground,
+    '--map-ground': palette.tones.neutral.background,
     '--map-surface': palette.surface,
     '--map-ink': palette.text,
     '--map-line': palette.outline,

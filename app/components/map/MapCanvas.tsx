@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/display/usePalette';
 import { MapboxCredits } from './MapboxCredits';
 import { mapboxTileUrl } from './mapLook';
 import type { MapArea, MapSurfaceProps } from './mapProps';
@@ -23,7 +23,7 @@ export function MapCanvas({ mapboxToken, areas = [], isInteractive = true, style
   const zoomLabels = { zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') };
   const tileUrl = mapboxToken ? mapboxTileUrl(mapboxToken, palette) : null;
   return (
-    <View style={[styles.frame, { backgroundColor: palette.tones.neutral.ground }, style]}>
+    <View style={[styles.frame, { backgroundColor: palette.tones.neutral.background }, style]}>
       <View style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}>
         <MapSurface {...surface} areas={areas} isInteractive={isInteractive} tileUrl={tileUrl} palette={palette} zoomLabels={zoomLabels} />
       </View>

@@ -22,15 +22,15 @@ const BICYCLE = 'M16 22a3.5 3.5 0 1 0 .01 0zM28 22a3.5 3.5 0 1 0 .01 0zM16 25.50
 
 /** `anchorY` is how far below the top of the square the marker's point lies. */
 export function markerLook(kind: MapMarker['kind'], palette: Palette): { svg: string; anchorY: number } {
-  const { shape, fill, glyph, ink } = {
-    store: { shape: PIN, fill: palette.primary, glyph: SHOP, ink: palette.onPrimary },
-    destination: { shape: PIN, fill: palette.accent, glyph: HOUSE, ink: palette.onAccent },
-    rider: { shape: disc(17), fill: palette.tones.success.ink, glyph: BICYCLE, ink: palette.surface },
-    corner: { shape: disc(8), fill: palette.primary, glyph: null, ink: palette.onPrimary },
+  const { shape, fill, glyph, foreground } = {
+    store: { shape: PIN, fill: palette.primary, glyph: SHOP, foreground: palette.onPrimary },
+    destination: { shape: PIN, fill: palette.accent, glyph: HOUSE, foreground: palette.onAccent },
+    rider: { shape: disc(17), fill: palette.tones.success.foreground, glyph: BICYCLE, foreground: palette.surface },
+    corner: { shape: disc(8), fill: palette.primary, glyph: null, foreground: palette.onPrimary },
   }[kind];
   const svg = `<svg aria-hidden="true" viewBox="0 0 44 44" width="${MARKER_SIZE}" height="${MARKER_SIZE}" stroke-linecap="round" stroke-linejoin="round">
     <path d="${shape}" fill="${fill}" stroke="${palette.surface}" stroke-width="2"/>
-    ${glyph ? `<path d="${glyph}" fill="none" stroke="${ink}" stroke-width="1.8"/>` : ''}
+    ${glyph ? `<path d="${glyph}" fill="none" stroke="${foreground}" stroke-width="1.8"/>` : ''}
   </svg>`;
   return { svg, anchorY: shape === PIN ? MARKER_SIZE : MARKER_SIZE / 2 };
 }

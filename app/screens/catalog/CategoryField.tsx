@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Panel } from '../../components/Panel';
-import { useCategoryWrites } from '../../hooks/useCatalog';
+import { useCategoryWrites } from '../../hooks/shop/useCatalog';
 import { NameDialog } from '../shared/NameDialog';
 
 interface CategoryFieldProps {

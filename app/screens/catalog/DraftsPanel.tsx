@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import { useWaitingDrafts } from '../../hooks/useCatalog';
+import { useWaitingDrafts } from '../../hooks/shop/useCatalog';
 import type { CatalogDraft } from '../../services/catalog/catalogDrafts';
 import { space } from '../../utils/theme';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
@@ -21,8 +21,8 @@ export function DraftsPanel(): ReactElement | null {
         <ListRow
           key={draft.id}
           title={draft.name}
-          detail={[t(`catalog.actions.${draft.action}`), ...(draft.failure ? [draft.failure] : [])].join(' · ')}
-          trailing={<GlyphButton icon="close" label={t('catalog.discardDraft', { name: draft.name })} onPress={() => setDoomed(draft)} />}
+          detail={[t(`catalog.actions.${draft.action}`), ...(draft.error ? [draft.error] : [])].join(' · ')}
+          trailing={<IconAction icon="close" label={t('catalog.discardDraft', { name: draft.name })} onPress={() => setDoomed(draft)} />}
         />
       ))}
       {doomed && (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
-import { useAction } from '../../hooks/useAction';
-import { useUnsavedPhotos } from '../../hooks/useCatalog';
-import { usePhoto } from '../../hooks/usePhoto';
+import { useAction } from '../../hooks/forms/useAction';
+import { useUnsavedPhotos } from '../../hooks/shop/useCatalog';
+import { usePhoto } from '../../hooks/photos/usePhoto';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
 import type { KeptPhoto, PhotoSource } from '../../services/photos/photoParts';
 import { size, space } from '../../utils/theme';
@@ -45,8 +45,8 @@ export function PhotoField({ product, onChange }: PhotoFieldProps): ReactElement
       {(product.photo ?? product.photo_url) !== null && (
         <ActionButton kind="plain" isDestructive label={t('photo.remove')} onPress={() => onChange(null)} />
       )}
-      {isCameraRefused && <Notice text={t('photo.cameraRefused')} />}
-      {taking.failure !== null && <Notice tone="danger" text={taking.failure} />}
+      {isCameraRefused && <InlineBanner text={t('photo.cameraRefused')} />}
+      {taking.error !== null && <InlineBanner tone="danger" text={taking.error} />}
     </Panel>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../../components/ReadingOrderCell';
-import { useWaitingDrafts } from '../../hooks/useCatalog';
+import { useWaitingDrafts } from '../../hooks/shop/useCatalog';
 import { groupCatalog, type Catalog } from '../../services/catalog/catalogGroups';
 import { space } from '../../utils/theme';
 import { DraftsPanel } from './DraftsPanel';

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph } from '../../components/Glyph';
-import { useProductPhotoUri } from '../../hooks/useCatalog';
-import { usePalette } from '../../hooks/usePalette';
+import { AppIcon } from '../../components/AppIcon';
+import { useProductPhotoUri } from '../../hooks/shop/useCatalog';
+import { usePalette } from '../../hooks/display/usePalette';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
 import { radius } from '../../utils/theme';
 
@@ -17,8 +17,8 @@ export function ProductPicture({ product, edge, label = '' }: ProductPictureProp
   const { tones, outline } = usePalette();
   const uri = useProductPhotoUri(product);
   return (
-    <View style={[styles.frame, { width: edge, height: edge, backgroundColor: tones.neutral.ground }]}>
-      <Glyph name="image" color={outline} />
+    <View style={[styles.frame, { width: edge, height: edge, backgroundColor: tones.neutral.background }]}>
+      <AppIcon name="image" color={outline} />
       {uri !== undefined && <Image source={uri} recyclingKey={uri} accessibilityLabel={label} style={StyleSheet.absoluteFill} />}
     </View>
   );

@@ -6,12 +6,12 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
 import { SwitchButton } from '../../components/SwitchButton';
-import { useMoney } from '../../hooks/useBusiness';
-import { useProductWrites } from '../../hooks/useCatalog';
-import { usePalette } from '../../hooks/usePalette';
-import { useToast } from '../../hooks/useToast';
+import { useMoney } from '../../hooks/shop/useBusiness';
+import { useProductWrites } from '../../hooks/shop/useCatalog';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useToast } from '../../hooks/device/useToast';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
-import { failureText } from '../../utils/failure';
+import { errorText } from '../../utils/errors';
 import { radius, size, space } from '../../utils/theme';
 import { ProductPicture } from './ProductPicture';
 
@@ -55,7 +55,7 @@ export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProp
       <SwitchButton
         label={t('catalog.isAvailable', { name })}
         isOn={available}
-        onChange={isOn => void save(product, { available: isOn }).catch(error => toast(failureText(error)))}
+        onChange={isOn => void save(product, { available: isOn }).catch(error => toast(errorText(error)))}
       />
     </View>
   );

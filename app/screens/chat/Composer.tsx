@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { GlyphButton } from '../../components/GlyphButton';
-import { useComposer } from '../../hooks/useComposer';
-import { usePalette } from '../../hooks/usePalette';
+import { IconAction } from '../../components/IconAction';
+import { useComposer } from '../../hooks/chat/useComposer';
+import { usePalette } from '../../hooks/display/usePalette';
 import { fontSize, size, space } from '../../utils/theme';
 import { QuickReplies } from './QuickReplies';
 import type { QuickReply } from './quickRepliesFor';
@@ -48,7 +48,7 @@ export function Composer({ threadId, replies }: { threadId: string; replies: rea
           placeholderTextColor={mutedText}
           style={[styles.field, { backgroundColor: background, borderColor: outline, outlineColor: brand, color: text }]}
         />
-        <GlyphButton isFilled icon="send" label={t('chat.send')} onPress={sendAndStay} isDisabled={!canSend} />
+        <IconAction isFilled icon="send" label={t('chat.send')} onPress={sendAndStay} isDisabled={!canSend} />
       </View>
     </View>
   );

@@ -3,23 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
-import { useFailedMessage } from '../../hooks/useComposer';
-import { useIsOffline } from '../../hooks/useConnection';
-import type { FailureCode } from '../../utils/failure';
+import { useFailedMessage } from '../../hooks/chat/useComposer';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import type { RequestErrorCode } from '../../utils/errors';
 import { space } from '../../utils/theme';
 
-export function FailedActions({ id, failure }: { id: string; failure: FailureCode }): ReactElement {
+export function FailedActions({ id, errorCode }: { id: string; errorCode: RequestErrorCode }): ReactElement {
   const { t } = useTranslation();
   const { retry, discard } = useFailedMessage(id);
   const isOffline = useIsOffline();
   return (
     <View style={styles.failed}>
       <MutedText role="alert" variant="bodySmall" style={styles.reason}>
-        {t(`errors.${failure}`)}
+        {t(`errors.${errorCode}`)}
       </MutedText>
       <View style={styles.actions}>
         <ActionButton kind="plain" isDestructive label={t('common.discard')} onPress={discard} />
-        {failure !== 'thread_read_only' && <ActionButton icon="refresh" label={t('common.retry')} onPress={retry} isDisabled={isOffline} />}
+        {errorCode !== 'thread_read_only' && (
+          <ActionButton icon="refresh" label={t('common.retry')} onPress={retry} isDisabled={isOffline} />
+        )}
       </View>
     </View>
   );

@@ -5,13 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../../components/ReadingOrderCell';
-import { useIsInFront, useIsOffline } from '../../hooks/useConnection';
-import { useNow } from '../../hooks/useServerTime';
-import type { Transcript } from '../../hooks/useTranscript';
+import { useIsInFront, useIsOffline } from '../../hooks/device/useConnection';
+import { useNow } from '../../hooks/device/useServerTime';
+import type { Transcript } from '../../hooks/chat/useTranscript';
 import type { TranscriptRow } from '../../stores/transcript';
 import { size, space } from '../../utils/theme';
 import { MessageRow } from './MessageRow';
@@ -81,7 +81,7 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
           {thread.unread > 0 ? (
             <ActionButton kind="filled" icon="arrow-downward" label={t('chat.newCount', { count: thread.unread })} onPress={jump} />
           ) : (
-            <GlyphButton isFilled icon="arrow-downward" label={t('chat.toLatest')} onPress={jump} />
+            <IconAction isFilled icon="arrow-downward" label={t('chat.toLatest')} onPress={jump} />
           )}
         </View>
       )}

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import { Glyph, type GlyphName } from '../../components/Glyph';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
+import { AppIcon, type IconName } from '../../components/AppIcon';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
 import type { TranscriptRow } from '../../stores/transcript';
 import { cardShadow, fontSize, radius, space } from '../../utils/theme';
 import { FailedActions } from './FailedActions';
 
-export const STATE_GLYPHS: Record<NonNullable<TranscriptRow['state']>, GlyphName> = {
+export const STATE_ICONS: Record<NonNullable<TranscriptRow['state']>, IconName> = {
   sending: 'schedule',
   failed: 'error-outline',
   sent: 'done',
@@ -18,15 +18,15 @@ export const STATE_GLYPHS: Record<NonNullable<TranscriptRow['state']>, GlyphName
 type MessageRowProps = TranscriptRow & { now: number; startsNew: boolean };
 
 export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactElement {
-  const { id, body, at, state, readAt, failure, isMine, senderName, startsDay, startsRun, startsNew, now } = row;
+  const { id, body, at, state, readAt, errorCode, isMine, senderName, startsDay, startsRun, startsNew, now } = row;
   const { t } = useTranslation();
   const { surface, text, mutedText, primary, accent, tones } = usePalette();
   const formats = useFormats();
 
   const isOwnSide = state !== null;
   const sender = isMine ? t('chat.you') : (senderName ?? t('chat.formerMember'));
-  const ground = failure ? tones.danger.ground : isOwnSide ? tones.info.ground : surface;
-  const stateInk = failure ? tones.danger.ink : state === 'read' ? tones.info.ink : mutedText;
+  const background = errorCode ? tones.danger.background : isOwnSide ? tones.info.background : surface;
+  const stateColor = errorCode ? tones.danger.foreground : state === 'read' ? tones.info.foreground : mutedText;
   // With its date only if that is not the day it was sent.
   const stateText =
     state === 'read' && readAt ? t('chat.readAt', { time: formats.moment(readAt, at) }) : state && t(`chat.states.${state}`);
@@ -34,16 +34,18 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactE
   return (
     <View role="listitem" style={[styles.row, startsRun && styles.runStart]}>
       {startsDay && (
-        <Text style={[styles.day, { backgroundColor: tones.neutral.ground, color: tones.neutral.ink }]}>{formats.day(at, now)}</Text>
+        <Text style={[styles.day, { backgroundColor: tones.neutral.background, color: tones.neutral.foreground }]}>
+          {formats.day(at, now)}
+        </Text>
       )}
       {startsNew && (
         <View style={styles.newLine}>
           <View style={[styles.rule, { backgroundColor: accent }]} />
-          <Text style={[styles.label, { color: tones.accent.ink }]}>{t('chat.newMessages')}</Text>
+          <Text style={[styles.label, { color: tones.accent.foreground }]}>{t('chat.newMessages')}</Text>
           <View style={[styles.rule, { backgroundColor: accent }]} />
         </View>
       )}
-      <View style={[styles.bubble, isOwnSide ? styles.own : styles.incoming, { backgroundColor: ground }]}>
+      <View style={[styles.bubble, isOwnSide ? styles.own : styles.incoming, { backgroundColor: background }]}>
         {(startsRun || startsNew) && (
           <Text numberOfLines={1} style={[styles.label, { color: isOwnSide ? mutedText : primary }]}>
             {sender}
@@ -54,11 +56,11 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactE
         </Text>
         <View style={styles.foot}>
           <Text style={[styles.small, { color: mutedText }]}>{formats.time(at)}</Text>
-          {state && <Glyph name={STATE_GLYPHS[state]} color={stateInk} size={fontSize.md} />}
-          {state && <Text style={[styles.small, { color: stateInk }]}>{stateText}</Text>}
+          {state && <AppIcon name={STATE_ICONS[state]} color={stateColor} size={fontSize.md} />}
+          {state && <Text style={[styles.small, { color: stateColor }]}>{stateText}</Text>}
         </View>
       </View>
-      {failure && <FailedActions id={id} failure={failure} />}
+      {errorCode && <FailedActions id={id} errorCode={errorCode} />}
     </View>
   );
 });

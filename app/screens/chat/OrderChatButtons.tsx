@@ -2,7 +2,7 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOrderThreads } from '../../hooks/useOrderThreads';
+import { useOrderThreads } from '../../hooks/chat/useOrderThreads';
 import { space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
 import { ChatButton } from './ChatButton';

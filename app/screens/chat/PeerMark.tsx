@@ -1,11 +1,11 @@
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Glyph, type GlyphName } from '../../components/Glyph';
-import { usePalette } from '../../hooks/usePalette';
+import { AppIcon, type IconName } from '../../components/AppIcon';
+import { usePalette } from '../../hooks/display/usePalette';
 import { radius, space, type Tone } from '../../utils/theme';
 
-const MARKS: Record<Side, { icon: GlyphName; tone: Tone }> = {
+const MARKS: Record<Side, { icon: IconName; tone: Tone }> = {
   customer: { icon: 'person', tone: 'info' },
   rider: { icon: 'delivery-dining', tone: 'success' },
   merchant: { icon: 'storefront', tone: 'info' },
@@ -15,10 +15,10 @@ export const peerOf = (thread: Pick<Thread, 'kind'>, side: Side): Side => (side 
 
 export function PeerMark({ peer }: { peer: Side }): ReactElement {
   const { icon, tone } = MARKS[peer];
-  const { ground, ink } = usePalette().tones[tone];
+  const { background, foreground } = usePalette().tones[tone];
   return (
-    <View style={[styles.disc, { backgroundColor: ground }]}>
-      <Glyph name={icon} color={ink} />
+    <View style={[styles.disc, { backgroundColor: background }]}>
+      <AppIcon name={icon} color={foreground} />
     </View>
   );
 }

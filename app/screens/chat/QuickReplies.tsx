@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
-import { useIsWide } from '../../hooks/useIsWide';
-import { usePalette } from '../../hooks/usePalette';
+import { useIsWide } from '../../hooks/display/useIsWide';
+import { usePalette } from '../../hooks/display/usePalette';
 import { fontSize, radius, size, space } from '../../utils/theme';
 import type { QuickReply } from './quickRepliesFor';
 
@@ -37,7 +37,7 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
           onPress={() => onSend(t(`chat.replies.${reply}`))}
           style={({ pressed }) => [
             styles.chip,
-            { borderColor: border, backgroundColor: pressed ? tones.info.ground : background },
+            { borderColor: border, backgroundColor: pressed ? tones.info.background : background },
             isDisabled && styles.disabled,
           ]}
         >

@@ -2,7 +2,7 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useOrderThreads } from '../../hooks/useOrderThreads';
+import { useOrderThreads } from '../../hooks/chat/useOrderThreads';
 import { ChatButton } from './ChatButton';
 
 /** A rider has one thread for an order: their own with the shop. */

@@ -6,11 +6,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
-import { Notice } from '../../components/Notice';
-import { useComposer } from '../../hooks/useComposer';
-import { useFormats } from '../../hooks/useFormats';
-import { useNowUntil } from '../../hooks/useServerTime';
-import { useChatSide } from '../../hooks/useTranscript';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useComposer } from '../../hooks/chat/useComposer';
+import { useFormats } from '../../hooks/display/useFormats';
+import { useNowUntil } from '../../hooks/device/useServerTime';
+import { useChatSide } from '../../hooks/chat/useTranscript';
 import { dial } from '../../utils/links';
 import { size, space } from '../../utils/theme';
 import { Composer } from './Composer';
@@ -36,7 +36,7 @@ function ClosedFoot({ thread, shopPhone }: Omit<ThreadFootProps, 'order'>): Reac
           </Text>
         </ScrollView>
       )}
-      <Notice tone="neutral" icon="lock-outline" text={t('errors.thread_read_only')} />
+      <InlineBanner tone="neutral" icon="lock-outline" text={t('errors.thread_read_only')} />
       {shopPhone !== undefined && (
         <ActionButton icon="call" label={t('orderPage.callNumber', { phone: shopPhone })} onPress={() => dial(shopPhone)} />
       )}
@@ -53,7 +53,9 @@ export function ThreadFoot({ thread, order, shopPhone }: ThreadFootProps): React
   if (isReadOnly(closesAt, useNowUntil(closesAt))) return <ClosedFoot thread={thread} shopPhone={shopPhone} />;
   return (
     <>
-      {closesAt !== null && <Notice isBanner tone="neutral" icon="lock-clock" text={t('chat.closesAt', { time: dateTime(closesAt) })} />}
+      {closesAt !== null && (
+        <InlineBanner isFullWidth tone="neutral" icon="lock-clock" text={t('chat.closesAt', { time: dateTime(closesAt) })} />
+      )}
       <Composer threadId={thread.id} replies={order ? quickRepliesFor(side, thread, order) : []} />
     </>
   );

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
-import { Glyph } from '../../components/Glyph';
-import { GlyphButton } from '../../components/GlyphButton';
-import { usePalette } from '../../hooks/usePalette';
-import type { ThreadSubject } from '../../hooks/useThreadOrder';
-import { useChatSide } from '../../hooks/useTranscript';
+import { AppIcon } from '../../components/AppIcon';
+import { IconAction } from '../../components/IconAction';
+import { usePalette } from '../../hooks/display/usePalette';
+import type { ThreadSubject } from '../../hooks/chat/useThreadOrder';
+import { useChatSide } from '../../hooks/chat/useTranscript';
 import { dial } from '../../utils/links';
 import { radius, size, space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
@@ -48,7 +48,7 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
               <Text variant="labelLarge" numberOfLines={1} style={{ color: primary }}>
                 {orderName}
               </Text>
-              <Glyph name="chevron-right" color={primary} size={size.smallIcon} />
+              <AppIcon name="chevron-right" color={primary} size={size.smallIcon} />
             </View>
           </View>
         </View>
@@ -56,7 +56,7 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
       {customerPhone !== null &&
         // Beside a rider's or the shop's name, a bare phone would seem to call them.
         (peer === 'customer' ? (
-          <GlyphButton icon="call" label={t('orders.callCustomer')} onPress={call} />
+          <IconAction icon="call" label={t('orders.callCustomer')} onPress={call} />
         ) : (
           <ActionButton
             kind="plain"

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../../hooks/usePalette';
-import { useThreadOrder } from '../../hooks/useThreadOrder';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useThreadOrder } from '../../hooks/chat/useThreadOrder';
 import { space } from '../../utils/theme';
 import { ThreadHeading } from './ThreadHeading';
 import { ThreadView } from './ThreadView';

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { CountBadge } from '../../components/CountBadge';
-import { Glyph } from '../../components/Glyph';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { useUnsent } from '../../hooks/useThreadList';
-import { useChatSide } from '../../hooks/useTranscript';
+import { AppIcon } from '../../components/AppIcon';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useUnsent } from '../../hooks/chat/useThreadList';
+import { useChatSide } from '../../hooks/chat/useTranscript';
 import { isRead } from '../../stores/messageLog';
 import { daysFrom } from '../../utils/formats';
 import { fontSize, space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
-import { STATE_GLYPHS } from './MessageRow';
+import { STATE_ICONS } from './MessageRow';
 import { PeerMark, peerOf } from './PeerMark';
 
 interface ThreadRowProps {
@@ -49,7 +49,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, now, isSelected, onOp
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={isSelected}
       onPress={() => onOpen(thread.id)}
-      style={[styles.item, { backgroundColor: isSelected ? tones.neutral.ground : surface, borderColor: border }]}
+      style={[styles.item, { backgroundColor: isSelected ? tones.neutral.background : surface, borderColor: border }]}
     >
       <View style={styles.row}>
         <PeerMark peer={peer} />
@@ -58,7 +58,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, now, isSelected, onOp
             <Text variant="titleMedium" numberOfLines={1} style={[styles.grow, unread > 0 && styles.strong]}>
               {threadTitle(thread)}
             </Text>
-            <Text variant="labelMedium" style={{ color: unread > 0 ? tones.accent.ink : mutedText }}>
+            <Text variant="labelMedium" style={{ color: unread > 0 ? tones.accent.foreground : mutedText }}>
               {when}
             </Text>
           </View>
@@ -66,10 +66,10 @@ export const ThreadRow = memo(function ThreadRow({ thread, now, isSelected, onOp
             <Text variant="bodySmall" numberOfLines={1} style={{ color: mutedText }}>
               {subject}
             </Text>
-            {isClosed && <Glyph name="lock-outline" color={mutedText} size={fontSize.sm} />}
+            {isClosed && <AppIcon name="lock-outline" color={mutedText} size={fontSize.sm} />}
           </View>
           <View style={styles.line}>
-            {state && <Glyph name={STATE_GLYPHS[state]} color={state === 'read' ? primary : mutedText} size={fontSize.md} />}
+            {state && <AppIcon name={STATE_ICONS[state]} color={state === 'read' ? primary : mutedText} size={fontSize.md} />}
             {unsentLabel ? <Text variant="labelLarge" style={{ color: error }}>{`${unsentLabel}:`}</Text> : null}
             <Text variant="bodyMedium" numberOfLines={1} style={[styles.grow, { color: unread > 0 ? text : mutedText }]}>
               {preview}

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyNote } from '../../components/EmptyNote';
 import { AboveKeyboard } from '../../components/keyboard/keyboardViews';
 import { Pending } from '../../components/Pending';
-import { usePalette } from '../../hooks/usePalette';
-import { useTranscript, type Transcript } from '../../hooks/useTranscript';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useTranscript, type Transcript } from '../../hooks/chat/useTranscript';
 import { threadTitle } from '../../utils/threadTitle';
 import { ArrivalAnnouncement } from './ArrivalAnnouncement';
 import { MessageList } from './MessageList';
@@ -23,7 +23,7 @@ interface ThreadViewProps {
   shopPhone?: string;
 }
 
-function Messages({ thread, rows, failure, retry, ...list }: Transcript & { isShown: boolean }): ReactElement {
+function Messages({ thread, rows, error, retry, ...list }: Transcript & { isShown: boolean }): ReactElement {
   const { t } = useTranslation();
   if (thread && rows?.length) return <MessageList thread={thread} rows={rows} {...list} />;
   return (
@@ -31,7 +31,7 @@ function Messages({ thread, rows, failure, retry, ...list }: Transcript & { isSh
       {thread?.last_seq === 0 ? (
         <EmptyNote icon="chat-bubble-outline" title={t('chat.noMessages')} hint={t('chat.noMessagesHint', { name: threadTitle(thread) })} />
       ) : (
-        <Pending failure={failure} onRetry={retry} />
+        <Pending error={error} onRetry={retry} />
       )}
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type RefObject } from 'react';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsOffline } from '../../hooks/device/useConnection';
 
 /** In heights of the list. */
 const LOOK_AHEAD = 1.5;

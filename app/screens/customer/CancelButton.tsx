@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useTrackedOrder } from '../../hooks/useTrackedOrder';
+import { useAction } from '../../hooks/forms/useAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useTrackedOrder } from '../../hooks/orders/useTrackedOrder';
 
 /** An open question outlasts the offer, so that a customer whom the shop overtook is told why it is too late. */
 export function CancelButton({ isOffered }: { isOffered: boolean }): ReactElement {
@@ -25,7 +25,7 @@ export function CancelButton({ isOffered }: { isOffered: boolean }): ReactElemen
       {isAsking && (
         <PromptDialog
           title={t('orderPage.cancelQuestion')}
-          failure={isOffered || cancelling.isRunning ? cancelling.failure : t('orderPage.tooLate')}
+          error={isOffered || cancelling.isRunning ? cancelling.error : t('orderPage.tooLate')}
           cancelLabel={t(isOffered ? 'orderPage.keep' : 'common.close')}
           onCancel={() => setIsAsking(false)}
           confirm={{

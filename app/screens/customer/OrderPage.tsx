@@ -2,14 +2,14 @@ import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { SegmentTabs } from '../../components/SegmentTabs';
 import { TopBar } from '../../components/TopBar';
-import { useIsWide } from '../../hooks/useIsWide';
-import { usePalette } from '../../hooks/usePalette';
-import { useUnreadTotal } from '../../hooks/useUnread';
+import { useIsWide } from '../../hooks/display/useIsWide';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useUnreadTotal } from '../../hooks/chat/useUnread';
 import { dial } from '../../utils/links';
 import { size, space } from '../../utils/theme';
 import { ThreadView } from '../chat/ThreadView';
@@ -37,7 +37,7 @@ export function OrderPage({ order }: { order: TrackedOrder }): ReactElement {
 
   return (
     <View role="main" style={styles.fill}>
-      <TopBar title={name} trailing={<GlyphButton icon="call" label={t('orderPage.callShop')} onPress={() => dial(phone)} />} />
+      <TopBar title={name} trailing={<IconAction icon="call" label={t('orderPage.callShop')} onPress={() => dial(phone)} />} />
       <OfflineBanner />
       {!isWide && <SegmentTabs tabs={tabs} selected={tab} onSelect={setTab} />}
       {!isWide && !isCramped && showsChat && (

@@ -1,4 +1,4 @@
-import { isClosedUndelivered, objectionToMove } from '@merchant-delivery/domain/order-flow';
+import { isClosedUndelivered, moveError } from '@merchant-delivery/domain/order-flow';
 import type { Order, OrderStatus } from '@merchant-delivery/domain/orders';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { useNow } from '../../hooks/useServerTime';
-import { orderStanding } from '../../utils/orderStanding';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useNow } from '../../hooks/device/useServerTime';
+import { orderStatusLook } from '../../utils/orderStatusLook';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from '../delivery/ProofPhoto';
 import { CancelButton } from './CancelButton';
@@ -28,9 +28,9 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
   const { brand, border } = usePalette();
   const { moment } = useFormats();
   const now = useNow(MINUTE_MS);
-  const standing = isClosedUndelivered(order) ? 'not_delivered' : order.status;
-  const reached = STEPS.findIndex(step => step === standing);
-  const isHeldUp = standing === 'out_for_delivery' && order.assignment?.status !== 'picked_up';
+  const status = isClosedUndelivered(order) ? 'not_delivered' : order.status;
+  const reached = STEPS.findIndex(step => step === status);
+  const isHeldUp = status === 'out_for_delivery' && order.assignment?.status !== 'picked_up';
   const reason = order.reject_reason ?? order.close_reason;
   const photoUrl = order.assignment?.proof_photo_url;
   const photo = photoUrl ? <ProofPhoto url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
@@ -41,9 +41,9 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
         <View role="status" style={styles.texts}>
           <View style={[styles.row, styles.wrapping]}>
             <Text variant="titleMedium">{t('orders.named', { number: order.number })}</Text>
-            <StatusPill {...orderStanding(order)} />
+            <StatusPill {...orderStatusLook(order)} />
           </View>
-          <MutedText>{t(`orderPage.standing.${isHeldUp ? 'held_up' : standing}`, { time: moment(timeOf(order), now) })}</MutedText>
+          <MutedText>{t(`orderPage.standing.${isHeldUp ? 'held_up' : status}`, { time: moment(timeOf(order), now) })}</MutedText>
           {reason !== null && <Text numberOfLines={isCompact ? 2 : undefined}>{t('orders.reasonGiven', { reason })}</Text>}
         </View>
         {isCompact && photo}
@@ -56,7 +56,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
         </View>
       )}
       {!isCompact && photo}
-      <CancelButton isOffered={objectionToMove(order, 'cancelled', 'customer') === null} />
+      <CancelButton isOffered={moveError(order, 'cancelled', 'customer') === null} />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useAvailability } from '../../hooks/useRider';
-import { LocationNotice } from './LocationNotice';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useAvailability } from '../../hooks/delivery/useRider';
+import { LocationBanner } from './LocationBanner';
 
 export function AvailabilityPanel({ isAvailable, isDelivering }: { isAvailable: boolean; isDelivering?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function AvailabilityPanel({ isAvailable, isDelivering }: { isAvailable: 
           onChange={isOn => void change.run(isOn).then(() => setHasTried(isOn))}
         />
       </Panel>
-      {!isDelivering && (hasTried || isAvailable) && <LocationNotice />}
+      {!isDelivering && (hasTried || isAvailable) && <LocationBanner />}
     </>
   );
 }

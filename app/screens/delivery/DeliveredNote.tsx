@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Glyph } from '../../components/Glyph';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { useNow } from '../../hooks/useServerTime';
+import { AppIcon } from '../../components/AppIcon';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useNow } from '../../hooks/device/useServerTime';
 import { endOf, type Job } from '../../stores/riderStore';
 import { confirmerText } from '../../utils/deliveryWords';
 import { radius, space } from '../../utils/theme';
@@ -14,15 +14,15 @@ import { radius, space } from '../../utils/theme';
 /** The time that the server recorded. */
 export function DeliveredNote({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const { ground, ink } = usePalette().tones.success;
+  const { background, foreground } = usePalette().tones.success;
   const time = useFormats().moment(endOf(job), useNow(MINUTE_MS));
   return (
-    <View role="status" style={[styles.note, { backgroundColor: ground }]}>
-      <Glyph name="check-circle" color={ink} size={space.xxl} />
-      <Text variant="headlineSmall" style={[styles.centred, { color: ink }]}>
+    <View role="status" style={[styles.note, { backgroundColor: background }]}>
+      <AppIcon name="check-circle" color={foreground} size={space.xxl} />
+      <Text variant="headlineSmall" style={[styles.centred, { color: foreground }]}>
         {t('delivery.deliveredAt', { time })}
       </Text>
-      <Text variant="bodyMedium" style={[styles.centred, { color: ink }]}>
+      <Text variant="bodyMedium" style={[styles.centred, { color: foreground }]}>
         {confirmerText(job)}
       </Text>
     </View>

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { OrderLines } from '../../components/OrderLines';
 import { Panel } from '../../components/Panel';
-import { useBusiness, useMoney } from '../../hooks/useBusiness';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useJobSteps } from '../../hooks/useRider';
+import { useBusiness, useMoney } from '../../hooks/shop/useBusiness';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useJobSteps } from '../../hooks/delivery/useRider';
 import type { Job } from '../../stores/riderStore';
 import { openDirections } from '../../utils/directions';
 import { dial } from '../../utils/links';
-import { itemCountOf } from '../../utils/orderStanding';
+import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
 import { ReasonDialog } from '../shared/ReasonDialog';
@@ -45,8 +45,8 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <JobProgress job={job} />
         {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
         <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />
-        {pickup && order.status === 'out_for_delivery' && <Notice icon="swap-horiz" text={t('rider.handOver')} />}
-        {order.instructions !== null && <Notice tone="accent" icon="sticky-note-2" text={order.instructions} />}
+        {pickup && order.status === 'out_for_delivery' && <InlineBanner icon="swap-horiz" text={t('rider.handOver')} />}
+        {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
         <View style={styles.buttons}>
           <ActionButton
             icon="navigation"

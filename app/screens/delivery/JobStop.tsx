@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Glyph, type GlyphName } from '../../components/Glyph';
+import { AppIcon, type IconName } from '../../components/AppIcon';
 import { MutedText } from '../../components/MutedText';
-import { usePalette } from '../../hooks/usePalette';
+import { usePalette } from '../../hooks/display/usePalette';
 import { space } from '../../utils/theme';
 
 interface JobStopProps {
-  icon: GlyphName;
+  icon: IconName;
   caption: string;
   address: string;
   /** Where the rider is heading now, which must be legible on a handlebar. */
@@ -18,7 +18,7 @@ export function JobStop({ icon, caption, address, isNext }: JobStopProps): React
   const { primary, mutedText } = usePalette();
   return (
     <View style={styles.stop}>
-      <Glyph name={icon} color={isNext ? primary : mutedText} />
+      <AppIcon name={icon} color={isNext ? primary : mutedText} />
       <View style={styles.texts}>
         <MutedText>{caption}</MutedText>
         <Text variant={isNext ? 'titleLarge' : 'bodyLarge'} selectable>

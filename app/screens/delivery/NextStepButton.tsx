@@ -1,9 +1,9 @@
-import { objectionToPickUp } from '@merchant-delivery/domain/delivery-flow';
+import { pickUpError } from '@merchant-delivery/domain/delivery-flow';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { useJobSteps } from '../../hooks/useRider';
+import { useJobSteps } from '../../hooks/delivery/useRider';
 import type { Job } from '../../stores/riderStore';
 import { StepButton } from './StepButton';
 
@@ -13,7 +13,7 @@ export function NextStepButton({ job }: { job: Job }): ReactElement {
   const { pickUp } = useJobSteps(job);
 
   if (job.status === 'assigned') {
-    return <StepButton icon="shopping-bag" label={t('rider.pickedUp')} objection={objectionToPickUp(job.order, job)} step={pickUp} />;
+    return <StepButton icon="shopping-bag" label={t('rider.pickedUp')} ruleError={pickUpError(job.order, job)} step={pickUp} />;
   }
   // The confirmation opens offline too, so that the photo can be taken while the rider is at the door.
   return (

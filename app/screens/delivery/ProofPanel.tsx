@@ -1,18 +1,18 @@
-import { objectionToProof } from '@merchant-delivery/domain/delivery-flow';
+import { proofError } from '@merchant-delivery/domain/delivery-flow';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
-import { usePalette } from '../../hooks/usePalette';
-import { usePhoto } from '../../hooks/usePhoto';
-import { useProofSending, useProofTaking } from '../../hooks/useProof';
-import { useNow } from '../../hooks/useServerTime';
+import { usePalette } from '../../hooks/display/usePalette';
+import { usePhoto } from '../../hooks/photos/usePhoto';
+import { useProofSending, useProofTaking } from '../../hooks/delivery/useProof';
+import { useNow } from '../../hooks/device/useServerTime';
 import type { Job } from '../../stores/riderStore';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from './ProofPhoto';
@@ -36,7 +36,7 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
       </Panel>
     );
   }
-  if (isDelivered && !proof && objectionToProof(job, now)) return null;
+  if (isDelivered && !proof && proofError(job, now)) return null;
   return (
     <Panel title={t('photo.title')}>
       {proof ? (
@@ -48,14 +48,14 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
             cachePolicy="none"
             contentFit="contain"
             accessibilityLabel={t('photo.preview')}
-            style={[styles.preview, { backgroundColor: neutral.ground }]}
+            style={[styles.preview, { backgroundColor: neutral.background }]}
           />
         </>
       ) : (
         <MutedText>{t(isDelivered ? 'photo.lateHint' : 'photo.hint')}</MutedText>
       )}
-      {isCameraRefused && <Notice icon="no-photography" text={t('photo.cameraRefused')} />}
-      {take.failure !== null && <Notice tone="danger" text={take.failure} />}
+      {isCameraRefused && <InlineBanner icon="no-photography" text={t('photo.cameraRefused')} />}
+      {take.error !== null && <InlineBanner tone="danger" text={take.error} />}
       <View style={styles.buttons}>
         <ActionButton
           icon="photo-camera"
@@ -64,9 +64,9 @@ export function ProofPanel({ job }: { job: Job }): ReactElement | null {
           onPress={() => take.run('camera')}
           style={styles.grow}
         />
-        <GlyphButton icon="photo-library" label={t('photo.gallery')} isDisabled={take.isRunning} onPress={() => take.run('gallery')} />
+        <IconAction icon="photo-library" label={t('photo.gallery')} isDisabled={take.isRunning} onPress={() => take.run('gallery')} />
         {proof && !isDelivered && (
-          <GlyphButton icon="delete-outline" label={t('photo.remove')} isDisabled={take.isRunning} onPress={discard} />
+          <IconAction icon="delete-outline" label={t('photo.remove')} isDisabled={take.isRunning} onPress={discard} />
         )}
       </View>
     </Panel>

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Glyph } from '../../components/Glyph';
-import { GlyphButton } from '../../components/GlyphButton';
+import { AppIcon } from '../../components/AppIcon';
+import { IconAction } from '../../components/IconAction';
 import { Overlay } from '../../components/Overlay';
 import { TopBar } from '../../components/TopBar';
-import { usePalette } from '../../hooks/usePalette';
-import { usePrivateImage } from '../../hooks/usePrivateImage';
+import { usePalette } from '../../hooks/display/usePalette';
+import { usePrivateImage } from '../../hooks/photos/usePrivateImage';
 import { radius, size } from '../../utils/theme';
 
 interface ProofPhotoProps {
@@ -36,14 +36,18 @@ export function ProofPhoto({ url, label, isSmall }: ProofPhotoProps): ReactEleme
         role="button"
         aria-label={state === 'failed' ? t('photo.reload') : label}
         onPress={() => setState(state === 'failed' ? 'thumbnail' : 'open')}
-        style={[styles.frame, isSmall ? styles.small : styles.large, { backgroundColor: tones.neutral.ground }]}
+        style={[styles.frame, isSmall ? styles.small : styles.large, { backgroundColor: tones.neutral.background }]}
       >
-        {state === 'failed' ? <Glyph name="refresh" color={tones.neutral.ink} /> : <Image {...image} style={StyleSheet.absoluteFill} />}
+        {state === 'failed' ? (
+          <AppIcon name="refresh" color={tones.neutral.foreground} />
+        ) : (
+          <Image {...image} style={StyleSheet.absoluteFill} />
+        )}
       </TouchableRipple>
       {state === 'open' && (
         <Overlay label={label} onClose={close}>
           <View style={[styles.fill, { backgroundColor: background, paddingBottom: bottom }]}>
-            <TopBar title={label} trailing={<GlyphButton icon="close" label={t('common.close')} onPress={close} />} />
+            <TopBar title={label} trailing={<IconAction icon="close" label={t('common.close')} onPress={close} />} />
             <Image {...image} contentFit="contain" style={styles.fill} />
           </View>
         </Overlay>

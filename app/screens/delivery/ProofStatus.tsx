@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
-import { Notice } from '../../components/Notice';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { usePhoto } from '../../hooks/usePhoto';
-import { useProofSending } from '../../hooks/useProof';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { usePhoto } from '../../hooks/photos/usePhoto';
+import { useProofSending } from '../../hooks/delivery/useProof';
 import type { PendingProof } from '../../stores/proofStore';
 import { radius, space } from '../../utils/theme';
 
@@ -27,7 +27,7 @@ export function ProofStatus({ proof }: { proof: PendingProof }): ReactElement {
   if (proof.stage === 'unsent') {
     return (
       <>
-        <Notice tone="warning" icon="cloud-off" text={proof.failure ?? t('photo.unsent', { size })} />
+        <InlineBanner tone="warning" icon="cloud-off" text={proof.error ?? t('photo.unsent', { size })} />
         <ActionButton icon="refresh" label={t('common.retry')} isDisabled={isOffline} onPress={retry} />
       </>
     );

@@ -12,11 +12,11 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import type { MapMarker } from '../../components/map/mapProps';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
-import { useFormats } from '../../hooks/useFormats';
-import { useOrderMarkers } from '../../hooks/useOrderMarkers';
-import { usePalette } from '../../hooks/usePalette';
-import { useMapboxToken } from '../../hooks/useSession';
-import { useTracking } from '../../hooks/useTracking';
+import { useFormats } from '../../hooks/display/useFormats';
+import { useOrderMarkers } from '../../hooks/orders/useOrderMarkers';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useMapboxToken } from '../../hooks/account/useSession';
+import { useTracking } from '../../hooks/delivery/useTracking';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { size, space } from '../../utils/theme';
 

@@ -1,35 +1,35 @@
-import type { Objection } from '@merchant-delivery/domain/errors';
+import type { RuleError } from '@merchant-delivery/domain/errors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import type { GlyphName } from '../../components/Glyph';
-import { Notice } from '../../components/Notice';
-import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import type { IconName } from '../../components/AppIcon';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useAction } from '../../hooks/forms/useAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
 
 interface StepButtonProps {
-  icon: GlyphName;
+  icon: IconName;
   label: string;
-  objection: Objection;
+  ruleError: RuleError;
   step: () => Promise<void>;
 }
 
 /** The large button of a step that the server records. Whatever blocks it, or made it fail, stands right above it. */
-export function StepButton({ icon, label, objection, step }: StepButtonProps): ReactElement {
+export function StepButton({ icon, label, ruleError, step }: StepButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { run, isRunning, failure } = useAction(step, 'inline');
+  const { run, isRunning, error } = useAction(step, 'inline');
   const isOffline = useIsOffline();
 
   return (
     <>
-      {objection && <Notice icon="hourglass-empty" text={t(`errors.${objection}`)} />}
-      {!objection && failure !== null && <Notice tone="danger" text={failure} />}
-      {!objection && isOffline && <Notice tone="warning" icon="cloud-off" text={t('rider.needsSignal')} />}
+      {ruleError && <InlineBanner icon="hourglass-empty" text={t(`errors.${ruleError}`)} />}
+      {!ruleError && error !== null && <InlineBanner tone="danger" text={error} />}
+      {!ruleError && isOffline && <InlineBanner tone="warning" icon="cloud-off" text={t('rider.needsSignal')} />}
       <ActionButton
         kind="main"
         icon={icon}
         label={label}
-        isDisabled={objection !== null || isOffline}
+        isDisabled={ruleError !== null || isOffline}
         isLoading={isRunning}
         onPress={run}
       />

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { Panel } from '../../components/Panel';
-import { usePhoto } from '../../hooks/usePhoto';
-import { useProofSending } from '../../hooks/useProof';
+import { usePhoto } from '../../hooks/photos/usePhoto';
+import { useProofSending } from '../../hooks/delivery/useProof';
 import type { PendingProof } from '../../stores/proofStore';
 import { radius, size, space } from '../../utils/theme';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
@@ -27,7 +27,7 @@ export function WaitingProof({ proof }: { proof: PendingProof }): ReactElement {
         <Text variant="titleMedium" style={styles.grow}>
           {title}
         </Text>
-        {proof.stage === 'unsent' && <GlyphButton icon="delete-outline" label={t('photo.remove')} onPress={() => setIsAsking(true)} />}
+        {proof.stage === 'unsent' && <IconAction icon="delete-outline" label={t('photo.remove')} onPress={() => setIsAsking(true)} />}
       </View>
       <ProofStatus proof={proof} />
       {isAsking && (

@@ -4,12 +4,12 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useBusiness } from '../../hooks/useBusiness';
-import { useEditor } from '../../hooks/useEditor';
-import { useFormats } from '../../hooks/useFormats';
+import { useBusiness } from '../../hooks/shop/useBusiness';
+import { useEditor } from '../../hooks/forms/useEditor';
+import { useFormats } from '../../hooks/display/useFormats';
 import { space } from '../../utils/theme';
 import { MONDAY_TO_SUNDAY } from '../../utils/wallClock';
 import { EditorPage } from '../shared/EditorPage';
@@ -52,7 +52,7 @@ export function HoursForm({ windows, save }: HoursFormProps): ReactElement {
                   {day}
                 </Text>
                 {rows.length === 0 && <MutedText>{t('hours.closed')}</MutedText>}
-                <GlyphButton
+                <IconAction
                   icon="add"
                   label={t('hours.add', { day })}
                   isDisabled={rows.length >= MAX_WINDOWS_A_DAY}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldRow } from '../../components/FieldRow';
 import { FormField } from '../../components/FormField';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { space } from '../../utils/theme';
 
 interface WindowFieldsProps {
@@ -36,7 +36,7 @@ export function WindowFields({ control, index, day, onRemove }: WindowFieldsProp
         />
       ))}
       <View style={styles.remove}>
-        <GlyphButton icon="close" label={t('hours.remove', { day })} onPress={onRemove} />
+        <IconAction icon="close" label={t('hours.remove', { day })} onPress={onRemove} />
       </View>
     </FieldRow>
   );

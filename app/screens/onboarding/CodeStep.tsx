@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useIsDemo } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useIsDemo } from '../../hooks/account/useSession';
+import { useToast } from '../../hooks/device/useToast';
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      {verify.failure !== null && <Notice tone="danger" text={verify.failure} />}
+      {verify.error !== null && <InlineBanner tone="danger" text={verify.error} />}
       <ActionButton kind="main" label={t('screens.SignIn')} isLoading={verify.isRunning} onPress={submit} />
       <ActionButton kind="plain" label={t('account.resendCode')} isLoading={resend.isRunning} onPress={resend.run} />
       <ActionButton kind="plain" label={t('account.changeEmail')} onPress={onChangeEmail} />

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormField } from '../../components/FormField';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
 export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      {send.failure !== null && <Notice tone="danger" text={send.failure} />}
+      {send.error !== null && <InlineBanner tone="danger" text={send.error} />}
       <ActionButton kind="main" label={t('account.sendCode')} isLoading={send.isRunning} onPress={submit} />
       <ActionButton kind="plain" icon="key" label={t('account.usePasskey')} isLoading={passkey.isRunning} onPress={passkey.run} />
     </Panel>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { MapCanvas } from '../../components/map/MapCanvas';
-import { useOwnPosition } from '../../hooks/useOwnPosition';
-import { useMapboxToken } from '../../hooks/useSession';
+import { useOwnPosition } from '../../hooks/delivery/useOwnPosition';
+import { useMapboxToken } from '../../hooks/account/useSession';
 import { radius } from '../../utils/theme';
 
 /** The shop's pin, moved by a tap, a drag or the device's position. The map opens on the pin; give it a new `key` to start elsewhere. */

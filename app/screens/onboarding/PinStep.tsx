@@ -7,12 +7,12 @@ import { ActionButton } from '../../components/ActionButton';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { MutedText } from '../../components/MutedText';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { PinPicker } from './PinPicker';
 
 const CURRENCIES: Record<string, string> = countryToCurrency;
@@ -53,13 +53,13 @@ export function PinStep({ details, places, onBack }: PinStepProps): ReactElement
     <Page
       footer={
         <>
-          {create.failure !== null && <Notice tone="danger" text={create.failure} />}
+          {create.error !== null && <InlineBanner tone="danger" text={create.error} />}
           <ActionButton kind="main" label={t('place.confirm')} isLoading={create.isRunning} onPress={submit} />
         </>
       }
     >
       <Panel title={t('place.title')}>
-        <Notice text={t('place.townOnly', { town: place.label })} />
+        <InlineBanner text={t('place.townOnly', { town: place.label })} />
         <PinPicker key={places.indexOf(place)} pin={{ lat, lng }} onMove={pin => form.reset({ ...form.getValues(), ...pin })} />
         <FormField
           control={form.control}

@@ -4,24 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAnswer } from '../../hooks/useAnswer';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useOrderMoves } from '../../hooks/useOrder';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
 const USUAL_PREP_MINUTES = [10, 15, 20, 30, 45, 60];
 
 export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(acceptanceSchema, { prep_minutes: 15 });
-  const accept = useAnswer(useOrderMoves(order.id).transition, onClose);
+  const accept = useDialogAction(useOrderMoves(order.id).transition, onClose);
   const isOffline = useIsOffline();
   const submit = form.handleSubmit(acceptance => accept.run({ to: 'accepted', ...acceptance }));
 
   return (
     <PromptDialog
       title={t('orders.acceptQuestion')}
-      failure={isOffline ? t('common.unreachable') : accept.failure}
+      error={isOffline ? t('common.unreachable') : accept.error}
       onCancel={onClose}
       confirm={{ label: t('orders.acceptOrder'), isLoading: accept.isRunning, isDisabled: isOffline, onPress: submit }}
     >

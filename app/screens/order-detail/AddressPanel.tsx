@@ -6,10 +6,10 @@ import { ActionButton } from '../../components/ActionButton';
 import { ListRow } from '../../components/ListRow';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { Panel } from '../../components/Panel';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useOrderLink } from '../../hooks/useOrderLink';
-import { useOrderMarkers } from '../../hooks/useOrderMarkers';
-import { useMapboxToken } from '../../hooks/useSession';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useOrderLink } from '../../hooks/orders/useOrderLink';
+import { useOrderMarkers } from '../../hooks/orders/useOrderMarkers';
+import { useMapboxToken } from '../../hooks/account/useSession';
 
 export function AddressPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

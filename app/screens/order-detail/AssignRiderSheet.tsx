@@ -6,22 +6,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote } from '../../components/EmptyNote';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Pending } from '../../components/Pending';
 import { Sheet } from '../../components/Sheet';
-import { useAnswer } from '../../hooks/useAnswer';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useAssignableRiders, useRiderMoves } from '../../hooks/useDispatch';
-import { useFormats } from '../../hooks/useFormats';
-import { useNow } from '../../hooks/useServerTime';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useAssignableRiders, useRiderMoves } from '../../hooks/delivery/useDispatch';
+import { useFormats } from '../../hooks/display/useFormats';
+import { useNow } from '../../hooks/device/useServerTime';
 import { memberNameOf } from '../../utils/deliveryWords';
 
 export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { distance, duration } = useFormats();
   const now = useNow(5 * SECOND_MS);
-  const { riders, failure } = useAssignableRiders();
-  const assign = useAnswer(useRiderMoves(order).assign, onClose);
+  const { riders, error } = useAssignableRiders();
+  const assign = useDialogAction(useRiderMoves(order).assign, onClose);
   const isOffline = useIsOffline();
   const replaced = isOpenAssignment(order.assignment) ? order.assignment : null;
 
@@ -41,10 +41,12 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
 
   return (
     <Sheet title={t('delivery.assignRider')} onClose={onClose}>
-      {replaced && <Notice isBanner icon="swap-horiz" text={t('delivery.replaces', { name: memberNameOf(replaced.rider_name) })} />}
-      {isOffline && <Notice isBanner tone="warning" icon="cloud-off" text={t('common.offline')} />}
-      {assign.failure !== null && <Notice isBanner tone="danger" text={assign.failure} />}
-      {riders === null && <Pending failure={failure} />}
+      {replaced && (
+        <InlineBanner isFullWidth icon="swap-horiz" text={t('delivery.replaces', { name: memberNameOf(replaced.rider_name) })} />
+      )}
+      {isOffline && <InlineBanner isFullWidth tone="warning" icon="cloud-off" text={t('common.offline')} />}
+      {assign.error !== null && <InlineBanner isFullWidth tone="danger" text={assign.error} />}
+      {riders === null && <Pending error={error} />}
       {riders?.length === 0 && <EmptyNote icon="delivery-dining" title={t('delivery.noRiders')} hint={t('delivery.noRidersHint')} />}
       {riders?.map(rider => (
         <ListRow

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useOrderMoves } from '../../hooks/useOrder';
-import { useOvertakenToast } from '../../hooks/useOvertakenToast';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { useChangedElsewhereToast } from '../../hooks/orders/useChangedElsewhereToast';
 import { space } from '../../utils/theme';
 import { ReasonDialog } from '../shared/ReasonDialog';
 import { AcceptDialog } from './AcceptDialog';
@@ -17,7 +17,7 @@ export function DecisionButtons({ order }: { order: Order }): ReactElement {
   const isOffline = useIsOffline();
   const [asking, setAsking] = useState<'accept' | 'reject' | null>(null);
   const close = (): void => setAsking(null);
-  useOvertakenToast(order, asking !== null);
+  useChangedElsewhereToast(order, asking !== null);
 
   return (
     <View style={styles.row}>

@@ -1,9 +1,9 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useRiderMoves, type DeliveryQuestion } from '../../hooks/useDispatch';
-import { useOrderMoves } from '../../hooks/useOrder';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useRiderMoves, type DeliveryQuestion } from '../../hooks/delivery/useDispatch';
+import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ReasonDialog } from '../shared/ReasonDialog';

@@ -1,18 +1,18 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
-import { objectionToDeliver } from '@merchant-delivery/domain/delivery-flow';
+import { deliverError } from '@merchant-delivery/domain/delivery-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import { useIsOffline } from '../../hooks/useConnection';
-import type { DeliveryQuestion } from '../../hooks/useDispatch';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import type { DeliveryQuestion } from '../../hooks/delivery/useDispatch';
 
 /** What the shop can do when a delivery does not go to plan. */
 export function DeliveryPanel({ order, onAsk }: { order: Order; onAsk: (question: DeliveryQuestion) => void }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const objection = objectionToDeliver(order, order.assignment);
+  const ruleError = deliverError(order, order.assignment);
   const asking = (question: DeliveryQuestion) => ({ isDisabled: isOffline, onPress: () => onAsk(question) });
 
   return (
@@ -24,8 +24,8 @@ export function DeliveryPanel({ order, onAsk }: { order: Order; onAsk: (question
           <ListRow
             icon="task-alt"
             title={t('delivery.markDelivered')}
-            detail={objection ? t(`errors.${objection}`) : t('delivery.markDeliveredHint')}
-            {...(!objection && asking('confirm'))}
+            detail={ruleError ? t(`errors.${ruleError}`) : t('delivery.markDeliveredHint')}
+            {...(!ruleError && asking('confirm'))}
           />
         </>
       )}

@@ -1,13 +1,13 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
-import { objectionToMove } from '@merchant-delivery/domain/order-flow';
+import { moveError } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
-import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useOrderMoves } from '../../hooks/useOrder';
+import { useAction } from '../../hooks/forms/useAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { DecisionButtons } from './DecisionButtons';
 
 /** The buttons that follow the state of an unfinished order, with its next step as the dominant one. */
@@ -17,9 +17,9 @@ export function OrderActions({ order, onAssign }: { order: Order; onAssign: () =
   const move = useAction(useOrderMoves(order.id).transition);
   const isOffline = useIsOffline();
 
-  if (!objectionToMove(order, 'accepted', 'shop')) return <DecisionButtons order={order} />;
+  if (!moveError(order, 'accepted', 'shop')) return <DecisionButtons order={order} />;
 
-  const isPreparing = !objectionToMove(order, 'ready', 'shop');
+  const isPreparing = !moveError(order, 'ready', 'shop');
   const riderStep: ActionButtonProps = isOpenAssignment(order.assignment)
     ? { icon: 'my-location', label: t('screens.LiveTracking'), onPress: () => navigate('LiveTracking', { orderId: order.id }) }
     : { icon: 'delivery-dining', label: t('delivery.assignRider'), isDisabled: isOffline, onPress: onAssign };

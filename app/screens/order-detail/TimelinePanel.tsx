@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { useNow } from '../../hooks/useServerTime';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useNow } from '../../hooks/device/useServerTime';
 import { timelineOf } from '../../utils/orderTimeline';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from '../delivery/ProofPhoto';
@@ -30,7 +30,7 @@ export function TimelinePanel({ order, assignments }: { order: Order; assignment
           return (
             <View key={`${at} ${title}`} role="listitem" style={styles.row}>
               <View style={styles.rail}>
-                <View style={[styles.dot, { backgroundColor: tones[tone].ink }]} />
+                <View style={[styles.dot, { backgroundColor: tones[tone].foreground }]} />
                 {!isLast && <View style={[styles.line, { backgroundColor: border }]} />}
               </View>
               <View style={[styles.grow, !isLast && styles.spaced]}>

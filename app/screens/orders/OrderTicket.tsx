@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { CountBadge } from '../../components/CountBadge';
-import { Glyph } from '../../components/Glyph';
+import { AppIcon } from '../../components/AppIcon';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
-import { useMoney } from '../../hooks/useBusiness';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
-import { useOrderUnread } from '../../hooks/useUnread';
-import { itemCountOf, orderStanding } from '../../utils/orderStanding';
+import { useMoney } from '../../hooks/shop/useBusiness';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
+import { useOrderUnread } from '../../hooks/chat/useUnread';
+import { itemCountOf, orderStatusLook } from '../../utils/orderStatusLook';
 import { size, space } from '../../utils/theme';
 
 export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Order; now: number }): ReactElement {
@@ -26,23 +26,14 @@ export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Or
   const total = useMoney()(order.total);
   const unread = useOrderUnread(order.id);
 
-  const standing = orderStanding(order);
+  const status = orderStatusLook(order);
   const items = t('orders.itemCount', { count: itemCountOf(order) });
   const contents = order.items.map(item => item.name_snapshot).join(', ');
   const when = order.finished_at ? formats.moment(order.finished_at, now) : formats.duration(now - Date.parse(order.created_at));
   const whenColor = repeatAlertsDue(order, now) > 0 ? error : mutedText;
   const riderName = isOpenAssignment(order.assignment) ? order.assignment?.rider_name : null;
   const riderNeed = needsRider(order) ? t('orders.needsRider') : null;
-  const spoken = [
-    t('orders.named', { number: order.number }),
-    standing.label,
-    order.customer_name,
-    when,
-    items,
-    total,
-    riderName,
-    riderNeed,
-  ];
+  const spoken = [t('orders.named', { number: order.number }), status.label, order.customer_name, when, items, total, riderName, riderNeed];
   if (unread > 0) spoken.push(t('orders.unread', { count: unread }));
 
   return (
@@ -62,7 +53,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Or
       <MutedText numberOfLines={1}>{[items, contents].join(' · ')}</MutedText>
       <View style={styles.row}>
         <View style={[styles.row, styles.pills]}>
-          <StatusPill {...standing} />
+          <StatusPill {...status} />
           {riderNeed !== null && <StatusPill tone="warning" label={riderNeed} />}
           {riderName ? (
             <MutedText numberOfLines={1} style={styles.shrink}>
@@ -72,12 +63,12 @@ export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Or
         </View>
         {unread > 0 && (
           <View style={styles.pair}>
-            <Glyph name="chat" color={primary} size={size.smallIcon} />
+            <AppIcon name="chat" color={primary} size={size.smallIcon} />
             <CountBadge count={unread} />
           </View>
         )}
         <View style={styles.pair}>
-          <Glyph name="schedule" color={whenColor} size={size.smallIcon} />
+          <AppIcon name="schedule" color={whenColor} size={size.smallIcon} />
           <Text variant="labelLarge" style={{ color: whenColor }}>
             {when}
           </Text>

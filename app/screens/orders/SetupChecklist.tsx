@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import { useChecklist } from '../../hooks/useBusiness';
-import { useMembership } from '../../hooks/useSession';
+import { useChecklist } from '../../hooks/shop/useBusiness';
+import { useMembership } from '../../hooks/account/useSession';
 import { size, space } from '../../utils/theme';
 
 const STEPS = [

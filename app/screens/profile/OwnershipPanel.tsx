@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceChips } from '../../components/ChoiceChips';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useMembers, useTeam } from '../../hooks/useTeam';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useMembers, useTeam } from '../../hooks/shop/useTeam';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { Loaded } from '../shared/Loaded';
 
@@ -15,7 +15,7 @@ export function OwnershipPanel({ businessName }: { businessName: string }): Reac
   const members = useMembers();
   const isOffline = useIsOffline();
   const [question, setQuestion] = useState<'transfer' | 'delete' | null>(null);
-  const [heirId, setHeirId] = useState('');
+  const [newOwnerId, setHeirId] = useState('');
   const staff = (members.value ?? []).filter(member => member.role === 'staff' && member.active);
   const choices = staff.map(({ id, display_name }) => ({ value: id, label: display_name }));
 
@@ -32,16 +32,16 @@ export function OwnershipPanel({ businessName }: { businessName: string }): Reac
         <ConfirmDialog
           title={t('profile.transfer')}
           text={t('profile.transferWarning')}
-          confirm={{ label: t('profile.transferConfirm'), isDisabled: heirId === '' }}
-          onConfirm={() => team.transferBusiness(heirId)}
+          confirm={{ label: t('profile.transferConfirm'), isDisabled: newOwnerId === '' }}
+          onConfirm={() => team.transferBusiness(newOwnerId)}
           onClose={close}
         >
           <Loaded data={members}>
             {() =>
               choices.length > 0 ? (
-                <ChoiceChips label={t('profile.newOwner')} choices={choices} selected={heirId} onSelect={setHeirId} />
+                <ChoiceChips label={t('profile.newOwner')} choices={choices} selected={newOwnerId} onSelect={setHeirId} />
               ) : (
-                <Notice text={t('profile.noStaff')} />
+                <InlineBanner text={t('profile.noStaff')} />
               )
             }
           </Loaded>

@@ -3,8 +3,8 @@ import type { Promotion } from '@merchant-delivery/domain/promotions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { useMoney } from '../../hooks/useBusiness';
-import { useFormats } from '../../hooks/useFormats';
+import { useMoney } from '../../hooks/shop/useBusiness';
+import { useFormats } from '../../hooks/display/useFormats';
 
 const ICONS = { percent: 'percent', fixed: 'local-offer', free_delivery: 'delivery-dining' } as const;
 

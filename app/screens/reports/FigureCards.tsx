@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useMoney } from '../../hooks/useBusiness';
-import { useFormats } from '../../hooks/useFormats';
+import { useMoney } from '../../hooks/shop/useBusiness';
+import { useFormats } from '../../hooks/display/useFormats';
 import { space } from '../../utils/theme';
 
 export function FigureCards({ report }: { report: Report }): ReactElement {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
 import { fontSize, space } from '../../utils/theme';
 import { noonOf } from '../../utils/wallClock';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useFormats } from '../../hooks/useFormats';
-import { usePalette } from '../../hooks/usePalette';
+import { useFormats } from '../../hooks/display/useFormats';
+import { usePalette } from '../../hooks/display/usePalette';
 import { space } from '../../utils/theme';
 import { MONDAY_TO_SUNDAY } from '../../utils/wallClock';
 
@@ -22,7 +22,7 @@ export function PeakHours({ heatmap }: Pick<Report, 'heatmap'>): ReactElement {
   const peakDay = heatmap.findIndex(hours => hours.includes(peak));
   const shadeOf = (orders: number): { backgroundColor: string; opacity?: number } =>
     orders === 0
-      ? { backgroundColor: tones.neutral.ground }
+      ? { backgroundColor: tones.neutral.background }
       : { backgroundColor: primary, opacity: FAINTEST + ((1 - FAINTEST) * orders) / peak };
   const inWords = (hours: number[]): string =>
     hours.flatMap((orders, hour) => (orders ? `${hourOnClock(hour)}: ${orders}` : [])).join(', ');

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useMoney } from '../../hooks/useBusiness';
-import { usePalette } from '../../hooks/usePalette';
+import { useMoney } from '../../hooks/shop/useBusiness';
+import { usePalette } from '../../hooks/display/usePalette';
 import { space } from '../../utils/theme';
 
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactElement {

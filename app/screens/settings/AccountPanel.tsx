@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useSession } from '../../hooks/useSession';
-import { useToast } from '../../hooks/useToast';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useSession } from '../../hooks/account/useSession';
+import { useToast } from '../../hooks/device/useToast';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 
 export function AccountPanel(): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useAlerts } from '../../hooks/useAlerts';
-import { usePreferences } from '../../hooks/usePreferences';
+import { useAlerts } from '../../hooks/device/useAlerts';
+import { usePreferences } from '../../hooks/account/usePreferences';
 
 export function AlertsPanel(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { Panel } from '../../components/Panel';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../hooks/account/usePreferences';
 import { LANGUAGE_NAMES, type Language } from '../../locales/languages';
 
 const LANGUAGES = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value: value as Language, label }));

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import { useAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useSession } from '../../hooks/useSession';
-import { WaysIn } from '../onboarding/WaysIn';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/forms/useAction';
+import { useSession } from '../../hooks/account/useSession';
+import { JoinChoices } from '../onboarding/JoinChoices';
 
 export function MembershipsPanel(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function MembershipsPanel(): ReactElement {
           onPress={() => switching.run(membership)}
         />
       ))}
-      <WaysIn />
+      <JoinChoices />
     </Panel>
   );
 }

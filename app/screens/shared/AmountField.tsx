@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextInput } from 'react-native-paper';
 import { FormField } from '../../components/FormField';
-import { useBusiness } from '../../hooks/useBusiness';
+import { useBusiness } from '../../hooks/shop/useBusiness';
 
 type AmountFieldProps<Values extends FieldValues, Output> = ComponentProps<typeof FormField<Values, Output>> & {
   /** In place of the business's currency. */

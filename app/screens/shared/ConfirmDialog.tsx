@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { ActionButtonProps } from '../../components/ActionButton';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAnswer } from '../../hooks/useAnswer';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
 
 type ConfirmDialogProps = PropsWithChildren<{
   title: string;
@@ -13,11 +13,11 @@ type ConfirmDialogProps = PropsWithChildren<{
 
 /** Asks before a step that cannot be taken back, and stays open with the reason if it fails. */
 export function ConfirmDialog({ confirm, onConfirm, onClose, ...dialog }: ConfirmDialogProps): ReactElement {
-  const action = useAnswer(async () => onConfirm(), onClose);
+  const action = useDialogAction(async () => onConfirm(), onClose);
   return (
     <PromptDialog
       {...dialog}
-      failure={action.failure}
+      error={action.error}
       onCancel={onClose}
       confirm={{ isDestructive: true, ...confirm, isLoading: action.isRunning, onPress: action.run }}
     />

@@ -2,10 +2,10 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { DiscardDialog } from '../../components/DiscardDialog';
-import { Notice } from '../../components/Notice';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Page } from '../../components/Page';
-import { useIsOffline } from '../../hooks/useConnection';
-import type { Editor } from '../../hooks/useEditor';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import type { Editor } from '../../hooks/forms/useEditor';
 import { ConfirmDialog } from './ConfirmDialog';
 
 type EditorPageProps = PropsWithChildren<{
@@ -23,7 +23,7 @@ export function EditorPage({ editor, isSaveDisabled, worksOffline, removal, chil
   const [isDeleting, setIsDeleting] = useState(false);
   const footer = (
     <>
-      {editor.failure !== null && <Notice tone="danger" text={editor.failure} />}
+      {editor.error !== null && <InlineBanner tone="danger" text={editor.error} />}
       <ActionButton
         kind="main"
         label={t('common.save')}

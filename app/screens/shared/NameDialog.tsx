@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAnswer } from '../../hooks/useAnswer';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
 const nameSchema = z.object({ name: nameField });
 
@@ -19,12 +19,12 @@ interface NameDialogProps {
 export function NameDialog({ title, name = '', onSave, onClose }: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(nameSchema, { name });
-  const action = useAnswer(onSave, onClose);
+  const action = useDialogAction(onSave, onClose);
   const submit = form.handleSubmit(values => action.run(values.name));
   return (
     <PromptDialog
       title={title}
-      failure={action.failure}
+      error={action.error}
       onCancel={onClose}
       confirm={{ label: t('common.save'), isLoading: action.isRunning, onPress: submit }}
     >

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useAnswer } from '../../hooks/useAnswer';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
 interface ReasonDialogProps {
   title: string;
@@ -21,7 +21,7 @@ interface ReasonDialogProps {
 export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onConfirm, onClose }: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(closingSchema, { reason: '' });
-  const action = useAnswer(onConfirm, onClose);
+  const action = useDialogAction(onConfirm, onClose);
   const isOffline = useIsOffline();
   const submit = form.handleSubmit(({ reason }) => action.run(reason));
 
@@ -29,7 +29,7 @@ export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onCo
     <PromptDialog
       title={title}
       text={text}
-      failure={isOffline ? t('common.unreachable') : action.failure}
+      error={isOffline ? t('common.unreachable') : action.error}
       onCancel={onClose}
       confirm={{ label: confirmLabel, isDestructive: true, isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
     >

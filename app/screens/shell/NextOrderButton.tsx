@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../components/CountBadge';
-import { GlyphButton } from '../../components/GlyphButton';
-import { useWaitingOrders } from '../../hooks/useWaitingOrders';
+import { IconAction } from '../../components/IconAction';
+import { useWaitingOrders } from '../../hooks/orders/useWaitingOrders';
 
 /** Shows new orders on the screens that cover the tab bar and its badge. */
 export function NextOrderButton({ shownOrderId }: { shownOrderId?: string }): ReactElement | null {
@@ -17,7 +17,7 @@ export function NextOrderButton({ shownOrderId }: { shownOrderId?: string }): Re
   const open = shownOrderId === undefined ? StackActions.push : StackActions.replace;
   return (
     <View>
-      <GlyphButton
+      <IconAction
         icon="notifications-active"
         label={t('orders.openNext', { waiting: waiting.length })}
         onPress={() => dispatch(open('OrderDetail', { orderId: waiting[0] }))}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { useHasChannel, useIsOffline, useIsUnreachable } from '../../hooks/useConnection';
+import { InlineBanner } from '../../components/InlineBanner';
+import { useHasChannel, useIsOffline, useIsUnreachable } from '../../hooks/device/useConnection';
 
-const banner = (text: string): ReactElement => <Notice isBanner tone="warning" icon="cloud-off" text={text} />;
+const banner = (text: string): ReactElement => <InlineBanner isFullWidth tone="warning" icon="cloud-off" text={text} />;
 
 function SocketDownBanner(): ReactElement | null {
   const { t } = useTranslation();

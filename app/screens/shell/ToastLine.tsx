@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShownToast } from '../../hooks/useToast';
+import { useShownToast } from '../../hooks/device/useToast';
 import { size } from '../../utils/theme';
 
 const SHOWN_FOR_MS = 5000;

@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useFormats } from '../../hooks/useFormats';
-import { useNow } from '../../hooks/useServerTime';
-import { useInvites, useTeam } from '../../hooks/useTeam';
-import { useToast } from '../../hooks/useToast';
+import { useAction } from '../../hooks/forms/useAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useFormats } from '../../hooks/display/useFormats';
+import { useNow } from '../../hooks/device/useServerTime';
+import { useInvites, useTeam } from '../../hooks/shop/useTeam';
+import { useToast } from '../../hooks/device/useToast';
 
 export function InvitesPanel(): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function InvitesPanel(): ReactElement {
             </Text>
             <MutedText>{t('team.validUntil', { role: t(`roles.${role}`), time: formats.dateTime(expires_at) })}</MutedText>
           </View>
-          <GlyphButton icon="content-copy" label={t('team.copy', { code })} onPress={() => void copy.run(code)} />
+          <IconAction icon="content-copy" label={t('team.copy', { code })} onPress={() => void copy.run(code)} />
         </View>
       ))}
     </Panel>

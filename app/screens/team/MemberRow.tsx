@@ -2,12 +2,12 @@ import type { Membership } from '@merchant-delivery/domain/members';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/FieldRow';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { ListRow } from '../../components/ListRow';
 import { SwitchButton } from '../../components/SwitchButton';
-import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useTeam } from '../../hooks/useTeam';
+import { useAction } from '../../hooks/forms/useAction';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useTeam } from '../../hooks/shop/useTeam';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { NameDialog } from '../shared/NameDialog';
 
@@ -30,7 +30,7 @@ export function MemberRow({ member, isEditable }: { member: Membership; isEditab
           onChange={isOn => (isOn ? void reactivate.run() : setQuestion('deactivate'))}
         />
       )}
-      <GlyphButton icon="edit" label={t('editor.rename', { name })} isDisabled={isOffline} onPress={() => setQuestion('rename')} />
+      <IconAction icon="edit" label={t('editor.rename', { name })} isDisabled={isOffline} onPress={() => setQuestion('rename')} />
     </FieldRow>
   );
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
-import { GlyphButton } from '../../components/GlyphButton';
+import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { useToast } from '../../hooks/useToast';
+import { useToast } from '../../hooks/device/useToast';
 import { ZoneMap } from './ZoneMap';
 
 interface OutlineFieldProps {
@@ -58,7 +58,7 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
           {t('zones.points', { count: corners.length })}
         </Text>
         <ActionButton kind="plain" icon="undo" label={t('zones.undo')} isDisabled={corners.length + earlier.length === 0} onPress={undo} />
-        <GlyphButton icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw([])} />
+        <IconAction icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw([])} />
       </View>
     </Panel>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import type { MapMarker } from '../../components/map/mapProps';
-import { useBusiness } from '../../hooks/useBusiness';
-import { useMapboxToken } from '../../hooks/useSession';
+import { useBusiness } from '../../hooks/shop/useBusiness';
+import { useMapboxToken } from '../../hooks/account/useSession';
 import { radius } from '../../utils/theme';
 
 /** About two kilometres to each side. */

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { createStore } from 'zustand/vanilla';
 import { log } from '../../utils/log';
 import type { PreferenceService } from '../preferences/PreferenceService';
-import { pushTag, type PushNotice, type PushPermission, type PushService, type PushTarget } from '../push/PushService';
+import { pushTag, type PushNotification, type PushPermission, type PushService, type PushTarget } from '../push/PushService';
 import type { Speaker } from './Speaker';
 
 const RING_FOR_MS = 30 * SECOND_MS;
@@ -24,21 +24,21 @@ export class AlertService {
   ) {}
 
   /** For work that cannot wait. It rings for half a minute, or until it is dismissed. */
-  ring(notice: PushNotice): void {
-    const tag = pushTag(notice.target);
+  ring(notification: PushNotification): void {
+    const tag = pushTag(notification.target);
     clearTimeout(this.ringing.get(tag));
     this.ringing.set(
       tag,
       setTimeout(() => this.stopRinging(tag), RING_FOR_MS)
     );
     if (this.isAudible) this.speaker.ring().catch(log.warn);
-    this.notify(notice);
+    this.notify(notification);
   }
 
   /** One soft sound. */
-  chime(notice: PushNotice): void {
+  chime(notification: PushNotification): void {
     if (this.isAudible) this.trySound();
-    this.notify(notice);
+    this.notify(notification);
   }
 
   /** The matter was seen or handled, here or on another device. */
@@ -71,9 +71,9 @@ export class AlertService {
     return this.preferences.store.getState().isSoundOn && !this.store.getState().isSoundLocked;
   }
 
-  private notify(notice: PushNotice): void {
+  private notify(notification: PushNotification): void {
     const { areNotificationsOn, isSoundOn } = this.preferences.store.getState();
-    if (this.store.getState().permission === 'granted' && areNotificationsOn) this.push.raise(notice, isSoundOn).catch(log.warn);
+    if (this.store.getState().permission === 'granted' && areNotificationsOn) this.push.raise(notification, isSoundOn).catch(log.warn);
   }
 
   private stopRinging(tag: string): void {

@@ -36,7 +36,7 @@ test('the tap that started the app is followed, once', () => {
 });
 
 test('a notification is silent when the sound is switched off', async () => {
-  const notice = { title: 'Order #1', body: 'Calle Luna 7', target: { screen: 'RiderHome' } };
-  for (const hasSound of [true, false]) await new LocalPushService().raise(notice, hasSound);
+  const notification = { title: 'Order #1', body: 'Calle Luna 7', target: { screen: 'RiderHome' } };
+  for (const hasSound of [true, false]) await new LocalPushService().raise(notification, hasSound);
   expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.sound)).toEqual(['order.wav', false]);
 });

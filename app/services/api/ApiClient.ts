@@ -2,7 +2,7 @@ import { ERRORS, type ErrorBody } from '@merchant-delivery/domain/errors';
 import { MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { CallFailure } from '../../utils/failure';
+import { RequestError } from '../../utils/errors';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -14,11 +14,11 @@ export interface Credentials {
 type Query = Record<string, string | number | boolean | null | undefined>;
 
 /** An answer that is not this API's, such as a proxy's error page, counts as none. */
-export function failureFrom(error: ErrorBody['error'] | undefined): CallFailure {
-  return error && error.code in ERRORS ? new CallFailure(error.code, error.fields) : new CallFailure('no_answer');
+export function requestErrorFrom(error: ErrorBody['error'] | undefined): RequestError {
+  return error && error.code in ERRORS ? new RequestError(error.code, error.fields) : new RequestError('no_answer');
 }
 
-/** The server's HTTP API, for one caller. Every failure is a `CallFailure`. */
+/** The server's HTTP API, for one caller. Every failure is a `RequestError`. */
 export class ApiClient {
   /** For what loads a private file by itself, such as an image. */
   readonly headers: Record<string, string>;
@@ -26,7 +26,7 @@ export class ApiClient {
   constructor(
     private readonly baseUrl: string,
     credentials: Credentials | null,
-    private readonly onOutcome?: (failure: CallFailure | null, isRead: boolean) => void
+    private readonly onOutcome?: (requestError: RequestError | null, isRead: boolean) => void
   ) {
     this.headers = {
       ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
@@ -79,9 +79,9 @@ export class ApiClient {
       return data;
     } catch (error) {
       if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) throw error;
-      const failure = failureFrom(error.response?.data?.error);
-      this.onOutcome?.(failure, isRead);
-      throw failure;
+      const requestError = requestErrorFrom(error.response?.data?.error);
+      this.onOutcome?.(requestError, isRead);
+      throw requestError;
     }
   }
 }

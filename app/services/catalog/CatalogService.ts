@@ -1,7 +1,7 @@
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
-import { CallFailure, failedWith, failureText, mayWorkLater, tolerate } from '../../utils/failure';
+import { RequestError, failedWith, errorText, mayWorkLater, logIfUnexpected } from '../../utils/errors';
 import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { KeptPhoto } from '../photos/photoParts';
@@ -72,7 +72,7 @@ export class CatalogService implements LiveService {
 
   /** Frees a photo on the device, unless a draft still needs it. */
   async releasePhoto(photo: KeptPhoto | null | undefined): Promise<void> {
-    if (photo && !this.drafts.some(({ fields }) => fields.photo?.id === photo.id)) await this.photos.discard(photo).catch(tolerate);
+    if (photo && !this.drafts.some(({ fields }) => fields.photo?.id === photo.id)) await this.photos.discard(photo).catch(logIfUnexpected);
   }
 
   private get drafts(): CatalogDraft[] {
@@ -85,18 +85,18 @@ export class CatalogService implements LiveService {
 
   private offerRetry(): void {
     const count = this.drafts.filter(draft => !draft.isSending).length;
-    const retry = { label: t('common.retry'), onPress: () => void this.retryDrafts().catch(tolerate) };
+    const retry = { label: t('common.retry'), onPress: () => void this.retryDrafts().catch(logIfUnexpected) };
     if (count > 0) this.parts.toasts.show(t('catalog.unsent', { count }), retry);
   }
 
   private retry(id: string): Promise<void> {
     return this.inTurn(id, async draft => {
-      if (draft) await this.send(draft).catch(error => this.show({ ...draft, failure: failureText(error) }));
+      if (draft) await this.send(draft).catch(error => this.show({ ...draft, error: errorText(error) }));
     });
   }
 
   private async send(draft: CatalogDraft): Promise<void> {
-    if (this.parts.live.store.getState().status === 'offline') throw new CallFailure('no_answer');
+    if (this.parts.live.store.getState().status === 'offline') throw new RequestError('no_answer');
     this.show({ ...draft, isSending: true });
     const { id, action } = draft;
     const { photo, ...fields } = draft.fields;

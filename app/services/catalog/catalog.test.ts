@@ -4,7 +4,7 @@ import { startTestServer } from '../../../server/test/harness';
 import { openShop } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { Disk } from '../../tests/Disk';
-import { CallFailure } from '../../utils/failure';
+import { RequestError } from '../../utils/errors';
 import { ToastService } from '../alerts/ToastService';
 import { ApiClient } from '../api/ApiClient';
 import { groupCatalog } from './catalogGroups';
@@ -42,7 +42,7 @@ async function offline(work) {
 
 test('a new product whose reply was lost, edited and saved again, is stored once', async () => {
   const id = randomUUID();
-  deliver = () => Promise.reject(new CallFailure('no_answer'));
+  deliver = () => Promise.reject(new RequestError('no_answer'));
   await edit('add', { name: 'Concha', price: '2.00' }, id);
   expect(drafts()).toHaveLength(1);
 

@@ -16,7 +16,7 @@ export interface CatalogDraft {
   fields: Partial<EditedProduct & Category>;
   isSending?: boolean;
   /** Why the last retry failed. */
-  failure?: string;
+  error?: string;
 }
 
 export function mergeDrafts(earlier: CatalogDraft | undefined, later: CatalogDraft): CatalogDraft {

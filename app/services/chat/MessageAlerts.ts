@@ -1,6 +1,6 @@
 import type { Thread } from '@merchant-delivery/domain/threads';
 import { t } from 'i18next';
-import { latestFirst, type ThreadBook } from '../../stores/threadStore';
+import { latestFirst, type ThreadStoreState } from '../../stores/threadStore';
 import { threadTitle } from '../../utils/threadTitle';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { ReadingService } from './ReadingService';
@@ -22,7 +22,7 @@ export class MessageAlerts implements LiveService {
   ) {}
 
   async start(): Promise<void> {
-    this.unsubscribe = this.threads.store.subscribe((book, before) => this.check(book, before));
+    this.unsubscribe = this.threads.store.subscribe((state, before) => this.check(state, before));
   }
 
   stop(): void {
@@ -30,7 +30,7 @@ export class MessageAlerts implements LiveService {
     for (const threadId of this.announced) this.dismiss(threadId);
   }
 
-  private check({ threads }: ThreadBook, before: ThreadBook): void {
+  private check({ threads }: ThreadStoreState, before: ThreadStoreState): void {
     // What was unread when the app started is no news.
     if (before.load !== 'fresh' || threads === before.threads) return;
     for (const threadId of this.announced) if (!threads[threadId]?.unread) this.dismiss(threadId);

@@ -2,9 +2,9 @@ import { messageDraftSchema, type Message } from '@merchant-delivery/domain/thre
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { v4 as uuid } from 'uuid';
 import { createOutboxStore, type Outgoing } from '../../stores/outboxStore';
-import { CallFailure, failedWith, tolerate } from '../../utils/failure';
+import { RequestError, failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { Errands } from './Errands';
+import type { BackgroundTasks } from './BackgroundTasks';
 import type { ThreadService } from './ThreadService';
 
 const DOUBLE_TAP_MS = 3 * SECOND_MS;
@@ -18,7 +18,7 @@ export class OutboxService implements LiveService {
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'clock'>,
-    private readonly errands: Errands,
+    private readonly tasks: BackgroundTasks,
     private readonly threads: ThreadService
   ) {}
 
@@ -28,7 +28,7 @@ export class OutboxService implements LiveService {
     live.on('resync', () => this.store.getState().outgoing.forEach(outgoing => this.lookFor(outgoing)));
     const [drafts, unsent] = await Promise.all([cache.readAll<[string, string]>('draft/'), cache.readAll<Outgoing>('outgoing/')]);
     this.store.setState(outbox => ({ drafts: { ...Object.fromEntries(drafts), ...outbox.drafts } }));
-    for (const outgoing of unsent) this.put({ ...outgoing, failure: outgoing.failure ?? 'no_answer' });
+    for (const outgoing of unsent) this.put({ ...outgoing, errorCode: outgoing.errorCode ?? 'no_answer' });
     this.forgetStored();
   }
 
@@ -39,7 +39,7 @@ export class OutboxService implements LiveService {
   setDraft(threadId: string, text: string): void {
     const { cache } = this.parts;
     this.store.setState(({ drafts }) => ({ drafts: { ...drafts, [threadId]: text } }));
-    (text === '' ? cache.remove(`draft/${threadId}`) : cache.write(`draft/${threadId}`, [threadId, text])).catch(tolerate);
+    (text === '' ? cache.remove(`draft/${threadId}`) : cache.write(`draft/${threadId}`, [threadId, text])).catch(logIfUnexpected);
   }
 
   /** Takes the draft in the same instant, so that a second tap finds none. */
@@ -58,11 +58,11 @@ export class OutboxService implements LiveService {
   /** With the same id, so that the server stores it once. */
   retry(id: string): void {
     const outgoing = this.find(id);
-    if (outgoing?.failure) void this.transmit(outgoing);
+    if (outgoing?.errorCode) void this.transmit(outgoing);
   }
 
   discard(id: string): void {
-    if (this.find(id)?.failure) this.forget(id);
+    if (this.find(id)?.errorCode) this.forget(id);
   }
 
   private find(id: string): Outgoing | undefined {
@@ -73,25 +73,25 @@ export class OutboxService implements LiveService {
     const draft = messageDraftSchema.safeParse({ id: uuid(), body: text });
     if (!draft.success || !this.parts.live.isOnline) return false;
     const after_seq = this.threads.find(thread_id)?.last_seq ?? 0;
-    void this.transmit({ ...draft.data, thread_id, after_seq, written_at: this.parts.clock.now(), failure: null });
+    void this.transmit({ ...draft.data, thread_id, after_seq, written_at: this.parts.clock.now(), errorCode: null });
     return true;
   }
 
   private async transmit(outgoing: Outgoing): Promise<void> {
     const { id, thread_id, body } = outgoing;
-    this.save({ ...outgoing, failure: null });
+    this.save({ ...outgoing, errorCode: null });
     try {
       this.threads.receive(thread_id, [await this.parts.live.request('message.send', { id, thread_id, body })]);
     } catch (error) {
-      tolerate(error);
-      if (this.find(id)) this.save({ ...outgoing, failure: error instanceof CallFailure ? error.code : 'internal' });
+      logIfUnexpected(error);
+      if (this.find(id)) this.save({ ...outgoing, errorCode: error instanceof RequestError ? error.code : 'internal' });
       if (failedWith(error, 'thread_read_only')) this.threads.reload(thread_id);
     }
   }
 
   /** Only the reply may have been lost. */
   private lookFor({ id, thread_id, after_seq }: Outgoing): void {
-    this.errands.run(`outgoing ${id}`, async () => {
+    this.tasks.run(`outgoing ${id}`, async () => {
       const since = await this.parts.api.getAll<Message>(`/threads/${thread_id}/messages`, { after: after_seq });
       if (since.some(message => message.id === id) || !this.threads.find(thread_id)) this.threads.receive(thread_id, since);
     });
@@ -104,7 +104,7 @@ export class OutboxService implements LiveService {
   }
 
   private save(outgoing: Outgoing): void {
-    this.parts.cache.write(`outgoing/${outgoing.id}`, outgoing).catch(tolerate);
+    this.parts.cache.write(`outgoing/${outgoing.id}`, outgoing).catch(logIfUnexpected);
     this.put(outgoing);
   }
 
@@ -119,6 +119,6 @@ export class OutboxService implements LiveService {
     this.unpins.get(id)?.();
     this.unpins.delete(id);
     this.store.setState(outbox => ({ outgoing: outbox.outgoing.filter(outgoing => outgoing.id !== id) }));
-    this.parts.cache.remove(`outgoing/${id}`).catch(tolerate);
+    this.parts.cache.remove(`outgoing/${id}`).catch(logIfUnexpected);
   }
 }

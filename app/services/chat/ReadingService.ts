@@ -2,7 +2,7 @@ import { DEFAULT_PAGE_LIMIT, MAX_PAGE_LIMIT, type Page } from '@merchant-deliver
 import type { Message, Thread } from '@merchant-delivery/domain/threads';
 import { firstLacking, reachingDownFrom, unbrokenUntil } from '../../stores/messageLog';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { Errands } from './Errands';
+import type { BackgroundTasks } from './BackgroundTasks';
 import type { ThreadService } from './ThreadService';
 
 /** Read messages that are loaded above the first unread one. */
@@ -24,14 +24,14 @@ export class ReadingService implements LiveService {
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'foreground'>,
-    private readonly errands: Errands,
+    private readonly tasks: BackgroundTasks,
     private readonly threads: ThreadService
   ) {}
 
   async start(): Promise<void> {
     const { live, foreground } = this.parts;
-    const tendAll = (): void => this.views.forEach(({ threadId }) => this.tend(threadId));
-    this.unsubscribes = [this.threads.store.subscribe(tendAll), foreground.subscribe(tendAll)];
+    const syncAll = (): void => this.views.forEach(({ threadId }) => this.sync(threadId));
+    this.unsubscribes = [this.threads.store.subscribe(syncAll), foreground.subscribe(syncAll)];
     live.on('resync', () => this.views.forEach(({ threadId }) => this.threads.reload(threadId)));
   }
 
@@ -49,7 +49,7 @@ export class ReadingService implements LiveService {
     return {
       see: seq => {
         view.seen = seq;
-        this.tend(threadId);
+        this.sync(threadId);
       },
       close: () => {
         this.views.delete(view);
@@ -77,23 +77,23 @@ export class ReadingService implements LiveService {
       this.threads.store.setState(({ logs }) => ({ logs: { ...logs, [threadId]: log } }));
     } finally {
       this.loading.splice(this.loading.indexOf(threadId), 1);
-      this.tend(threadId);
+      this.sync(threadId);
     }
   }
 
   loadOlder(threadId: string): void {
     const oldest = this.threads.logOf(threadId)[0]?.seq ?? 1;
     const after = Math.max(0, oldest - 1 - DEFAULT_PAGE_LIMIT);
-    this.errands.run(`older ${threadId}`, async () => {
+    this.tasks.run(`older ${threadId}`, async () => {
       const isStillOldest = this.threads.logOf(threadId)[0]?.seq === oldest;
       if (oldest > 1 && isStillOldest) this.threads.receive(threadId, await this.page(threadId, after, oldest - 1 - after));
     });
   }
 
-  private tend(threadId: string): void {
+  private sync(threadId: string): void {
     if (!this.parts.live.isOnline) return;
-    if (this.lacking(threadId) !== null) this.errands.run(`fill ${threadId}`, () => this.fill(threadId));
-    if (this.dueMark(threadId) !== null) this.errands.run(`read ${threadId}`, () => this.markRead(threadId));
+    if (this.lacking(threadId) !== null) this.tasks.run(`fill ${threadId}`, () => this.fill(threadId));
+    if (this.dueMark(threadId) !== null) this.tasks.run(`read ${threadId}`, () => this.markRead(threadId));
   }
 
   private lacking(threadId: string): number | null {

@@ -1,15 +1,15 @@
 import { DEFAULT_PAGE_LIMIT, MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import type { Thread } from '@merchant-delivery/domain/threads';
-import { mirror } from '../../repositories/mirror';
+import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
-import { latestFirst, type ThreadBook, type ThreadsById } from '../../stores/threadStore';
+import { latestFirst, type ThreadStoreState, type ThreadsById } from '../../stores/threadStore';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { Errands } from './Errands';
+import type { BackgroundTasks } from './BackgroundTasks';
 import type { ThreadService } from './ThreadService';
 
 const CACHED_LOGS = 20;
 
-type CachedThreads = Pick<ThreadBook, 'threads' | 'logs'>;
+type CachedThreads = Pick<ThreadStoreState, 'threads' | 'logs'>;
 
 const onlyOf = <Value>(byId: Record<string, Value>, threads: readonly Thread[]): Record<string, Value> =>
   Object.fromEntries(threads.flatMap(({ id }) => (byId[id] ? [[id, byId[id]]] : [])));
@@ -18,7 +18,7 @@ const onlyOf = <Value>(byId: Record<string, Value>, threads: readonly Thread[]):
 export class ThreadListService implements LiveService {
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>,
-    private readonly errands: Errands,
+    private readonly tasks: BackgroundTasks,
     private readonly threads: ThreadService
   ) {}
 
@@ -40,11 +40,11 @@ export class ThreadListService implements LiveService {
         load: 'cached',
       }));
     }
-    mirror(this.store, cache, 'threads', book => this.worthCaching(book));
+    keepInCache(this.store, cache, 'threads', state => this.worthCaching(state));
   }
 
   refresh(): void {
-    this.errands.run('list', async () => {
+    this.tasks.run('list', async () => {
       const before = this.store.getState().threads;
       try {
         const [latest, unread] = await Promise.all([
@@ -53,14 +53,14 @@ export class ThreadListService implements LiveService {
         ]);
         this.keepOnly(new Set([...latest.items, ...unread].map(thread => thread.id)), before, latest.next);
       } catch (error) {
-        this.store.setState(book => ({ load: afterFailedLoad(book.load) }));
+        this.store.setState(state => ({ load: afterFailedLoad(state.load) }));
         throw error;
       }
     });
   }
 
   loadMore(): void {
-    this.errands.run('more', async () => {
+    this.tasks.run('more', async () => {
       const cursor = this.store.getState().next;
       if (cursor === null) return;
       const { next } = await this.loadPage(cursor);
@@ -87,7 +87,7 @@ export class ThreadListService implements LiveService {
   }
 
   /** Enough to show the counts, the list and the chats of the moment without a connection. */
-  private worthCaching({ threads, logs }: ThreadBook): CachedThreads {
+  private worthCaching({ threads, logs }: ThreadStoreState): CachedThreads {
     const all = Object.values(threads).sort(latestFirst);
     const inUse = all.filter(thread => this.threads.isPinned(thread));
     const listed = all.filter(thread => thread.last_message !== null);

@@ -12,7 +12,7 @@ import {
   type ThreadsById,
 } from '../../stores/threadStore';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { Errands } from './Errands';
+import type { BackgroundTasks } from './BackgroundTasks';
 
 /** The one merge for threads and messages. An event is applied where it follows on from what is held; otherwise the thread is fetched. */
 export class ThreadService implements LiveService {
@@ -22,7 +22,7 @@ export class ThreadService implements LiveService {
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live'>,
-    private readonly errands: Errands,
+    private readonly tasks: BackgroundTasks,
     readonly side: Side
   ) {}
 
@@ -64,7 +64,7 @@ export class ThreadService implements LiveService {
   }
 
   reload(id: string): void {
-    this.errands.run(`thread ${id}`, () => this.load(id));
+    this.tasks.run(`thread ${id}`, () => this.load(id));
   }
 
   loadOfOrder(orderId: string): Promise<Thread[]> {

@@ -96,7 +96,7 @@ describe('a message whose ack is lost', () => {
     device.type(threadId, 'Did this arrive?');
     await eventually(async () => (await storedThread()).last_seq === 1);
     device.cutOff();
-    await eventually(() => device.outgoing[0].failure === 'no_answer');
+    await eventually(() => device.outgoing[0].errorCode === 'no_answer');
   });
 
   test('turns to sent after a restart, however many have followed it', async () => {
@@ -110,7 +110,7 @@ describe('a message whose ack is lost', () => {
 });
 
 describe('alerts', () => {
-  const bodies = () => device.alerts.chime.mock.calls.map(([notice]) => notice.body);
+  const bodies = () => device.alerts.chime.mock.calls.map(([notification]) => notification.body);
 
   test('sound once for a message, also a repeated one, and end when another device reads it', async () => {
     device.copies['message.new'].push(2);

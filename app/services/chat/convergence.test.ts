@@ -64,8 +64,8 @@ async function expectFreshFetch({ device, shop, readers }) {
     const stored = await shop.owner.all(`/threads/${id}/messages?after=0`);
     expect(asJson(device.chat.threads.logOf(id))).toEqual(asJson(stored));
   }
-  for (const { id, thread_id, failure } of device.outgoing) {
-    expect(failure).not.toBeNull();
+  for (const { id, thread_id, errorCode } of device.outgoing) {
+    expect(errorCode).not.toBeNull();
     expect((await shop.owner.all(`/threads/${thread_id}/messages?after=0`)).map(message => message.id)).not.toContain(id);
   }
   return true;

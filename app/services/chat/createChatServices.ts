@@ -2,7 +2,7 @@ import type { Role } from '@merchant-delivery/domain/members';
 import { sideOf } from '@merchant-delivery/domain/threads';
 import type { ChatViewer } from '../../stores/transcript';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import { Errands } from './Errands';
+import { BackgroundTasks } from './BackgroundTasks';
 import { MessageAlerts } from './MessageAlerts';
 import { OutboxService } from './OutboxService';
 import { ReadingService } from './ReadingService';
@@ -20,17 +20,17 @@ export interface ChatServices {
 
 export function createChatServices(parts: ChannelParts, { id, role }: { id: string | null; role: Role | 'customer' }): ChatServices {
   const viewer = { id, side: sideOf(role) };
-  const errands = new Errands(parts.live);
-  const threads = new ThreadService(parts, errands, viewer.side);
-  const list = new ThreadListService(parts, errands, threads);
-  const reading = new ReadingService(parts, errands, threads);
-  const outbox = new OutboxService(parts, errands, threads);
+  const tasks = new BackgroundTasks(parts.live);
+  const threads = new ThreadService(parts, tasks, viewer.side);
+  const list = new ThreadListService(parts, tasks, threads);
+  const reading = new ReadingService(parts, tasks, threads);
+  const outbox = new OutboxService(parts, tasks, threads);
   return {
     viewer,
     threads,
     list,
     reading,
     outbox,
-    running: [errands, threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],
+    running: [tasks, threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],
   };
 }

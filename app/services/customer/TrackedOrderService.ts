@@ -1,18 +1,18 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { createStore } from 'zustand/vanilla';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 export interface TrackedOrderState {
   order: TrackedOrder | null;
   /** A `refused` link is wrong or has expired, for good. */
-  problem: 'refused' | 'unreachable' | null;
+  error: 'refused' | 'unreachable' | null;
 }
 
 /** The one order that a customer's link opens. */
 export class TrackedOrderService implements LiveService {
-  readonly store = createStore<TrackedOrderState>(() => ({ order: null, problem: null }));
+  readonly store = createStore<TrackedOrderState>(() => ({ order: null, error: null }));
   /** An event may overtake the first answer. */
   private latest: Order | null = null;
 
@@ -32,11 +32,11 @@ export class TrackedOrderService implements LiveService {
       const order = await this.parts.api.get<TrackedOrder>('/customer/order');
       // With no event in between, the answer is right whatever its `version`: the server may have been restored from a backup.
       if (this.latest === before) this.latest = null;
-      this.store.setState({ order: { ...order, ...this.newest(order) }, problem: null });
+      this.store.setState({ order: { ...order, ...this.newest(order) }, error: null });
     } catch (error) {
-      tolerate(error);
+      logIfUnexpected(error);
       const isRefused = failedWith(error, 'unauthenticated', 'forbidden', 'not_found');
-      this.store.setState(isRefused ? { order: null, problem: 'refused' } : { problem: 'unreachable' });
+      this.store.setState(isRefused ? { order: null, error: 'refused' } : { error: 'unreachable' });
     }
   }
 

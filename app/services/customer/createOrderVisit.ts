@@ -1,6 +1,6 @@
 import { v5 as uuidOfName } from 'uuid';
 import type { LocalRepository } from '../../repositories/LocalRepository';
-import { tolerate } from '../../utils/failure';
+import { logIfUnexpected } from '../../utils/errors';
 import { createChatServices, type ChatServices } from '../chat/createChatServices';
 import { Channel, type ChannelHost, type ChannelParts } from '../live/Channel';
 import { TrackedOrderService } from './TrackedOrderService';
@@ -23,10 +23,10 @@ export function createOrderVisit(host: ChannelHost, storage: LocalRepository, to
 
   function run(): () => void {
     const end = channel.run([tracked, ...chat.running]);
-    const unsubscribe = tracked.store.subscribe(({ problem }) => {
-      if (problem !== 'refused') return;
+    const unsubscribe = tracked.store.subscribe(({ error }) => {
+      if (error !== 'refused') return;
       end();
-      cache.clear().catch(tolerate);
+      cache.clear().catch(logIfUnexpected);
     });
     return () => {
       unsubscribe();

@@ -2,11 +2,11 @@ import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { AssignableRider } from '@merchant-delivery/domain/riders';
 import { v4 as uuid } from 'uuid';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts } from '../live/Channel';
 import type { OrderService } from '../orders/OrderService';
 
-/** The shop's hand on its riders. Closing an order is `OrderService`'s. */
+/** Assigns and releases riders. Closing an order is `OrderService`'s. */
 export class DispatchService {
   constructor(
     private readonly api: ChannelParts['api'],
@@ -45,7 +45,7 @@ export class DispatchService {
       await this.orders.write(orderId, async () => {
         await call;
         // The answer holds no order, and its event may be late.
-        if (!isShown()) await this.orders.load(orderId).catch(tolerate);
+        if (!isShown()) await this.orders.load(orderId).catch(logIfUnexpected);
       });
     } catch (error) {
       if (!failedWith(error, 'no_answer') || !isShown()) throw error;

@@ -1,6 +1,6 @@
 import { createProofStore, type KeptProof, type PendingProof } from '../../stores/proofStore';
 import type { Job } from '../../stores/riderStore';
-import { failedWith, failureText, tolerate } from '../../utils/failure';
+import { failedWith, errorText, logIfUnexpected } from '../../utils/errors';
 import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { PhotoSource } from '../photos/photoParts';
@@ -35,9 +35,9 @@ export class ProofService implements LiveService {
     for (const kept of await cache.readAll<KeptProof>(PROOFS)) this.show({ ...kept, stage: kept.url ? 'uploaded' : 'unsent' });
     this.unsubscribe = this.rider.store.subscribe(() => this.pending.forEach(proof => this.advance(proof.assignmentId)));
     // A photo may have outlived its day's list.
-    live.on('resync', () => this.pending.forEach(proof => void this.rider.lookUp(proof.orderId).catch(tolerate)));
+    live.on('resync', () => this.pending.forEach(proof => void this.rider.lookUp(proof.orderId).catch(logIfUnexpected)));
     const request = await cache.read<PhotoRequest>(REQUEST);
-    if (request) this.fulfil(request, () => this.photos.recover()).catch(error => toasts.show(failureText(error)));
+    if (request) this.keepPhoto(request, () => this.photos.recover()).catch(error => toasts.show(errorText(error)));
   }
 
   stop(): void {
@@ -59,7 +59,7 @@ export class ProofService implements LiveService {
     const request = { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number };
     // Android may kill the app while the camera is open.
     await this.parts.cache.write(REQUEST, request).catch(log.warn);
-    await this.fulfil(request, () => this.photos.take(source));
+    await this.keepPhoto(request, () => this.photos.take(source));
   }
 
   /** Never rejects: a failure is kept with the photo. */
@@ -68,21 +68,21 @@ export class ProofService implements LiveService {
     if (!proof || proof.stage === 'sending') return;
     const isHeld = (): boolean => this.proofOf(assignmentId)?.photo.id === proof.photo.id;
     let { url } = proof;
-    this.show({ ...proof, stage: 'sending', failure: undefined });
+    this.show({ ...proof, stage: 'sending', error: undefined });
     try {
       url ??= (await this.photos.upload(proof.photo, 'proof')).url;
       if (!isHeld()) return;
-      await this.save({ ...proof, url, stage: 'sending', failure: undefined });
+      await this.save({ ...proof, url, stage: 'sending', error: undefined });
       if (!this.jobOf(assignmentId)) await this.rider.lookUp(proof.orderId);
       const job = this.jobOf(assignmentId);
       if (!isHeld()) return;
       if (job?.status === 'delivered') await this.rider.step(job, { proof_photo_url: url });
-      else this.show({ ...proof, url, stage: 'uploaded', failure: undefined });
+      else this.show({ ...proof, url, stage: 'uploaded', error: undefined });
       this.advance(assignmentId);
     } catch (error) {
       if (!isHeld()) return;
-      const failure = failedWith(error, 'no_answer') ? undefined : failureText(error);
-      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', failure });
+      const reason = failedWith(error, 'no_answer') ? undefined : errorText(error);
+      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', error: reason });
     }
   }
 
@@ -106,7 +106,7 @@ export class ProofService implements LiveService {
     return this.rider.store.getState().jobs[assignmentId];
   }
 
-  private async fulfil(request: PhotoRequest, fetchPhoto: PhotoService['recover']): Promise<void> {
+  private async keepPhoto(request: PhotoRequest, fetchPhoto: PhotoService['recover']): Promise<void> {
     const photo = await fetchPhoto().finally(() => this.parts.cache.remove(REQUEST));
     if (!photo) return;
     const replaced = this.proofOf(request.assignmentId);
@@ -120,13 +120,13 @@ export class ProofService implements LiveService {
   private advance(assignmentId: string): void {
     const [proof, job] = [this.proofOf(assignmentId), this.jobOf(assignmentId)];
     if (!proof || !job) return;
-    if (job.status === 'released' || (proof.url && job.proof_photo_url === proof.url)) this.discard(assignmentId).catch(tolerate);
+    if (job.status === 'released' || (proof.url && job.proof_photo_url === proof.url)) this.discard(assignmentId).catch(logIfUnexpected);
     else if (job.status === 'delivered' && proof.stage === 'uploaded') void this.send(assignmentId);
   }
 
   /** On a full device the photo is still sent, though it would not outlast a restart. */
   private save(proof: PendingProof): Promise<void> {
-    const { stage: _stage, failure: _failure, ...kept } = proof;
+    const { stage: _stage, error: _error, ...kept } = proof;
     this.show(proof);
     return this.parts.cache.write(PROOFS + proof.assignmentId, kept).catch(log.warn);
   }

@@ -3,10 +3,10 @@ import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
 import type { OrderWithHistory } from '@merchant-delivery/domain/orders';
 import type { RiderStatus } from '@merchant-delivery/domain/riders';
 import { t } from 'i18next';
-import { mirror } from '../../repositories/mirror';
+import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
 import { createRiderStore, jobsOf, withJobs, type Job, type Jobs, type RiderState } from '../../stores/riderStore';
-import { CallFailure, failedWith, tolerate, WordedFailure } from '../../utils/failure';
+import { RequestError, failedWith, logIfUnexpected, TranslatedError } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 const shows = (assignment: Assignment, step: AssignmentStep): boolean =>
@@ -31,7 +31,7 @@ export class RiderService implements LiveService {
     live.on('assignment.created', job => this.merge([job]));
     live.on('order.updated', order => this.merge(jobsOf(order)));
     live.on('resync', () => void this.refresh());
-    mirror(this.store, cache, 'rider', state => state);
+    keepInCache(this.store, cache, 'rider', state => state);
     const cached = await cache.read<RiderState>('rider');
     if (cached) this.store.setState({ ...cached, load: 'cached' });
   }
@@ -54,7 +54,7 @@ export class RiderService implements LiveService {
       }));
     } catch (error) {
       this.store.setState(({ load }) => ({ load: afterFailedLoad(load) }));
-      tolerate(error);
+      logIfUnexpected(error);
     }
   }
 
@@ -80,10 +80,10 @@ export class RiderService implements LiveService {
     } catch (error) {
       if (!failedWith(error, 'no_answer', 'order_changed', 'order_not_ready', 'pickup_required', 'proof_closed')) throw error;
       // The socket may have told already, and then nobody waits for a second call on a bad line.
-      const isKnown = shows(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, tolerate));
+      const isKnown = shows(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, logIfUnexpected));
       if (shows(this.latest(job), step)) return;
-      if (this.latest(job).status === 'released') throw new CallFailure('order_changed');
-      throw isKnown || error.code !== 'no_answer' || !step.status ? error : new WordedFailure(t('rider.outcomeUnknown'));
+      if (this.latest(job).status === 'released') throw new RequestError('order_changed');
+      throw isKnown || error.code !== 'no_answer' || !step.status ? error : new TranslatedError(t('rider.outcomeUnknown'));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { RiderLocation } from '@merchant-delivery/domain/riders';
 import { createTrackingStore, withLocation } from '../../stores/trackingStore';
-import { tolerate } from '../../utils/failure';
+import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts } from '../live/Channel';
 
 /** Where an order's rider is, for as long as a screen shows it. */
@@ -18,7 +18,7 @@ export class TrackingService {
     const load = (): void =>
       void api
         .get<{ location: RiderLocation | null }>(`/orders/${encodeURIComponent(orderId)}/location`)
-        .then(({ location }) => keep(location), tolerate)
+        .then(({ location }) => keep(location), logIfUnexpected)
         .then(onLoaded);
     const unsubscribes = [live.on('rider.location', keep), live.on('resync', load)];
     load();

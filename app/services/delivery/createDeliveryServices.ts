@@ -10,7 +10,7 @@ import type { OrderService } from '../orders/OrderService';
 import { decodePhoto } from '../photos/decodePhoto';
 import { photoPicker } from '../photos/photoPicker';
 import { PhotoService } from '../photos/PhotoService';
-import { photoShelfOf } from '../photos/photoShelf';
+import { photoStorageOf } from '../photos/photoStorage';
 import { withSampleCamera } from '../photos/samplePicker';
 import { DispatchService } from './DispatchService';
 import { ProofService } from './ProofService';
@@ -47,7 +47,7 @@ export function createDeliveryServices(
       })
     : deviceLocatorFor(membership.id);
 
-  const photos = new PhotoService(parts.api, { picker, decode: decodePhoto, shelf: photoShelfOf(membership.id) });
+  const photos = new PhotoService(parts.api, { picker, decode: decodePhoto, storage: photoStorageOf(membership.id) });
   const proofs = new ProofService(parts, rider, photos);
   const location = new LocationService(parts, rider, locator);
   const alarm = new RiderAlarm(parts.alerts, rider);

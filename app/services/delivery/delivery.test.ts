@@ -4,7 +4,7 @@ import { startTestServer } from '../../../server/test/harness';
 import { openShop, orderAt } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { doorPhoto, RiderDevice } from '../../tests/RiderDevice';
-import { CallFailure } from '../../utils/failure';
+import { RequestError } from '../../utils/errors';
 
 let server, shop, delivery, device;
 // In this mode a text is its key.
@@ -25,7 +25,7 @@ const stored = async () => (await shop.owner.get(`/orders/${delivery.id}`)).assi
 const take = () => device.proofs.take(device.jobOf(delivery), 'camera');
 const deliver = () => device.proofs.deliver(device.jobOf(delivery));
 const reach = stage => eventually(() => device.proofOf(delivery)?.stage === stage);
-const leavesNothingBehind = () => eventually(() => device.shelf.size === 0 && [...device.disk.keys()].join() === 'rider');
+const leavesNothingBehind = () => eventually(() => device.storage.size === 0 && [...device.disk.keys()].join() === 'rider');
 
 async function restartAfter(meanwhile) {
   device.stop();
@@ -35,7 +35,7 @@ async function restartAfter(meanwhile) {
 
 async function deliverWithUnsentPhoto() {
   await deliver();
-  jest.spyOn(device.api, 'request').mockRejectedValueOnce(new CallFailure('no_answer'));
+  jest.spyOn(device.api, 'request').mockRejectedValueOnce(new RequestError('no_answer'));
   await take();
   await reach('unsent');
 }
@@ -102,13 +102,13 @@ describe('a proof photo', () => {
     await deliverWithUnsentPhoto();
     server.clock.advance(DAY_MS);
     await device.proofs.send(delivery.assignment.id);
-    expect(device.proofOf(delivery)).toMatchObject({ stage: 'unsent', failure: 'errors.proof_closed' });
+    expect(device.proofOf(delivery)).toMatchObject({ stage: 'unsent', error: 'errors.proof_closed' });
     await device.proofs.discard(delivery.assignment.id);
     await leavesNothingBehind();
   });
 
   test('is sent from a device that is full', async () => {
-    device.disk.isFull = device.shelf.isFull = true;
+    device.disk.isFull = device.storage.isFull = true;
     await take();
     await reach('uploaded');
     await deliver();
@@ -118,7 +118,7 @@ describe('a proof photo', () => {
   test('that is still in the camera at sign-out is not kept', async () => {
     device.picker.pick.mockImplementation(() => (device.stop(), doorPhoto()));
     await take();
-    expect(device.shelf.size).toBe(0);
+    expect(device.storage.size).toBe(0);
   });
 
   test('goes with an assignment that is released', async () => {

@@ -1,7 +1,7 @@
 import type { Point } from '@merchant-delivery/domain/fields';
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { t } from 'i18next';
-import { WordedFailure } from '../../utils/failure';
+import { TranslatedError } from '../../utils/errors';
 
 /** One reading, for placing a pin. */
 export async function locateDevice(): Promise<Point> {
@@ -10,6 +10,6 @@ export async function locateDevice(): Promise<Point> {
     const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
-    throw new WordedFailure(t('place.notLocated'));
+    throw new TranslatedError(t('place.notLocated'));
   }
 }

@@ -1,6 +1,6 @@
 import { diagnosticsSchema, type Diagnostics } from '@merchant-delivery/domain/platform';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
-import { tolerate } from '../../utils/failure';
+import { logIfUnexpected } from '../../utils/errors';
 import type { ApiClient } from '../api/ApiClient';
 
 const SEND_EVERY_MS = 5 * MINUTE_MS;
@@ -42,6 +42,6 @@ export class DiagnosticsService {
     this.screens = [];
     this.errors = [];
     const { data } = diagnosticsSchema.safeParse({ platform, screens, errors });
-    if (data) this.anonymousApi.post('/diagnostics', data).catch(tolerate);
+    if (data) this.anonymousApi.post('/diagnostics', data).catch(logIfUnexpected);
   }
 }

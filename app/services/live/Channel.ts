@@ -1,5 +1,5 @@
 import type { LocalRepository } from '../../repositories/LocalRepository';
-import { failedWith, mayWorkLater, tolerate } from '../../utils/failure';
+import { failedWith, mayWorkLater, logIfUnexpected } from '../../utils/errors';
 import type { AlertService } from '../alerts/AlertService';
 import type { ToastService } from '../alerts/ToastService';
 import { ApiClient, type Credentials } from '../api/ApiClient';
@@ -46,9 +46,9 @@ export class Channel {
     const socketUrl = `${serverUrl.replace(/^http/, 'ws')}/ws${credentials.membershipId ? `?membership_id=${credentials.membershipId}` : ''}`;
     const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
     live.on('refused', onRefused);
-    const api = new ApiClient(serverUrl, credentials, (failure, isRead) => {
-      if (failedWith(failure, 'unauthenticated', 'forbidden')) onRefused();
-      if (isRead && mayWorkLater(failure)) live.resyncSoon();
+    const api = new ApiClient(serverUrl, credentials, (requestError, isRead) => {
+      if (failedWith(requestError, 'unauthenticated', 'forbidden')) onRefused();
+      if (isRead && mayWorkLater(requestError)) live.resyncSoon();
     });
     this.parts = { api, live, cache, foreground, clock, alerts, toasts };
   }
@@ -57,7 +57,7 @@ export class Channel {
   run(services: readonly LiveService[]): () => void {
     const { live, cache, foreground, alerts } = this.parts;
     let isEnded = false;
-    const starting = Promise.all(services.map(service => service.start?.().catch(tolerate)));
+    const starting = Promise.all(services.map(service => service.start?.().catch(logIfUnexpected)));
     void starting.then(() => isEnded || live.start());
     const unsubscribes = [
       foreground.subscribe(({ isInFront }) => isInFront && live.wake()),

@@ -9,8 +9,8 @@ import {
 import { HOUR_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import { EventEmitter } from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
-import { CallFailure } from '../../utils/failure';
-import { failureFrom } from '../api/ApiClient';
+import { RequestError } from '../../utils/errors';
+import { requestErrorFrom } from '../api/ApiClient';
 import type { ServerClock } from './ServerClock';
 
 const PING_EVERY_MS = 15 * SECOND_MS;
@@ -33,7 +33,7 @@ interface LiveEvents extends ServerEvents {
 
 interface PendingRequest {
   resolve: (data: never) => void;
-  reject: (failure: CallFailure) => void;
+  reject: (error: RequestError) => void;
   timer: ReturnType<typeof setTimeout>;
 }
 
@@ -79,9 +79,9 @@ export class LiveSocket {
   /** Sends a frame and waits for its ack. Nothing is queued: offline, it fails at once. */
   request<Type extends keyof Acks>(type: Type, data: ClientEvents[Type]): Promise<Acks[Type]> {
     return new Promise((resolve, reject) => {
-      if (!this.isOnline) throw new CallFailure('no_answer');
+      if (!this.isOnline) throw new RequestError('no_answer');
       const ref = String(++this.lastRef);
-      const timer = setTimeout(() => this.settle(ref)?.reject(new CallFailure('no_answer')), ANSWER_WITHIN_MS);
+      const timer = setTimeout(() => this.settle(ref)?.reject(new RequestError('no_answer')), ANSWER_WITHIN_MS);
       this.pending.set(ref, { resolve, reject, timer });
       this.send({ type, data, ref });
     });
@@ -130,7 +130,7 @@ export class LiveSocket {
       case 'ack':
         return this.settle(frame.ref)?.resolve(frame.data as never);
       case 'error':
-        return this.settle(frame.ref ?? '')?.reject(failureFrom(frame.data));
+        return this.settle(frame.ref ?? '')?.reject(requestErrorFrom(frame.data));
       case 'ready':
         this.heard(frame.data.now);
         this.retries = 0;
@@ -189,7 +189,7 @@ export class LiveSocket {
       this.socket = null;
     }
     this.store.setState({ status: 'offline' });
-    for (const ref of this.pending.keys()) this.settle(ref)?.reject(new CallFailure('no_answer'));
+    for (const ref of this.pending.keys()) this.settle(ref)?.reject(new RequestError('no_answer'));
   }
 
   private settle(ref: FrameRef): PendingRequest | undefined {

@@ -1,7 +1,7 @@
 import { isAccurateEnough, type Fix } from '@merchant-delivery/domain/riders';
 import { createStore } from 'zustand/vanilla';
 import { openJobOf } from '../../stores/riderStore';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { RiderService } from '../delivery/RiderService';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { LocationAccess, Locator } from './Locator';
@@ -23,7 +23,7 @@ export class LocationService implements LiveService {
   async start(): Promise<void> {
     const follow = (): void => this.follow();
     // The rider may come back from the system's settings with another permission.
-    const check = (): void => void this.locator.access().then(access => this.store.setState({ access }), tolerate);
+    const check = (): void => void this.locator.access().then(access => this.store.setState({ access }), logIfUnexpected);
     this.unsubscribes = [
       this.rider.store.subscribe(follow),
       this.store.subscribe(follow),
@@ -60,7 +60,7 @@ export class LocationService implements LiveService {
       .then(() => (wanted ? this.locator.start(fix => this.report(fix)) : this.locator.stop()))
       .catch(error => {
         this.sharedFor = undefined;
-        tolerate(error);
+        logIfUnexpected(error);
       });
   }
 
@@ -68,6 +68,6 @@ export class LocationService implements LiveService {
     const { api, live } = this.parts;
     if (!this.sharedFor || !isAccurateEnough(fix)) return;
     const sending = live.isOnline ? live.request('rider.location', fix) : api.post('/rider/location', fix);
-    sending.catch(error => (failedWith(error, 'no_open_assignment') ? this.rider.refresh() : tolerate(error)));
+    sending.catch(error => (failedWith(error, 'no_open_assignment') ? this.rider.refresh() : logIfUnexpected(error)));
   }
 }

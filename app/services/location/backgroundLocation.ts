@@ -11,7 +11,7 @@ import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { deviceStorage } from '../../repositories/deviceStorage';
 import { keychain } from '../../repositories/keychain';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import { serverUrl } from '../../utils/host';
 import { ApiClient } from '../api/ApiClient';
 
@@ -55,7 +55,7 @@ async function post({ coords }: LocationObject): Promise<void> {
     await new ApiClient(serverUrl, { token, membershipId }).post('/rider/location', fix);
   } catch (error) {
     if (failedWith(error, 'no_open_assignment', 'unauthenticated', 'forbidden')) await stopBackgroundLocation(membershipId);
-    else tolerate(error);
+    else logIfUnexpected(error);
   }
 }
 

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { keychain } from '../../repositories/keychain';
-import { CallFailure } from '../../utils/failure';
+import { RequestError } from '../../utils/errors';
 import { ApiClient } from '../api/ApiClient';
 import { deviceLocatorFor } from './deviceLocator';
 
@@ -51,7 +51,7 @@ test.each([
   ['unauthenticated', false],
   ['no_answer', true],
 ])('after %s, whether it runs on is %s', async (code, runsOn) => {
-  post.mockRejectedValue(new CallFailure(code));
+  post.mockRejectedValue(new RequestError(code));
   await report(5);
   expect(await isRunning()).toBe(runsOn);
 });

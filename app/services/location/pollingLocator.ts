@@ -1,5 +1,5 @@
 import type { Fix } from '@merchant-delivery/domain/riders';
-import { tolerate } from '../../utils/failure';
+import { logIfUnexpected } from '../../utils/errors';
 import type { Locator } from './Locator';
 
 /** The running half of a locator that is asked for each fix. `read` gives `null` when it has none. */
@@ -8,7 +8,7 @@ export function polling(read: () => Promise<Fix | null>, everyMs: number): Pick<
   const leave = (): void => clearInterval(timer);
   return {
     async start(report) {
-      const poll = (): void => void read().then(fix => fix && report(fix), tolerate);
+      const poll = (): void => void read().then(fix => fix && report(fix), logIfUnexpected);
       leave();
       timer = setInterval(poll, everyMs);
       poll();

@@ -2,7 +2,7 @@ import { repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
-import { itemCountOf } from '../../utils/orderStanding';
+import { itemCountOf } from '../../utils/orderStatusLook';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { OrderService } from './OrderService';
 

@@ -1,14 +1,14 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
-import { mirror } from '../../repositories/mirror';
+import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
-import { withAnswer, withOnly, withOrders, type OrderBook, type OrderSearch } from '../../stores/orderStore';
-import { tolerate } from '../../utils/failure';
+import { withAnswer, withOnly, withOrders, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
+import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { OrderService } from './OrderService';
 
 /** Every unfinished order, and the latest finished ones. */
-function worthCaching({ orders }: OrderBook): Order[] {
+function worthCaching({ orders }: OrderStoreState): Order[] {
   const newestFirst = Object.values(orders).sort((a, b) => b.number - a.number);
   const finished = newestFirst.filter(order => order.finished_at !== null);
   return [...newestFirst.filter(order => order.finished_at === null), ...finished.slice(0, DEFAULT_PAGE_LIMIT)];
@@ -30,9 +30,9 @@ export class OrderBoardService implements LiveService {
   async start(): Promise<void> {
     const { live, cache } = this.parts;
     live.on('resync', () => void this.refresh());
-    mirror(this.store, cache, 'orders', worthCaching);
+    keepInCache(this.store, cache, 'orders', worthCaching);
     const cached = await cache.read<Order[]>('orders');
-    if (cached) this.store.setState(book => ({ orders: withOrders(book.orders, cached), load: 'cached' }));
+    if (cached) this.store.setState(state => ({ orders: withOrders(state.orders, cached), load: 'cached' }));
   }
 
   async refresh(): Promise<void> {
@@ -42,8 +42,8 @@ export class OrderBoardService implements LiveService {
       const [unfinished, finished] = await Promise.all([this.parts.api.getAll<Order>('/orders', { finished: false }), this.finishedPage()]);
       if (turn === this.lastRefresh) this.replace(before, [...unfinished, ...finished.items], finished.next);
     } catch (error) {
-      this.store.setState(book => ({ load: afterFailedLoad(book.load) }));
-      tolerate(error);
+      this.store.setState(state => ({ load: afterFailedLoad(state.load) }));
+      logIfUnexpected(error);
     }
   }
 
@@ -53,7 +53,7 @@ export class OrderBoardService implements LiveService {
     if (!nextFinished) return;
     const { items, next } = await this.finishedPage(nextFinished);
     if (this.store.getState().nextFinished !== nextFinished) return;
-    this.store.setState(book => ({ orders: withOrders(book.orders, items), nextFinished: next }));
+    this.store.setState(state => ({ orders: withOrders(state.orders, items), nextFinished: next }));
   }
 
   async search(typed: string): Promise<void> {
@@ -64,12 +64,12 @@ export class OrderBoardService implements LiveService {
   }
 
   private async continueSearch(search: OrderSearch): Promise<void> {
-    const page = await this.finishedPage(search.next, search.query).catch(tolerate);
+    const page = await this.finishedPage(search.next, search.query).catch(logIfUnexpected);
     if (this.store.getState().search !== search) return;
     if (!page) return this.store.setState({ search: { ...search, load: afterFailedLoad(search.load) } });
     const ids = [...search.ids, ...page.items.map(order => order.id)];
-    this.store.setState(book => ({
-      orders: withOrders(book.orders, page.items),
+    this.store.setState(state => ({
+      orders: withOrders(state.orders, page.items),
       search: { ...search, ids, next: page.next, load: 'fresh' },
     }));
   }
@@ -79,10 +79,10 @@ export class OrderBoardService implements LiveService {
   }
 
   /** The fetched lists replace the old ones, but for what is on screen, and what arrived while they were on their way. */
-  private replace(before: OrderBook['orders'], fetched: Order[], nextFinished: string | null): void {
-    this.store.setState(book => {
-      const listed = new Set([...fetched.map(order => order.id), ...(book.search?.ids ?? [])]);
-      const { orders, histories } = withOnly(book, id => listed.has(id) || book.orders[id] !== before[id] || this.orders.isWatched(id));
+  private replace(before: OrderStoreState['orders'], fetched: Order[], nextFinished: string | null): void {
+    this.store.setState(state => {
+      const listed = new Set([...fetched.map(order => order.id), ...(state.search?.ids ?? [])]);
+      const { orders, histories } = withOnly(state, id => listed.has(id) || state.orders[id] !== before[id] || this.orders.isWatched(id));
       return { orders: withAnswer(orders, before, fetched), histories, nextFinished, load: 'fresh' };
     });
   }

@@ -1,6 +1,6 @@
 import type { Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
 import { createOrderStore, withHistory, withOnly, withOrders } from '../../stores/orderStore';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 /** Keeps single orders true, for every role. The shop's lists are `OrderBoardService`'s. */
@@ -17,7 +17,7 @@ export class OrderService implements LiveService {
     live.on('order.new', order => this.merge([order]));
     live.on('order.updated', order => this.merge([order]));
     live.on('assignment.created', ({ order }) => this.merge([order]));
-    live.on('resync', () => new Set(this.watched).forEach(id => void this.load(id).catch(tolerate)));
+    live.on('resync', () => new Set(this.watched).forEach(id => void this.load(id).catch(logIfUnexpected)));
   }
 
   merge(incoming: readonly Order[]): void {
@@ -28,7 +28,7 @@ export class OrderService implements LiveService {
     // An order carries its latest assignment only, so how the one before it ended must be fetched.
     for (const { id, assignment } of incoming) {
       const previous = before[id]?.assignment;
-      if (this.isWatched(id) && previous && previous.id !== assignment?.id) this.load(id).catch(tolerate);
+      if (this.isWatched(id) && previous && previous.id !== assignment?.id) this.load(id).catch(logIfUnexpected);
     }
   }
 
@@ -51,9 +51,9 @@ export class OrderService implements LiveService {
     const before = this.store.getState();
     try {
       const order = await this.parts.api.get<OrderWithHistory>(`/orders/${encodeURIComponent(id)}`);
-      this.store.setState(book => withHistory(book, before, order));
+      this.store.setState(state => withHistory(state, before, order));
     } catch (error) {
-      if (failedWith(error, 'not_found')) this.store.setState(book => withOnly(book, other => other !== id));
+      if (failedWith(error, 'not_found')) this.store.setState(state => withOnly(state, other => other !== id));
       throw error;
     }
   }
@@ -64,7 +64,7 @@ export class OrderService implements LiveService {
     try {
       await work();
     } catch (error) {
-      if (failedWith(error, 'order_changed', 'no_answer')) await this.load(id).catch(tolerate);
+      if (failedWith(error, 'order_changed', 'no_answer')) await this.load(id).catch(logIfUnexpected);
       throw error;
     } finally {
       this.writing.delete(id);

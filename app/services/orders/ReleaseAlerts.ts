@@ -1,7 +1,7 @@
 import { needsRider } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { t } from 'i18next';
-import type { OrderBook } from '../../stores/orderStore';
+import type { OrderStoreState } from '../../stores/orderStore';
 import { releaseReasonText } from '../../utils/deliveryWords';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { OrderService } from './OrderService';
@@ -19,7 +19,7 @@ export class ReleaseAlerts implements LiveService {
   ) {}
 
   async start(): Promise<void> {
-    this.unsubscribe = this.orders.store.subscribe((book, before) => this.check(book, before));
+    this.unsubscribe = this.orders.store.subscribe((state, before) => this.check(state, before));
   }
 
   stop(): void {
@@ -27,7 +27,7 @@ export class ReleaseAlerts implements LiveService {
     for (const orderId of this.announced) this.dismiss(orderId);
   }
 
-  private check({ orders }: OrderBook, before: OrderBook): void {
+  private check({ orders }: OrderStoreState, before: OrderStoreState): void {
     // What happened before the app started is no news.
     if (before.load !== 'fresh' || orders === before.orders) return;
     for (const orderId of this.announced) if (!hasLostItsRider(orders[orderId])) this.dismiss(orderId);

@@ -3,12 +3,12 @@ import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
 import { createPhotoStore, withShown } from '../../stores/photoStore';
-import { WordedFailure } from '../../utils/failure';
+import { TranslatedError } from '../../utils/errors';
 import { log } from '../../utils/log';
 import type { ApiClient } from '../api/ApiClient';
 import type { LiveService } from '../live/Channel';
 import { compressPhoto } from './compressPhoto';
-import type { KeptPhoto, PhotoDecoder, PhotoFile, PhotoPicker, PhotoShelf, PhotoSource } from './photoParts';
+import type { KeptPhoto, PhotoDecoder, PhotoFile, PhotoPicker, PhotoStorage, PhotoSource } from './photoParts';
 
 /** A slow upload may take as long as it likes; one that stops moving is given up. */
 const STALLED_AFTER_MS = 30 * SECOND_MS;
@@ -16,7 +16,7 @@ const STALLED_AFTER_MS = 30 * SECOND_MS;
 interface PhotoAdapters {
   picker: PhotoPicker;
   decode: PhotoDecoder;
-  shelf: PhotoShelf;
+  storage: PhotoStorage;
 }
 
 /** Takes photos, keeps them on the device until they are discarded, and uploads them. */
@@ -56,7 +56,7 @@ export class PhotoService implements LiveService {
 
   async upload({ id }: Pick<KeptPhoto, 'id'>, purpose: UploadPurpose): Promise<Upload> {
     const file = await this.open(id);
-    if (!file) throw new WordedFailure(t('photo.gone'));
+    if (!file) throw new TranslatedError(t('photo.gone'));
     const data = new FormData();
     data.append('file', file.formPart);
     const upload = new AbortController();
@@ -96,12 +96,12 @@ export class PhotoService implements LiveService {
     this.opened.delete(id);
     this.uploads.get(id)?.abort();
     this.store.setState(({ shown: { [id]: _discarded, ...shown } }) => ({ shown }));
-    await this.adapters.shelf.remove(id);
+    await this.adapters.storage.remove(id);
     (await file)?.discard();
   }
 
   private open(id: string): Promise<PhotoFile | null> {
-    const file = this.opened.get(id) ?? this.adapters.shelf.get(id);
+    const file = this.opened.get(id) ?? this.adapters.storage.get(id);
     this.opened.set(id, file);
     return file;
   }
@@ -109,14 +109,14 @@ export class PhotoService implements LiveService {
   private async keep(picked: PhotoFile | null): Promise<KeptPhoto | null> {
     if (!picked) return null;
     const { file, width, height } = await compressPhoto(picked, this.adapters.decode).finally(() => picked.discard());
-    // Signing out has wiped the shelf meanwhile.
+    // Signing out has wiped the photo storage meanwhile.
     if (this.isStopped) {
       file.discard();
       return null;
     }
     const id = uuid();
     try {
-      await this.adapters.shelf.put(id, file);
+      await this.adapters.storage.put(id, file);
       file.discard();
     } catch (error) {
       // The device is full. The photo can still be sent from where it is.

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@merchant-delivery/domain/photos';
 import { t } from 'i18next';
-import { WordedFailure } from '../../utils/failure';
+import { TranslatedError } from '../../utils/errors';
 import { formatOf, isCutOff } from './photoFormat';
 import type { PhotoDecoder, PhotoFile, Picture, PixelSize } from './photoParts';
 
@@ -20,14 +20,14 @@ function fitted({ width, height }: PixelSize, longEdge: number): PixelSize {
 
 async function open(file: PhotoFile, decode: PhotoDecoder): Promise<Picture> {
   const { name } = file;
-  if (file.bytes > MAX_SOURCE_MB * 1_000_000) throw new WordedFailure(t('photo.tooLarge', { name, limit: MAX_SOURCE_MB }));
+  if (file.bytes > MAX_SOURCE_MB * 1_000_000) throw new TranslatedError(t('photo.tooLarge', { name, limit: MAX_SOURCE_MB }));
   const bytes = await file.read();
   const format = formatOf(bytes);
-  if (format === null) throw new WordedFailure(t('photo.notPhoto', { name }));
-  if (format === 'SVG') throw new WordedFailure(t('photo.drawing', { name }));
-  if (isCutOff(bytes, format)) throw new WordedFailure(t('photo.damaged', { name, format }));
+  if (format === null) throw new TranslatedError(t('photo.notPhoto', { name }));
+  if (format === 'SVG') throw new TranslatedError(t('photo.drawing', { name }));
+  if (isCutOff(bytes, format)) throw new TranslatedError(t('photo.damaged', { name, format }));
   return decode(file).catch(() => {
-    throw new WordedFailure(t(format === 'HEIC' || format === 'AVIF' ? 'photo.unreadable' : 'photo.damaged', { name, format }));
+    throw new TranslatedError(t(format === 'HEIC' || format === 'AVIF' ? 'photo.unreadable' : 'photo.damaged', { name, format }));
   });
 }
 

@@ -36,13 +36,13 @@ export interface Picture extends PixelSize {
 export type PhotoDecoder = (file: PhotoFile) => Promise<Picture>;
 
 /** Holds one membership's photos across restarts. */
-export interface PhotoShelf {
+export interface PhotoStorage {
   put(id: string, file: PhotoFile): Promise<void>;
   get(id: string): Promise<PhotoFile | null>;
   remove(id: string): Promise<void>;
 }
 
-/** A compressed photo on the shelf. Plain data, so a draft can hold it. */
+/** A compressed photo on the photo storage. Plain data, so a draft can hold it. */
 export interface KeptPhoto extends PixelSize {
   id: string;
   bytes: number;

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { log } from '../../utils/log';
-import { pushTag, type PushNotice, type PushPermission, type PushService, type PushTarget } from './PushService';
+import { pushTag, type PushNotification, type PushPermission, type PushService, type PushTarget } from './PushService';
 
 // Android takes a notification's sound from its channel; the files are listed in the app's config.
 const CHANNELS = {
@@ -40,7 +40,7 @@ export class LocalPushService implements PushService {
     return () => subscription.remove();
   }
 
-  async raise({ title, body, target }: PushNotice, hasSound: boolean): Promise<void> {
+  async raise({ title, body, target }: PushNotification, hasSound: boolean): Promise<void> {
     const channelId = target.screen === 'Thread' ? 'messages' : 'orders';
     await this.createChannels();
     await Notifications.scheduleNotificationAsync({

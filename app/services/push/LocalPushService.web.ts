@@ -1,5 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
-import { pushTag, type PushNotice, type PushPermission, type PushService, type PushTarget } from './PushService';
+import { pushTag, type PushNotification, type PushPermission, type PushService, type PushTarget } from './PushService';
 
 export class LocalPushService implements PushService {
   private readonly taps = new EventEmitter<{ tap: [PushTarget] }>();
@@ -21,7 +21,7 @@ export class LocalPushService implements PushService {
     return () => this.taps.off('tap', listener);
   }
 
-  async raise({ title, body, target }: PushNotice): Promise<void> {
+  async raise({ title, body, target }: PushNotification): Promise<void> {
     // Replaced by its tag alone, a notification would change without being shown again.
     await this.withdraw(target);
     const tag = pushTag(target);

@@ -1,7 +1,7 @@
 /** Where a tap on a notification leads. */
 export type PushTarget = { screen: 'OrderDetail'; orderId: string } | { screen: 'Thread'; threadId: string } | { screen: 'RiderHome' };
 
-export interface PushNotice {
+export interface PushNotification {
   title: string;
   body: string;
   target: PushTarget;
@@ -17,7 +17,7 @@ export interface PushService {
   /** Calls back when the user taps a notification, and at once for a tap that started the app. */
   onNotification(listener: (target: PushTarget) => void): () => void;
   /** Replaces any earlier notification with the same target. Its sound is for a phone's app in the background, which cannot play one. */
-  raise(notice: PushNotice, hasSound: boolean): Promise<void>;
+  raise(notification: PushNotification, hasSound: boolean): Promise<void>;
   withdraw(target: PushTarget): Promise<void>;
 }
 

@@ -5,20 +5,20 @@ import type { Page } from '@merchant-delivery/domain/paging';
 import type { Place } from '@merchant-delivery/domain/places';
 import { t } from 'i18next';
 import type * as Passkeys from 'react-native-passkeys';
-import { failedWith, WordedFailure } from '../../utils/failure';
+import { failedWith, TranslatedError } from '../../utils/errors';
 import type { SessionService } from './SessionService';
 
 type Authenticator = Pick<typeof Passkeys, 'create' | 'get'>;
 
 /** A refusal during sign-in is about the code or passkey, not about a session. */
-function rewordRefusal(error: unknown, text: string): never {
-  throw failedWith(error, 'unauthenticated') ? new WordedFailure(text) : error;
+function translateSignInError(error: unknown, text: string): never {
+  throw failedWith(error, 'unauthenticated') ? new TranslatedError(text) : error;
 }
 
 /** Platforms do not say whether the user cancelled or has no passkey. */
-async function fromAuthenticator<Credential>(ceremony: Promise<Credential | null>): Promise<Credential> {
-  const credential = await ceremony.catch(() => null);
-  if (!credential) throw new WordedFailure(t('account.passkeyNotUsed'));
+async function fromAuthenticator<Credential>(prompt: Promise<Credential | null>): Promise<Credential> {
+  const credential = await prompt.catch(() => null);
+  if (!credential) throw new TranslatedError(t('account.passkeyNotUsed'));
   return credential;
 }
 
@@ -35,14 +35,14 @@ export class AccountService {
 
   async signInWithCode(email: string, code: string): Promise<void> {
     const verifying = this.session.api.post<SignedIn>('/auth/verify', { email, code });
-    await this.session.begin(await verifying.catch(error => rewordRefusal(error, t('account.wrongCode'))));
+    await this.session.begin(await verifying.catch(error => translateSignInError(error, t('account.wrongCode'))));
   }
 
   async signInWithPasskey(): Promise<void> {
     const options = await this.session.api.post<Parameters<Authenticator['get']>[0]>('/auth/passkey/options');
     const assertion = await fromAuthenticator(this.authenticator.get(options));
     const verifying = this.session.api.post<SignedIn>('/auth/passkey', assertion);
-    await this.session.begin(await verifying.catch(error => rewordRefusal(error, t('account.unknownPasskey'))));
+    await this.session.begin(await verifying.catch(error => translateSignInError(error, t('account.unknownPasskey'))));
   }
 
   async addPasskey(): Promise<void> {

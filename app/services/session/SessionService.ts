@@ -4,7 +4,7 @@ import type { AppConfig } from '@merchant-delivery/domain/platform';
 import type { LocalRepository } from '../../repositories/LocalRepository';
 import type { TokenVault } from '../../repositories/TokenVault';
 import { createSessionStore, type Session } from '../../stores/sessionStore';
-import { failedWith, tolerate } from '../../utils/failure';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import { log } from '../../utils/log';
 import { ApiClient } from '../api/ApiClient';
 import type { ServerClock } from '../live/ServerClock';
@@ -36,7 +36,7 @@ export class SessionService {
   /** Opens on what the device remembers, without waiting for the server. */
   async restore(): Promise<void> {
     const { vault, storage } = this.parts;
-    vault.onChange?.(() => void this.followVault().catch(tolerate));
+    vault.onChange?.(() => void this.followVault().catch(logIfUnexpected));
     try {
       const [token, stored, config] = await Promise.all([
         vault.read(),
@@ -44,7 +44,7 @@ export class SessionService {
         storage.read<AppConfig>('config'),
       ]);
       this.store.setState({ config, session: token && stored ? { ...stored, token } : null });
-      this.loadConfig().catch(tolerate);
+      this.loadConfig().catch(logIfUnexpected);
       if (stored) void this.recheck();
       else if (token) await this.ask(token);
     } finally {
@@ -55,12 +55,12 @@ export class SessionService {
   async begin({ token, ...account }: SignedIn): Promise<void> {
     await this.parts.vault.write(token);
     await this.confirm(token, account);
-    this.loadConfig().catch(tolerate);
+    this.loadConfig().catch(logIfUnexpected);
   }
 
   /** Asks the server what still holds. A refused token ends the session; a lost membership is left. */
   async recheck(): Promise<void> {
-    if (this.session) await this.ask(this.session.token).catch(tolerate);
+    if (this.session) await this.ask(this.session.token).catch(logIfUnexpected);
   }
 
   /** Switches to a membership, which may be one that the user has just gained. */
@@ -73,9 +73,9 @@ export class SessionService {
 
   /** Works offline too: the device forgets the token, which then expires unused. */
   async signOut(): Promise<void> {
-    const farewell = this.api.post('/auth/sign-out').catch(tolerate);
+    const signingOut = this.api.post('/auth/sign-out').catch(logIfUnexpected);
     await this.end();
-    await farewell;
+    await signingOut;
   }
 
   async end(): Promise<void> {
@@ -83,7 +83,7 @@ export class SessionService {
     const { token } = this.session;
     this.show(null);
     // A tab that slept may learn late that its session is over, when the storage is someone else's.
-    const stored = await this.parts.vault.read().catch(tolerate);
+    const stored = await this.parts.vault.read().catch(logIfUnexpected);
     await (stored && stored !== token ? this.followVault() : Promise.all([this.parts.vault.clear(), this.wipe()]));
   }
 
@@ -92,9 +92,9 @@ export class SessionService {
   }
 
   private apiFor(token: string | undefined): ApiClient {
-    return new ApiClient(this.parts.serverUrl, token ? { token } : null, failure => {
-      this.store.setState({ isUnreachable: failedWith(failure, 'no_answer') });
-      if (token && token === this.session?.token && failedWith(failure, 'unauthenticated')) this.end().catch(tolerate);
+    return new ApiClient(this.parts.serverUrl, token ? { token } : null, requestError => {
+      this.store.setState({ isUnreachable: failedWith(requestError, 'no_answer') });
+      if (token && token === this.session?.token && failedWith(requestError, 'unauthenticated')) this.end().catch(logIfUnexpected);
     });
   }
 
@@ -102,7 +102,7 @@ export class SessionService {
     const token = await this.parts.vault.read();
     if (token === this.session?.token) return;
     this.show(null);
-    await (token ? this.ask(token).catch(tolerate) : this.wipe());
+    await (token ? this.ask(token).catch(logIfUnexpected) : this.wipe());
   }
 
   private async wipe(): Promise<void> {
@@ -121,7 +121,7 @@ export class SessionService {
     const kept = account.memberships.filter(membership => membership.active);
     await Promise.all([
       this.adopt(token, { ...account, memberships: kept }),
-      this.parts.forgetAllBut(kept.map(({ id }) => id)).catch(tolerate),
+      this.parts.forgetAllBut(kept.map(({ id }) => id)).catch(logIfUnexpected),
     ]);
   }
 

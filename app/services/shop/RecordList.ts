@@ -1,4 +1,4 @@
-import { failedWith } from '../../utils/failure';
+import { failedWith } from '../../utils/errors';
 import { Replica, type ReplicaParts } from './Replica';
 
 export interface Identified {

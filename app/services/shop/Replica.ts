@@ -1,7 +1,7 @@
-import { mirror } from '../../repositories/mirror';
+import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
 import { createReplicaStore } from '../../stores/replicaStore';
-import { tolerate } from '../../utils/failure';
+import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 export type ReplicaParts = Pick<ChannelParts, 'api' | 'live' | 'cache'>;
@@ -33,7 +33,7 @@ export class Replica<Value> implements LiveService {
     const { cache, live } = this.parts;
     const { key, isKeptFresh } = this.source;
     if (isKeptFresh) live.on('resync', () => void this.refresh());
-    mirror(this.store, cache, key, ({ value }) => value);
+    keepInCache(this.store, cache, key, ({ value }) => value);
     const cached = await cache.read<Value>(key);
     if (cached !== null && this.value === null) this.store.setState({ value: cached, load: 'cached' });
   }
@@ -48,7 +48,7 @@ export class Replica<Value> implements LiveService {
     const turn = ++this.lastTurn;
     this.isFetching = true;
     if (this.value === null) this.store.setState({ load: 'loading' });
-    const value = await this.source.fetch().catch(tolerate);
+    const value = await this.source.fetch().catch(logIfUnexpected);
     if (turn !== this.lastTurn) return;
     this.isFetching = false;
     this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }));

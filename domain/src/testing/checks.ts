@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { faultOf } from '../faults';
+import { fieldErrorOf } from '../field-errors';
 
 /** Checks a property on the same inputs in every run. Takes the arbitraries, then the check. */
 export const holds = (...property) => fc.assert(fc.property(...property), { seed: 20_270_106, numRuns: 300 });
 
 /** The first fault that a form would show for this input, or `undefined` when it is valid. */
-export const faultIn = (schema, input) => schema.safeParse(input, { error: issue => faultOf(issue).fault }).error?.issues[0].message;
+export const fieldErrorIn = (schema, input) =>
+  schema.safeParse(input, { error: issue => fieldErrorOf(issue).code }).error?.issues[0].message;

@@ -1,6 +1,6 @@
 import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { peekAtSqlite, sqliteFileIn } from '../db/sqlite';
+import { openSqliteBesideServer, sqliteFileIn } from '../db/sqlite';
 import { readSettings, type Environment } from '../settings';
 import { StartupError } from '../startup-error';
 
@@ -13,7 +13,7 @@ export async function backup(environment: Environment, file?: string): Promise<v
   if (!existsSync(dirname(file))) throw new StartupError(`The folder ${dirname(file)} does not exist.`);
 
   const partial = `${file}.${process.pid}.partial`;
-  const source = peekAtSqlite(DATA_DIR);
+  const source = openSqliteBesideServer(DATA_DIR);
   try {
     const descriptor = openSync(partial, 'wx', 0o600);
     // One read transaction, which a busy server neither waits for nor restarts.

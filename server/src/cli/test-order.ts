@@ -1,4 +1,4 @@
-import { Refusal, type ErrorBody } from '@merchant-delivery/domain/errors';
+import { ApiError, type ErrorBody } from '@merchant-delivery/domain/errors';
 import type { OrderRequest, PlacedOrder } from '@merchant-delivery/domain/storefront';
 import { localUrl } from '../app';
 import type { Queries } from '../db/database';
@@ -18,7 +18,7 @@ async function orderFor(queries: Queries, businessId?: string): Promise<OrderReq
     throw new StartupError(['Name one of these businesses by its id:', ...businesses.map(({ id, name }) => `  ${id}  ${name}`)].join('\n'));
   }
   return sampleOrder(queries, chosen.id).catch((error: unknown) => {
-    throw error instanceof Refusal ? new StartupError(`${error.message}.`) : error;
+    throw error instanceof ApiError ? new StartupError(`${error.message}.`) : error;
   });
 }
 

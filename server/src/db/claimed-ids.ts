@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { digest } from '../secrets';
 import type { Queries } from './database';
 
@@ -45,6 +45,6 @@ export async function createOnce<Stored>(tx: Queries, { kind, senderId, draft, c
     .where('fingerprint', '=', fingerprint)
     .executeTakeFirst();
   const stored = isSame && (await find(id));
-  if (!stored) throw new Refusal('id_reused');
+  if (!stored) throw new ApiError('id_reused');
   return new Repeat(stored);
 }

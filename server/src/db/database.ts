@@ -1,6 +1,6 @@
 import { Kysely, type CompiledQuery, type DatabaseConnection, type Dialect, type Driver, type QueryResult, type Selectable } from 'kysely';
-import { Refusal } from '@merchant-delivery/domain/errors';
-import type { Notice, NoticeListener } from '../live/notices';
+import { ApiError } from '@merchant-delivery/domain/errors';
+import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import type { Tables } from './schema';
 
 export type Queries = Kysely<Tables>;
@@ -9,7 +9,7 @@ export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export interface Transaction {
   tx: Queries;
   /** Goes out once the transaction is on disk, and never if it fails. */
-  emit: (notice: Notice) => void;
+  emit: (broadcast: Broadcast) => void;
 }
 
 export type Work<Result> = (transaction: Transaction) => Promise<Result>;
@@ -23,26 +23,26 @@ export interface Sharing {
 }
 
 /** As against a fault, which may have struck halfway through the work. */
-export const isRefusalByRule = (error: unknown): boolean => error instanceof Refusal && error.code !== 'unavailable';
+export const isRuleError = (error: unknown): boolean => error instanceof ApiError && error.code !== 'unavailable';
 
 export interface Database {
   /** Sees only what is committed. Never use it inside `write`. */
   reader: Queries;
   /** `work` may wait for nothing but `tx`, and may run again after losing a race. */
   write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result>;
-  /** Hands over the notices of every process on this database, in commit order. */
-  listen(listener: NoticeListener): Promise<void>;
+  /** Hands over the broadcasts of every process on this database, in commit order. */
+  listen(listener: BroadcastListener): Promise<void>;
   close(): Promise<void>;
 }
 
-export function unavailable(cause: unknown, message = 'The database cannot be reached'): Refusal {
-  return Object.assign(new Refusal('unavailable', { message }), { cause });
+export function unavailable(cause: unknown, message = 'The database cannot be reached'): ApiError {
+  return Object.assign(new ApiError('unavailable', { message }), { cause });
 }
 
-export const diskFull = (cause: unknown): Refusal => unavailable(cause, 'The database cannot write: its disk is full or failing');
+export const diskFull = (cause: unknown): ApiError => unavailable(cause, 'The database cannot write: its disk is full or failing');
 
 /** A foreign key failed: the account or record that a write rests on was deleted a moment before. */
-export const vanished = (): Refusal => new Refusal('not_found');
+export const deletedMeanwhile = (): ApiError => new ApiError('not_found');
 
 export type Execute = (query: CompiledQuery) => Promise<QueryResult<unknown>>;
 

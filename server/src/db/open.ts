@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import { queriesOver, type Database } from './database';
 import { openPostgres } from './postgres';
-import { openSqlite, peekAtSqlite } from './sqlite';
+import { openSqlite, openSqliteBesideServer } from './sqlite';
 import { SQLITE_DIALECT, sqliteExecutor } from './sqlite-statements';
 
 export const openDatabase = ({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> =>
@@ -16,7 +16,7 @@ export async function readBesideServer<Result>(
     const database = await openPostgres(settings.DATABASE_URL);
     return read(database.reader).finally(() => database.close());
   }
-  const connection = peekAtSqlite(settings.DATA_DIR);
+  const connection = openSqliteBesideServer(settings.DATA_DIR);
   const execute = sqliteExecutor(connection);
   return read(queriesOver(SQLITE_DIALECT, async query => execute(query))).finally(() => connection.close());
 }

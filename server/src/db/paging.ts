@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
-import { invalidField } from '../refusals';
+import { invalidField } from '../errors';
 
 let lastPosition = 0;
 

@@ -1,4 +1,4 @@
-import { isRefusalByRule, type Transaction, type Work } from './database';
+import { isRuleError, type Transaction, type Work } from './database';
 
 /** Bounds how long one transaction holds its locks. */
 const MAX_WRITES_PER_COMMIT = 64;
@@ -13,13 +13,13 @@ interface Batch {
 }
 
 /** One work's statement failed, and PostgreSQL gives up the whole transaction for that. */
-class Spoiled extends Error {}
+class BatchFailed extends Error {}
 
 /** Side by side, so that their statements share round trips. They start in the order of their rows, so two batches cannot deadlock. */
 async function runTogether(works: Batch['works'], transaction: Transaction): Promise<Outcomes> {
   const rows = [...works.keys()].sort();
   const outcomes = await Promise.allSettled(rows.map(row => works.get(row)!(transaction)));
-  if (outcomes.some(outcome => outcome.status === 'rejected' && !isRefusalByRule(outcome.reason))) throw new Spoiled();
+  if (outcomes.some(outcome => outcome.status === 'rejected' && !isRuleError(outcome.reason))) throw new BatchFailed();
   return new Map(rows.map((row, index) => [row, outcomes[index]!]));
 }
 
@@ -28,7 +28,7 @@ async function runTogether(works: Batch['works'], transaction: Transaction): Pro
  * while a transaction is being opened all go into that one.
  */
 export class SharedWrites {
-  private boarding: Batch | null = null;
+  private openBatch: Batch | null = null;
 
   constructor(
     private readonly inTransaction: Run,
@@ -36,14 +36,14 @@ export class SharedWrites {
   ) {}
 
   async write<Result>(work: Work<Result>, row: string): Promise<Result> {
-    const { boarding } = this;
-    const batch = boarding && !boarding.works.has(row) && boarding.works.size < MAX_WRITES_PER_COMMIT ? boarding : this.open();
+    const { openBatch } = this;
+    const batch = openBatch && !openBatch.works.has(row) && openBatch.works.size < MAX_WRITES_PER_COMMIT ? openBatch : this.open();
     batch.works.set(row, work);
     let outcome;
     try {
       outcome = (await batch.outcomes).get(row)!;
     } catch (error) {
-      if (error instanceof Spoiled) return this.alone(work);
+      if (error instanceof BatchFailed) return this.alone(work);
       throw error;
     }
     if (outcome.status === 'rejected') throw outcome.reason;
@@ -53,12 +53,12 @@ export class SharedWrites {
   private open(): Batch {
     const works: Batch['works'] = new Map();
     const close = (): void => {
-      if (this.boarding?.works === works) this.boarding = null;
+      if (this.openBatch?.works === works) this.openBatch = null;
     };
     const outcomes = this.inTransaction(transaction => {
       close();
       return runTogether(works, transaction);
     });
-    return (this.boarding = { works, outcomes: outcomes.finally(close) });
+    return (this.openBatch = { works, outcomes: outcomes.finally(close) });
   }
 }

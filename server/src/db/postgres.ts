@@ -1,13 +1,13 @@
 import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kysely, type QueryResult } from 'kysely';
 import pg from 'pg';
 import { gatherWrites } from '../live/gather-writes';
-import type { Notice, NoticeListener } from '../live/notices';
+import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
 import {
   diskFull,
   queriesOver,
   unavailable,
-  vanished,
+  deletedMeanwhile,
   type Database,
   type Queries,
   type Sharing,
@@ -15,7 +15,7 @@ import {
   type Work,
 } from './database';
 import { migrate } from './migrations';
-import { NoticeFeed, notifyStatement } from './postgres-notices';
+import { BroadcastFeed, notifyStatement } from './postgres-broadcasts';
 import { SharedWrites } from './postgres-sharing';
 import type { NamedQuery } from './prepared';
 
@@ -49,7 +49,7 @@ const configOf = (url: string): pg.PoolConfig => ({
 /** Anything but the server's verdict on a statement means that the connection, or the server, is in trouble. */
 function translate(error: unknown): unknown {
   if (!(error instanceof pg.DatabaseError)) return unavailable(error);
-  if (error.code === '23503') return vanished();
+  if (error.code === '23503') return deletedMeanwhile();
   if (error.code === '53100') return diskFull(error);
   return error.severity !== 'ERROR' || /^(08|25|53|57|58)/.test(error.code ?? '') ? unavailable(error) : error;
 }
@@ -74,7 +74,7 @@ class PostgresDatabase implements Database {
     work => this.transact(work),
     work => this.write(work)
   );
-  private feed: NoticeFeed | null = null;
+  private feed: BroadcastFeed | null = null;
 
   constructor(private readonly config: pg.PoolConfig) {
     this.pool = new pg.Pool({ ...config, pipeline: true });
@@ -108,8 +108,8 @@ class PostgresDatabase implements Database {
     });
   }
 
-  async listen(listener: NoticeListener): Promise<void> {
-    this.feed = new NoticeFeed(this.config, listener, () => this.cutConnections());
+  async listen(listener: BroadcastListener): Promise<void> {
+    this.feed = new BroadcastFeed(this.config, listener, () => this.cutConnections());
     await this.feed.connect();
   }
 
@@ -128,12 +128,12 @@ class PostgresDatabase implements Database {
 
   private async inTransaction<Result>(work: (client: pg.PoolClient, emit: Transaction['emit']) => Promise<Result>): Promise<Result> {
     const client = await this.pool.connect().catch(rethrow);
-    const notices: Notice[] = [];
+    const broadcasts: Broadcast[] = [];
     let isBroken = false;
     try {
       await client.query('begin').catch(rethrow);
-      const result = await work(client, notice => void notices.push(notice));
-      await client.query(`${notifyStatement(notices)} commit`).catch(rethrow);
+      const result = await work(client, broadcast => void broadcasts.push(broadcast));
+      await client.query(`${notifyStatement(broadcasts)} commit`).catch(rethrow);
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));

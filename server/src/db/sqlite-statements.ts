@@ -1,7 +1,7 @@
 import type Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type CompiledQuery, type Kysely, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { diskFull, unavailable, vanished } from './database';
+import { diskFull, unavailable, deletedMeanwhile } from './database';
 
 /** SQLite has one writer at a time, so it needs no `for update`, and knows none. */
 class CompilerWithoutRowLocks extends SqliteQueryCompiler {
@@ -36,7 +36,7 @@ function runnerOf(statement: Sqlite.Statement): Runner {
 
 export function translateSqliteError(error: unknown): unknown {
   const { code = '' } = error as { code?: string };
-  if (code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return vanished();
+  if (code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return deletedMeanwhile();
   if (/^SQLITE_(FULL|IOERR)/.test(code)) return diskFull(error);
   return /^SQLITE_(BUSY|CANTOPEN|READONLY|NOMEM)/.test(code) ? unavailable(error) : error;
 }

@@ -1,9 +1,9 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import type { Notice, NoticeListener } from '../live/notices';
+import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
-import { isRefusalByRule, queriesOver, type Database, type Queries, type Sharing, type Transaction, type Work } from './database';
+import { isRuleError, queriesOver, type Database, type Queries, type Sharing, type Transaction, type Work } from './database';
 import { migrate } from './migrations';
 import { SQLITE_DIALECT, sqliteExecutor, translateSqliteError } from './sqlite-statements';
 
@@ -28,7 +28,7 @@ class SqliteDatabase implements Database {
   private readonly run: (sql: string) => unknown;
   private readonly waiting: Write[] = [];
   private committing: Promise<void> | null = null;
-  private listener: NoticeListener | null = null;
+  private listener: BroadcastListener | null = null;
 
   constructor(
     private readonly connection: Sqlite.Database,
@@ -50,7 +50,7 @@ class SqliteDatabase implements Database {
     });
   }
 
-  async listen(listener: NoticeListener): Promise<void> {
+  async listen(listener: BroadcastListener): Promise<void> {
     this.listener = listener;
     listener.resume();
   }
@@ -71,13 +71,13 @@ class SqliteDatabase implements Database {
   }
 
   private async commit(batch: Write[]): Promise<void> {
-    const notices: Notice[] = [];
+    const broadcasts: Broadcast[] = [];
     const answers: (() => void)[] = [];
-    const transaction: Transaction = { tx: this.tx, emit: notice => void notices.push(notice) };
+    const transaction: Transaction = { tx: this.tx, emit: broadcast => void broadcasts.push(broadcast) };
     try {
       this.run('begin immediate');
       for (const { work, needsSavepoint, resolve, reject } of batch) {
-        const noticesBefore = notices.length;
+        const broadcastsBefore = broadcasts.length;
         if (needsSavepoint) this.run('savepoint work');
         try {
           const result = await work(transaction);
@@ -86,8 +86,8 @@ class SqliteDatabase implements Database {
           // A full disk rolls the whole transaction back by itself.
           if (!this.connection.inTransaction) throw error;
           if (needsSavepoint) this.run('rollback to work');
-          else if (!isRefusalByRule(error)) throw error;
-          notices.length = noticesBefore;
+          else if (!isRuleError(error)) throw error;
+          broadcasts.length = broadcastsBefore;
           answers.push(() => reject(error));
         }
         if (needsSavepoint) this.run('release work');
@@ -98,7 +98,7 @@ class SqliteDatabase implements Database {
       for (const { reject } of batch) reject(error);
       return;
     }
-    this.listener?.hear(notices);
+    this.listener?.receive(broadcasts);
     for (const answer of answers) answer();
   }
 }
@@ -139,7 +139,7 @@ export async function openSqlite(dataDir?: string): Promise<Database> {
 }
 
 /** For commands that run beside the server. */
-export function peekAtSqlite(dataDir: string): Sqlite.Database {
+export function openSqliteBesideServer(dataDir: string): Sqlite.Database {
   try {
     return new Sqlite(sqliteFileIn(dataDir), { fileMustExist: true });
   } catch {

@@ -3,13 +3,13 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { errorBodySchema, Refusal } from '@merchant-delivery/domain/errors';
+import { errorBodySchema, ApiError } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
-import { admit, allowsMembers, type CallerKind, type Caller, type Callers } from '../callers';
+import { authorize, allowsMembers, type CallerKind, type Caller, type Callers } from '../callers';
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { authenticate } from '../features/accounts/authenticate';
-import { found, parse } from '../refusals';
+import { found, parse } from '../errors';
 import type { Route } from './route';
 
 export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -52,7 +52,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
     schema: documentationOf(route),
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request) {
-      if (!allow.includes('anyone')) request.setDecorator('caller', admit(await callerOf(context, request), allow));
+      if (!allow.includes('anyone')) request.setDecorator('caller', authorize(await callerOf(context, request), allow));
     },
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
@@ -85,7 +85,7 @@ export async function mountRoutes(app: FastifyInstance, context: Context, routes
     body === '' ? done(null) : parseJson(request, body, done)
   );
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
-    done(body === '' ? null : new Refusal('invalid', { message: 'Send the body as application/json' }))
+    done(body === '' ? null : new ApiError('invalid', { message: 'Send the body as application/json' }))
   );
 
   await app.register(swagger, {

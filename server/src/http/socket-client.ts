@@ -2,17 +2,17 @@ import type { Writable } from 'node:stream';
 import type { FastifyBaseLogger } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { clientEventSchemas, CLOSE_SESSION_ENDED, type FrameRef } from '@merchant-delivery/domain/events';
 import { isoTime } from '@merchant-delivery/domain/time';
-import { admit, type Participant } from '../callers';
+import { authorize, type Participant } from '../callers';
 import type { Context } from '../context';
 import { recordOf } from '../db/claimed-ids';
 import { confirmCaller, recheckAfterMs } from '../features/accounts/authenticate';
 import { sendFrame, type Hub } from '../live/hub';
-import { eventFrame } from '../live/notices';
-import { invalidField, parse } from '../refusals';
-import { describeFailure, errorOf } from './failures';
+import { eventFrame } from '../live/broadcasts';
+import { invalidField, parse } from '../errors';
+import { reportError, errorBodyOf } from './error-handler';
 import type { SocketHandler } from './route';
 
 const CLOSE_GOING_AWAY = 1001;
@@ -33,7 +33,7 @@ function readFrame(raw: RawData): Frame {
   try {
     return frameSchema.parse(JSON.parse(raw.toString()));
   } catch {
-    throw new Refusal('invalid', { message: 'A frame is a JSON object: {type, data, ref?}' });
+    throw new ApiError('invalid', { message: 'A frame is a JSON object: {type, data, ref?}' });
   }
 }
 
@@ -41,7 +41,7 @@ function ignore(): void {}
 
 export class SocketClient {
   private checkedAt: number;
-  private hasPulse = true;
+  private isAlive = true;
   private isFinishing = false;
   private framesInHand = 0;
   /** The last frame in hand for each thread. One thread's frames are handled in the order sent; different threads' at once. */
@@ -57,7 +57,7 @@ export class SocketClient {
     // `ws` closes the socket itself after a protocol error or an oversized frame.
     socket.on('error', ignore);
     socket.on('message', raw => this.receive(raw));
-    socket.on('pong', () => (this.hasPulse = true));
+    socket.on('pong', () => (this.isAlive = true));
     socket.on('close', () => host.hub.leave(this));
     host.hub.join(this);
     this.tellTime('ready');
@@ -67,9 +67,9 @@ export class SocketClient {
     sendFrame(this, eventFrame(type, { now: isoTime(this.host.context.clock.now()) }));
   }
 
-  checkPulse(): void {
-    if (!this.hasPulse) return this.socket.terminate();
-    this.hasPulse = false;
+  checkAlive(): void {
+    if (!this.isAlive) return this.socket.terminate();
+    this.isAlive = false;
     this.socket.ping();
   }
 
@@ -82,7 +82,7 @@ export class SocketClient {
 
   private receive(raw: RawData): void {
     if (this.isFinishing || this.socket.readyState !== this.socket.OPEN) return;
-    this.hasPulse = true;
+    this.isAlive = true;
     try {
       this.enqueue(readFrame(raw));
     } catch (error) {
@@ -116,7 +116,7 @@ export class SocketClient {
     const handler = handlers.get(type);
     let result: unknown = {};
     if (handler) {
-      const caller = admit(this.caller, handler.allow);
+      const caller = authorize(this.caller, handler.allow);
       result = recordOf(await handler.handle({ context, caller, data: parse(clientEventSchemas[handler.type], data) }));
     } else if (type === 'ping') this.tellTime('pong');
     else throw invalidField('type', 'invalid');
@@ -124,8 +124,8 @@ export class SocketClient {
   }
 
   private fail(error: unknown, ref?: FrameRef): void {
-    const refusal = describeFailure(error, this.host.log, 'socket frame');
-    sendFrame(this, JSON.stringify({ type: 'error', ref, data: errorOf(refusal) }));
-    if (refusal.code === 'unauthenticated') this.socket.close(CLOSE_SESSION_ENDED);
+    const apiError = reportError(error, this.host.log, 'socket frame');
+    sendFrame(this, JSON.stringify({ type: 'error', ref, data: errorBodyOf(apiError) }));
+    if (apiError.code === 'unauthenticated') this.socket.close(CLOSE_SESSION_ENDED);
   }
 }

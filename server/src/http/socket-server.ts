@@ -2,12 +2,12 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { WebSocketServer } from 'ws';
-import { ERRORS, Refusal } from '@merchant-delivery/domain/errors';
+import { ERRORS, ApiError } from '@merchant-delivery/domain/errors';
 import type { Participant } from '../callers';
 import type { Context } from '../context';
 import { authenticate } from '../features/accounts/authenticate';
 import { Hub } from '../live/hub';
-import { describeFailure, errorOf } from './failures';
+import { reportError, errorBodyOf } from './error-handler';
 import type { SocketHandler } from './route';
 import { bearerOf } from './router';
 import { SocketClient, type SocketHost } from './socket-client';
@@ -21,9 +21,9 @@ function tokenOf({ headers }: IncomingMessage): string | undefined {
   return bearerOf(headers) ?? (offered.includes('bearer') ? offered.find(protocol => protocol !== 'bearer') : undefined);
 }
 
-function refuse(stream: Duplex, refusal: Refusal): void {
-  const { status } = ERRORS[refusal.code];
-  const body = JSON.stringify({ error: errorOf(refusal) });
+function refuse(stream: Duplex, apiError: ApiError): void {
+  const { status } = ERRORS[apiError.code];
+  const body = JSON.stringify({ error: errorBodyOf(apiError) });
   const headers = `connection: close\r\ncontent-type: application/json\r\ncontent-length: ${Buffer.byteLength(body)}`;
   stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`, () => stream.destroy());
 }
@@ -41,14 +41,14 @@ export function serveSockets(app: FastifyInstance, context: Context, handlers: S
 
   async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
     const [path, query] = (request.url ?? '').split('?');
-    if (path !== '/ws') throw new Refusal('not_found');
+    if (path !== '/ws') throw new ApiError('not_found');
     const membershipId = new URLSearchParams(query).get('membership_id') ?? request.headers['x-membership-id']?.toString();
     const { endings } = hub;
     const caller = await authenticate(context, tokenOf(request), membershipId);
-    if (caller.role === 'user' || caller.role === 'customer_app') throw new Refusal('unauthenticated');
+    if (caller.role === 'user' || caller.role === 'customer_app') throw new ApiError('unauthenticated');
     // Something ended while the token was being looked up, and it may have been this token.
     if (hub.endings !== endings) return upgrade(request, stream, head);
-    if (!hub.isLive) throw new Refusal('unavailable');
+    if (!hub.isLive) throw new ApiError('unavailable');
     open(request, stream, head, caller);
   }
 
@@ -58,10 +58,10 @@ export function serveSockets(app: FastifyInstance, context: Context, handlers: S
 
   app.server.on('upgrade', (request, stream, head) => {
     stream.on('error', destroy);
-    upgrade(request, stream, head).catch(error => refuse(stream, describeFailure(error, app.log, 'socket handshake')));
+    upgrade(request, stream, head).catch(error => refuse(stream, reportError(error, app.log, 'socket handshake')));
   });
 
-  const heartbeat = setInterval(() => hub.clients().forEach(client => client.checkPulse()), HEARTBEAT_MS).unref();
+  const heartbeat = setInterval(() => hub.clients().forEach(client => client.checkAlive()), HEARTBEAT_MS).unref();
   app.addHook('preClose', async () => {
     clearInterval(heartbeat);
     server.close();

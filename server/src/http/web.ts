@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Settings } from '../settings';
 
 const MAPBOX = 'https://api.mapbox.com';
@@ -56,7 +56,7 @@ export async function serveFolder(app: FastifyInstance, prefix: string, root: st
       },
     });
     scope.setNotFoundHandler(({ method, url }, reply) => {
-      if (!['GET', 'HEAD'].includes(method) || extname(url.split('?')[0] ?? '')) throw new Refusal('not_found');
+      if (!['GET', 'HEAD'].includes(method) || extname(url.split('?')[0] ?? '')) throw new ApiError('not_found');
       return reply.sendFile('index.html');
     });
   };

@@ -3,7 +3,7 @@ import type { WebSocket } from 'ws';
 import { CLOSE_SESSION_ENDED } from '@merchant-delivery/domain/events';
 import { audienceOf, type Participant } from '../callers';
 import { gatherWrites } from './gather-writes';
-import type { Notice, NoticeListener } from './notices';
+import type { Broadcast, BroadcastListener } from './broadcasts';
 
 const CLOSE_TRY_AGAIN_LATER = 1013;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -24,8 +24,8 @@ export function sendFrame({ socket, stream }: Subscriber, frame: string): void {
 }
 
 /** This process's open sockets, by audience. */
-export class Hub<Client extends Subscriber = Subscriber> implements NoticeListener {
-  /** Whether every notice reaches this process. */
+export class Hub<Client extends Subscriber = Subscriber> implements BroadcastListener {
+  /** Whether every broadcast reaches this process. */
   isLive = false;
   /** Changes whenever something ends, so that a handshake can tell that its token needs another look. */
   endings = 0;
@@ -47,14 +47,14 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
     return [...this.audiences.values()].flat();
   }
 
-  hear(notices: Notice[]): void {
+  receive(broadcasts: Broadcast[]): void {
     // A sweep ends thousands of tokens at once, so endings that come in a row share one walk over the sockets.
     const ended = new Set<string>();
-    for (const notice of notices) {
-      if ('ended' in notice) ended.add(notice.ended + notice.id);
+    for (const broadcast of broadcasts) {
+      if ('ended' in broadcast) ended.add(broadcast.ended + broadcast.id);
       else {
         this.end(ended);
-        for (const audience of notice.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, notice.frame));
+        for (const audience of broadcast.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, broadcast.frame));
       }
     }
     this.end(ended);
@@ -75,7 +75,7 @@ export class Hub<Client extends Subscriber = Subscriber> implements NoticeListen
     if (ended.size === 0) return;
     this.endings++;
     for (const { socket, caller } of this.clients()) {
-      if (Object.entries(caller).some(([ground, id]) => ended.has(ground + id))) socket.close(CLOSE_SESSION_ENDED);
+      if (Object.entries(caller).some(([key, id]) => ended.has(key + id))) socket.close(CLOSE_SESSION_ENDED);
     }
     ended.clear();
   }

@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -29,7 +29,7 @@ export function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer
       await transport.sendMail(mail).catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
         // The mail server's own words may quote the mail, so only its codes reach the log.
         const cause = new Error(`SMTP_URL failed with ${[code, responseCode].join(' ').trim()}`);
-        throw Object.assign(new Refusal('unavailable', { message: 'The mail server did not take the sign-in code' }), { cause });
+        throw Object.assign(new ApiError('unavailable', { message: 'The mail server did not take the sign-in code' }), { cause });
       });
     },
   };

@@ -1,4 +1,4 @@
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { DAY_MS, isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { Caller, Customer, Participant } from '../../callers';
 import type { Context } from '../../context';
@@ -48,7 +48,7 @@ async function stamp(
     .write(({ tx, now }) => mark(tx, { id, at: isoTime(now) }))
     .catch((error: unknown) => {
       // With a full disk, reading must go on working.
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof ApiError)) throw error;
     });
 }
 
@@ -56,7 +56,7 @@ async function userOf(context: Context, tokenHash: string, wantedId?: string): P
   const rows = await selectSession(context.reader, { tokenHash });
   const [session] = rows;
   const now = context.clock.now();
-  if (!session || now - Date.parse(session.last_used_at) >= SESSION_IDLE_MS) throw new Refusal('unauthenticated');
+  if (!session || now - Date.parse(session.last_used_at) >= SESSION_IDLE_MS) throw new ApiError('unauthenticated');
   // Only ever forward: a use while the clock is set back must not shorten the session.
   if (now - Date.parse(session.last_used_at) >= SESSION_USE_STEP_MS) await stamp(context, markUsed, tokenHash);
 
@@ -69,13 +69,13 @@ async function userOf(context: Context, tokenHash: string, wantedId?: string): P
 
 async function customerOf({ reader, clock }: Context, tokenHash: string): Promise<Customer> {
   const [token] = await selectOrderToken(reader, { tokenHash });
-  if (!token || (token.expires_at !== null && clock.now() >= Date.parse(token.expires_at))) throw new Refusal('unauthenticated');
+  if (!token || (token.expires_at !== null && clock.now() >= Date.parse(token.expires_at))) throw new ApiError('unauthenticated');
   return { role: 'customer', tokenHash, orderId: token.order_id, businessId: token.business_id };
 }
 
 /** A user whose membership is not settled, by `membershipId` or by having just one, is a plain `user`. */
 export async function authenticate(context: Context, token: string | undefined, membershipId?: string): Promise<Caller> {
-  if (!token) throw new Refusal('unauthenticated');
+  if (!token) throw new ApiError('unauthenticated');
   const tokenHash = digest(token);
   if (tokenHash === context.customerAppKeyHash) return { role: 'customer_app' };
   return token.startsWith(TOKEN_PREFIXES.order) ? customerOf(context, tokenHash) : userOf(context, tokenHash, membershipId);
@@ -87,5 +87,5 @@ export const recheckAfterMs = ({ role }: Participant): number => (role === 'ride
 export async function confirmCaller(context: Context, caller: Participant): Promise<void> {
   const { tokenHash } = caller;
   const { role } = await (caller.role === 'customer' ? customerOf(context, tokenHash) : userOf(context, tokenHash, caller.membershipId));
-  if (role === 'user') throw new Refusal('unauthenticated');
+  if (role === 'user') throw new ApiError('unauthenticated');
 }

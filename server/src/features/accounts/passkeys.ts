@@ -7,7 +7,7 @@ import {
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { z } from 'zod';
 import type { SignedIn } from '@merchant-delivery/domain/accounts';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { SignedInUser } from '../../callers';
 import type { Context } from '../../context';
@@ -83,12 +83,12 @@ export async function registrationOptions(context: Context, { userId }: SignedIn
 }
 
 export async function registerPasskey(context: Context, { userId }: SignedInUser, body: z.infer<typeof attestationSchema>): Promise<void> {
-  const refusal = new Refusal('invalid', { message: 'The passkey could not be verified' });
+  const apiError = new ApiError('invalid', { message: 'The passkey could not be verified' });
   const expectedChallenge = await spendChallenge(context, body.response.clientDataJSON, userId);
-  if (!expectedChallenge) throw refusal;
+  if (!expectedChallenge) throw apiError;
   const response = { ...body, clientExtensionResults: {} };
   const verdict = await attempt(() => verifyRegistrationResponse({ response, expectedChallenge, ...expectationsOf(context) }));
-  if (!verdict?.verified) throw refusal;
+  if (!verdict?.verified) throw apiError;
   const { id, publicKey, counter } = verdict.registrationInfo.credential;
   const stored = await context.write(({ tx }) =>
     tx
@@ -98,7 +98,7 @@ export async function registerPasskey(context: Context, { userId }: SignedInUser
       .returning('id')
       .executeTakeFirst()
   );
-  if (!stored) throw new Refusal('id_reused');
+  if (!stored) throw new ApiError('id_reused');
 }
 
 /** Names no credentials, so it tells nobody which e-mails have an account. */
@@ -108,20 +108,20 @@ export async function signInOptions(context: Context, ip: string): Promise<Passk
 }
 
 export async function signInWithPasskey(context: Context, body: z.infer<typeof assertionSchema>): Promise<SignedIn> {
-  const refusal = new Refusal('unauthenticated', { message: 'The passkey was not accepted' });
+  const apiError = new ApiError('unauthenticated', { message: 'The passkey was not accepted' });
   const passkey = await context.reader.selectFrom('passkeys').selectAll().where('id', '=', body.id).executeTakeFirst();
   const expectedChallenge = passkey && (await spendChallenge(context, body.response.clientDataJSON, null));
-  if (!passkey || !expectedChallenge) throw refusal;
+  if (!passkey || !expectedChallenge) throw apiError;
   const credential = { id: passkey.id, publicKey: new Uint8Array(passkey.public_key), counter: passkey.counter };
   const response = { ...body, clientExtensionResults: {} };
   const verdict = await attempt(() =>
     verifyAuthenticationResponse({ response, credential, expectedChallenge, ...expectationsOf(context) })
   );
-  if (!verdict?.verified) throw refusal;
+  if (!verdict?.verified) throw apiError;
   return context.write(async write => {
     const { newCounter } = verdict.authenticationInfo;
     const kept = await write.tx.updateTable('passkeys').set({ counter: newCounter }).where('id', '=', passkey.id).returning('id').execute();
-    if (kept.length === 0) throw refusal;
+    if (kept.length === 0) throw apiError;
     return openSession(write, passkey.user_id);
   });
 }

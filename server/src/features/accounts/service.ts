@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, type Account, type Me, type SignedIn } from '@merchant-delivery/domain/accounts';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { SignedInUser } from '../../callers';
 import type { Context, Write } from '../../context';
@@ -69,13 +69,13 @@ export async function signInWithCode(context: Context, { email, code }: { email:
       .executeTakeFirstOrThrow();
     return openSession(write, user.id);
   });
-  if (!signedIn) throw new Refusal('unauthenticated', { message: 'The code is wrong or has expired' });
+  if (!signedIn) throw new ApiError('unauthenticated', { message: 'The code is wrong or has expired' });
   return signedIn;
 }
 
 export async function accountOf(queries: Queries, userId: string): Promise<Account> {
   const user = await queries.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
-  if (!user) throw new Refusal('unauthenticated');
+  if (!user) throw new ApiError('unauthenticated');
   return { user, memberships: await activeMembershipsOf(queries, userId) };
 }
 

@@ -2,7 +2,7 @@ import type { Business } from '@merchant-delivery/domain/business';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 
 type ByBusiness = Slots<{ businessId: string }>;
 

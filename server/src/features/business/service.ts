@@ -4,7 +4,7 @@ import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import { isTimeZone } from '@merchant-delivery/domain/opening';
 import type { Member } from '../../callers';
 import type { Context } from '../../context';
-import { found, invalidField } from '../../refusals';
+import { found, invalidField } from '../../errors';
 import { findBusiness, lockBusiness } from './queries';
 
 export function checkTimeZone({ timezone }: { timezone?: string }): void {

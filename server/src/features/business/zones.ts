@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Point } from '@merchant-delivery/domain/fields';
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
@@ -10,7 +10,7 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 
 function toZone({ position: _position, fee, min_order, ...zone }: Row<'zones'>): Zone {
   return { ...zone, fee: amountOf(fee), min_order: amountOf(min_order) };
@@ -45,7 +45,7 @@ export function listZones({ reader }: Context, { businessId }: Member, page: Pag
 
 export async function lookUpZone({ reader }: Context, { businessId }: Member, point: Point): Promise<z.infer<typeof zoneTermsSchema>> {
   const zone = zoneAt(await zonesOf(reader, businessId), point);
-  if (!zone) throw new Refusal('outside_coverage');
+  if (!zone) throw new ApiError('outside_coverage');
   return { zone_id: zone.id, fee: zone.fee, min_order: zone.min_order };
 }
 

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 
 const selectCategories = (queries: Queries, businessId: string) =>
   queries.selectFrom('categories').select(['id', 'business_id', 'name', 'sort']).where('business_id', '=', businessId);

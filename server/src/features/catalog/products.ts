@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 import { checkProductPhoto } from '../uploads/service';
 import { lockCategory } from './categories';
 

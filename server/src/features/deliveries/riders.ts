@@ -1,5 +1,5 @@
-import { objectionToRider } from '@merchant-delivery/domain/delivery-flow';
-import { Refusal, type Objection } from '@merchant-delivery/domain/errors';
+import { riderError } from '@merchant-delivery/domain/delivery-flow';
+import { ApiError, type RuleError } from '@merchant-delivery/domain/errors';
 import {
   isAccurateEnough,
   metresBetween,
@@ -13,8 +13,8 @@ import type { Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { eventFor } from '../../live/notices';
-import { found } from '../../refusals';
+import { eventFor } from '../../live/broadcasts';
+import { found } from '../../errors';
 import { businessOf } from '../business/service';
 import { loadOrder, lockOrder } from '../orders/queries';
 import { saveOrder } from '../orders/service';
@@ -41,14 +41,14 @@ const selectRiders = (queries: Queries, businessId: string) =>
     ])
     .where('r.business_id', '=', businessId);
 
-type Standing = Pick<Row<'riders'>, 'available' | 'last_seen'> & { active: boolean; open_id: string | null };
+type RiderRow = Pick<Row<'riders'>, 'available' | 'last_seen'> & { active: boolean; open_id: string | null };
 
-function objectionTo({ active, available, last_seen, open_id }: Standing, now: number): Objection {
-  return objectionToRider({ available: active && available, last_seen, isBusy: open_id !== null }, now);
+function errorOfRider({ active, available, last_seen, open_id }: RiderRow, now: number): RuleError {
+  return riderError({ available: active && available, last_seen, isBusy: open_id !== null }, now);
 }
 
-export async function objectionToChoose({ tx, now }: Write, businessId: string, riderId: string): Promise<Objection> {
-  return objectionTo(found(await selectRiders(tx, businessId).where('r.rider_id', '=', riderId).executeTakeFirst(), 'rider_id'), now);
+export async function chosenRiderError({ tx, now }: Write, businessId: string, riderId: string): Promise<RuleError> {
+  return errorOfRider(found(await selectRiders(tx, businessId).where('r.rider_id', '=', riderId).executeTakeFirst(), 'rider_id'), now);
 }
 
 /** Nearest first, by their last fix; those without one come last. */
@@ -57,7 +57,7 @@ export async function assignableRiders(context: Context, member: ShopMember): Pr
   const riders = await selectRiders(context.reader, member.businessId).orderBy('m.position').execute();
   const far = Number.MAX_SAFE_INTEGER;
   return riders
-    .filter(rider => !objectionTo(rider, context.clock.now()))
+    .filter(rider => !errorOfRider(rider, context.clock.now()))
     .map(({ rider_id, display_name, last_seen, lat, lng, recorded_at }) => ({
       rider_id,
       display_name,
@@ -94,7 +94,7 @@ const keepFix = prepared((queries, { rider_id, assignment_id, lat, lng, accuracy
 export function recordFix(context: Context, { membershipId, businessId }: Rider, fix: Fix): Promise<void> {
   return context.write(async ({ tx, emit, now }) => {
     const [open] = await selectOpenAssignment(tx, { riderId: membershipId });
-    if (!open) throw new Refusal('no_open_assignment');
+    if (!open) throw new ApiError('no_open_assignment');
     if (!isAccurateEnough(fix)) return;
     const location = { ...fix, rider_id: membershipId, order_id: open.order_id, recorded_at: isoTime(now) };
     await keepFix(tx, { ...location, assignment_id: open.id });

@@ -1,12 +1,6 @@
 import type { Assignment, AssignmentDraft, AssignmentStep } from '@merchant-delivery/domain/assignments';
-import {
-  isStepDone,
-  objectionToAssign,
-  objectionToClose,
-  objectionToProof,
-  objectionToRelease,
-} from '@merchant-delivery/domain/delivery-flow';
-import { Refusal, refuseOn } from '@merchant-delivery/domain/errors';
+import { isStepDone, assignError, closeError, proofError, releaseError } from '@merchant-delivery/domain/delivery-flow';
+import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
 import { withoutHistory } from '@merchant-delivery/domain/order-views';
 import type { AssignmentWithOrder, Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
@@ -15,14 +9,14 @@ import type { Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import { nextPosition, pageBy } from '../../db/paging';
-import { eventFor } from '../../live/notices';
-import { found } from '../../refusals';
+import { eventFor } from '../../live/broadcasts';
+import { found } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { todayAt } from '../business/service';
 import { completeOrders, lockOrder } from '../orders/queries';
 import { moveOrder, riderView, saveOrder } from '../orders/service';
 import { openThread } from '../threads/queries';
-import { objectionToChoose } from './riders';
+import { chosenRiderError } from './riders';
 import { attachProof, deliver, openAssignmentOf, pickUp, releaseOpen } from './steps';
 
 const assignmentIn = (order: OrderWithHistory, id: string): Assignment => found(order.assignments.find(assignment => assignment.id === id));
@@ -38,7 +32,7 @@ export function transitionOrder(context: Context, member: ShopMember, id: string
 export function closeOrder(context: Context, { businessId }: ShopMember, id: string, reason: string): Promise<Order> {
   return context.write(async write => {
     const order = await lockOrder(write.tx, businessId, id);
-    refuseOn(objectionToClose(order));
+    throwIfError(closeError(order));
     await releaseOpen(write, order, 'order_closed');
     return withoutHistory(await saveOrder(write, order, { finished_at: isoTime(write.now), close_reason: reason }));
   });
@@ -52,9 +46,9 @@ async function assign(
 ): Promise<Assignment> {
   const { tx, emit, now } = write;
   const { id: order_id, business_id, version } = before;
-  const objectionToRider = await objectionToChoose(write, business_id, rider_id);
-  if (order_version !== undefined && order_version !== version) throw new Refusal('order_changed');
-  refuseOn(objectionToAssign(before) ?? objectionToRider);
+  const riderError = await chosenRiderError(write, business_id, rider_id);
+  if (order_version !== undefined && order_version !== version) throw new ApiError('order_changed');
+  throwIfError(assignError(before) ?? riderError);
 
   await releaseOpen(write, before, 'reassigned');
   await tx
@@ -87,7 +81,7 @@ export function assignRider(
 }
 
 async function release(write: Write, order: OrderWithHistory, assignment: Assignment, reason: string): Promise<OrderWithHistory> {
-  refuseOn(objectionToRelease(assignment));
+  throwIfError(releaseError(assignment));
   await releaseOpen(write, order, reason);
   return saveOrder(write, order);
 }
@@ -102,7 +96,7 @@ async function riderStep(
   if (!step.status) return attachProof(write, order, assignment, rider, step.proof_photo_url);
   const url = step.status === 'delivered' && step.proof_photo_url;
   if (isStepDone(assignment, step.status)) {
-    return url && !objectionToProof(assignment, write.now) ? attachProof(write, order, assignment, rider, url) : order;
+    return url && !proofError(assignment, write.now) ? attachProof(write, order, assignment, rider, url) : order;
   }
   switch (step.status) {
     case 'picked_up':
@@ -121,7 +115,7 @@ export function stepAssignment(context: Context, member: ShopMember | Rider, id:
     const order = await lockOrder(write.tx, member.businessId, order_id);
     const assignment = assignmentIn(order, id);
     if (member.role === 'rider') return assignmentIn(await riderStep(write, order, assignment, member, step), id);
-    if (step.status !== 'released') throw new Refusal('forbidden');
+    if (step.status !== 'released') throw new ApiError('forbidden');
     return assignmentIn(await release(write, order, assignment, step.release_reason), id);
   });
 }

@@ -1,15 +1,15 @@
 // The steps of a delivery, each on an order that is already locked.
 import type { Updateable } from 'kysely';
 import { isOpenAssignment, type Assignment, type AutomaticReleaseReason } from '@merchant-delivery/domain/assignments';
-import { objectionToDeliver, objectionToPickUp, objectionToProof } from '@merchant-delivery/domain/delivery-flow';
-import { refuseOn } from '@merchant-delivery/domain/errors';
+import { deliverError, pickUpError, proofError } from '@merchant-delivery/domain/delivery-flow';
+import { throwIfError } from '@merchant-delivery/domain/errors';
 import type { OrderWithHistory } from '@merchant-delivery/domain/orders';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, Rider } from '../../callers';
 import type { Write } from '../../context';
 import { quarterOf } from '../../db/quarters';
 import type { Tables } from '../../db/schema';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 import { saveOrder } from '../orders/service';
 import { claimProof } from '../uploads/service';
 
@@ -20,7 +20,7 @@ async function change({ tx }: Write, { id }: Assignment, fields: Updateable<Tabl
 }
 
 export async function pickUp(write: Write, order: OrderWithHistory, assignment: Assignment): Promise<OrderWithHistory> {
-  refuseOn(objectionToPickUp(order, assignment));
+  throwIfError(pickUpError(order, assignment));
   await change(write, assignment, { status: 'picked_up', picked_up_at: isoTime(write.now) });
   return saveOrder(write, order, { status: 'out_for_delivery' });
 }
@@ -37,7 +37,7 @@ export async function deliver(
   confirmer: Member,
   proofUrl?: string | null
 ): Promise<OrderWithHistory> {
-  refuseOn(objectionToDeliver(order, assignment));
+  throwIfError(deliverError(order, assignment));
   const at = isoTime(write.now);
   await change(write, found(assignment), { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
   if (proofUrl) await storeProof(write, found(assignment), confirmer, proofUrl);
@@ -57,7 +57,7 @@ export async function attachProof(
   url: string
 ): Promise<OrderWithHistory> {
   if (assignment.proof_photo_url === url) return order;
-  refuseOn(objectionToProof(assignment, write.now));
+  throwIfError(proofError(assignment, write.now));
   await storeProof(write, assignment, rider, url);
   return saveOrder(write, order);
 }

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import {
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
@@ -15,7 +15,7 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import type { Quota } from '../../limits';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { findMembership, insertMembership } from './queries';
 
@@ -70,9 +70,9 @@ function join({ tx }: Write, invite: Invite, userId: string, draft: InviteRedemp
   const find = (): Promise<Membership | undefined> => heldFor(tx, invite, userId);
 
   async function create(id: string): Promise<Membership> {
-    if (invite.used_by !== null) throw new Refusal('invite_invalid');
+    if (invite.used_by !== null) throw new ApiError('invite_invalid');
     const held = await find();
-    if (held?.active) throw new Refusal('invite_invalid', { message: 'You already have this role in that business' });
+    if (held?.active) throw new ApiError('invite_invalid', { message: 'You already have this role in that business' });
     await tx.updateTable('invites').set({ used_by: userId }).where('code', '=', code).execute();
     if (held) await tx.updateTable('memberships').set({ active: true, display_name }).where('id', '=', held.id).execute();
     else await insertMembership(tx, { id, user_id: userId, business_id, role, display_name });
@@ -107,6 +107,6 @@ export async function redeemInvite(
     await context.limits.giveBack(write, ...wrongTries);
     return join(write, invite, userId, draft);
   });
-  if (!joined) throw new Refusal('invite_invalid');
+  if (!joined) throw new ApiError('invite_invalid');
   return joined;
 }

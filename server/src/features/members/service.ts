@@ -1,5 +1,5 @@
 import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { MemberChange, Membership } from '@merchant-delivery/domain/members';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, SignedInUser } from '../../callers';
@@ -7,7 +7,7 @@ import type { Context, Write } from '../../context';
 import { claimFreshId, createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
-import { found, invalidField } from '../../refusals';
+import { found, invalidField } from '../../errors';
 import { findBusiness, lockBusiness } from '../business/queries';
 import { checkTimeZone } from '../business/service';
 import { withdrawRider } from '../deliveries/riders';
@@ -40,7 +40,7 @@ export function createBusiness(context: Context, { userId }: SignedInUser, draft
 /** Ownership may have been handed over since the request was let in. */
 async function lockAsOwner(tx: Queries, { businessId, membershipId }: Member): Promise<void> {
   await lockBusiness(tx, businessId);
-  if ((await findMembership(tx, businessId, membershipId))?.role !== 'owner') throw new Refusal('forbidden');
+  if ((await findMembership(tx, businessId, membershipId))?.role !== 'owner') throw new ApiError('forbidden');
 }
 
 export function deleteBusiness(context: Context, owner: Member<'owner'>): Promise<void> {
@@ -48,29 +48,29 @@ export function deleteBusiness(context: Context, owner: Member<'owner'>): Promis
   return context.write(async ({ tx, emit, now }) => {
     await lockAsOwner(tx, owner);
     const unfinished = tx.selectFrom('orders').select('id').where('business_id', '=', businessId).where('finished_at', 'is', null);
-    if (await unfinished.limit(1).executeTakeFirst()) throw new Refusal('open_orders');
+    if (await unfinished.limit(1).executeTakeFirst()) throw new ApiError('open_orders');
     await eraseBusiness(tx, businessId, now);
     emit({ ended: 'businessId', id: businessId });
   });
 }
 
 /** Answers with the caller's own membership, as it now is. */
-export function transferBusiness(context: Context, owner: Member<'owner'>, heirId: string): Promise<Membership> {
+export function transferBusiness(context: Context, owner: Member<'owner'>, newOwnerId: string): Promise<Membership> {
   return context.write(async ({ tx, emit }) => {
     await lockAsOwner(tx, owner);
-    const heir = found(await findMembership(tx, owner.businessId, heirId), 'membership_id');
-    if (heir.role !== 'staff' || !heir.active) throw invalidField('membership_id', 'invalid');
+    const newOwner = found(await findMembership(tx, owner.businessId, newOwnerId), 'membership_id');
+    if (newOwner.role !== 'staff' || !newOwner.active) throw invalidField('membership_id', 'invalid');
     await tx.updateTable('memberships').set({ role: 'staff' }).where('id', '=', owner.membershipId).execute();
-    await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', heirId).execute();
+    await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', newOwnerId).execute();
     // Both old roles end, which sends every open app to ask what holds now.
-    for (const id of [owner.membershipId, heirId]) emit({ ended: 'membershipId', id });
+    for (const id of [owner.membershipId, newOwnerId]) emit({ ended: 'membershipId', id });
     return found(await findMembership(tx, owner.businessId, owner.membershipId));
   });
 }
 
 /** Call it with the business locked, so that no assignment is made meanwhile. */
-async function standDown(write: Write, { id, role, business_id }: Membership): Promise<void> {
-  if (role === 'owner') throw new Refusal('owner_must_transfer');
+async function endAccess(write: Write, { id, role, business_id }: Membership): Promise<void> {
+  if (role === 'owner') throw new ApiError('owner_must_transfer');
   write.emit({ ended: 'membershipId', id });
   if (role === 'rider') await withdrawRider(write, business_id, id);
 }
@@ -81,7 +81,7 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     await lockAsOwner(tx, owner);
     const member = found(await findMembership(tx, owner.businessId, id));
     const { active = member.active, display_name = member.display_name } = change;
-    if (!active) await standDown(write, member);
+    if (!active) await endAccess(write, member);
     await tx.updateTable('memberships').set({ active, display_name }).where('id', '=', id).execute();
     return { ...member, active, display_name };
   });
@@ -101,6 +101,6 @@ export async function leaveAllBusinesses(write: Write, userId: string): Promise<
     const member = found(await findMembership(tx, business_id, id));
     // Deleted first, so that the news of a released order carries no name.
     await tx.deleteFrom('memberships').where('id', '=', id).execute();
-    await standDown(write, member);
+    await endAccess(write, member);
   }
 }

@@ -1,4 +1,4 @@
-import type { Objection } from '@merchant-delivery/domain/errors';
+import type { RuleError } from '@merchant-delivery/domain/errors';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
 import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
@@ -11,7 +11,7 @@ const TOKEN_LIFE_AFTER_FINISH_MS = 30 * DAY_MS;
 const expiryOf = ({ finished_at }: Order): string | null =>
   finished_at === null ? null : isoTime(Date.parse(finished_at) + TOKEN_LIFE_AFTER_FINISH_MS);
 
-export function objectionToLink(order: Order, now: number): Objection {
+export function linkError(order: Order, now: number): RuleError {
   const expiry = expiryOf(order);
   return expiry !== null && now >= Date.parse(expiry) ? 'link_expired' : null;
 }

@@ -4,7 +4,7 @@ import { amountOf } from '@merchant-delivery/domain/money';
 import type { OrderItem, OrderWithHistory } from '@merchant-delivery/domain/orders';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
-import { found } from '../../refusals';
+import { found } from '../../errors';
 
 type OrderIds = readonly (string | Expression<string>)[];
 

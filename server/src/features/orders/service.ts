@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
-import { refuseOn } from '@merchant-delivery/domain/errors';
-import { isFinalStatus, objectionToMove } from '@merchant-delivery/domain/order-flow';
+import { throwIfError } from '@merchant-delivery/domain/errors';
+import { isFinalStatus, moveError } from '@merchant-delivery/domain/order-flow';
 import { orderForCustomer, orderForRider, withoutHistory } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
@@ -8,13 +8,13 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import type { Tables } from '../../db/schema';
-import { eventFor } from '../../live/notices';
-import { found } from '../../refusals';
+import { eventFor } from '../../live/broadcasts';
+import { found } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { countUse } from '../promotions/service';
 import { customerThreadId } from '../threads/queries';
-import { issueLink, objectionToLink, startLinkExpiry } from './links';
+import { issueLink, linkError, startLinkExpiry } from './links';
 import { loadOrder, lockOrder } from './queries';
 
 export const customerView = (order: OrderWithHistory): Order => withoutHistory(orderForCustomer(order));
@@ -55,7 +55,7 @@ export async function moveOrder(
   by: 'shop' | 'customer'
 ): Promise<OrderWithHistory> {
   const { to, ...details } = move;
-  refuseOn(objectionToMove(order, to, by));
+  throwIfError(moveError(order, to, by));
   const at = isoTime(write.now);
   if (isFinalStatus(to)) await countUse(write.tx, order.promotion_id, -1);
   const times = { ...(to === 'accepted' && { accepted_at: at }), ...(isFinalStatus(to) && { finished_at: at }) };
@@ -74,7 +74,7 @@ export function linkToOrder(context: Context, { businessId }: ShopMember, id: st
     // A link must not outlive a business that is being deleted.
     await lockBusiness(tx, businessId);
     const order = await lockOrder(tx, businessId, id);
-    refuseOn(objectionToLink(order, now));
+    throwIfError(linkError(order, now));
     const { link } = await issueLink(context, tx, order);
     return { link };
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Business } from '@merchant-delivery/domain/business';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { centsOf } from '@merchant-delivery/domain/money';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
 import { withoutHistory } from '@merchant-delivery/domain/order-views';
@@ -15,8 +15,8 @@ import { createOnce, recordOf, Repeat, type Creation } from '../../db/claimed-id
 import type { Queries } from '../../db/database';
 import { pageBy } from '../../db/paging';
 import { quarterOf } from '../../db/quarters';
-import { eventFor } from '../../live/notices';
-import { found } from '../../refusals';
+import { eventFor } from '../../live/broadcasts';
+import { found } from '../../errors';
 import { hoursOf, lockBusiness, selectBusinesses, toBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { zonesOf } from '../business/zones';
@@ -52,11 +52,11 @@ export async function storefrontOf(context: Context, businessId: string): Promis
 
 /** A quote is refused for just the reasons that the order would be. */
 async function price(queries: Queries, business: Business, request: QuoteRequest, now: number): Promise<{ quote: Quote; lines: Line[] }> {
-  if (!(await withHours(queries, business, now)).open_now) throw new Refusal('business_closed');
+  if (!(await withHours(queries, business, now)).open_now) throw new ApiError('business_closed');
   const products = await availableProducts(queries, business.id, [...new Set(request.items.map(item => item.product_id))]);
   const lines = request.items.map((item, index): Line => {
     const product = products.find(({ id }) => id === item.product_id);
-    if (!product) throw new Refusal('product_unavailable', { fields: { [`items.${index}.product_id`]: 'is not available' } });
+    if (!product) throw new ApiError('product_unavailable', { fields: { [`items.${index}.product_id`]: 'is not available' } });
     return { ...item, name_snapshot: product.name, unit_price: product.price };
   });
   const zone = zoneAt(await zonesOf(queries, business.id), request);
@@ -73,7 +73,7 @@ async function insertOrder({ tx, emit, now }: Write, business: Business, request
   const { id, business_id, customer_name, customer_phone, address, lat, lng, instructions, expected_total } = request;
   const { quote, lines } = await price(tx, business, request, now);
   if (expected_total !== undefined && expected_total !== quote.total) {
-    throw new Refusal('price_changed', { fields: { expected_total: `is now ${quote.total}` } });
+    throw new ApiError('price_changed', { fields: { expected_total: `is now ${quote.total}` } });
   }
 
   const { last_order_number: number } = await tx

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { appConfigSchema, diagnosticsSchema } from '@merchant-delivery/domain/platform';
 import { route, type Route } from '../../http/route';
 import { recordDiagnostics } from './diagnostics';
@@ -16,7 +16,7 @@ export const platformRoutes = ({ isDemo, isLive }: Platform): Route[] => [
     { summary: 'Whether this server can serve', allow: ['anyone'], answer: z.object({ status: z.literal('ok') }) },
     async ({ context }) => {
       await context.reader.selectFrom('schema_migrations').select('version').execute();
-      if (!isLive()) throw new Refusal('unavailable', { message: 'The database is not delivering events' });
+      if (!isLive()) throw new ApiError('unavailable', { message: 'The database is not delivering events' });
       return { status: 'ok' as const };
     }
   ),

@@ -8,7 +8,7 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
-import { found, parse } from '../../refusals';
+import { found, parse } from '../../errors';
 
 function toPromotion({ position: _position, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
   return { ...promotion, value: amountOf(value), min_order: amountOf(min_order) };

@@ -1,4 +1,4 @@
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Page } from '@merchant-delivery/domain/paging';
 import {
   isReadOnly,
@@ -16,8 +16,8 @@ import type { Context, Write } from '../../context';
 import { Repeat, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
-import { eventFor } from '../../live/notices';
-import { found } from '../../refusals';
+import { eventFor } from '../../live/broadcasts';
+import { found } from '../../errors';
 import * as queries from './queries';
 import { endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
 import { messageAs, threadAs, type MessageRow } from './views';
@@ -72,7 +72,7 @@ export async function listMessages({ reader }: Context, caller: Participant, id:
 async function storedRepeat(tx: Queries, sent: MessageRow): Promise<MessageRow> {
   const stored = await queries.selectMessages(tx).where('m.id', '=', sent.id).executeTakeFirst();
   if (stored?.thread_id !== sent.thread_id || stored.sender_id !== sent.sender_id || stored.body !== sent.body)
-    throw new Refusal('id_reused');
+    throw new ApiError('id_reused');
   return stored;
 }
 
@@ -98,7 +98,7 @@ export function sendMessage(
     };
     // First, so that a repeat is refused neither as too late nor for its rate.
     if (thread.stored_id) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
-    if (isReadOnly(readOnlyAt(thread.finished_at), now)) throw new Refusal('thread_read_only');
+    if (isReadOnly(readOnlyAt(thread.finished_at), now)) throw new ApiError('thread_read_only');
     context.limits.takeLocally(['messages', senderId], now);
     await queries.insertMessage(tx, row);
     await queries.noteMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });

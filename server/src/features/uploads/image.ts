@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, MAX_UPLOAD_PIXELS } from '@merchant-delivery/domain/photos';
 
 // No photo is decoded twice, so the cache would only hold memory.
@@ -23,14 +23,14 @@ export interface Photo {
 }
 
 function unsupported(): never {
-  throw new Refusal('unsupported_image');
+  throw new ApiError('unsupported_image');
 }
 
 /** Decodes the whole picture and writes it afresh: upright, without metadata, and small enough. */
 export async function cleanPhoto(file: Buffer): Promise<Photo> {
   if (!SIGNATURES.test(file.toString('hex', 0, 12))) unsupported();
   const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
-  if (width * height > MAX_UPLOAD_PIXELS) throw new Refusal('too_large', { message: 'The picture has more than 25 megapixels' });
+  if (width * height > MAX_UPLOAD_PIXELS) throw new ApiError('too_large', { message: 'The picture has more than 25 megapixels' });
 
   for (const { edge, quality } of STEPS) {
     const { data, info } = await sharp(file, { limitInputPixels: MAX_UPLOAD_PIXELS })
@@ -42,5 +42,5 @@ export async function cleanPhoto(file: Buffer): Promise<Photo> {
       .catch(unsupported);
     if (data.length <= MAX_PHOTO_BYTES) return { jpeg: data, width: info.width, height: info.height };
   }
-  throw new Refusal('too_large');
+  throw new ApiError('too_large');
 }

@@ -1,11 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { ROLES } from '@merchant-delivery/domain/members';
 import { MAX_PHOTO_BYTES, uploadQuerySchema, uploadSchema } from '@merchant-delivery/domain/photos';
-import { admit, PARTICIPANTS } from '../../callers';
+import { authorize, PARTICIPANTS } from '../../callers';
 import { route } from '../../http/route';
-import { invalidField } from '../../refusals';
+import { invalidField } from '../../errors';
 import { readUpload, storeUpload } from './service';
 
 const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
@@ -17,7 +17,7 @@ async function fileOf(request: FastifyRequest): Promise<Buffer> {
     part?.file.resume();
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal('too_large', { message: `A photo holds at most ${MAX_PHOTO_BYTES} bytes` });
+      throw new ApiError('too_large', { message: `A photo holds at most ${MAX_PHOTO_BYTES} bytes` });
     }
     throw invalidField('file', 'invalid');
   }
@@ -41,7 +41,7 @@ export const uploadRoutes = [
     'GET /uploads/:id',
     { summary: "A JPEG. A proof needs the token of the shop, its rider or the order's customer", allow: ['anyone'], answer: z.unknown() },
     async ({ context, id, reply, identify }) => {
-      const { jpeg, isPublic } = await readUpload(context, id, async () => admit(await identify(), PARTICIPANTS));
+      const { jpeg, isPublic } = await readUpload(context, id, async () => authorize(await identify(), PARTICIPANTS));
       reply.type('image/jpeg').header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store');
       return jpeg;
     }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '@merchant-delivery/domain/errors';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Upload, UploadPurpose } from '@merchant-delivery/domain/photos';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, Participant } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
-import { found, invalidField } from '../../refusals';
+import { found, invalidField } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { cleanPhoto } from './image';
 
@@ -22,7 +22,7 @@ export async function storeUpload(
   purpose: UploadPurpose,
   readFile: () => Promise<Buffer>
 ): Promise<Upload> {
-  if ((purpose === 'proof') !== (member.role === 'rider')) throw new Refusal('forbidden');
+  if ((purpose === 'proof') !== (member.role === 'rider')) throw new ApiError('forbidden');
   const file = await readFile();
   // Counted before the decoding, which is the costly part, whether or not that succeeds.
   await context.write(write => context.limits.take(write, ['uploads', member.membershipId]));
@@ -52,7 +52,7 @@ export async function readUpload(
 ): Promise<{ jpeg: Buffer; isPublic: boolean }> {
   const upload = found(await selectFacts(reader, id).executeTakeFirst());
   const isPublic = upload.purpose === 'product';
-  if (!isPublic && !maySeeProof(await identify(), upload)) throw new Refusal('not_found');
+  if (!isPublic && !maySeeProof(await identify(), upload)) throw new ApiError('not_found');
   const { jpeg } = found(await reader.selectFrom('uploads').select('jpeg').where('id', '=', id).executeTakeFirst());
   return { jpeg, isPublic };
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
+import { usePalette } from '../hooks/display/usePalette';
+import { radius, size } from '../utils/theme';
+import type { IconName } from './AppIcon';
+
+interface IconActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isFilled?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconAction({ icon, label, onPress, isFilled, isDisabled }: IconActionProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <IconButton
+      icon={icon}
+      accessibilityLabel={label}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      mode={isFilled ? 'contained' : undefined}
+      {...(!isDisabled && (isFilled ? { containerColor: palette.primary, iconColor: palette.onPrimary } : { iconColor: palette.primary }))}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: size.touch, height: size.touch, borderRadius: radius.pill, margin: 0 },
+});

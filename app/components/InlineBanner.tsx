@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { usePalette } from '../hooks/display/usePalette';
+import { radius, size, space, type Tone } from '../utils/theme';
+import { ActionButton } from './ActionButton';
+import { AppIcon, type IconName } from './AppIcon';
+
+interface InlineBannerProps {
+  text: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; isDisabled?: boolean; isLoading?: boolean };
+  /** From edge to edge, as under a header. */
+  isFullWidth?: boolean;
+}
+
+/** An inline message, in place of an alert. */
+export function InlineBanner({ text, tone = 'info', icon, action, isFullWidth }: InlineBannerProps): ReactElement {
+  const { background, foreground } = usePalette().tones[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, !isFullWidth && styles.rounded, { backgroundColor: background }]}
+    >
+      <AppIcon name={icon ?? (tone === 'danger' ? 'error-outline' : 'info-outline')} color={foreground} size={size.smallIcon} />
+      <Text variant="bodyMedium" style={[styles.text, { color: foreground }]}>
+        {text}
+      </Text>
+      {action && <ActionButton kind="plain" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.md, paddingRight: space.sm },
+  rounded: { borderRadius: radius.md },
+  action: { maxWidth: '45%' },
+  text: { flex: 1, paddingVertical: space.sm },
+});

@@ -1,0 +1,82 @@
+import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useWorkspace } from '../../contexts/ServicesContext';
+import type { LocationAccess } from '../../services/location/Locator';
+import type { LoadState } from '../../stores/loadState';
+import { endOf, openJobOf, type Job } from '../../stores/riderStore';
+import { useAction, type Action } from '../forms/useAction';
+import { useIsOffline } from '../device/useConnection';
+
+interface RiderLoad {
+  /** Offline, a first load counts as failed, since nothing is on its way. */
+  load: LoadState;
+  reload: () => void;
+}
+
+function useRiderLoad(): RiderLoad {
+  const { rider } = useWorkspace().delivery;
+  const load = useStore(rider.store, state => state.load);
+  return { load: useIsOffline() && load === 'loading' ? 'failed' : load, reload: () => void rider.refresh() };
+}
+
+interface RiderDay extends RiderLoad {
+  openJob: Job | undefined;
+  /** Latest first. */
+  history: Job[];
+  takenAway: Job | undefined;
+  isAvailable: boolean;
+  acknowledgeRelease: () => void;
+  answerRing: () => void;
+}
+
+export function useRiderDay(): RiderDay {
+  const { rider, alarm } = useWorkspace().delivery;
+  const { jobs, takenAwayId, isAvailable } = useStore(rider.store);
+  const history = useMemo(
+    () =>
+      Object.values(jobs)
+        .filter(job => !isOpenAssignment(job))
+        .sort((a, b) => endOf(b).localeCompare(endOf(a))),
+    [jobs]
+  );
+  return {
+    ...useRiderLoad(),
+    openJob: openJobOf({ jobs }),
+    history,
+    takenAway: takenAwayId === null ? undefined : jobs[takenAwayId],
+    isAvailable,
+    acknowledgeRelease: () => rider.acknowledgeRelease(),
+    answerRing: () => alarm.answer(),
+  };
+}
+
+export function useJob(assignmentId: string): RiderLoad & { job: Job | undefined } {
+  return { ...useRiderLoad(), job: useStore(useWorkspace().delivery.rider.store, state => state.jobs[assignmentId]) };
+}
+
+interface JobSteps {
+  pickUp: () => Promise<void>;
+  deliver: () => Promise<void>;
+  giveBack: (reason: string) => Promise<void>;
+}
+
+export function useJobSteps(job: Job): JobSteps {
+  const { rider, proofs } = useWorkspace().delivery;
+  return { pickUp: () => rider.pickUp(job), deliver: () => proofs.deliver(job), giveBack: reason => rider.giveBack(job, reason) };
+}
+
+interface Availability {
+  access: LocationAccess | null;
+  change: Action<[boolean]>;
+  askAccess: Action<[]>;
+}
+
+export function useAvailability(): Availability {
+  const { location } = useWorkspace().delivery;
+  return {
+    access: useStore(location.store, state => state.access),
+    change: useAction((isAvailable: boolean) => location.setAvailable(isAvailable)),
+    askAccess: useAction(() => location.askAccess()),
+  };
+}

@@ -1,0 +1,99 @@
+import type { Category } from '@merchant-delivery/domain/catalog';
+import { useEffect, useMemo, useRef } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useStore } from 'zustand';
+import { useWorkspace } from '../../contexts/ServicesContext';
+import type { CatalogDraft, EditedProduct } from '../../services/catalog/catalogDrafts';
+import { catalogOf, foldText, type Catalog } from '../../services/catalog/catalogGroups';
+import type { KeptPhoto } from '../../services/photos/photoParts';
+import { usePhoto } from '../photos/usePhoto';
+import { useRecordId, useReplica, type RecordWrites, type Watched } from './useReplica';
+
+export function useCatalog(): Watched<Catalog> {
+  const { catalog } = useWorkspace().shop;
+  const products = useReplica(catalog.products);
+  const categories = useReplica(catalog.categories);
+  const { drafts } = useStore(catalog.store);
+
+  const value = useMemo(
+    () => products.value && categories.value && catalogOf(products.value, categories.value, drafts),
+    [products.value, categories.value, drafts]
+  );
+
+  function reload(): void {
+    products.reload();
+    categories.reload();
+  }
+
+  return { value, load: (categories.value ? products : categories).load, reload };
+}
+
+interface WaitingDrafts {
+  drafts: CatalogDraft[];
+  retry: () => Promise<void>;
+  discard: (id: string) => Promise<void>;
+}
+
+export function useWaitingDrafts(): WaitingDrafts {
+  const { catalog } = useWorkspace().shop;
+  const drafts = useStore(catalog.store).drafts.filter(draft => !draft.isSending);
+  return { drafts, retry: () => catalog.retryDrafts(), discard: id => catalog.discardDraft(id) };
+}
+
+export function useProductWrites(product: EditedProduct | null): RecordWrites<EditedProduct> {
+  const { catalog } = useWorkspace().shop;
+  const about = { list: 'products', id: useRecordId(product), name: product?.name ?? '' } as const;
+  return {
+    async save(fields, changed) {
+      const name = fields.name ?? about.name;
+      if (!product) await catalog.save({ ...about, name, action: 'add', fields });
+      else if (Object.keys(changed).length > 0) await catalog.save({ ...about, name, action: 'change', fields: changed });
+    },
+    remove: () => catalog.save({ ...about, action: 'remove', fields: {} }),
+  };
+}
+
+interface CategoryWrites {
+  /** Gives the id of the new category, or of the one that has this name already. */
+  add: (name: string) => Promise<string>;
+  rename: (category: Category, name: string) => Promise<void>;
+  moveUp: (category: Category) => Promise<unknown>;
+  remove: (category: Category) => Promise<void>;
+}
+
+export function useCategoryWrites(categories: Category[]): CategoryWrites {
+  const { catalog } = useWorkspace().shop;
+  const save = (action: CatalogDraft['action'], { id, name }: Pick<Category, 'id' | 'name'>, fields: Partial<Category>): Promise<void> =>
+    catalog.save({ list: 'categories', id, name, action, fields });
+
+  return {
+    async add(name) {
+      const namesake = categories.find(category => foldText(category.name) === foldText(name));
+      const id = namesake?.id ?? uuid();
+      if (!namesake) await save('add', { id, name }, { name, sort: (categories.at(-1)?.sort ?? -1) + 1 });
+      return id;
+    },
+    rename: ({ id }, name) => save('change', { id, name }, { name }),
+    moveUp(moved) {
+      const reordered = categories.filter(category => category !== moved);
+      reordered.splice(categories.indexOf(moved) - 1, 0, moved);
+      return Promise.all(reordered.map((category, sort) => category.sort !== sort && save('change', category, { sort })));
+    },
+    remove: category => save('remove', category, {}),
+  };
+}
+
+/** Where a product's photo can be shown from: the device until it is sent, and then the server. */
+export function useProductPhotoUri({ photo, photo_url }: Pick<EditedProduct, 'photo' | 'photo_url'>): string | undefined {
+  const { api } = useWorkspace();
+  const { uri } = usePhoto(photo);
+  return photo || photo_url === null ? uri : api.urlOf(photo_url);
+}
+
+/** Frees the photos that an editor took but never saved, when it closes. */
+export function useUnsavedPhotos(): (photo: KeptPhoto) => void {
+  const { catalog } = useWorkspace().shop;
+  const taken = useRef<KeptPhoto[]>([]).current;
+  useEffect(() => () => taken.forEach(photo => void catalog.releasePhoto(photo)), [catalog, taken]);
+  return photo => taken.push(photo);
+}

@@ -1,4 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-import { size } from '../utils/theme';
-
-export const useIsWide = (): boolean => useWindowDimensions().width >= size.wideFrom;

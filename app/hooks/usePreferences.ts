@@ -1,9 +1,0 @@
-import { useStore } from 'zustand';
-import { useDevice } from '../contexts/ServicesContext';
-import type { Preferences } from '../services/preferences/PreferenceService';
-import { tolerate } from '../utils/failure';
-
-export function usePreferences(): Preferences & { change: (change: Partial<Preferences>) => void } {
-  const { preferences } = useDevice();
-  return { ...useStore(preferences.store), change: change => void preferences.change(change).catch(tolerate) };
-}

@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-import { useChannel } from '../contexts/ServicesContext';
-import { unreadTally } from '../stores/threadStore';
-
-export const useUnreadTotal = (): number => useStore(useChannel().chat.threads.store, book => unreadTally(book.threads).total);
-
-export const useOrderUnread = (orderId: string): number =>
-  useStore(useChannel().chat.threads.store, book => unreadTally(book.threads).byOrder.get(orderId) ?? 0);

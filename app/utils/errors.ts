@@ -1,0 +1,37 @@
+import type { ErrorCode } from '@merchant-delivery/domain/errors';
+import { t } from 'i18next';
+import { log } from './log';
+
+/** `no_answer` leaves open whether the server acted: the request or only its reply may have been lost. */
+export type RequestErrorCode = ErrorCode | 'no_answer';
+
+/** A call that the server refused or did not answer, over HTTP or the socket. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: RequestErrorCode,
+    readonly fields: Record<string, string> = {}
+  ) {
+    super(code);
+  }
+}
+
+/** A failure on the device, with a message that is already in the user's language. */
+export class TranslatedError extends Error {}
+
+export const failedWith = (error: unknown, ...codes: RequestErrorCode[]): error is RequestError =>
+  error instanceof RequestError && codes.includes(error.code);
+
+/** Whether the same call may succeed in a while. */
+export const mayWorkLater = (error: unknown): boolean => failedWith(error, 'no_answer', 'unavailable', 'internal', 'rate_limited');
+
+export function errorText(error: unknown): string {
+  if (error instanceof RequestError) return t(`errors.${error.code}`);
+  if (error instanceof TranslatedError) return error.message;
+  log.error(error);
+  return t('errors.unexpected');
+}
+
+/** For background work that the next reconnect does again. Anything but a failed call is a bug, and is logged. */
+export function logIfUnexpected(error: unknown): void {
+  if (!(error instanceof RequestError)) log.error(error);
+}

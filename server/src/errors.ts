@@ -25,3 +25,9 @@ export function found<Value>(value: Value | undefined | null, field?: string): V
   if (value === undefined || value === null) throw new ApiError('not_found', field ? { fields: { [field]: 'was not found' } } : {});
   return value;
 }
+
+/** For what must exist if the code and the data are right. Its absence is a bug: a 500, and a line in the log. */
+export function required<Value>(value: Value | undefined | null, what: string): Value {
+  if (value === undefined || value === null) throw new Error(`Missing ${what}`);
+  return value;
+}

@@ -1,5 +1,5 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
-import type { Order, OrderWithHistory } from '@merchant-delivery/domain/orders';
+import type { Order, OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LoadState } from './loadState';
 
@@ -52,7 +52,7 @@ export function withAnswer(held: OrdersById, before: OrdersById, fetched: readon
 export function withHistory(
   state: OrderStoreState,
   before: OrderStoreState,
-  { assignments, ...order }: OrderWithHistory
+  { assignments, ...order }: OrderWithAssignments
 ): Partial<OrderStoreState> {
   const { id, version } = order;
   const held = state.histories[id];

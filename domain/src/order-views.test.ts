@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { orderForCustomer, orderForRider, withoutHistory } from './order-views';
+import { orderForCustomer, orderForRider, withoutAssignments } from './order-views';
 import { holds } from './testing/checks';
 
 const RIDERS = ['ana', 'ben', 'cleo'];
@@ -50,6 +50,6 @@ test("a rider has the customer's phone and instructions only while their own ass
 
 test('a rider who was replaced sees their own released assignment as the latest', () => {
   const released = assignment('ana', 'released');
-  const view = withoutHistory(orderForRider(orderWith([released, assignment('ben', 'picked_up')]), 'ana-id'));
+  const view = withoutAssignments(orderForRider(orderWith([released, assignment('ben', 'picked_up')]), 'ana-id'));
   expect(view).toEqual({ customer_phone: null, instructions: null, assignment: released });
 });

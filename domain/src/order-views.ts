@@ -1,6 +1,6 @@
 // Each audience has one view of an order, for HTTP and the socket alike. The shop's view is the whole record.
 import { isOpenAssignment, type Assignment } from './assignments';
-import type { Order, OrderWithHistory } from './orders';
+import type { Order, OrderWithAssignments } from './orders';
 
 const anonymous = (assignment: Assignment): Assignment => ({
   ...assignment,
@@ -11,16 +11,16 @@ const anonymous = (assignment: Assignment): Assignment => ({
   release_reason: null,
 });
 
-export function orderForCustomer(order: OrderWithHistory): OrderWithHistory {
+export function orderForCustomer(order: OrderWithAssignments): OrderWithAssignments {
   const assignments = order.assignments.map(anonymous);
   return { ...order, assignments, assignment: assignments.at(-1) ?? null };
 }
 
-export function orderForRider(order: OrderWithHistory, riderId: string): OrderWithHistory {
+export function orderForRider(order: OrderWithAssignments, riderId: string): OrderWithAssignments {
   const assignments = order.assignments.filter(assignment => assignment.rider_id === riderId);
   const assignment = assignments.at(-1) ?? null;
   const hidden = isOpenAssignment(assignment) ? {} : { customer_phone: null, instructions: null };
   return { ...order, ...hidden, assignments, assignment };
 }
 
-export const withoutHistory = ({ assignments: _assignments, ...order }: OrderWithHistory): Order => order;
+export const withoutAssignments = ({ assignments: _assignments, ...order }: OrderWithAssignments): Order => order;

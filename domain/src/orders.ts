@@ -54,8 +54,8 @@ export const orderSchema = quoteSchema.extend({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-export const orderWithHistorySchema = orderSchema.extend({ assignments: z.array(assignmentSchema) });
-export type OrderWithHistory = z.infer<typeof orderWithHistorySchema>;
+export const orderWithAssignmentsSchema = orderSchema.extend({ assignments: z.array(assignmentSchema) });
+export type OrderWithAssignments = z.infer<typeof orderWithAssignmentsSchema>;
 
 export const assignmentWithOrderSchema = assignmentSchema.extend({ order: orderSchema });
 export type AssignmentWithOrder = z.infer<typeof assignmentWithOrderSchema>;

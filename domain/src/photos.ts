@@ -7,6 +7,9 @@ export const MAX_PHOTO_EDGE_PX = 1600;
 export const MAX_UPLOAD_PIXELS = 25_000_000;
 export const UNATTACHED_UPLOAD_LIFETIME_MS = 48 * HOUR_MS;
 
+export const PHOTO_SOURCES = ['camera', 'gallery'] as const;
+export type PhotoSource = (typeof PHOTO_SOURCES)[number];
+
 export const uploadQuerySchema = z.object({ purpose: z.enum(['proof', 'product']) });
 export type UploadPurpose = z.infer<typeof uploadQuerySchema>['purpose'];
 

@@ -1,6 +1,6 @@
 import { isOpenAssignment, type Assignment, type AssignmentStep } from '@merchant-delivery/domain/assignments';
 import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
-import type { OrderWithHistory } from '@merchant-delivery/domain/orders';
+import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import type { RiderStatus } from '@merchant-delivery/domain/riders';
 import { t } from 'i18next';
 import { keepInCache } from '../../repositories/keepInCache';
@@ -89,7 +89,7 @@ export class RiderService implements LiveService {
 
   /** Fetches this rider's assignments of one order, whatever their day. */
   async lookUp(orderId: string): Promise<void> {
-    const { assignments, ...order } = await this.parts.api.get<OrderWithHistory>(`/orders/${orderId}`);
+    const { assignments, ...order } = await this.parts.api.get<OrderWithAssignments>(`/orders/${orderId}`);
     this.merge(jobsOf(order, assignments));
   }
 

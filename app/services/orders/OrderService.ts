@@ -1,4 +1,4 @@
-import type { Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
+import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import { createOrderStore, withHistory, withOnly, withOrders } from '../../stores/orderStore';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
@@ -50,7 +50,7 @@ export class OrderService implements LiveService {
   async load(id: string): Promise<void> {
     const before = this.store.getState();
     try {
-      const order = await this.parts.api.get<OrderWithHistory>(`/orders/${encodeURIComponent(id)}`);
+      const order = await this.parts.api.get<OrderWithAssignments>(`/orders/${encodeURIComponent(id)}`);
       this.store.setState(state => withHistory(state, before, order));
     } catch (error) {
       if (failedWith(error, 'not_found')) this.store.setState(state => withOnly(state, other => other !== id));

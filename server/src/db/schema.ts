@@ -2,6 +2,7 @@ import type { JSONColumnType } from 'kysely';
 import type { AssignmentStatus } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import type { HistoryKind } from '@merchant-delivery/domain/history';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Invite, Role } from '@merchant-delivery/domain/members';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
@@ -61,6 +62,19 @@ export interface Tables {
     options: JSONColumnType<string[]>;
     /** The order's `quarter`, once it is delivered. */
     sold_quarter: number | null;
+  };
+  /** It holds no names: they are looked up, so a deleted account's name is gone at once. */
+  order_history: {
+    order_id: string;
+    /** Counts from 1 within the order. */
+    seq: number;
+    kind: HistoryKind;
+    at: string;
+    actor_side: Side | null;
+    actor_id: string | null;
+    assignment_id: string | null;
+    /** The entry's `data`, without the assignment and its rider. A field that is left out reads as `null`. */
+    data: JSONColumnType<Record<string, unknown>>;
   };
   order_tokens: { token_hash: string; order_id: string; expires_at: string | null };
 

@@ -1,8 +1,8 @@
 import type { Assignment, AssignmentDraft, AssignmentStep } from '@merchant-delivery/domain/assignments';
 import { isStepDone, assignError, closeError, proofError, releaseError } from '@merchant-delivery/domain/delivery-flow';
 import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
-import { withoutHistory } from '@merchant-delivery/domain/order-views';
-import type { AssignmentWithOrder, Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
+import { withoutAssignments } from '@merchant-delivery/domain/order-views';
+import type { AssignmentWithOrder, Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Rider, ShopMember } from '../../callers';
@@ -19,13 +19,14 @@ import { openThread } from '../threads/queries';
 import { chosenRiderError } from './riders';
 import { attachProof, deliver, openAssignmentOf, pickUp, releaseOpen } from './steps';
 
-const assignmentIn = (order: OrderWithHistory, id: string): Assignment => found(order.assignments.find(assignment => assignment.id === id));
+const assignmentIn = (order: OrderWithAssignments, id: string): Assignment =>
+  found(order.assignments.find(assignment => assignment.id === id));
 
 export function transitionOrder(context: Context, member: ShopMember, id: string, move: Transition): Promise<Order> {
   return context.write(async write => {
     const order = await lockOrder(write.tx, member.businessId, id);
     const moved = move.to === 'delivered' ? deliver(write, order, openAssignmentOf(order), member) : moveOrder(write, order, move, 'shop');
-    return withoutHistory(await moved);
+    return withoutAssignments(await moved);
   });
 }
 
@@ -34,13 +35,13 @@ export function closeOrder(context: Context, { businessId }: ShopMember, id: str
     const order = await lockOrder(write.tx, businessId, id);
     throwIfError(closeError(order));
     await releaseOpen(write, order, 'order_closed');
-    return withoutHistory(await saveOrder(write, order, { finished_at: isoTime(write.now), close_reason: reason }));
+    return withoutAssignments(await saveOrder(write, order, { finished_at: isoTime(write.now), close_reason: reason }));
   });
 }
 
 async function assign(
   write: Write,
-  before: OrderWithHistory,
+  before: OrderWithAssignments,
   id: string,
   { rider_id, order_version }: AssignmentDraft
 ): Promise<Assignment> {
@@ -58,7 +59,7 @@ async function assign(
   await openThread(tx, { business_id, order_id, kind: 'rider', guest_id: rider_id });
   const order = await saveOrder(write, before);
   const assignment = assignmentIn(order, id);
-  emit(eventFor([business_id], 'assignment.created', { ...assignment, order: withoutHistory(order) }));
+  emit(eventFor([business_id], 'assignment.created', { ...assignment, order: withoutAssignments(order) }));
   emit(eventFor([rider_id], 'assignment.created', { ...assignment, order: riderView(order, rider_id) }));
   return assignment;
 }
@@ -80,7 +81,7 @@ export function assignRider(
   });
 }
 
-async function release(write: Write, order: OrderWithHistory, assignment: Assignment, reason: string): Promise<OrderWithHistory> {
+async function release(write: Write, order: OrderWithAssignments, assignment: Assignment, reason: string): Promise<OrderWithAssignments> {
   throwIfError(releaseError(assignment));
   await releaseOpen(write, order, reason);
   return saveOrder(write, order);
@@ -88,11 +89,11 @@ async function release(write: Write, order: OrderWithHistory, assignment: Assign
 
 async function riderStep(
   write: Write,
-  order: OrderWithHistory,
+  order: OrderWithAssignments,
   assignment: Assignment,
   rider: Rider,
   step: AssignmentStep
-): Promise<OrderWithHistory> {
+): Promise<OrderWithAssignments> {
   if (!step.status) return attachProof(write, order, assignment, rider, step.proof_photo_url);
   const url = step.status === 'delivered' && step.proof_photo_url;
   if (isStepDone(assignment, step.status)) {

@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import { isOpenAssignment, type Assignment, type AutomaticReleaseReason } from '@merchant-delivery/domain/assignments';
 import { deliverError, pickUpError, proofError } from '@merchant-delivery/domain/delivery-flow';
 import { throwIfError } from '@merchant-delivery/domain/errors';
-import type { OrderWithHistory } from '@merchant-delivery/domain/orders';
+import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, Rider } from '../../callers';
 import type { Write } from '../../context';
@@ -13,13 +13,14 @@ import { found } from '../../errors';
 import { saveOrder } from '../orders/service';
 import { claimProof } from '../uploads/service';
 
-export const openAssignmentOf = ({ assignment }: OrderWithHistory): Assignment | null => (isOpenAssignment(assignment) ? assignment : null);
+export const openAssignmentOf = ({ assignment }: OrderWithAssignments): Assignment | null =>
+  isOpenAssignment(assignment) ? assignment : null;
 
 async function change({ tx }: Write, { id }: Assignment, fields: Updateable<Tables['assignments']>): Promise<void> {
   await tx.updateTable('assignments').set(fields).where('id', '=', id).execute();
 }
 
-export async function pickUp(write: Write, order: OrderWithHistory, assignment: Assignment): Promise<OrderWithHistory> {
+export async function pickUp(write: Write, order: OrderWithAssignments, assignment: Assignment): Promise<OrderWithAssignments> {
   throwIfError(pickUpError(order, assignment));
   await change(write, assignment, { status: 'picked_up', picked_up_at: isoTime(write.now) });
   return saveOrder(write, order, { status: 'out_for_delivery' });
@@ -32,11 +33,11 @@ async function storeProof(write: Write, assignment: Assignment, uploader: Member
 
 export async function deliver(
   write: Write,
-  order: OrderWithHistory,
+  order: OrderWithAssignments,
   assignment: Assignment | null,
   confirmer: Member,
   proofUrl?: string | null
-): Promise<OrderWithHistory> {
+): Promise<OrderWithAssignments> {
   throwIfError(deliverError(order, assignment));
   const at = isoTime(write.now);
   await change(write, found(assignment), { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
@@ -51,11 +52,11 @@ export async function deliver(
 
 export async function attachProof(
   write: Write,
-  order: OrderWithHistory,
+  order: OrderWithAssignments,
   assignment: Assignment,
   rider: Rider,
   url: string
-): Promise<OrderWithHistory> {
+): Promise<OrderWithAssignments> {
   if (assignment.proof_photo_url === url) return order;
   throwIfError(proofError(assignment, write.now));
   await storeProof(write, assignment, rider, url);
@@ -63,7 +64,11 @@ export async function attachProof(
 }
 
 /** Frees the order's rider, if it has one. The caller saves the order, along with whatever else it changes. */
-export async function releaseOpen(write: Write, order: OrderWithHistory, reason: AutomaticReleaseReason | (string & {})): Promise<void> {
+export async function releaseOpen(
+  write: Write,
+  order: OrderWithAssignments,
+  reason: AutomaticReleaseReason | (string & {})
+): Promise<void> {
   const open = openAssignmentOf(order);
   if (open) await change(write, open, { status: 'released', release_reason: reason, ended_at: isoTime(write.now) });
 }

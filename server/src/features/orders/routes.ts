@@ -1,5 +1,5 @@
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
-import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithHistorySchema, quoteSchema } from '@merchant-delivery/domain/orders';
+import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema, quoteSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import {
   listedBusinessSchema,
@@ -22,7 +22,11 @@ export const orderRoutes = [
   ),
   route(
     'GET /orders/:id',
-    { summary: 'An order with its assignments; for a rider, one that they were assigned', allow: ROLES, answer: orderWithHistorySchema },
+    {
+      summary: 'An order with its assignments; for a rider, one that they were assigned',
+      allow: ROLES,
+      answer: orderWithAssignmentsSchema,
+    },
     ({ context, caller, id }) => readOrder(context, caller, id)
   ),
   route(

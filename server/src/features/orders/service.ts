@@ -1,8 +1,8 @@
 import type { Updateable } from 'kysely';
 import { throwIfError } from '@merchant-delivery/domain/errors';
 import { isFinalStatus, moveError } from '@merchant-delivery/domain/order-flow';
-import { orderForCustomer, orderForRider, withoutHistory } from '@merchant-delivery/domain/order-views';
-import type { Order, OrderWithHistory, Transition } from '@merchant-delivery/domain/orders';
+import { orderForCustomer, orderForRider, withoutAssignments } from '@merchant-delivery/domain/order-views';
+import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
@@ -17,8 +17,8 @@ import { customerThreadId } from '../threads/queries';
 import { issueLink, linkError, startLinkExpiry } from './links';
 import { loadOrder, lockOrder } from './queries';
 
-export const customerView = (order: OrderWithHistory): Order => withoutHistory(orderForCustomer(order));
-export const riderView = (order: OrderWithHistory, riderId: string): Order => withoutHistory(orderForRider(order, riderId));
+export const customerView = (order: OrderWithAssignments): Order => withoutAssignments(orderForCustomer(order));
+export const riderView = (order: OrderWithAssignments, riderId: string): Order => withoutAssignments(orderForRider(order, riderId));
 
 const riderOf = ({ assignment }: Order): string[] =>
   assignment?.rider_id && assignment.status !== 'released' ? [assignment.rider_id] : [];
@@ -29,9 +29,9 @@ const riderOf = ({ assignment }: Order): string[] =>
  */
 export async function saveOrder(
   { tx, emit }: Write,
-  before: OrderWithHistory,
+  before: OrderWithAssignments,
   change: Updateable<Tables['orders']> = {}
-): Promise<OrderWithHistory> {
+): Promise<OrderWithAssignments> {
   const { id, business_id } = before;
   await tx
     .updateTable('orders')
@@ -41,7 +41,7 @@ export async function saveOrder(
   const order = await loadOrder(tx, business_id, id);
   if (change.finished_at) await startLinkExpiry(tx, order);
 
-  emit(eventFor([business_id], 'order.updated', withoutHistory(order)));
+  emit(eventFor([business_id], 'order.updated', withoutAssignments(order)));
   emit(eventFor([id], 'order.updated', customerView(order)));
   for (const riderId of new Set([...riderOf(before), ...riderOf(order)]))
     emit(eventFor([riderId], 'order.updated', riderView(order, riderId)));
@@ -50,10 +50,10 @@ export async function saveOrder(
 
 export async function moveOrder(
   write: Write,
-  order: OrderWithHistory,
+  order: OrderWithAssignments,
   move: Transition,
   by: 'shop' | 'customer'
-): Promise<OrderWithHistory> {
+): Promise<OrderWithAssignments> {
   const { to, ...details } = move;
   throwIfError(moveError(order, to, by));
   const at = isoTime(write.now);
@@ -62,7 +62,7 @@ export async function moveOrder(
   return saveOrder(write, order, { status: to, ...details, ...times });
 }
 
-export async function readOrder({ reader }: Context, member: ShopMember | Rider, id: string): Promise<OrderWithHistory> {
+export async function readOrder({ reader }: Context, member: ShopMember | Rider, id: string): Promise<OrderWithAssignments> {
   const order = await loadOrder(reader, member.businessId, id);
   if (member.role !== 'rider') return order;
   const view = orderForRider(order, member.membershipId);

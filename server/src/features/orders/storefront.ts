@@ -3,8 +3,8 @@ import type { Business } from '@merchant-delivery/domain/business';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { centsOf } from '@merchant-delivery/domain/money';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
-import { withoutHistory } from '@merchant-delivery/domain/order-views';
-import type { OrderItem, OrderWithHistory, Quote } from '@merchant-delivery/domain/orders';
+import { withoutAssignments } from '@merchant-delivery/domain/order-views';
+import type { OrderItem, OrderWithAssignments, Quote } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { priceOrder } from '@merchant-delivery/domain/pricing';
 import type { ListedBusiness, OrderRequest, PlacedOrder, QuoteRequest, Storefront } from '@merchant-delivery/domain/storefront';
@@ -69,7 +69,7 @@ export async function quoteOrder(context: Context, request: QuoteRequest): Promi
   return (await price(context.reader, business, request, context.clock.now())).quote;
 }
 
-async function insertOrder({ tx, emit, now }: Write, business: Business, request: OrderRequest): Promise<OrderWithHistory> {
+async function insertOrder({ tx, emit, now }: Write, business: Business, request: OrderRequest): Promise<OrderWithAssignments> {
   const { id, business_id, customer_name, customer_phone, address, lat, lng, instructions, expected_total } = request;
   const { quote, lines } = await price(tx, business, request, now);
   if (expected_total !== undefined && expected_total !== quote.total) {
@@ -108,7 +108,7 @@ async function insertOrder({ tx, emit, now }: Write, business: Business, request
   await openThread(tx, { business_id, order_id: id, kind: 'customer', guest_id: id });
 
   const order = await loadOrder(tx, business_id, id);
-  emit(eventFor([business_id], 'order.new', withoutHistory(order)));
+  emit(eventFor([business_id], 'order.new', withoutAssignments(order)));
   return order;
 }
 

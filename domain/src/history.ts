@@ -1,0 +1,45 @@
+// An order's history: one entry for each step, which says who did what, when and why.
+import { z } from 'zod';
+import { HANDOVERS } from './assignments';
+import { idField, timestampField } from './fields';
+import { PHOTO_SOURCES } from './photos';
+import { SIDES } from './threads';
+
+/** `id` is a membership, so `null` for a customer. A customer gets no member's id or name, and a deleted account has no name. */
+export const actorSchema = z.object({ side: z.enum(SIDES), id: idField.nullable(), name: z.string().nullable() });
+export type Actor = z.infer<typeof actorSchema>;
+
+// A field of `data` is `null` where it is not known, was erased, or is hidden from the reader.
+const reason = { reason: z.string().nullable() };
+const assignment = { assignment_id: idField.nullable(), rider_id: idField.nullable(), rider_name: z.string().nullable() };
+const distance = { distance_m: z.number().nullable(), accuracy_m: z.number().nullable() };
+const handover = { handover: z.enum(HANDOVERS).nullable(), note: z.string().nullable(), pin_verified: z.boolean().nullable() };
+const photo = {
+  proof_photo_url: z.string().nullable(),
+  proof_source: z.enum(PHOTO_SOURCES).nullable(),
+  proof_taken_at: timestampField.nullable(),
+};
+
+const entry = <Kind extends string, Data extends z.ZodRawShape>(kind: Kind, data: Data) =>
+  z.object({ kind: z.literal(kind), at: timestampField, actor: actorSchema.nullable(), data: z.object(data) });
+
+export const historyEntrySchema = z.discriminatedUnion('kind', [
+  entry('placed', {}),
+  entry('accepted', { prep_minutes: z.int().nullable() }),
+  entry('rejected', reason),
+  entry('cancelled', {}),
+  entry('ready', {}),
+  entry('assigned', assignment),
+  entry('picked_up', assignment),
+  entry('arrived', assignment),
+  // The actor's side tells a rider who gave the order back from a shop that took it away.
+  entry('released', { ...assignment, ...reason, ...distance, ...photo }),
+  entry('delivered', { ...assignment, ...handover, ...distance, ...photo }),
+  entry('proof_attached', { ...assignment, ...photo }),
+  entry('proof_removed', assignment),
+  entry('closed', reason),
+  entry('amended', { fields: z.array(z.string()).nullable() }),
+]);
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+export type HistoryKind = HistoryEntry['kind'];
+export type HistoryData<Kind extends HistoryKind> = Extract<HistoryEntry, { kind: Kind }>['data'];

@@ -82,7 +82,8 @@ describe.each(ENGINES)('commands on %s', engine => {
   test('a database from a newer version is refused untouched', async () => {
     const env = await storageOn(engine);
     await (await startProcess(env)).stop();
-    const upgrade = "insert into schema_migrations values (2); insert into attempts values ('expired', 1, '2000')";
+    const upgrade =
+      "insert into schema_migrations select max(version) + 1 from schema_migrations; insert into attempts values ('expired', 1, '2000')";
     if (env.DATA_DIR) new Sqlite(sqliteFileIn(env.DATA_DIR)).exec(upgrade).close();
     else await queryPostgres(env.DATABASE_URL, upgrade);
     const contents = async () =>

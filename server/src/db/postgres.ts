@@ -14,7 +14,7 @@ import {
   type Transaction,
   type Work,
 } from './database';
-import { migrate } from './migrations';
+import { migrate } from './migrations/migrate';
 import { BroadcastFeed, notifyStatement } from './postgres-broadcasts';
 import { SharedWrites } from './postgres-sharing';
 import type { NamedQuery } from './prepared';
@@ -58,7 +58,7 @@ const rethrow = (error: unknown): never => {
   throw translate(error);
 };
 
-function queriesOn(client: pg.Pool | pg.PoolClient): Queries {
+function queriesOn(client: pg.Pool | pg.ClientBase): Queries {
   return queriesOver(POSTGRES_DIALECT, async ({ sql, parameters, name }: NamedQuery): Promise<QueryResult<unknown>> => {
     if (client instanceof pg.Client) gatherWrites(client.connection.stream);
     const { rows, rowCount } = await client.query({ text: sql, values: [...parameters], name }).catch(rethrow);
@@ -101,13 +101,6 @@ class PostgresDatabase implements Database {
     }
   }
 
-  async migrate(): Promise<void> {
-    await this.inTransaction(async client => {
-      await client.query("select pg_advisory_xact_lock(hashtext('merchant-delivery migrations'))");
-      await migrate({ run: script => client.query(script), rows: async query => (await client.query(query)).rows });
-    });
-  }
-
   async listen(listener: BroadcastListener): Promise<void> {
     this.feed = new BroadcastFeed(this.config, listener, () => this.cutConnections());
     await this.feed.connect();
@@ -144,13 +137,30 @@ class PostgresDatabase implements Database {
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  const database = new PostgresDatabase(configOf(url));
+/** On a connection of its own, with no time limit: a large table takes long, and so does waiting for another server's migration. */
+async function migratePostgres(config: pg.PoolConfig): Promise<void> {
+  const client = new pg.Client({ ...config, query_timeout: undefined }).on('error', () => {});
+  const queries = queriesOn(client);
   try {
-    await database.migrate();
-    return database;
+    await client.connect();
+    await client.query("begin; set local statement_timeout = 0; select pg_advisory_xact_lock(hashtext('merchant-delivery migrations'))");
+    await migrate({
+      engine: 'postgres',
+      run: script => client.query(script),
+      query: async statement => (await statement.execute(queries)).rows,
+    });
+    await client.query('commit');
+  } finally {
+    await client.end();
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const config = configOf(url);
+  try {
+    await migratePostgres(config);
+    return new PostgresDatabase(config);
   } catch (error) {
-    await database.close();
     if (error instanceof StartupError) throw error;
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
     throw new StartupError(`DATABASE_URL does not lead to a usable PostgreSQL database: ${message || code}`);

@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
 import { isRuleError, queriesOver, type Database, type Queries, type Sharing, type Transaction, type Work } from './database';
-import { migrate } from './migrations';
+import { migrate } from './migrations/migrate';
 import { SQLITE_DIALECT, sqliteExecutor, translateSqliteError } from './sqlite-statements';
 
 export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant-delivery.db');
@@ -116,6 +116,19 @@ function lockFolder(dataDir: string): Sqlite.Database {
   }
 }
 
+async function migrateSqlite(connection: Sqlite.Database): Promise<void> {
+  const execute = sqliteExecutor(connection);
+  const queries = queriesOver(SQLITE_DIALECT, async query => execute(query));
+  // A table can be rebuilt only while foreign keys are off, and they cannot be switched inside a transaction.
+  connection.exec('pragma foreign_keys = off; begin immediate');
+  await migrate({
+    engine: 'sqlite',
+    run: async script => connection.exec(script),
+    query: async statement => (await statement.execute(queries)).rows,
+  });
+  connection.exec('commit; pragma foreign_keys = on');
+}
+
 /** Without a folder, the database lives in memory. */
 export async function openSqlite(dataDir?: string): Promise<Database> {
   let lock: Sqlite.Database | undefined;
@@ -126,9 +139,9 @@ export async function openSqlite(dataDir?: string): Promise<Database> {
       lock = lockFolder(dataDir);
     }
     const opened = (connection = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:'));
-    opened.exec('pragma synchronous = full; pragma temp_store = memory; pragma secure_delete = fast; begin immediate');
-    await migrate({ run: script => opened.exec(script), rows: query => opened.prepare(query).all() });
-    opened.exec(`commit; pragma journal_mode = wal; pragma synchronous = full; pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    opened.exec('pragma synchronous = full; pragma temp_store = memory; pragma secure_delete = fast');
+    await migrateSqlite(opened);
+    opened.exec(`pragma journal_mode = wal; pragma synchronous = full; pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
     return new SqliteDatabase(opened, lock);
   } catch (error) {
     connection?.close();

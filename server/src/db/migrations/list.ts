@@ -1,0 +1,10 @@
+import { FIRST_SCHEMA } from './001-first-schema';
+import { addOrderHistory } from './002-order-history';
+import type { Migration } from './migration';
+
+/** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
+// prettier-ignore
+export const MIGRATIONS: Migration[] = [
+  FIRST_SCHEMA,
+  addOrderHistory,
+];

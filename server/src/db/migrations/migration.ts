@@ -1,0 +1,16 @@
+import type { RawBuilder } from 'kysely';
+
+/** The database as a migration sees it: inside one transaction, which keeps other starting servers out. */
+export interface MigrationDatabase {
+  engine: 'sqlite' | 'postgres';
+  /** Runs one or more statements without parameters. */
+  run: (script: string) => Promise<unknown>;
+  /** Runs one statement written with Kysely's `sql` tag. */
+  query: <Row>(statement: RawBuilder<Row>) => Promise<Row[]>;
+}
+
+/**
+ * A script for both engines, or a function. Write plain SQL, not queries typed by `Tables`: those describe the newest schema.
+ * SQLite checks foreign keys only after the last migration, and cascades nothing meanwhile.
+ */
+export type Migration = string | ((database: MigrationDatabase) => Promise<void>);

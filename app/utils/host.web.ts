@@ -15,6 +15,7 @@ export function forgetAddress(): void {
 }
 
 export async function keepAppOnDevice(): Promise<void> {
+  if (__DEV__) return;
   // Browsers offer service workers over HTTPS and on localhost only.
   await navigator.serviceWorker?.register('/app/sw.js');
 }

@@ -20,7 +20,17 @@ const APP_LAYERS = [
   ['stores', 'repositories'],
   ['utils', 'locales'],
 ];
-const SERVER_LAYERS = [['cli.ts', 'cli'], ['app.ts', 'demo'], ['features'], ['db', 'live', 'mail']];
+const SERVER_LAYERS = [
+  ['cli.ts', 'cli'],
+  ['app.ts', 'demo'],
+  ['features'],
+  ['http'],
+  ['context.ts'],
+  ['limits.ts'],
+  ['db'],
+  ['live', 'mail'],
+  ['callers.ts', 'errors.ts', 'secrets.ts', 'settings.ts'],
+];
 const FEATURES = [['accounts'], ['members'], ['deliveries'], ['orders'], ['threads', 'catalog', 'promotions', 'business']];
 
 const forbid = (target, from, message) => ({ target, from, message, except: from === 'app/navigation' ? ['./types.ts'] : [] });

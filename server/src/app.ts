@@ -5,6 +5,7 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import { HOUR_MS } from '@merchant-delivery/domain/time';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
+import { createAuthenticator } from './features/accounts/authenticate';
 import { customerAppKey } from './features/accounts/customer-app-key';
 import { accountRoutes } from './features/accounts/routes';
 import { businessRoutes } from './features/business/routes';
@@ -97,7 +98,8 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
     standingCode: demo?.standingCode,
   };
 
-  const hub = serveSockets(app, context, [...threadEvents, ...deliveryEvents]);
+  const authenticator = createAuthenticator(context);
+  const hub = serveSockets(app, context, authenticator, [...threadEvents, ...deliveryEvents]);
   await database.listen(hub);
   clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
 
@@ -105,7 +107,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await secureHeaders(app, settings);
-  await mountRoutes(app, context, routes);
+  await mountRoutes(app, context, authenticator, routes);
   await app.register(multipart);
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
   if (webDir) await serveFolder(app, '/app', webDir);

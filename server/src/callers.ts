@@ -62,3 +62,12 @@ export const isShop = (participant: Participant): participant is ShopMember => s
 
 /** The id under which a participant hears events and holds an end of a thread. Owner and staff share their business's. */
 export const audienceOf = (participant: Participant): string => (isShop(participant) ? participant.businessId : participantId(participant));
+
+/** How HTTP and the socket learn who is calling. The accounts feature provides it. */
+export interface Authenticator {
+  /** A user whose membership is not settled, by `membershipId` or by having just one, is a plain `user`. */
+  identify(token: string | undefined, membershipId?: string): Promise<Caller>;
+  /** For an open socket: throws once its token has expired, keeps a session in use, and marks a rider as seen. */
+  confirm(caller: Participant): Promise<void>;
+  confirmEveryMs(caller: Participant): number;
+}

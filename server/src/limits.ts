@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
-import type { Write } from './context';
+import type { Queries } from './db/database';
 import { digest } from './secrets';
 
 const RATES = {
@@ -18,6 +18,11 @@ const RATES = {
 
 /** A limit, and whom it is counted for. */
 export type Quota = readonly [rate: keyof typeof RATES, subject: string];
+
+interface Counting {
+  tx: Queries;
+  now: number;
+}
 
 /** A window that ends later than this was opened before the clock was set back, and would lock its subject out for too long. */
 const horizonOf = (rate: Quota[0], now: number): number => now + 2 * RATES[rate][1];
@@ -38,7 +43,7 @@ export class Limits {
   }
 
   /** Counts in the database, for all processes and across restarts. The row stays locked, so parallel guesses take turns. */
-  async take({ tx, now }: Write, ...quotas: Quota[]): Promise<void> {
+  async take({ tx, now }: Counting, ...quotas: Quota[]): Promise<void> {
     for (const quota of quotas) {
       const fresh = { count: 1, expires_at: isoTime(now + RATES[quota[0]][1]) };
       const isOver = sql`(attempts.expires_at <= ${isoTime(now)} or attempts.expires_at > ${isoTime(horizonOf(quota[0], now))} or attempts.count = 0)`;
@@ -58,7 +63,7 @@ export class Limits {
   }
 
   /** For a guess that turned out right. */
-  async giveBack({ tx }: Write, ...quotas: Quota[]): Promise<void> {
+  async giveBack({ tx }: Counting, ...quotas: Quota[]): Promise<void> {
     await tx
       .updateTable('attempts')
       .set(eb => ({ count: eb('count', '-', 1) }))

@@ -5,17 +5,16 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { errorBodySchema, ApiError } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
-import { authorize, allowsMembers, type CallerKind, type Caller, type Callers } from '../callers';
+import { authorize, allowsMembers, type Authenticator, type CallerKind, type Caller, type Callers } from '../callers';
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
-import { authenticate } from '../features/accounts/authenticate';
 import { found, parse } from '../errors';
 import type { Route } from './route';
 
 export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
 
-function callerOf(context: Context, { headers }: FastifyRequest): Promise<Caller> {
-  return authenticate(context, bearerOf(headers), headers['x-membership-id']?.toString());
+function callerOf(authenticator: Authenticator, { headers }: FastifyRequest): Promise<Caller> {
+  return authenticator.identify(bearerOf(headers), headers['x-membership-id']?.toString());
 }
 
 type QueryString = Record<string, string | string[]>;
@@ -44,7 +43,7 @@ function documentationOf({ url, summary, allow, body, form, query, answer, creat
   };
 }
 
-function mount(app: FastifyInstance, context: Context, route: Route): void {
+function mount(app: FastifyInstance, context: Context, authenticator: Authenticator, route: Route): void {
   const { method, url, allow } = route;
   app.route<{ Params: { id?: string }; Querystring: QueryString }>({
     method,
@@ -52,7 +51,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
     schema: documentationOf(route),
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request) {
-      if (!allow.includes('anyone')) request.setDecorator('caller', authorize(await callerOf(context, request), allow));
+      if (!allow.includes('anyone')) request.setDecorator('caller', authorize(await callerOf(authenticator, request), allow));
     },
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
@@ -64,7 +63,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
         body: route.body && parse(route.body, request.body ?? {}),
         request,
         reply,
-        identify: () => callerOf(context, request),
+        identify: () => callerOf(authenticator, request),
       });
       if (!route.answer) return reply.code(204).send();
       return reply.code(route.creates && !(result instanceof Repeat) ? 201 : 200).send(recordOf(result));
@@ -72,7 +71,7 @@ function mount(app: FastifyInstance, context: Context, route: Route): void {
   });
 }
 
-export async function mountRoutes(app: FastifyInstance, context: Context, routes: Route[]): Promise<void> {
+export async function mountRoutes(app: FastifyInstance, context: Context, authenticator: Authenticator, routes: Route[]): Promise<void> {
   // Fastify is shown the schemas only to document them. Requests are parsed above, and answers are checked by the tests.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
@@ -97,5 +96,5 @@ export async function mountRoutes(app: FastifyInstance, context: Context, routes
     transform: jsonSchemaTransform,
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  for (const route of routes) mount(app, context, route);
+  for (const route of routes) mount(app, context, authenticator, route);
 }

@@ -5,10 +5,9 @@ import { z } from 'zod';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { clientEventSchemas, CLOSE_SESSION_ENDED, type FrameRef } from '@merchant-delivery/domain/events';
 import { isoTime } from '@merchant-delivery/domain/time';
-import { authorize, type Participant } from '../callers';
+import { authorize, type Authenticator, type Participant } from '../callers';
 import type { Context } from '../context';
 import { recordOf } from '../db/claimed-ids';
-import { confirmCaller, recheckAfterMs } from '../features/accounts/authenticate';
 import { sendFrame, type Hub } from '../live/hub';
 import { eventFrame } from '../live/broadcasts';
 import { invalidField, parse } from '../errors';
@@ -24,6 +23,7 @@ type Frame = z.infer<typeof frameSchema>;
 
 export interface SocketHost {
   context: Context;
+  authenticator: Authenticator;
   hub: Hub<SocketClient>;
   log: FastifyBaseLogger;
   handlers: Map<unknown, SocketHandler>;
@@ -107,10 +107,10 @@ export class SocketClient {
   }
 
   private async answer({ type, data, ref }: Frame): Promise<void> {
-    const { context, handlers } = this.host;
+    const { context, authenticator, handlers } = this.host;
     const now = context.clock.now();
-    if (Math.abs(now - this.checkedAt) >= recheckAfterMs(this.caller)) {
-      await confirmCaller(context, this.caller);
+    if (Math.abs(now - this.checkedAt) >= authenticator.confirmEveryMs(this.caller)) {
+      await authenticator.confirm(this.caller);
       this.checkedAt = now;
     }
     const handler = handlers.get(type);

@@ -3,9 +3,8 @@ import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { WebSocketServer } from 'ws';
 import { ERRORS, ApiError } from '@merchant-delivery/domain/errors';
-import type { Participant } from '../callers';
+import type { Authenticator, Participant } from '../callers';
 import type { Context } from '../context';
-import { authenticate } from '../features/accounts/authenticate';
 import { Hub } from '../live/hub';
 import { reportError, errorBodyOf } from './error-handler';
 import type { SocketHandler } from './route';
@@ -33,9 +32,20 @@ function destroy(this: Duplex): void {
 }
 
 /** Serves `/ws` beside Fastify rather than through it, so that an open socket holds on to no request or reply. */
-export function serveSockets(app: FastifyInstance, context: Context, handlers: SocketHandler[]): Hub<SocketClient> {
+export function serveSockets(
+  app: FastifyInstance,
+  context: Context,
+  authenticator: Authenticator,
+  handlers: SocketHandler[]
+): Hub<SocketClient> {
   const hub = new Hub<SocketClient>();
-  const host: SocketHost = { context, hub, log: app.log, handlers: new Map(handlers.map(handler => [handler.type, handler])) };
+  const host: SocketHost = {
+    context,
+    authenticator,
+    hub,
+    log: app.log,
+    handlers: new Map(handlers.map(handler => [handler.type, handler])),
+  };
   const options = { noServer: true, clientTracking: false, maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
   const server = new WebSocketServer({ ...options, handleProtocols: offered => offered.has('bearer') && 'bearer' });
 
@@ -44,7 +54,7 @@ export function serveSockets(app: FastifyInstance, context: Context, handlers: S
     if (path !== '/ws') throw new ApiError('not_found');
     const membershipId = new URLSearchParams(query).get('membership_id') ?? request.headers['x-membership-id']?.toString();
     const { endings } = hub;
-    const caller = await authenticate(context, tokenOf(request), membershipId);
+    const caller = await authenticator.identify(tokenOf(request), membershipId);
     if (caller.role === 'user' || caller.role === 'customer_app') throw new ApiError('unauthenticated');
     // Something ended while the token was being looked up, and it may have been this token.
     if (hub.endings !== endings) return upgrade(request, stream, head);

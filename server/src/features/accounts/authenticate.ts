@@ -1,6 +1,6 @@
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { DAY_MS, isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
-import type { Caller, Customer, Participant } from '../../callers';
+import type { Authenticator, Caller, Customer } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -73,19 +73,17 @@ async function customerOf({ reader, clock }: Context, tokenHash: string): Promis
   return { role: 'customer', tokenHash, orderId: token.order_id, businessId: token.business_id };
 }
 
-/** A user whose membership is not settled, by `membershipId` or by having just one, is a plain `user`. */
-export async function authenticate(context: Context, token: string | undefined, membershipId?: string): Promise<Caller> {
-  if (!token) throw new ApiError('unauthenticated');
-  const tokenHash = digest(token);
-  if (tokenHash === context.customerAppKeyHash) return { role: 'customer_app' };
-  return token.startsWith(TOKEN_PREFIXES.order) ? customerOf(context, tokenHash) : userOf(context, tokenHash, membershipId);
-}
-
-export const recheckAfterMs = ({ role }: Participant): number => (role === 'rider' ? RIDER_SEEN_STEP_MS : SESSION_USE_STEP_MS);
-
-/** For an open socket: notices a token that has expired, keeps a session in use, and sees a rider. */
-export async function confirmCaller(context: Context, caller: Participant): Promise<void> {
-  const { tokenHash } = caller;
-  const { role } = await (caller.role === 'customer' ? customerOf(context, tokenHash) : userOf(context, tokenHash, caller.membershipId));
-  if (role === 'user') throw new ApiError('unauthenticated');
-}
+export const createAuthenticator = (context: Context): Authenticator => ({
+  async identify(token, membershipId) {
+    if (!token) throw new ApiError('unauthenticated');
+    const tokenHash = digest(token);
+    if (tokenHash === context.customerAppKeyHash) return { role: 'customer_app' };
+    return token.startsWith(TOKEN_PREFIXES.order) ? customerOf(context, tokenHash) : userOf(context, tokenHash, membershipId);
+  },
+  async confirm(caller) {
+    const { tokenHash } = caller;
+    const { role } = await (caller.role === 'customer' ? customerOf(context, tokenHash) : userOf(context, tokenHash, caller.membershipId));
+    if (role === 'user') throw new ApiError('unauthenticated');
+  },
+  confirmEveryMs: ({ role }) => (role === 'rider' ? RIDER_SEEN_STEP_MS : SESSION_USE_STEP_MS),
+});

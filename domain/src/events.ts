@@ -15,6 +15,8 @@ export interface ReadReceipt {
   read_at: string;
 }
 
+export type ShopTopic = 'business' | 'hours' | 'zones' | 'catalog' | 'promotions' | 'members' | 'riders';
+
 export interface ServerEvents {
   ready: { now: string };
   pong: { now: string };
@@ -24,6 +26,7 @@ export interface ServerEvents {
   'rider.location': RiderLocation;
   'message.new': Message;
   'message.read': ReadReceipt;
+  'shop.changed': { topic: ShopTopic };
 }
 
 export type ServerEvent = { [Type in keyof ServerEvents]: { type: Type; data: ServerEvents[Type] } }[keyof ServerEvents];

@@ -5,6 +5,7 @@ import { isTimeZone } from '@merchant-delivery/domain/opening';
 import type { Member } from '../../callers';
 import type { Context } from '../../context';
 import { found, invalidField } from '../../errors';
+import { announceChange } from './changes';
 import { findBusiness, lockBusiness } from './queries';
 
 export function checkTimeZone({ timezone }: { timezone?: string }): void {
@@ -22,20 +23,24 @@ export async function todayAt(context: Context, member: Member): Promise<DateTim
 
 export function changeBusiness(context: Context, { businessId }: Member<'owner'>, change: BusinessChange): Promise<Business> {
   checkTimeZone(change);
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     const business = { ...(await lockBusiness(tx, businessId)), ...change };
     const { id, ...fields } = business;
     await tx.updateTable('businesses').set(fields).where('id', '=', id).execute();
+    await announceChange(write, businessId, 'business');
     return business;
   });
 }
 
 export function replaceHours(context: Context, { businessId }: Member<'owner'>, hours: OpeningWindow[]): Promise<OpeningWindow[]> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     await lockBusiness(tx, businessId);
     await tx.deleteFrom('opening_hours').where('business_id', '=', businessId).execute();
     const rows = hours.map((window, position) => ({ ...window, position, business_id: businessId }));
     if (rows.length > 0) await tx.insertInto('opening_hours').values(rows).execute();
+    await announceChange(write, businessId, 'hours');
     return hours;
   });
 }

@@ -11,6 +11,7 @@ import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
 import { found } from '../../errors';
+import { announceChange } from './changes';
 
 function toZone({ position: _position, fee, min_order, ...zone }: Row<'zones'>): Zone {
   return { ...zone, fee: amountOf(fee), min_order: amountOf(min_order) };
@@ -50,31 +51,36 @@ export async function lookUpZone({ reader }: Context, { businessId }: Member, po
 }
 
 export function createZone(context: Context, { businessId, membershipId }: Member<'owner'>, draft: ZoneDraft): Promise<Creation<Zone>> {
-  return context.write(({ tx }) =>
-    createOnce(tx, {
+  return context.write(write =>
+    createOnce(write.tx, {
       kind: 'zone',
       senderId: membershipId,
       draft,
-      find: id => lockZone(tx, businessId, id),
+      find: id => lockZone(write.tx, businessId, id),
       async create(id) {
         const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition() };
-        return toZone(await tx.insertInto('zones').values(row).returningAll().executeTakeFirstOrThrow());
+        await announceChange(write, businessId, 'zones');
+        return toZone(await write.tx.insertInto('zones').values(row).returningAll().executeTakeFirstOrThrow());
       },
     })
   );
 }
 
 export function changeZone(context: Context, { businessId }: Member<'owner'>, id: string, change: ZoneChange): Promise<Zone> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     const zone = { ...found(await lockZone(tx, businessId, id)), ...change };
     await tx.updateTable('zones').set(columnsOf(zone)).where('id', '=', id).execute();
+    await announceChange(write, businessId, 'zones');
     return zone;
   });
 }
 
 export function deleteZone(context: Context, { businessId }: Member<'owner'>, id: string): Promise<void> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     found(await lockZone(tx, businessId, id));
     await tx.deleteFrom('zones').where('id', '=', id).execute();
+    await announceChange(write, businessId, 'zones');
   });
 }

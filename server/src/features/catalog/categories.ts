@@ -6,6 +6,7 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
 import { found } from '../../errors';
+import { announceChange } from '../business/changes';
 
 const selectCategories = (queries: Queries, businessId: string) =>
   queries.selectFrom('categories').select(['id', 'business_id', 'name', 'sort']).where('business_id', '=', businessId);
@@ -24,24 +25,25 @@ export function createCategory(
   { businessId, membershipId }: ShopMember,
   draft: CategoryDraft
 ): Promise<Creation<Category>> {
-  return context.write(({ tx }) =>
-    createOnce(tx, {
+  return context.write(write =>
+    createOnce(write.tx, {
       kind: 'category',
       senderId: membershipId,
       draft,
-      find: id => lockCategory(tx, businessId, id),
+      find: id => lockCategory(write.tx, businessId, id),
       async create(id) {
-        const last = await selectCategories(tx, businessId).orderBy('sort', 'desc').limit(1).executeTakeFirst();
+        const last = await selectCategories(write.tx, businessId).orderBy('sort', 'desc').limit(1).executeTakeFirst();
         const category = {
           id,
           business_id: businessId,
           name: draft.name,
           sort: draft.sort ?? Math.min((last?.sort ?? -1) + 1, MAX_INTEGER),
         };
-        await tx
+        await write.tx
           .insertInto('categories')
           .values({ ...category, position: nextPosition() })
           .execute();
+        await announceChange(write, businessId, 'catalog');
         return category;
       },
     })
@@ -49,17 +51,21 @@ export function createCategory(
 }
 
 export function changeCategory(context: Context, { businessId }: ShopMember, id: string, change: CategoryChange): Promise<Category> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     const category = { ...found(await lockCategory(tx, businessId, id)), ...change };
     await tx.updateTable('categories').set({ name: category.name, sort: category.sort }).where('id', '=', id).execute();
+    await announceChange(write, businessId, 'catalog');
     return category;
   });
 }
 
 /** Its products stay, without a category. */
 export function deleteCategory(context: Context, { businessId }: ShopMember, id: string): Promise<void> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     found(await lockCategory(tx, businessId, id));
     await tx.deleteFrom('categories').where('id', '=', id).execute();
+    await announceChange(write, businessId, 'catalog');
   });
 }

@@ -8,6 +8,7 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { found } from '../../errors';
+import { announceChange } from '../business/changes';
 import { checkProductPhoto } from '../uploads/service';
 import { lockCategory } from './categories';
 
@@ -40,37 +41,42 @@ async function lockProduct(tx: Queries, businessId: string, id: string): Promise
 }
 
 export function createProduct(context: Context, { businessId, membershipId }: ShopMember, draft: ProductDraft): Promise<Creation<Product>> {
-  return context.write(({ tx }) =>
-    createOnce(tx, {
+  return context.write(write =>
+    createOnce(write.tx, {
       kind: 'product',
       senderId: membershipId,
       draft,
-      find: async id => (await tx.selectFrom('products').selectAll().where('id', '=', id).execute()).map(toProduct)[0],
+      find: async id => (await write.tx.selectFrom('products').selectAll().where('id', '=', id).execute()).map(toProduct)[0],
       async create(id) {
-        await checkReferences(tx, businessId, draft);
+        await checkReferences(write.tx, businessId, draft);
         const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition() };
-        return toProduct(await tx.insertInto('products').values(row).returningAll().executeTakeFirstOrThrow());
+        await announceChange(write, businessId, 'catalog');
+        return toProduct(await write.tx.insertInto('products').values(row).returningAll().executeTakeFirstOrThrow());
       },
     })
   );
 }
 
 export function changeProduct(context: Context, { businessId }: ShopMember, id: string, change: ProductChange): Promise<Product> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     await checkReferences(tx, businessId, change);
     const product = { ...(await lockProduct(tx, businessId, id)), ...change };
     await tx.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
+    await announceChange(write, businessId, 'catalog');
     return product;
   });
 }
 
 export function deleteProduct(context: Context, { businessId }: ShopMember, id: string): Promise<void> {
-  return context.write(async ({ tx, now }) => {
+  return context.write(async write => {
+    const { tx, now } = write;
     await lockProduct(tx, businessId, id);
     await tx
       .updateTable('products')
       .set({ deleted_at: isoTime(now), photo_url: null })
       .where('id', '=', id)
       .execute();
+    await announceChange(write, businessId, 'catalog');
   });
 }

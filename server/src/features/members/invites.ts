@@ -15,8 +15,10 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import type { Quota } from '../../limits';
-import { found } from '../../errors';
+import { required } from '../../errors';
+import { announceChange } from '../business/changes';
 import { lockBusiness } from '../business/queries';
+import { announceMember } from './changes';
 import { findMembership, insertMembership } from './queries';
 
 /** Without 0, O, 1, I and L, which look alike. */
@@ -27,9 +29,11 @@ const randomCode = (): string => Array.from({ length: INVITE_CODE_LENGTH }, () =
 const toInvite = ({ position: _position, ...invite }: Row<'invites'>): Invite => invite;
 
 export function createInvite(context: Context, { businessId }: Member<'owner'>, role: Invite['role']): Promise<Invite> {
-  return context.write(async ({ tx, now }) => {
+  return context.write(async write => {
+    const { tx, now } = write;
     // An invite must not outlive a business that is being deleted.
     await lockBusiness(tx, businessId);
+    await announceChange(write, businessId, 'members');
     for (;;) {
       const row = await tx
         .insertInto('invites')
@@ -64,7 +68,8 @@ async function heldFor(tx: Queries, { business_id, role }: Invite, userId: strin
   return held && findMembership(tx, business_id, held.id);
 }
 
-function join({ tx }: Write, invite: Invite, userId: string, draft: InviteRedemption): Promise<Creation<Membership>> {
+function join(write: Write, invite: Invite, userId: string, draft: InviteRedemption): Promise<Creation<Membership>> {
+  const { tx } = write;
   const { business_id, role, code } = invite;
   const { display_name } = draft;
   const find = (): Promise<Membership | undefined> => heldFor(tx, invite, userId);
@@ -76,7 +81,8 @@ function join({ tx }: Write, invite: Invite, userId: string, draft: InviteRedemp
     await tx.updateTable('invites').set({ used_by: userId }).where('code', '=', code).execute();
     if (held) await tx.updateTable('memberships').set({ active: true, display_name }).where('id', '=', held.id).execute();
     else await insertMembership(tx, { id, user_id: userId, business_id, role, display_name });
-    return found(await find());
+    await announceMember(write, invite);
+    return required(await find(), 'new membership');
   }
 
   return createOnce(tx, { kind: 'membership', senderId: userId, draft, create, find });

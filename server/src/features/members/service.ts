@@ -7,10 +7,11 @@ import type { Context, Write } from '../../context';
 import { claimFreshId, createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
-import { found, invalidField } from '../../errors';
+import { found, invalidField, required } from '../../errors';
 import { findBusiness, lockBusiness } from '../business/queries';
 import { checkTimeZone } from '../business/service';
 import { withdrawRider } from '../deliveries/riders';
+import { announceMember } from './changes';
 import { eraseBusiness } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
 
@@ -30,7 +31,7 @@ export function createBusiness(context: Context, { userId }: SignedInUser, draft
         .values({ ...profile, id, position: nextPosition(), is_closed: false, last_order_number: 0, created_at: isoTime(now) })
         .execute();
       await insertMembership(tx, { id: await claimFreshId(tx), user_id: userId, business_id: id, role: 'owner', display_name });
-      return found(await find(id));
+      return required(await find(id), 'new business');
     }
 
     return createOnce(tx, { kind: 'business', senderId: userId, draft, create, find });
@@ -56,7 +57,8 @@ export function deleteBusiness(context: Context, owner: Member<'owner'>): Promis
 
 /** Answers with the caller's own membership, as it now is. */
 export function transferBusiness(context: Context, owner: Member<'owner'>, newOwnerId: string): Promise<Membership> {
-  return context.write(async ({ tx, emit }) => {
+  return context.write(async write => {
+    const { tx, emit } = write;
     await lockAsOwner(tx, owner);
     const newOwner = found(await findMembership(tx, owner.businessId, newOwnerId), 'membership_id');
     if (newOwner.role !== 'staff' || !newOwner.active) throw invalidField('membership_id', 'invalid');
@@ -64,7 +66,8 @@ export function transferBusiness(context: Context, owner: Member<'owner'>, newOw
     await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', newOwnerId).execute();
     // Both old roles end, which sends every open app to ask what holds now.
     for (const id of [owner.membershipId, newOwnerId]) emit({ ended: 'membershipId', id });
-    return found(await findMembership(tx, owner.businessId, owner.membershipId));
+    await announceMember(write, newOwner);
+    return required(await findMembership(tx, owner.businessId, owner.membershipId), "former owner's membership");
   });
 }
 
@@ -83,6 +86,7 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     const { active = member.active, display_name = member.display_name } = change;
     if (!active) await endAccess(write, member);
     await tx.updateTable('memberships').set({ active, display_name }).where('id', '=', id).execute();
+    await announceMember(write, member);
     return { ...member, active, display_name };
   });
 }
@@ -102,5 +106,6 @@ export async function leaveAllBusinesses(write: Write, userId: string): Promise<
     // Deleted first, so that the news of a released order carries no name.
     await tx.deleteFrom('memberships').where('id', '=', id).execute();
     await endAccess(write, member);
+    await announceMember(write, member);
   }
 }

@@ -9,6 +9,7 @@ import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
 import { found, parse } from '../../errors';
+import { announceChange } from '../business/changes';
 
 function toPromotion({ position: _position, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
   return { ...promotion, value: amountOf(value), min_order: amountOf(min_order) };
@@ -49,15 +50,16 @@ export function listPromotions({ reader }: Context, { businessId }: Member, page
 }
 
 export function createPromotion(context: Context, owner: Member<'owner'>, draft: PromotionDraft): Promise<Creation<Promotion>> {
-  return context.write(({ tx }) =>
-    createOnce(tx, {
+  return context.write(write =>
+    createOnce(write.tx, {
       kind: 'promotion',
       senderId: owner.membershipId,
       draft,
-      find: id => lockPromotion(tx, owner.businessId, id),
+      find: id => lockPromotion(write.tx, owner.businessId, id),
       async create(id) {
         const row = { ...columnsOf(draft), id, business_id: owner.businessId, uses: 0, position: nextPosition() };
-        return toPromotion(await tx.insertInto('promotions').values(row).returningAll().executeTakeFirstOrThrow());
+        await announceChange(write, owner.businessId, 'promotions');
+        return toPromotion(await write.tx.insertInto('promotions').values(row).returningAll().executeTakeFirstOrThrow());
       },
     })
   );
@@ -69,20 +71,24 @@ export function changePromotion(
   id: string,
   change: PromotionChange
 ): Promise<Promotion> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     const promotion = { ...found(await lockPromotion(tx, businessId, id)), ...change };
     await tx
       .updateTable('promotions')
       .set(columnsOf(parse(promotionDraftSchema, promotion)))
       .where('id', '=', id)
       .execute();
+    await announceChange(write, businessId, 'promotions');
     return promotion;
   });
 }
 
 export function deletePromotion(context: Context, { businessId }: Member<'owner'>, id: string): Promise<void> {
-  return context.write(async ({ tx }) => {
+  return context.write(async write => {
+    const { tx } = write;
     found(await lockPromotion(tx, businessId, id));
     await tx.deleteFrom('promotions').where('id', '=', id).execute();
+    await announceChange(write, businessId, 'promotions');
   });
 }

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { ApiError } from '@merchant-delivery/domain/errors';
+import { eventFor } from '../src/live/broadcasts';
 import { openShop, placeOrder } from './shop';
 import { ENGINES, serverOn, tally, times } from './suite';
 
@@ -37,5 +40,41 @@ describe.each(ENGINES)('sends that arrive together on %s', engine => {
     const rounds = await times(5, () => Promise.all([...threadIds.map(id => send(id)), ...threadIds.toReversed().map(sendAsOther)]));
     expect(tally(rounds.flat())).toEqual({ ack: 120 });
     expect((await stored()).map(({ seq }) => seq)).toEqual(threadIds.flatMap(() => [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]));
+  });
+
+  const insert = (tx, name) => tx.insertInto('secrets').values({ name, value: '' }).execute();
+  const refuse = () => Promise.reject(new ApiError('forbidden'));
+  const crash = () => Promise.reject(new TypeError('A bug'));
+  test.each([
+    ['changes a row and then refuses', (tx, name) => insert(tx, name).then(refuse)],
+    ['changes a row in raw SQL and then refuses', (tx, name) => sql`insert into secrets values (${name}, '')`.execute(tx).then(refuse)],
+    ['changes a row and then meets a bug', (tx, name) => insert(tx, name).then(crash)],
+    ['refuses before any change', refuse],
+    ['meets a bug before any change', crash],
+    ['runs a broken statement', tx => tx.selectFrom('no_such_table').selectAll().execute()],
+  ])('a write that %s leaves no row and no event, and fails alone', async (_title, misbehave) => {
+    const names = [randomUUID(), randomUUID(), randomUUID()];
+    const write = (name, act) =>
+      server.context.write(
+        async ({ tx, emit }) => {
+          emit(eventFor([shop.business.id], 'pong', { now: name }));
+          await act(tx, name);
+        },
+        { locksOnly: name }
+      );
+    const outcomes = await Promise.allSettled(names.map((name, index) => write(name, index === 1 ? misbehave : insert)));
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+
+    const kept = [names[0], names[2]].sort();
+    const rows = await server.context.reader.selectFrom('secrets').select('name').where('name', 'in', names).orderBy('name').execute();
+    expect(rows.map(({ name }) => name)).toEqual(kept);
+    await send(threadIds[0]);
+    await socket.next('message.new');
+    expect(
+      socket
+        .heard('pong')
+        .map(({ now }) => now)
+        .sort()
+    ).toEqual(kept);
   });
 });

@@ -1,5 +1,5 @@
 import type { Settings } from '../settings';
-import { queriesOver, type Database } from './database';
+import { Queries, type Database } from './database';
 import { openPostgres } from './postgres';
 import { openSqlite, openSqliteBesideServer } from './sqlite';
 import { SQLITE_DIALECT, sqliteExecutor } from './sqlite-statements';
@@ -8,15 +8,12 @@ export const openDatabase = ({ DATABASE_URL, DATA_DIR }: Settings): Promise<Data
   DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(DATA_DIR);
 
 /** Reads the database of a server that may be running. */
-export async function readBesideServer<Result>(
-  settings: Settings,
-  read: (queries: Database['reader']) => Promise<Result>
-): Promise<Result> {
+export async function readBesideServer<Result>(settings: Settings, read: (queries: Queries) => Promise<Result>): Promise<Result> {
   if (settings.DATABASE_URL) {
     const database = await openPostgres(settings.DATABASE_URL);
     return read(database.reader).finally(() => database.close());
   }
   const connection = openSqliteBesideServer(settings.DATA_DIR);
   const execute = sqliteExecutor(connection);
-  return read(queriesOver(SQLITE_DIALECT, async query => execute(query))).finally(() => connection.close());
+  return read(new Queries(SQLITE_DIALECT, async query => execute(query))).finally(() => connection.close());
 }

@@ -1,4 +1,6 @@
-import { isRuleError, type Transaction, type Work } from './database';
+import type { CompiledQuery } from 'kysely';
+import type { Broadcast } from '../live/broadcasts';
+import { Queries, type Transaction, type Work } from './database';
 
 /** Bounds how long one transaction holds its locks. */
 const MAX_WRITES_PER_COMMIT = 64;
@@ -12,20 +14,44 @@ interface Batch {
   outcomes: Promise<Outcomes>;
 }
 
-/** One work's statement failed, and PostgreSQL gives up the whole transaction for that. */
+/** A work threw and left something that only a rollback of the whole transaction undoes. */
 class BatchFailed extends Error {}
+
+/** A `with` clause may hold an insert, an update or a delete. */
+const onlyReads = ({ query }: CompiledQuery): boolean => query.kind === 'SelectQueryNode' && !query.with;
+
+/** Works that run side by side cannot have a savepoint each, so each is watched for what it would leave behind. */
+async function runWatched(work: Work<unknown>, { tx, emit }: Transaction): Promise<unknown> {
+  const broadcasts: Broadcast[] = [];
+  let needsRollback = false;
+  const watched = new Queries(tx.dialect, query => {
+    needsRollback ||= !onlyReads(query);
+    return tx.execute(query).catch((error: unknown) => {
+      // PostgreSQL gives up the whole transaction when one statement fails.
+      needsRollback = true;
+      throw error;
+    });
+  });
+  try {
+    const result = await work({ tx: watched, emit: broadcast => void broadcasts.push(broadcast) });
+    broadcasts.forEach(emit);
+    return result;
+  } catch (error) {
+    throw needsRollback ? new BatchFailed() : error;
+  }
+}
 
 /** Side by side, so that their statements share round trips. They start in the order of their rows, so two batches cannot deadlock. */
 async function runTogether(works: Batch['works'], transaction: Transaction): Promise<Outcomes> {
   const rows = [...works.keys()].sort();
-  const outcomes = await Promise.allSettled(rows.map(row => works.get(row)!(transaction)));
-  if (outcomes.some(outcome => outcome.status === 'rejected' && !isRuleError(outcome.reason))) throw new BatchFailed();
+  const outcomes = await Promise.allSettled(rows.map(row => runWatched(works.get(row)!, transaction)));
+  if (outcomes.some(outcome => outcome.status === 'rejected' && outcome.reason instanceof BatchFailed)) throw new BatchFailed();
   return new Map(rows.map((row, index) => [row, outcomes[index]!]));
 }
 
 /**
  * Transactions that notify commit one at a time, each waiting for the disk. So writes on different rows that arrive
- * while a transaction is being opened all go into that one.
+ * while a transaction is being opened all go into that one. If it has to be rolled back, each of them runs again alone.
  */
 export class SharedWrites {
   private openBatch: Batch | null = null;

@@ -3,21 +3,10 @@ import pg from 'pg';
 import { gatherWrites } from '../live/gather-writes';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
-import {
-  diskFull,
-  queriesOver,
-  unavailable,
-  deletedMeanwhile,
-  type Database,
-  type Queries,
-  type Sharing,
-  type Transaction,
-  type Work,
-} from './database';
+import { diskFull, Queries, unavailable, deletedMeanwhile, type Database, type Sharing, type Transaction, type Work } from './database';
 import { migrate } from './migrations/migrate';
 import { BroadcastFeed, notifyStatement } from './postgres-broadcasts';
 import { SharedWrites } from './postgres-sharing';
-import type { NamedQuery } from './prepared';
 
 const POSTGRES_DIALECT = {
   createAdapter: () => new PostgresAdapter(),
@@ -59,7 +48,7 @@ const rethrow = (error: unknown): never => {
 };
 
 function queriesOn(client: pg.Pool | pg.ClientBase): Queries {
-  return queriesOver(POSTGRES_DIALECT, async ({ sql, parameters, name }: NamedQuery): Promise<QueryResult<unknown>> => {
+  return new Queries(POSTGRES_DIALECT, async ({ sql, parameters, name }): Promise<QueryResult<unknown>> => {
     if (client instanceof pg.Client) gatherWrites(client.connection.stream);
     const { rows, rowCount } = await client.query({ text: sql, values: [...parameters], name }).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };

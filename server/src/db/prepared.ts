@@ -1,8 +1,6 @@
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Queries } from './database';
 
-export type NamedQuery = CompiledQuery & { name?: string };
-
 export type Slots<Args> = { [Name in keyof Args]: RawBuilder<Args[Name]> };
 
 class Slot {
@@ -19,12 +17,9 @@ export function prepared<Args extends object, Output>(
   const name = `q${++count}`;
   const byEngine = new Map<unknown, CompiledQuery<Output>>();
   return async (queries, args) => {
-    const executor = queries.getExecutor();
-    const engine = executor.adapter.constructor;
-    let compiled = byEngine.get(engine);
-    if (!compiled) byEngine.set(engine, (compiled = build(queries, slots as Slots<Args>).compile()));
+    let compiled = byEngine.get(queries.dialect);
+    if (!compiled) byEngine.set(queries.dialect, (compiled = build(queries, slots as Slots<Args>).compile()));
     const parameters = compiled.parameters.map(value => (value instanceof Slot ? args[value.name as keyof Args] : value));
-    const query: NamedQuery = { ...compiled, parameters, name };
-    return (await executor.provideConnection(connection => connection.executeQuery<Output>(query))).rows;
+    return (await queries.execute({ ...compiled, parameters, name })).rows as Output[];
   };
 }

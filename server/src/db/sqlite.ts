@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
-import { isRuleError, queriesOver, type Database, type Queries, type Sharing, type Transaction, type Work } from './database';
+import { Queries, type Database, type Transaction, type Work } from './database';
 import { migrate } from './migrations/migrate';
 import { SQLITE_DIALECT, sqliteExecutor, translateSqliteError } from './sqlite-statements';
 
@@ -16,12 +16,11 @@ const CHECKPOINT_PAGES = 4000;
 
 interface Write {
   work: Work<unknown>;
-  needsSavepoint: boolean;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
 }
 
-/** Writes that arrive together share one commit, and so one fsync. One that is refused takes no other with it. */
+/** Writes that arrive together share one commit, and so one fsync. Each has a savepoint, so one that throws is undone alone. */
 class SqliteDatabase implements Database {
   readonly reader: Queries;
   private readonly tx: Queries;
@@ -36,16 +35,16 @@ class SqliteDatabase implements Database {
   ) {
     const execute = sqliteExecutor(connection);
     this.run = sql => execute({ sql, parameters: [] });
-    this.tx = queriesOver(SQLITE_DIALECT, async query => execute(query));
-    this.reader = queriesOver(SQLITE_DIALECT, async query => {
+    this.tx = new Queries(SQLITE_DIALECT, async query => execute(query));
+    this.reader = new Queries(SQLITE_DIALECT, async query => {
       while (this.committing) await this.committing;
       return execute(query);
     });
   }
 
-  write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result> {
+  write<Result>(work: Work<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const write = { work, needsSavepoint: !sharing, resolve: resolve as Write['resolve'], reject };
+      const write = { work, resolve: resolve as Write['resolve'], reject };
       if (this.waiting.push(write) === 1) this.commitSoon();
     });
   }
@@ -76,21 +75,20 @@ class SqliteDatabase implements Database {
     const transaction: Transaction = { tx: this.tx, emit: broadcast => void broadcasts.push(broadcast) };
     try {
       this.run('begin immediate');
-      for (const { work, needsSavepoint, resolve, reject } of batch) {
+      for (const { work, resolve, reject } of batch) {
         const broadcastsBefore = broadcasts.length;
-        if (needsSavepoint) this.run('savepoint work');
+        this.run('savepoint work');
         try {
           const result = await work(transaction);
           answers.push(() => resolve(result));
         } catch (error) {
           // A full disk rolls the whole transaction back by itself.
           if (!this.connection.inTransaction) throw error;
-          if (needsSavepoint) this.run('rollback to work');
-          else if (!isRuleError(error)) throw error;
+          this.run('rollback to work');
           broadcasts.length = broadcastsBefore;
           answers.push(() => reject(error));
         }
-        if (needsSavepoint) this.run('release work');
+        this.run('release work');
       }
       this.run('commit');
     } catch (error) {
@@ -118,7 +116,7 @@ function lockFolder(dataDir: string): Sqlite.Database {
 
 async function migrateSqlite(connection: Sqlite.Database): Promise<void> {
   const execute = sqliteExecutor(connection);
-  const queries = queriesOver(SQLITE_DIALECT, async query => execute(query));
+  const queries = new Queries(SQLITE_DIALECT, async query => execute(query));
   // A table can be rebuilt only while foreign keys are off, and they cannot be switched inside a transaction.
   connection.exec('pragma foreign_keys = off; begin immediate');
   await migrate({

@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
-import { runTool } from './tools.mjs';
+import { EXPO_ENV, runTool } from './tools.mjs';
 import { trimIcons } from './trim-icons.mjs';
 
 const expoExport = (folder, args, env) =>
   runTool('expo', ['export', '--output-dir', folder, ...args], {
     cwd: 'app',
-    env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { NODE_ENV: 'production', ...EXPO_ENV, ...env },
   });
 
 async function precompress(file) {

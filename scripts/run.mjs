@@ -31,6 +31,11 @@ async function startServer() {
   await import(pathToFileURL(inProject('dist/server/cli.js')));
 }
 
+async function startDev() {
+  stopWithParent();
+  await (await import('./dev.mjs')).dev();
+}
+
 async function runOnBuild(script) {
   await build();
   const { runTool } = await import('./tools.mjs');
@@ -40,8 +45,10 @@ async function runOnBuild(script) {
 const COMMANDS = {
   serve: startServer,
   demo: startServer,
+  dev: startDev,
   build: () => build(options),
   test: async () => (await import('./test.mjs')).test(options),
+  watch: async () => (await import('./test.mjs')).watchTests(options),
   hooks: async () => console.log((await import('husky')).default() || 'Git hooks are on.'),
   bench: () => runOnBuild('bench/run.ts'),
   picture: () => runOnBuild('e2e/picture.ts'),

@@ -11,11 +11,27 @@ const CORES = availableParallelism();
 let shipped;
 const built = () => (shipped ??= build());
 
+const jestArgs = (step, workers) => ['--ci', `--maxWorkers=${workers}`, '--json', `--outputFile=${reportOf(step)}`];
+
 async function runJest() {
   await built();
-  const workers = Math.min(4, Math.max(2, CORES - 1));
-  return runTool('jest', ['--ci', `--maxWorkers=${workers}`, '--json', `--outputFile=${reportOf('jest')}`]);
+  return runTool('jest', jestArgs('jest', Math.min(4, Math.max(2, CORES - 1))));
 }
+
+/** Test files that start processes, crash servers or try thousands of inputs. Each takes as long as many others together. */
+const SLOW_TESTS = ['commands', 'convergence', 'faults', 'fuzz', 'several-servers'];
+
+/** The rules, the server on SQLite, and the app's services. None of them needs the web build. */
+const QUICK_ARGS = [
+  ...['domain', 'server', 'app'].map(project => `--selectProjects=${project}`),
+  `--testPathIgnorePatterns=/(${SLOW_TESTS.join('|')})\\.test\\.ts$`,
+];
+const QUICK_ENV = { TEST_SQLITE_ONLY: '1' };
+
+const runQuickTests = () => runTool('jest', [...jestArgs('quick', CORES), ...QUICK_ARGS], { env: QUICK_ENV });
+
+/** Repeats, on every save, those quick tests that the uncommitted changes bear on. */
+export const watchTests = patterns => runTool('jest', [...patterns, '--watch', ...QUICK_ARGS], { env: QUICK_ENV, stdio: 'inherit' });
 
 async function runPlaywright() {
   await built();
@@ -28,16 +44,23 @@ async function checkTypes() {
     await runTool('typescript', ['--project', project], { command: 'tsc' });
 }
 
+const countJest = report => ({ passed: report.numPassedTests, failed: report.numFailedTests, skipped: report.numPendingTests });
+const countPlaywright = ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped });
+
 /** Steps start in this order. `count` reads a test runner's report. */
 const STEPS = {
   build: { run: built },
   lint: { run: () => runTool('eslint', ['--max-warnings=0', '.']) },
   format: { run: () => runTool('prettier', ['--check', '--log-level=warn', '.']) },
   types: { run: checkTypes },
-  browser: { run: runPlaywright, count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky }) },
-  jest: { run: runJest, count: report => ({ passed: report.numPassedTests, failed: report.numFailedTests }) },
+  browser: { run: runPlaywright, count: countPlaywright },
+  jest: { run: runJest, count: countJest },
   phones: { run: () => build(['phones']) },
+  quick: { run: runQuickTests, count: countJest },
 };
+
+/** `quick` is a part of `jest`. */
+const ALL_STEPS = Object.keys(STEPS).filter(name => name !== 'quick');
 
 async function runStep(name) {
   const { run, count } = STEPS[name];
@@ -51,8 +74,8 @@ async function runStep(name) {
   console.log(`${isOk ? '✓' : '✗'} ${name} (${Math.round((performance.now() - start) / 1000)} s)`);
 
   const hasReport = count && existsSync(reportOf(name));
-  const { passed, failed } = hasReport ? count(JSON.parse(readFileSync(reportOf(name), 'utf8'))) : { passed: 0, failed: 0 };
-  return { name, passed, failed: Math.max(failed, isOk ? 0 : 1) };
+  const { passed = 0, failed = 0, skipped = 0 } = hasReport ? count(JSON.parse(readFileSync(reportOf(name), 'utf8'))) : {};
+  return { name, passed, skipped, failed: Math.max(failed, isOk ? 0 : 1) };
 }
 
 /** Runs the named steps, or all of them, two at a time. */
@@ -62,7 +85,7 @@ export async function test(names) {
   rmSync(inProject('.cache/reports'), { recursive: true, force: true });
   mkdirSync(inProject('.cache/reports'), { recursive: true });
 
-  const waiting = (names.length > 0 ? names : Object.keys(STEPS)).values();
+  const waiting = (names.length > 0 ? names : ALL_STEPS).values();
   const results = [];
   const lane = async () => {
     for (const name of waiting) results.push(await runStep(name));
@@ -72,6 +95,6 @@ export async function test(names) {
   const total = key => results.reduce((sum, result) => sum + result[key], 0);
   const failedSteps = results.filter(result => result.failed > 0).map(result => result.name);
   if (failedSteps.length > 0) console.log(`To repeat what failed: npm test -- ${failedSteps.join(' ')}`);
-  console.log(`${total('passed')} passed, ${total('failed')} failed`);
+  console.log(`${total('passed')} passed, ${total('failed')} failed${total('skipped') > 0 ? `, ${total('skipped')} skipped` : ''}`);
   process.exitCode = failedSteps.length > 0 ? 1 : 0;
 }

@@ -28,18 +28,24 @@ export async function serve(environment: Environment): Promise<void> {
   if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes will print here.');
 }
 
-export async function demo(environment: Environment): Promise<void> {
+/** Without a folder, the data lives in memory. */
+export async function startDemo(environment: Environment, dataDir?: string): Promise<RunningServer> {
   const settings = readSettings(demoEnvironment(environment));
   const clock = new MovableClock();
   const server = await startServer({
     settings,
-    database: await openSqlite(),
+    database: await openSqlite(dataDir),
     clock,
     mailer: mailerFor(settings),
     webDir: builtFile('web'),
     demo: demoParts(clock, builtFile('demo-page')),
   });
   closeOnSignal(server);
+  return server;
+}
+
+export async function demo(environment: Environment): Promise<void> {
+  const server = await startDemo(environment);
   console.log(`Shop, rider and customer side by side: ${server.context.publicUrl()}/demo/`);
   console.log(`The app alone: ${server.context.publicUrl()}/app/`);
   console.log(`Sign in as ${Object.values(DEMO_EMAILS).join(', ')} or any other address, with the code ${DEMO_CODE}.`);

@@ -1,4 +1,4 @@
-import { amountOf, centsOf } from '@merchant-delivery/domain/money';
+import { amountOf, centsOf, lineCents } from '@merchant-delivery/domain/money';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function OrderLines({ order, currency }: { order: Order; currency?: strin
               </Text>
             )}
           </View>
-          <Text variant="bodyLarge">{money(amountOf(centsOf(item.unit_price) * item.qty), currency)}</Text>
+          <Text variant="bodyLarge">{money(amountOf(lineCents(item)), currency)}</Text>
         </View>
       ))}
       <Divider />

@@ -12,6 +12,8 @@ export const centsOf = (amount: Amount): number => Number(amount.replace('.', ''
 
 export const amountOf = (cents: number): Amount => `${Math.trunc(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
 
+export const lineCents = ({ unit_price, qty }: { unit_price: Amount; qty: number }): number => centsOf(unit_price) * qty;
+
 /** Whole-number division that rounds half up. */
 export const divideRounded = (dividend: number, divisor: number): number => Math.floor((2 * dividend + divisor) / (2 * divisor));
 

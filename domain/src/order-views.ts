@@ -1,26 +1,94 @@
-// Each audience has one view of an order, for HTTP and the socket alike. The shop's view is the whole record.
+// Each audience has one view of an order, for HTTP and the socket alike.
 import { isOpenAssignment, type Assignment } from './assignments';
-import type { Order, OrderWithAssignments } from './orders';
+import { allowedFields, EVERYONE, MEMBERS, type AllowList, type Audience } from './audiences';
+import type { Order, OrderItem, OrderWithAssignments } from './orders';
 
-const anonymous = (assignment: Assignment): Assignment => ({
-  ...assignment,
-  rider_id: null,
-  rider_name: null,
-  confirmed_by: null,
-  confirmed_by_name: null,
-  release_reason: null,
-});
+/** All that the server knows of an order. It has no `assignment`, so it cannot be sent as an `Order` without a view. */
+export type StoredOrder = Omit<OrderWithAssignments, 'assignment'>;
 
-export function orderForCustomer(order: OrderWithAssignments): OrderWithAssignments {
-  const assignments = order.assignments.map(anonymous);
-  return { ...order, assignments, assignment: assignments.at(-1) ?? null };
+const ORDER_FIELDS: AllowList<Order> = {
+  id: EVERYONE,
+  number: EVERYONE,
+  business_id: EVERYONE,
+  customer_name: EVERYONE,
+  customer_phone: ['shop', 'rider', 'customer'],
+  address: EVERYONE,
+  lat: EVERYONE,
+  lng: EVERYONE,
+  instructions: ['shop', 'rider', 'customer'],
+  items: EVERYONE,
+  subtotal: EVERYONE,
+  discount: EVERYONE,
+  fee: EVERYONE,
+  total: EVERYONE,
+  promotion_id: EVERYONE,
+  status: EVERYONE,
+  prep_minutes: EVERYONE,
+  reject_reason: EVERYONE,
+  close_reason: EVERYONE,
+  assignment: EVERYONE,
+  created_at: EVERYONE,
+  accepted_at: EVERYONE,
+  delivered_at: EVERYONE,
+  finished_at: EVERYONE,
+  version: EVERYONE,
+};
+
+const ITEM_FIELDS: AllowList<OrderItem> = {
+  id: EVERYONE,
+  order_id: EVERYONE,
+  product_id: EVERYONE,
+  name_snapshot: EVERYONE,
+  unit_price: EVERYONE,
+  qty: EVERYONE,
+  note: EVERYONE,
+  options: EVERYONE,
+};
+
+const ASSIGNMENT_FIELDS: AllowList<Assignment> = {
+  id: EVERYONE,
+  order_id: EVERYONE,
+  rider_id: MEMBERS,
+  rider_name: MEMBERS,
+  status: EVERYONE,
+  proof_photo_url: EVERYONE,
+  proof_attached_at: EVERYONE,
+  confirmed_by: MEMBERS,
+  confirmed_by_name: MEMBERS,
+  release_reason: MEMBERS,
+  assigned_at: EVERYONE,
+  picked_up_at: EVERYONE,
+  delivered_at: EVERYONE,
+  released_at: EVERYONE,
+};
+
+export const assignmentFor = (audience: Audience, assignment: Assignment): Assignment =>
+  allowedFields(ASSIGNMENT_FIELDS, audience, assignment);
+
+export const riderAudienceOf = (assignment: Assignment | null): Audience => (isOpenAssignment(assignment) ? 'rider' : 'past_rider');
+
+export const currentAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignments'>): Assignment | null => assignments.at(-1) ?? null;
+
+function orderFor(audience: Audience, order: StoredOrder): Order {
+  const current = currentAssignmentOf(order);
+  const items = order.items.map(item => allowedFields(ITEM_FIELDS, audience, item));
+  return allowedFields(ORDER_FIELDS, audience, { ...order, items, assignment: current && assignmentFor(audience, current) });
 }
 
-export function orderForRider(order: OrderWithAssignments, riderId: string): OrderWithAssignments {
-  const assignments = order.assignments.filter(assignment => assignment.rider_id === riderId);
-  const assignment = assignments.at(-1) ?? null;
-  const hidden = isOpenAssignment(assignment) ? {} : { customer_phone: null, instructions: null };
-  return { ...order, ...hidden, assignments, assignment };
+function withAssignments(audience: Audience, order: StoredOrder): OrderWithAssignments {
+  return { ...orderFor(audience, order), assignments: order.assignments.map(assignment => assignmentFor(audience, assignment)) };
 }
 
-export const withoutAssignments = ({ assignments: _assignments, ...order }: OrderWithAssignments): Order => order;
+/** A rider sees nothing of another rider. */
+function asRider(order: StoredOrder, riderId: string): [Audience, StoredOrder] {
+  const own = { ...order, assignments: order.assignments.filter(assignment => assignment.rider_id === riderId) };
+  return [riderAudienceOf(currentAssignmentOf(own)), own];
+}
+
+export const orderForShop = (order: StoredOrder): Order => orderFor('shop', order);
+export const orderForCustomer = (order: StoredOrder): Order => orderFor('customer', order);
+export const orderForRider = (order: StoredOrder, riderId: string): Order => orderFor(...asRider(order, riderId));
+
+export const orderDetailForShop = (order: StoredOrder): OrderWithAssignments => withAssignments('shop', order);
+export const orderDetailForRider = (order: StoredOrder, riderId: string): OrderWithAssignments =>
+  withAssignments(...asRider(order, riderId));

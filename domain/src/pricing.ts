@@ -1,6 +1,6 @@
 import { ApiError } from './errors';
 import { fieldErrorText } from './field-errors';
-import { amountOf, centsOf, divideRounded, MAX_CENTS, type Amount } from './money';
+import { amountOf, centsOf, divideRounded, lineCents, MAX_CENTS, type Amount } from './money';
 import type { Quote } from './orders';
 import { promotionPhase, type Promotion } from './promotions';
 import type { Zone } from './zones';
@@ -48,7 +48,7 @@ function bestOffer({ promotions, code, now }: PricingFacts, subtotal: number, fe
 export function priceOrder(facts: PricingFacts): Quote {
   const { lines, zone } = facts;
   if (!zone) throw new ApiError('outside_coverage');
-  const subtotal = lines.reduce((sum, line) => sum + centsOf(line.unit_price) * line.qty, 0);
+  const subtotal = lines.reduce((sum, line) => sum + lineCents(line), 0);
   if (subtotal < centsOf(zone.min_order)) throw new ApiError('below_minimum');
 
   const { promotion_id, discount, fee } = bestOffer(facts, subtotal, centsOf(zone.fee));

@@ -17,11 +17,12 @@ const WHO_MAY = {
     PATCH /zones/:id, DELETE /zones/:id, POST /promotions, PATCH /promotions/:id, DELETE /promotions/:id, GET /reports`,
   [SHOP]: `GET /business/checklist, GET /members, GET /hours, GET /zones, POST /zones/lookup, GET /promotions, GET /products, POST /products,
     PATCH /products/:id, DELETE /products/:id, GET /categories, POST /categories, PATCH /categories/:id, DELETE /categories/:id, GET /orders,
-    POST /orders/:id/transition, POST /orders/:id/close, POST /orders/:id/link, GET /orders/:id/location, GET /riders, POST /assignments`,
+    POST /orders/:id/transition, POST /orders/:id/close, POST /orders/:id/link, GET /orders/:id/location, GET /riders, POST /assignments,
+    GET /orders/:id/history`,
   [MEMBERS]: 'GET /business, GET /business/day, GET /orders/:id, PATCH /assignments/:id, POST /uploads',
-  rider: 'GET /rider/status, PUT /rider/status, POST /rider/location, GET /assignments',
+  rider: 'GET /rider/status, PUT /rider/status, POST /rider/location, GET /assignments, GET /assignments/:id/history',
   [SIDES]: `GET /threads, GET /threads/unread, GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read`,
-  customer: 'GET /customer/order, POST /customer/order/cancel',
+  customer: 'GET /customer/order, GET /customer/order/history, POST /customer/order/cancel',
   customer_app: 'GET /customer/businesses, GET /customer/businesses/:id, POST /customer/quotes, POST /customer/orders',
 };
 

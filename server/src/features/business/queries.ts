@@ -1,4 +1,5 @@
 import type { Business } from '@merchant-delivery/domain/business';
+import { businessFor } from '@merchant-delivery/domain/business-views';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
@@ -8,10 +9,7 @@ type ByBusiness = Slots<{ businessId: string }>;
 
 export const selectBusinesses = (queries: Queries) => queries.selectFrom('businesses').selectAll().where('deleted_at', 'is', null);
 
-export function toBusiness(row: Row<'businesses'>): Business {
-  const { position: _position, last_order_number: _number, deleted_at: _deleted, ...business } = row;
-  return business;
-}
+export const toBusiness = (row: Row<'businesses'>): Business => businessFor('shop', row);
 
 const selectOne = prepared((queries, { businessId }: ByBusiness) => selectBusinesses(queries).where('id', '=', businessId));
 const lockOne = prepared((queries, { businessId }: ByBusiness) => selectBusinesses(queries).where('id', '=', businessId).forNoKeyUpdate());

@@ -1,4 +1,5 @@
 import { businessChangeSchema, businessSchema, checklistSchema } from '@merchant-delivery/domain/business';
+import { businessFor } from '@merchant-delivery/domain/business-views';
 import { openingWindowSchema, weeklyHoursSchema } from '@merchant-delivery/domain/hours';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
@@ -10,8 +11,8 @@ import { businessOf, changeBusiness, checklistOf, replaceHours, todayAt } from '
 import { changeZone, createZone, deleteZone, listZones, lookUpZone } from './zones';
 
 export const businessRoutes = [
-  route('GET /business', { summary: "The caller's business", allow: ROLES, answer: businessSchema }, ({ context, caller }) =>
-    businessOf(context, caller)
+  route('GET /business', { summary: "The caller's business", allow: ROLES, answer: businessSchema }, async ({ context, caller }) =>
+    businessFor(caller.role === 'rider' ? 'rider' : 'shop', await businessOf(context, caller))
   ),
   route(
     'PATCH /business',

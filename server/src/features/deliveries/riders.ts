@@ -14,11 +14,11 @@ import type { Context, Write } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { eventFor } from '../../live/broadcasts';
-import { found } from '../../errors';
+import { found, required } from '../../errors';
 import { businessOf } from '../business/service';
+import type { StepActor } from '../orders/history';
 import { loadOrder, lockOrder } from '../orders/queries';
-import { saveOrder } from '../orders/service';
-import { openAssignmentOf, releaseOpen } from './steps';
+import { openAssignmentOf, release } from './steps';
 
 const STATUS_COLUMNS = ['rider_id', 'available', 'last_seen'] as const;
 
@@ -61,7 +61,7 @@ export async function assignableRiders(context: Context, member: ShopMember): Pr
     .map(({ rider_id, display_name, last_seen, lat, lng, recorded_at }) => ({
       rider_id,
       display_name,
-      last_seen: found(last_seen),
+      last_seen: required(last_seen, 'time that an assignable rider was seen'),
       distance_m: lat === null || lng === null ? null : metresBetween({ lat, lng }, store),
       located_at: recorded_at,
     }))
@@ -69,6 +69,7 @@ export async function assignableRiders(context: Context, member: ShopMember): Pr
 }
 
 export async function statusOf({ reader }: Context, { membershipId }: Rider): Promise<RiderStatus> {
+  // The rider's account may have been deleted since the request was let in.
   return found(await reader.selectFrom('riders').select(STATUS_COLUMNS).where('rider_id', '=', membershipId).executeTakeFirst());
 }
 
@@ -115,15 +116,13 @@ export async function locationOf({ reader }: Context, { businessId }: ShopMember
 }
 
 /** For a rider who is deactivated or deleted, with the business locked. */
-export async function withdrawRider(write: Write, businessId: string, riderId: string): Promise<void> {
+export async function withdrawRider(write: Write, businessId: string, riderId: string, by: StepActor): Promise<void> {
   const { tx } = write;
   const [open] = await selectOpenAssignment(tx, { riderId });
   const order = open && (await lockOrder(tx, businessId, open.order_id));
   // The delivery may have ended while the lock was awaited.
-  if (order && openAssignmentOf(order)) {
-    await releaseOpen(write, order, 'rider_removed');
-    await saveOrder(write, order);
-  }
+  const assignment = order && openAssignmentOf(order);
+  if (assignment && assignment.id === open?.id) await release(write, order, assignment, by, 'rider_removed');
   await tx.updateTable('riders').set({ available: false }).where('rider_id', '=', riderId).execute();
   await tx.deleteFrom('rider_fixes').where('rider_id', '=', riderId).execute();
 }

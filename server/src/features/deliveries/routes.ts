@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assignmentDraftSchema, assignmentSchema, assignmentStepSchema } from '@merchant-delivery/domain/assignments';
+import { historyEntrySchema } from '@merchant-delivery/domain/history';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { assignmentWithOrderSchema, closingSchema, orderSchema, transitionSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
@@ -12,6 +13,7 @@ import {
 } from '@merchant-delivery/domain/riders';
 import { pageFrom } from '../../db/paging';
 import { onEvent, route } from '../../http/route';
+import { assignmentHistory } from '../orders/history';
 import { assignableRiders, locationOf, recordFix, setAvailable, statusOf } from './riders';
 import { assignRider, closeOrder, listAssignments, stepAssignment, transitionOrder } from './service';
 
@@ -78,6 +80,16 @@ export const deliveryRoutes = [
       answer: pageOf(assignmentWithOrderSchema),
     },
     ({ context, caller, query }) => listAssignments(context, caller, query)
+  ),
+  route(
+    'GET /assignments/:id/history',
+    {
+      summary: "What bears on the rider's assignment, oldest first",
+      allow: ['rider'],
+      query: pageQuerySchema,
+      answer: pageOf(historyEntrySchema),
+    },
+    ({ context, caller, id, query }) => assignmentHistory(context, caller, id, query)
   ),
   route(
     'PATCH /assignments/:id',

@@ -1,8 +1,8 @@
 import type { Assignment, AssignmentDraft, AssignmentStep } from '@merchant-delivery/domain/assignments';
-import { isStepDone, assignError, closeError, proofError, releaseError } from '@merchant-delivery/domain/delivery-flow';
+import { isStepDone, assignError, closeError, proofError } from '@merchant-delivery/domain/delivery-flow';
 import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
-import { withoutAssignments } from '@merchant-delivery/domain/order-views';
-import type { AssignmentWithOrder, Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
+import { assignmentFor, orderForRider, orderForShop, riderAudienceOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
+import type { AssignmentWithOrder, Order, Transition } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Rider, ShopMember } from '../../callers';
@@ -10,40 +10,48 @@ import type { Context, Write } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/broadcasts';
-import { found } from '../../errors';
+import { found, required } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { todayAt } from '../business/service';
 import { completeOrders, lockOrder } from '../orders/queries';
-import { moveOrder, riderView, saveOrder } from '../orders/service';
+import { saveOrder } from '../orders/save';
+import { moveOrder } from '../orders/service';
 import { openThread } from '../threads/queries';
 import { chosenRiderError } from './riders';
-import { attachProof, deliver, openAssignmentOf, pickUp, releaseOpen } from './steps';
+import { attachProof, deliver, openAssignmentOf, pickUp, release, releaseOpen } from './steps';
 
-const assignmentIn = (order: OrderWithAssignments, id: string): Assignment =>
-  found(order.assignments.find(assignment => assignment.id === id));
+const assignmentIn = (order: StoredOrder, id: string): Assignment =>
+  required(
+    order.assignments.find(assignment => assignment.id === id),
+    "order's assignment"
+  );
+
+const assignmentForRider = (assignment: Assignment): Assignment => assignmentFor(riderAudienceOf(assignment), assignment);
 
 export function transitionOrder(context: Context, member: ShopMember, id: string, move: Transition): Promise<Order> {
   return context.write(async write => {
     const order = await lockOrder(write.tx, member.businessId, id);
-    const moved = move.to === 'delivered' ? deliver(write, order, openAssignmentOf(order), member) : moveOrder(write, order, move, 'shop');
-    return withoutAssignments(await moved);
+    const moved = move.to === 'delivered' ? deliver(write, order, openAssignmentOf(order), member) : moveOrder(write, order, move, member);
+    return orderForShop(await moved);
   });
 }
 
-export function closeOrder(context: Context, { businessId }: ShopMember, id: string, reason: string): Promise<Order> {
+export function closeOrder(context: Context, by: ShopMember, id: string, reason: string): Promise<Order> {
   return context.write(async write => {
-    const order = await lockOrder(write.tx, businessId, id);
+    const order = await lockOrder(write.tx, by.businessId, id);
     throwIfError(closeError(order));
-    await releaseOpen(write, order, 'order_closed');
-    return withoutAssignments(await saveOrder(write, order, { finished_at: isoTime(write.now), close_reason: reason }));
+    const released = await releaseOpen(write, order, by, 'order_closed');
+    const change = { finished_at: isoTime(write.now), close_reason: reason };
+    return orderForShop(await saveOrder(write, order, [...released, { kind: 'closed', by, data: { reason } }], change));
   });
 }
 
 async function assign(
   write: Write,
-  before: OrderWithAssignments,
+  before: StoredOrder,
   id: string,
-  { rider_id, order_version }: AssignmentDraft
+  { rider_id, order_version }: AssignmentDraft,
+  by: ShopMember
 ): Promise<Assignment> {
   const { tx, emit, now } = write;
   const { id: order_id, business_id, version } = before;
@@ -51,24 +59,21 @@ async function assign(
   if (order_version !== undefined && order_version !== version) throw new ApiError('order_changed');
   throwIfError(assignError(before) ?? riderError);
 
-  await releaseOpen(write, before, 'reassigned');
+  const released = await releaseOpen(write, before, by, 'reassigned');
   await tx
     .insertInto('assignments')
     .values({ id, order_id, rider_id, order_version: version + 1, position: nextPosition(), status: 'assigned', assigned_at: isoTime(now) })
     .execute();
   await openThread(tx, { business_id, order_id, kind: 'rider', guest_id: rider_id });
-  const order = await saveOrder(write, before);
+  const order = await saveOrder(write, before, [...released, { kind: 'assigned', by, assignmentId: id }]);
   const assignment = assignmentIn(order, id);
-  emit(eventFor([business_id], 'assignment.created', { ...assignment, order: withoutAssignments(order) }));
-  emit(eventFor([rider_id], 'assignment.created', { ...assignment, order: riderView(order, rider_id) }));
-  return assignment;
+  emit(eventFor([business_id], 'assignment.created', { ...assignmentFor('shop', assignment), order: orderForShop(order) }));
+  emit(eventFor([rider_id], 'assignment.created', { ...assignmentForRider(assignment), order: orderForRider(order, rider_id) }));
+  return assignmentFor('shop', assignment);
 }
 
-export function assignRider(
-  context: Context,
-  { businessId, membershipId }: ShopMember,
-  request: AssignmentDraft
-): Promise<Creation<Assignment>> {
+export function assignRider(context: Context, member: ShopMember, request: AssignmentDraft): Promise<Creation<Assignment>> {
+  const { businessId, membershipId } = member;
   // The version is a condition rather than content: a retry may carry a newer one.
   const { order_version: _condition, ...draft } = request;
   return context.write(async write => {
@@ -76,24 +81,19 @@ export function assignRider(
     // Assignments take turns on the business, so a rider is neither chosen twice nor removed while being chosen.
     await lockBusiness(tx, businessId);
     const order = await lockOrder(tx, businessId, request.order_id);
-    const create = (id: string): Promise<Assignment> => assign(write, order, id, request);
-    return createOnce(tx, { kind: 'assignment', senderId: membershipId, draft, create, find: async id => assignmentIn(order, id) });
+    const create = (id: string): Promise<Assignment> => assign(write, order, id, request, member);
+    const find = async (id: string): Promise<Assignment> => assignmentFor('shop', assignmentIn(order, id));
+    return createOnce(tx, { kind: 'assignment', senderId: membershipId, draft, create, find });
   });
-}
-
-async function release(write: Write, order: OrderWithAssignments, assignment: Assignment, reason: string): Promise<OrderWithAssignments> {
-  throwIfError(releaseError(assignment));
-  await releaseOpen(write, order, reason);
-  return saveOrder(write, order);
 }
 
 async function riderStep(
   write: Write,
-  order: OrderWithAssignments,
+  order: StoredOrder,
   assignment: Assignment,
   rider: Rider,
   step: AssignmentStep
-): Promise<OrderWithAssignments> {
+): Promise<StoredOrder> {
   if (!step.status) return attachProof(write, order, assignment, rider, step.proof_photo_url);
   const url = step.status === 'delivered' && step.proof_photo_url;
   if (isStepDone(assignment, step.status)) {
@@ -101,11 +101,11 @@ async function riderStep(
   }
   switch (step.status) {
     case 'picked_up':
-      return pickUp(write, order, assignment);
+      return pickUp(write, order, assignment, rider);
     case 'delivered':
       return deliver(write, order, assignment, rider, step.proof_photo_url);
     case 'released':
-      return release(write, order, assignment, step.release_reason);
+      return release(write, order, assignment, rider, step.release_reason);
   }
 }
 
@@ -115,9 +115,9 @@ export function stepAssignment(context: Context, member: ShopMember | Rider, id:
     const { order_id } = found(member.role === 'rider' && row?.rider_id !== member.membershipId ? undefined : row);
     const order = await lockOrder(write.tx, member.businessId, order_id);
     const assignment = assignmentIn(order, id);
-    if (member.role === 'rider') return assignmentIn(await riderStep(write, order, assignment, member, step), id);
+    if (member.role === 'rider') return assignmentForRider(assignmentIn(await riderStep(write, order, assignment, member, step), id));
     if (step.status !== 'released') throw new ApiError('forbidden');
-    return assignmentIn(await release(write, order, assignment, step.release_reason), id);
+    return assignmentFor('shop', assignmentIn(await release(write, order, assignment, member, step.release_reason), id));
   });
 }
 
@@ -133,8 +133,11 @@ export async function listAssignments(context: Context, rider: Rider, page: Page
   const orderIds = items.map(item => item.order_id);
   const orders = await completeOrders(reader, await reader.selectFrom('orders').selectAll().where('id', 'in', orderIds).execute());
   const withOrder = ({ id, order_id }: (typeof items)[number]): AssignmentWithOrder => {
-    const order = found(orders.find(candidate => candidate.id === order_id));
-    return { ...assignmentIn(order, id), order: riderView(order, rider.membershipId) };
+    const order = required(
+      orders.find(candidate => candidate.id === order_id),
+      "assignment's order"
+    );
+    return { ...assignmentForRider(assignmentIn(order, id)), order: orderForRider(order, rider.membershipId) };
   };
   return { items: items.map(withOrder), next };
 }

@@ -1,29 +1,32 @@
 // The steps of a delivery, each on an order that is already locked.
 import type { Updateable } from 'kysely';
 import { isOpenAssignment, type Assignment, type AutomaticReleaseReason } from '@merchant-delivery/domain/assignments';
-import { deliverError, pickUpError, proofError } from '@merchant-delivery/domain/delivery-flow';
+import { deliverError, pickUpError, proofError, releaseError } from '@merchant-delivery/domain/delivery-flow';
 import { throwIfError } from '@merchant-delivery/domain/errors';
-import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
+import { currentAssignmentOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, Rider } from '../../callers';
 import type { Write } from '../../context';
 import { quarterOf } from '../../db/quarters';
 import type { Tables } from '../../db/schema';
-import { found } from '../../errors';
-import { saveOrder } from '../orders/service';
+import { required } from '../../errors';
+import type { Step, StepActor } from '../orders/history';
+import { saveOrder } from '../orders/save';
 import { claimProof } from '../uploads/service';
 
-export const openAssignmentOf = ({ assignment }: OrderWithAssignments): Assignment | null =>
-  isOpenAssignment(assignment) ? assignment : null;
+export function openAssignmentOf(order: StoredOrder): Assignment | null {
+  const current = currentAssignmentOf(order);
+  return isOpenAssignment(current) ? current : null;
+}
 
 async function change({ tx }: Write, { id }: Assignment, fields: Updateable<Tables['assignments']>): Promise<void> {
   await tx.updateTable('assignments').set(fields).where('id', '=', id).execute();
 }
 
-export async function pickUp(write: Write, order: OrderWithAssignments, assignment: Assignment): Promise<OrderWithAssignments> {
+export async function pickUp(write: Write, order: StoredOrder, assignment: Assignment, by: Rider): Promise<StoredOrder> {
   throwIfError(pickUpError(order, assignment));
   await change(write, assignment, { status: 'picked_up', picked_up_at: isoTime(write.now) });
-  return saveOrder(write, order, { status: 'out_for_delivery' });
+  return saveOrder(write, order, [{ kind: 'picked_up', by, assignmentId: assignment.id }], { status: 'out_for_delivery' });
 }
 
 async function storeProof(write: Write, assignment: Assignment, uploader: Member, url: string): Promise<void> {
@@ -33,42 +36,56 @@ async function storeProof(write: Write, assignment: Assignment, uploader: Member
 
 export async function deliver(
   write: Write,
-  order: OrderWithAssignments,
+  order: StoredOrder,
   assignment: Assignment | null,
   confirmer: Member,
   proofUrl?: string | null
-): Promise<OrderWithAssignments> {
+): Promise<StoredOrder> {
   throwIfError(deliverError(order, assignment));
+  const carried = required(assignment, 'assignment that was picked up');
   const at = isoTime(write.now);
-  await change(write, found(assignment), { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
-  if (proofUrl) await storeProof(write, found(assignment), confirmer, proofUrl);
+  await change(write, carried, { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
+  if (proofUrl) await storeProof(write, carried, confirmer, proofUrl);
   await write.tx
     .updateTable('order_items')
     .set({ sold_quarter: quarterOf(Date.parse(order.created_at)) })
     .where('order_id', '=', order.id)
     .execute();
-  return saveOrder(write, order, { status: 'delivered', delivered_at: at, finished_at: at });
+  const step: Step = { kind: 'delivered', by: confirmer, assignmentId: carried.id, data: { proof_photo_url: proofUrl } };
+  return saveOrder(write, order, [step], { status: 'delivered', delivered_at: at, finished_at: at });
 }
 
 export async function attachProof(
   write: Write,
-  order: OrderWithAssignments,
+  order: StoredOrder,
   assignment: Assignment,
   rider: Rider,
   url: string
-): Promise<OrderWithAssignments> {
+): Promise<StoredOrder> {
   if (assignment.proof_photo_url === url) return order;
   throwIfError(proofError(assignment, write.now));
   await storeProof(write, assignment, rider, url);
-  return saveOrder(write, order);
+  return saveOrder(write, order, [{ kind: 'proof_attached', by: rider, assignmentId: assignment.id, data: { proof_photo_url: url } }]);
 }
 
-/** Frees the order's rider, if it has one. The caller saves the order, along with whatever else it changes. */
-export async function releaseOpen(
+async function endAssignment(write: Write, assignment: Assignment, by: StepActor, reason: string): Promise<Step> {
+  await change(write, assignment, { status: 'released', release_reason: reason, ended_at: isoTime(write.now) });
+  return { kind: 'released', by, assignmentId: assignment.id, data: { reason } };
+}
+
+export async function release(
   write: Write,
-  order: OrderWithAssignments,
-  reason: AutomaticReleaseReason | (string & {})
-): Promise<void> {
+  order: StoredOrder,
+  assignment: Assignment,
+  by: StepActor,
+  reason: string
+): Promise<StoredOrder> {
+  throwIfError(releaseError(assignment));
+  return saveOrder(write, order, [await endAssignment(write, assignment, by, reason)]);
+}
+
+/** Frees the order's rider, if it has one, on the way to another step. The caller saves both steps. */
+export async function releaseOpen(write: Write, order: StoredOrder, by: StepActor, reason: AutomaticReleaseReason): Promise<Step[]> {
   const open = openAssignmentOf(order);
-  if (open) await change(write, open, { status: 'released', release_reason: reason, ended_at: isoTime(write.now) });
+  return open ? [await endAssignment(write, open, by, reason)] : [];
 }

@@ -15,6 +15,7 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
     .where('business_id', '=', businessId)
     .execute();
   await tx.updateTable('assignments').set({ proof_photo_url: null, release_reason: null }).where('order_id', 'in', orders).execute();
+  await tx.updateTable('order_history').set({ data: '{}' }).where('order_id', 'in', orders).execute();
   await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
   // A fingerprint is a hash of the order as it was sent, name and phone included.
   await tx.updateTable('claimed_ids').set({ fingerprint: '' }).where('id', 'in', orders).execute();

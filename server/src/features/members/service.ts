@@ -11,6 +11,7 @@ import { found, invalidField, required } from '../../errors';
 import { findBusiness, lockBusiness } from '../business/queries';
 import { checkTimeZone } from '../business/service';
 import { withdrawRider } from '../deliveries/riders';
+import type { StepActor } from '../orders/history';
 import { announceMember } from './changes';
 import { eraseBusiness } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
@@ -72,10 +73,10 @@ export function transferBusiness(context: Context, owner: Member<'owner'>, newOw
 }
 
 /** Call it with the business locked, so that no assignment is made meanwhile. */
-async function endAccess(write: Write, { id, role, business_id }: Membership): Promise<void> {
+async function endAccess(write: Write, { id, role, business_id }: Membership, by: StepActor): Promise<void> {
   if (role === 'owner') throw new ApiError('owner_must_transfer');
   write.emit({ ended: 'membershipId', id });
-  if (role === 'rider') await withdrawRider(write, business_id, id);
+  if (role === 'rider') await withdrawRider(write, business_id, id, by);
 }
 
 export function changeMember(context: Context, owner: Member<'owner'>, id: string, change: MemberChange): Promise<Membership> {
@@ -84,7 +85,7 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     await lockAsOwner(tx, owner);
     const member = found(await findMembership(tx, owner.businessId, id));
     const { active = member.active, display_name = member.display_name } = change;
-    if (!active) await endAccess(write, member);
+    if (!active) await endAccess(write, member, owner);
     await tx.updateTable('memberships').set({ active, display_name }).where('id', '=', id).execute();
     await announceMember(write, member);
     return { ...member, active, display_name };
@@ -105,7 +106,7 @@ export async function leaveAllBusinesses(write: Write, userId: string): Promise<
     const member = found(await findMembership(tx, business_id, id));
     // Deleted first, so that the news of a released order carries no name.
     await tx.deleteFrom('memberships').where('id', '=', id).execute();
-    await endAccess(write, member);
+    await endAccess(write, member, { role: member.role, membershipId: id });
     await announceMember(write, member);
   }
 }

@@ -1,5 +1,5 @@
 import type { RuleError } from '@merchant-delivery/domain/errors';
-import type { Order } from '@merchant-delivery/domain/orders';
+import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
 import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
@@ -8,16 +8,16 @@ import { digest, newToken } from '../../secrets';
 
 const TOKEN_LIFE_AFTER_FINISH_MS = 30 * DAY_MS;
 
-const expiryOf = ({ finished_at }: Order): string | null =>
+const expiryOf = ({ finished_at }: StoredOrder): string | null =>
   finished_at === null ? null : isoTime(Date.parse(finished_at) + TOKEN_LIFE_AFTER_FINISH_MS);
 
-export function linkError(order: Order, now: number): RuleError {
+export function linkError(order: StoredOrder, now: number): RuleError {
   const expiry = expiryOf(order);
   return expiry !== null && now >= Date.parse(expiry) ? 'link_expired' : null;
 }
 
 /** Call it with the order locked. Earlier tokens stay valid. */
-export async function issueLink(context: Context, tx: Queries, order: Order): Promise<{ token: string; link: string }> {
+export async function issueLink(context: Context, tx: Queries, order: StoredOrder): Promise<{ token: string; link: string }> {
   const token = newToken('order');
   await tx
     .insertInto('order_tokens')
@@ -26,7 +26,7 @@ export async function issueLink(context: Context, tx: Queries, order: Order): Pr
   return { token, link: `${context.publicUrl()}${ORDER_PAGE_PATH}#${token}` };
 }
 
-export async function startLinkExpiry(tx: Queries, order: Order): Promise<void> {
+export async function startLinkExpiry(tx: Queries, order: StoredOrder): Promise<void> {
   await tx
     .updateTable('order_tokens')
     .set({ expires_at: expiryOf(order) })

@@ -1,7 +1,8 @@
 import type { Expression } from 'kysely';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import { amountOf } from '@merchant-delivery/domain/money';
-import type { OrderItem, OrderWithAssignments } from '@merchant-delivery/domain/orders';
+import type { StoredOrder } from '@merchant-delivery/domain/order-views';
+import type { OrderItem } from '@merchant-delivery/domain/orders';
 import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { found } from '../../errors';
@@ -24,20 +25,19 @@ const selectAssignments = (queries: Queries, orderIds: OrderIds) =>
 
 type AssignmentRow = Row<'assignments'> & Pick<Assignment, 'rider_name' | 'confirmed_by_name'>;
 
-function toItem({ line: _line, sold_quarter: _quarter, unit_price, ...item }: Row<'order_items'>): OrderItem {
+function toItem({ unit_price, ...item }: Row<'order_items'>): OrderItem {
   return { ...item, unit_price: amountOf(unit_price) };
 }
 
-function toAssignment({ position: _position, order_version: _version, ended_at, ...assignment }: AssignmentRow): Assignment {
+function toAssignment({ ended_at, ...assignment }: AssignmentRow): Assignment {
   const { status } = assignment;
   return { ...assignment, delivered_at: status === 'delivered' ? ended_at : null, released_at: status === 'released' ? ended_at : null };
 }
 
-function toOrder(row: Row<'orders'>, items: Row<'order_items'>[], assignmentRows: AssignmentRow[]): OrderWithAssignments {
-  const { phone_key: _key, quarter: _quarter, subtotal, discount, fee, total, ...order } = row;
-  const assignments = assignmentRows.map(toAssignment);
+function toOrder(row: Row<'orders'>, items: Row<'order_items'>[], assignmentRows: AssignmentRow[]): StoredOrder {
+  const { subtotal, discount, fee, total, ...order } = row;
   const amounts = { subtotal: amountOf(subtotal), discount: amountOf(discount), fee: amountOf(fee), total: amountOf(total) };
-  return { ...order, ...amounts, items: items.map(toItem), assignment: assignments.at(-1) ?? null, assignments };
+  return { ...order, ...amounts, items: items.map(toItem), assignments: assignmentRows.map(toAssignment) };
 }
 
 function byOrder<Part extends { order_id: string }>(parts: Part[]): (orderId: string) => Part[] {
@@ -47,7 +47,7 @@ function byOrder<Part extends { order_id: string }>(parts: Part[]): (orderId: st
 }
 
 /** Adds the items and assignments to a page of orders, in two statements. */
-export async function completeOrders(queries: Queries, rows: Row<'orders'>[]): Promise<OrderWithAssignments[]> {
+export async function completeOrders(queries: Queries, rows: Row<'orders'>[]): Promise<StoredOrder[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(row => row.id);
   const itemsOf = byOrder(await selectItems(queries, ids).execute());
@@ -61,16 +61,16 @@ const lockOrderRow = prepared((queries, { id }: ById) => queries.selectFrom('ord
 const selectItemsOfOrder = prepared((queries, { id }: ById) => selectItems(queries, [id]));
 const selectAssignmentsOfOrder = prepared((queries, { id }: ById) => selectAssignments(queries, [id]));
 
-async function completeOwn(queries: Queries, businessId: string, [row]: Row<'orders'>[]): Promise<OrderWithAssignments> {
+async function completeOwn(queries: Queries, businessId: string, [row]: Row<'orders'>[]): Promise<StoredOrder> {
   const own = found(row?.business_id === businessId ? row : undefined);
   return toOrder(own, await selectItemsOfOrder(queries, own), await selectAssignmentsOfOrder(queries, own));
 }
 
-export async function loadOrder(queries: Queries, businessId: string, id: string): Promise<OrderWithAssignments> {
+export async function loadOrder(queries: Queries, businessId: string, id: string): Promise<StoredOrder> {
   return completeOwn(queries, businessId, await selectOrder(queries, { id }));
 }
 
 /** This lock also guards the order's assignments. */
-export async function lockOrder(tx: Queries, businessId: string, id: string): Promise<OrderWithAssignments> {
+export async function lockOrder(tx: Queries, businessId: string, id: string): Promise<StoredOrder> {
   return completeOwn(tx, businessId, await lockOrderRow(tx, { id }));
 }

@@ -1,3 +1,4 @@
+import { historyEntrySchema } from '@merchant-delivery/domain/history';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema, quoteSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
@@ -10,9 +11,12 @@ import {
   trackedOrderSchema,
 } from '@merchant-delivery/domain/storefront';
 import { route } from '../../http/route';
+import { placeOrder } from './create';
+import { customerHistory, shopHistory } from './history';
+import { quoteOrder } from './pricing';
 import { listOrders } from './search';
 import { cancelOrder, linkToOrder, readOrder, trackOrder } from './service';
-import { listBusinesses, placeOrder, quoteOrder, storefrontOf } from './storefront';
+import { listBusinesses, storefrontOf } from './storefront';
 
 export const orderRoutes = [
   route(
@@ -28,6 +32,11 @@ export const orderRoutes = [
       answer: orderWithAssignmentsSchema,
     },
     ({ context, caller, id }) => readOrder(context, caller, id)
+  ),
+  route(
+    'GET /orders/:id/history',
+    { summary: "An order's history, oldest first", allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(historyEntrySchema) },
+    ({ context, caller, id, query }) => shopHistory(context, caller, id, query)
   ),
   route(
     'POST /orders/:id/link',
@@ -57,6 +66,16 @@ export const orderRoutes = [
   ),
   route('GET /customer/order', { summary: "The token's order", allow: ['customer'], answer: trackedOrderSchema }, ({ context, caller }) =>
     trackOrder(context, caller)
+  ),
+  route(
+    'GET /customer/order/history',
+    {
+      summary: "The history of the token's order, oldest first",
+      allow: ['customer'],
+      query: pageQuerySchema,
+      answer: pageOf(historyEntrySchema),
+    },
+    ({ context, caller, query }) => customerHistory(context, caller, query)
   ),
   route(
     'POST /customer/order/cancel',

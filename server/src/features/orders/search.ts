@@ -1,6 +1,6 @@
 import { isPhoneLike, MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
 import { isFinalStatus } from '@merchant-delivery/domain/order-flow';
-import { withoutAssignments } from '@merchant-delivery/domain/order-views';
+import { orderForShop } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Page } from '@merchant-delivery/domain/paging';
 import type { ShopMember } from '../../callers';
@@ -50,5 +50,5 @@ export async function listOrders({ reader }: Context, { businessId }: ShopMember
     orders = reader.selectFrom(others.reduce((all, page) => all.unionAll(page), first).as('orders')).selectAll();
   }
   const { items, next } = await pageBy(orders, NEWEST_FIRST, query, row => row);
-  return { items: (await completeOrders(reader, items)).map(withoutAssignments), next };
+  return { items: (await completeOrders(reader, items)).map(orderForShop), next };
 }

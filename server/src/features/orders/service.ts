@@ -1,71 +1,49 @@
-import type { Updateable } from 'kysely';
-import { throwIfError } from '@merchant-delivery/domain/errors';
+import { businessFor } from '@merchant-delivery/domain/business-views';
+import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
 import { isFinalStatus, moveError } from '@merchant-delivery/domain/order-flow';
-import { orderForCustomer, orderForRider, withoutAssignments } from '@merchant-delivery/domain/order-views';
+import { orderDetailForRider, orderDetailForShop, orderForCustomer, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
-import type { Tables } from '../../db/schema';
-import { eventFor } from '../../live/broadcasts';
-import { found } from '../../errors';
+import { found, required } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { countUse } from '../promotions/service';
 import { customerThreadId } from '../threads/queries';
-import { issueLink, linkError, startLinkExpiry } from './links';
+import type { Step, StepActor } from './history';
+import { issueLink, linkError } from './links';
 import { loadOrder, lockOrder } from './queries';
+import { saveOrder } from './save';
 
-export const customerView = (order: OrderWithAssignments): Order => withoutAssignments(orderForCustomer(order));
-export const riderView = (order: OrderWithAssignments, riderId: string): Order => withoutAssignments(orderForRider(order, riderId));
-
-const riderOf = ({ assignment }: Order): string[] =>
-  assignment?.rider_id && assignment.status !== 'released' ? [assignment.rider_id] : [];
-
-/**
- * Every change to an order or its assignments ends here: it stores `change`, raises the version and tells each audience.
- * `before` is the order as it was locked, so a rider whom the change released is told once more.
- */
-export async function saveOrder(
-  { tx, emit }: Write,
-  before: OrderWithAssignments,
-  change: Updateable<Tables['orders']> = {}
-): Promise<OrderWithAssignments> {
-  const { id, business_id } = before;
-  await tx
-    .updateTable('orders')
-    .set({ ...change, version: before.version + 1 })
-    .where('id', '=', id)
-    .execute();
-  const order = await loadOrder(tx, business_id, id);
-  if (change.finished_at) await startLinkExpiry(tx, order);
-
-  emit(eventFor([business_id], 'order.updated', withoutAssignments(order)));
-  emit(eventFor([id], 'order.updated', customerView(order)));
-  for (const riderId of new Set([...riderOf(before), ...riderOf(order)]))
-    emit(eventFor([riderId], 'order.updated', riderView(order, riderId)));
-  return order;
+function stepOf(move: Transition, by: StepActor): Step {
+  switch (move.to) {
+    case 'accepted':
+      return { kind: move.to, by, data: { prep_minutes: move.prep_minutes } };
+    case 'rejected':
+      return { kind: move.to, by, data: { reason: move.reject_reason } };
+    case 'ready':
+    case 'cancelled':
+      return { kind: move.to, by };
+    default:
+      throw new ApiError('order_changed');
+  }
 }
 
-export async function moveOrder(
-  write: Write,
-  order: OrderWithAssignments,
-  move: Transition,
-  by: 'shop' | 'customer'
-): Promise<OrderWithAssignments> {
+export async function moveOrder(write: Write, order: StoredOrder, move: Transition, by: ShopMember | Customer): Promise<StoredOrder> {
   const { to, ...details } = move;
-  throwIfError(moveError(order, to, by));
+  throwIfError(moveError(order, to, by.role === 'customer' ? 'customer' : 'shop'));
   const at = isoTime(write.now);
   if (isFinalStatus(to)) await countUse(write.tx, order.promotion_id, -1);
   const times = { ...(to === 'accepted' && { accepted_at: at }), ...(isFinalStatus(to) && { finished_at: at }) };
-  return saveOrder(write, order, { status: to, ...details, ...times });
+  return saveOrder(write, order, [stepOf(move, by)], { status: to, ...details, ...times });
 }
 
 export async function readOrder({ reader }: Context, member: ShopMember | Rider, id: string): Promise<OrderWithAssignments> {
   const order = await loadOrder(reader, member.businessId, id);
-  if (member.role !== 'rider') return order;
-  const view = orderForRider(order, member.membershipId);
+  if (member.role !== 'rider') return orderDetailForShop(order);
+  const view = orderDetailForRider(order, member.membershipId);
   return found(view.assignment && view);
 }
 
@@ -83,14 +61,15 @@ export function linkToOrder(context: Context, { businessId }: ShopMember, id: st
 export async function trackOrder(context: Context, customer: Customer): Promise<TrackedOrder> {
   const { businessId, orderId } = customer;
   return {
-    ...customerView(await loadOrder(context.reader, businessId, orderId)),
-    thread_id: found(await customerThreadId(context.reader, orderId)),
-    business: await businessOf(context, customer),
+    ...orderForCustomer(await loadOrder(context.reader, businessId, orderId)),
+    thread_id: required(await customerThreadId(context.reader, orderId), "order's thread"),
+    business: businessFor('customer', await businessOf(context, customer)),
   };
 }
 
-export function cancelOrder(context: Context, { businessId, orderId }: Customer): Promise<Order> {
+export function cancelOrder(context: Context, customer: Customer): Promise<Order> {
+  const { businessId, orderId } = customer;
   return context.write(async write =>
-    customerView(await moveOrder(write, await lockOrder(write.tx, businessId, orderId), { to: 'cancelled' }, 'customer'))
+    orderForCustomer(await moveOrder(write, await lockOrder(write.tx, businessId, orderId), { to: 'cancelled' }, customer))
   );
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Queries } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 
@@ -23,11 +22,11 @@ export const tallyOrders = prepared((queries, { businessId, from, to }: Slots<Sp
 export const tallySales = prepared((queries, { businessId, from, to }: Slots<Span>) =>
   queries
     .selectFrom('order_items')
-    .select(eb => ['product_id', eb.fn.sum<number>('qty').as('qty'), sql<number>`sum(qty * unit_price)`.as('revenue')])
+    .select(eb => ['product_id', 'unit_price', eb.fn.sum<number>('qty').as('qty')])
     .where('product_id', 'in', queries.selectFrom('products').select('id').where('business_id', '=', businessId))
     .where('sold_quarter', '>=', from)
     .where('sold_quarter', '<', to)
-    .groupBy('product_id')
+    .groupBy(['product_id', 'unit_price'])
 );
 
 /** Deleted products too. */

@@ -1,0 +1,19 @@
+import { allowedFields, EVERYONE, type AllowList, type Audience } from './audiences';
+import type { Business } from './business';
+
+const BUSINESS_FIELDS: AllowList<Business> = {
+  id: EVERYONE,
+  name: EVERYONE,
+  category: EVERYONE,
+  phone: EVERYONE,
+  email: EVERYONE,
+  address: EVERYONE,
+  lat: EVERYONE,
+  lng: EVERYONE,
+  timezone: EVERYONE,
+  currency: EVERYONE,
+  is_closed: EVERYONE,
+  created_at: EVERYONE,
+};
+
+export const businessFor = (audience: Audience, business: Business): Business => allowedFields(BUSINESS_FIELDS, audience, business);

@@ -1,0 +1,52 @@
+// Every change to a stored order or its assignments ends here. `before` is the order as it was locked.
+import type { Updateable } from 'kysely';
+import {
+  currentAssignmentOf,
+  orderForCustomer,
+  orderForRider,
+  orderForShop,
+  type StoredOrder,
+} from '@merchant-delivery/domain/order-views';
+import type { Write } from '../../context';
+import type { Tables } from '../../db/schema';
+import { eventFor } from '../../live/broadcasts';
+import { appendHistory, type Step } from './history';
+import { startLinkExpiry } from './links';
+import { loadOrder } from './queries';
+
+type OrderChange = Updateable<Tables['orders']>;
+
+function riderOf(order: StoredOrder): string[] {
+  const assignment = currentAssignmentOf(order);
+  return assignment?.rider_id && assignment.status !== 'released' ? [assignment.rider_id] : [];
+}
+
+async function storeAndTell({ tx, emit }: Write, before: StoredOrder, change: OrderChange): Promise<StoredOrder> {
+  const { id, business_id } = before;
+  await tx
+    .updateTable('orders')
+    .set({ ...change, version: before.version + 1 })
+    .where('id', '=', id)
+    .execute();
+  const order = await loadOrder(tx, business_id, id);
+  if (change.finished_at) await startLinkExpiry(tx, order);
+
+  emit(eventFor([business_id], 'order.updated', orderForShop(order)));
+  emit(eventFor([id], 'order.updated', orderForCustomer(order)));
+  // A rider whom the change released is told once more.
+  for (const riderId of new Set([...riderOf(before), ...riderOf(order)])) {
+    emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
+  }
+  return order;
+}
+
+/** Adds the steps to the history, stores `change`, raises the version and tells each audience. */
+export async function saveOrder(
+  write: Write,
+  before: StoredOrder,
+  steps: [...Step[], Step],
+  change: OrderChange = {}
+): Promise<StoredOrder> {
+  await appendHistory(write, before.id, steps);
+  return storeAndTell(write, before, change);
+}

@@ -19,7 +19,7 @@ export async function findBusiness(queries: Queries, businessId: string): Promis
   return row && toBusiness(row);
 }
 
-/** The first lock that a transaction takes: business, then order, riders, promotion, thread. */
+/** Take it after a user's lock, and before an order's. */
 export async function lockBusiness(tx: Queries, businessId: string): Promise<Business> {
   const [row] = await lockOne(tx, { businessId });
   return toBusiness(found(row));

@@ -15,6 +15,7 @@ import type { Queries, Row } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { eventFor } from '../../live/broadcasts';
 import { found, required } from '../../errors';
+import { announceChange } from '../business/changes';
 import { businessOf } from '../business/service';
 import type { StepActor } from '../orders/history';
 import { loadOrder, lockOrder } from '../orders/queries';
@@ -73,9 +74,10 @@ export async function statusOf({ reader }: Context, { membershipId }: Rider): Pr
   return found(await reader.selectFrom('riders').select(STATUS_COLUMNS).where('rider_id', '=', membershipId).executeTakeFirst());
 }
 
-export function setAvailable(context: Context, { membershipId }: Rider, available: boolean): Promise<RiderStatus> {
-  return context.write(async ({ tx, now }) => {
-    const update = tx.updateTable('riders').set({ available, last_seen: isoTime(now) });
+export function setAvailable(context: Context, { membershipId, businessId }: Rider, available: boolean): Promise<RiderStatus> {
+  return context.write(async write => {
+    await announceChange(write, businessId, 'riders');
+    const update = write.tx.updateTable('riders').set({ available, last_seen: isoTime(write.now) });
     return found(await update.where('rider_id', '=', membershipId).returning(STATUS_COLUMNS).executeTakeFirst());
   });
 }

@@ -54,7 +54,7 @@ async function insertOrder(write: Write, request: OrderRequest, { quote, lines }
     options: JSON.stringify(options),
   }));
   await tx.insertInto('order_items').values(items).execute();
-  await countUse(tx, quote.promotion_id, 1);
+  await countUse(write, { business_id, promotion_id: quote.promotion_id }, 1);
   await openThread(tx, { business_id, order_id: id, kind: 'customer', guest_id: id });
   await appendHistory(write, id, [{ kind: 'placed', by }]);
   return loadOrder(tx, business_id, id);

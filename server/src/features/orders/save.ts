@@ -1,5 +1,6 @@
 // Every change to a stored order or its assignments ends here. `before` is the order as it was locked.
 import type { Updateable } from 'kysely';
+import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import {
   currentAssignmentOf,
   orderForCustomer,
@@ -10,6 +11,7 @@ import {
 import type { Write } from '../../context';
 import type { Tables } from '../../db/schema';
 import { eventFor } from '../../live/broadcasts';
+import { announceChange } from '../business/changes';
 import { appendHistory, type Step } from './history';
 import { startLinkExpiry } from './links';
 import { loadOrder } from './queries';
@@ -21,7 +23,10 @@ function riderOf(order: StoredOrder): string[] {
   return assignment?.rider_id && assignment.status !== 'released' ? [assignment.rider_id] : [];
 }
 
-async function storeAndTell({ tx, emit }: Write, before: StoredOrder, change: OrderChange): Promise<StoredOrder> {
+const busyRiderOf = ({ assignments }: StoredOrder): string | null | undefined => assignments.find(isOpenAssignment)?.rider_id;
+
+async function storeAndTell(write: Write, before: StoredOrder, change: OrderChange): Promise<StoredOrder> {
+  const { tx, emit } = write;
   const { id, business_id } = before;
   await tx
     .updateTable('orders')
@@ -37,6 +42,7 @@ async function storeAndTell({ tx, emit }: Write, before: StoredOrder, change: Or
   for (const riderId of new Set([...riderOf(before), ...riderOf(order)])) {
     emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
   }
+  if (busyRiderOf(before) !== busyRiderOf(order)) await announceChange(write, business_id, 'riders');
   return order;
 }
 

@@ -35,7 +35,7 @@ export async function moveOrder(write: Write, order: StoredOrder, move: Transiti
   const { to, ...details } = move;
   throwIfError(moveError(order, to, by.role === 'customer' ? 'customer' : 'shop'));
   const at = isoTime(write.now);
-  if (isFinalStatus(to)) await countUse(write.tx, order.promotion_id, -1);
+  if (isFinalStatus(to)) await countUse(write, order, -1);
   const times = { ...(to === 'accepted' && { accepted_at: at }), ...(isFinalStatus(to) && { finished_at: at }) };
   return saveOrder(write, order, [stepOf(move, by)], { status: to, ...details, ...times });
 }

@@ -1,9 +1,10 @@
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
+import type { Order } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { promotionDraftSchema, type Promotion, type PromotionChange, type PromotionDraft } from '@merchant-delivery/domain/promotions';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member } from '../../callers';
-import type { Context } from '../../context';
+import type { Context, Write } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
@@ -28,13 +29,18 @@ export async function unendedPromotions(queries: Queries, businessId: string, no
   return (await selectUnended(queries, { businessId, now: isoTime(now) })).map(toPromotion);
 }
 
-export async function countUse(tx: Queries, promotionId: string | null, uses: 1 | -1): Promise<void> {
-  if (!promotionId) return;
-  await tx
+export async function countUse(
+  write: Write,
+  { business_id, promotion_id }: Pick<Order, 'business_id' | 'promotion_id'>,
+  uses: 1 | -1
+): Promise<void> {
+  if (!promotion_id) return;
+  await write.tx
     .updateTable('promotions')
     .set(eb => ({ uses: eb('uses', '+', uses) }))
-    .where('id', '=', promotionId)
+    .where('id', '=', promotion_id)
     .execute();
+  await announceChange(write, business_id, 'promotions');
 }
 
 const selectPromotions = (queries: Queries, businessId: string) =>

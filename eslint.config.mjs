@@ -31,7 +31,14 @@ const SERVER_LAYERS = [
   ['live', 'mail'],
   ['callers.ts', 'errors.ts', 'secrets.ts', 'settings.ts'],
 ];
-const FEATURES = [['accounts'], ['members'], ['deliveries'], ['orders'], ['threads', 'catalog', 'promotions', 'business']];
+const FEATURES = [
+  ['platform', 'customer-app'],
+  ['accounts'],
+  ['members'],
+  ['deliveries'],
+  ['orders'],
+  ['threads', 'catalog', 'promotions', 'uploads', 'business'],
+];
 
 const forbid = (target, from, message) => ({ target, from, message, except: from === 'app/navigation' ? ['./types.ts'] : [] });
 

@@ -17,18 +17,18 @@ export interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function paintOf(
+function buttonColors(
   { colors }: AppTheme,
   isDestructive: boolean,
-  isInert: boolean
-): Record<'fill' | 'onFill' | 'foreground' | 'edge', string> {
+  isInactive: boolean
+): Record<'fill' | 'onFill' | 'foreground' | 'border', string> {
   const { surfaceDisabled, onSurfaceDisabled, outline } = colors;
-  if (isInert) return { fill: surfaceDisabled, onFill: onSurfaceDisabled, foreground: onSurfaceDisabled, edge: surfaceDisabled };
-  if (isDestructive) return { fill: colors.error, onFill: colors.onError, foreground: colors.error, edge: outline };
-  return { fill: colors.primary, onFill: colors.onPrimary, foreground: colors.primary, edge: outline };
+  if (isInactive) return { fill: surfaceDisabled, onFill: onSurfaceDisabled, foreground: onSurfaceDisabled, border: surfaceDisabled };
+  if (isDestructive) return { fill: colors.error, onFill: colors.onError, foreground: colors.error, border: outline };
+  return { fill: colors.primary, onFill: colors.onPrimary, foreground: colors.primary, border: outline };
 }
 
-/** Its label wraps. Paper's `Button` cuts it to one line, which German and large text do not fit. */
+/** Not Paper's `Button`, which always cuts its label to one line: German and large text need more. */
 export function ActionButton(props: ActionButtonProps): ReactElement {
   const {
     label,
@@ -41,11 +41,11 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     accessibilityLabel = label,
     style,
   } = props;
-  const isInert = Boolean(isDisabled || isLoading);
-  const paint = paintOf(useTheme<AppTheme>(), isDestructive, isInert);
+  const isInactive = Boolean(isDisabled || isLoading);
+  const colors = buttonColors(useTheme<AppTheme>(), isDestructive, isInactive);
   const isMain = kind === 'main';
   const isFilled = isMain || kind === 'filled';
-  const color = isFilled ? paint.onFill : paint.foreground;
+  const color = isFilled ? colors.onFill : colors.foreground;
 
   return (
     <TouchableRipple
@@ -53,17 +53,17 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
-      disabled={isInert}
+      disabled={isInactive}
       onPress={() => onPress()}
       style={[
         styles.button,
         isMain && styles.main,
-        isFilled && { backgroundColor: paint.fill },
-        kind === 'outlined' && [styles.outlined, { borderColor: paint.edge }],
+        isFilled && { backgroundColor: colors.fill },
+        kind === 'outlined' && [styles.outlined, { borderColor: colors.border }],
         style,
       ]}
     >
-      <View style={[styles.face, kind === 'plain' && styles.plainFace]}>
+      <View style={[styles.content, kind === 'plain' && styles.plainContent]}>
         {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <AppIcon name={icon} color={color} size={size.smallIcon} />}
         <Text variant="labelLarge" selectable={false} style={[styles.label, isMain && styles.mainLabel, { color }]}>
           {label}
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   button: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.md },
   main: { minHeight: size.mainAction },
   outlined: { borderWidth: 1 },
-  face: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  plainFace: { paddingHorizontal: space.sm },
+  plainContent: { paddingHorizontal: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
   mainLabel: { fontSize: fontSize.lg, lineHeight: fontSize.xxl, fontWeight: '600' },
 });

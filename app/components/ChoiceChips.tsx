@@ -11,7 +11,7 @@ interface ChoiceChipsProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** One choice out of a few, all in sight. */
+/** Radio buttons that look like chips. Paper's `Chip` cuts its label to one line, and never tells a browser that it is checked. */
 export function ChoiceChips<Value>({ label, choices, selected, onSelect }: ChoiceChipsProps<Value>): ReactElement {
   const { primary, onPrimary, outline, text } = usePalette();
   return (

@@ -24,7 +24,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
         onPress={() => setOpen(true)}
         style={[styles.field, { borderColor: outline, backgroundColor: surface }]}
       >
-        <View style={styles.face}>
+        <View style={styles.content}>
           <View style={styles.texts}>
             <MutedText variant="bodySmall">{label}</MutedText>
             <Text variant="bodyLarge">{written}</Text>
@@ -39,6 +39,6 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
 
 const styles = StyleSheet.create({
   field: { flex: 1, borderWidth: 1, borderRadius: radius.md },
-  face: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
+  content: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, paddingRight: space.sm },
   texts: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { AboveKeyboard } from './keyboard/keyboardViews';
 import { Backdrop, Overlay } from './Overlay';
@@ -9,19 +9,20 @@ import { Backdrop, Overlay } from './Overlay';
 type DialogCardProps = PropsWithChildren<{
   label: string;
   onClose: () => void;
-  /** A stray tap beside the card must not lose what was typed into it. */
+  /** A tap outside then does not close the dialog, so typed text is not lost. */
   holdsInput?: boolean;
 }>;
 
 export function DialogCard({ label, onClose, holdsInput, children }: DialogCardProps): ReactElement {
-  const { surface } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={label} onClose={onClose}>
       <AboveKeyboard behavior="padding" style={styles.fill}>
         <View style={[styles.place, { paddingTop: top + space.sm, paddingBottom: bottom + space.sm }]}>
           {!holdsInput && <Backdrop onTap={onClose} />}
-          <View style={[styles.card, { backgroundColor: surface }]}>{children}</View>
+          <Surface elevation={3} style={styles.card}>
+            {children}
+          </Surface>
         </View>
       </AboveKeyboard>
     </Overlay>
@@ -31,5 +32,5 @@ export function DialogCard({ label, onClose, holdsInput, children }: DialogCardP
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   place: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
-  card: { flexShrink: 1, width: '100%', maxWidth: size.dialog, borderRadius: radius.lg, overflow: 'hidden' },
+  card: { flexShrink: 1, width: '100%', maxWidth: size.dialog, borderRadius: radius.lg },
 });

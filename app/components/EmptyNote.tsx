@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Avatar, Text } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
-import { radius, size, space } from '../utils/theme';
+import { size, space } from '../utils/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
-import { AppIcon, type IconName } from './AppIcon';
+import type { IconName } from './AppIcon';
 import { MutedText } from './MutedText';
 
 interface EmptyNoteProps {
@@ -14,14 +14,12 @@ interface EmptyNoteProps {
   action?: ActionButtonProps;
 }
 
-/** Stands where there is nothing to show, and says what to do next. */
+/** An empty state, which says what to do next. */
 export function EmptyNote({ icon, title, hint, action }: EmptyNoteProps): ReactElement {
   const { background, foreground } = usePalette().tones.info;
   return (
     <View style={styles.note}>
-      <View style={[styles.disc, { backgroundColor: background }]}>
-        <AppIcon name={icon} color={foreground} size={space.xl} />
-      </View>
+      <Avatar.Icon icon={icon} color={foreground} style={{ backgroundColor: background }} />
       <Text variant="titleMedium" style={styles.centred}>
         {title}
       </Text>
@@ -33,7 +31,6 @@ export function EmptyNote({ icon, title, hint, action }: EmptyNoteProps): ReactE
 
 const styles = StyleSheet.create({
   note: { alignItems: 'center', alignSelf: 'center', gap: space.sm, maxWidth: size.dialog, padding: space.xl },
-  disc: { borderRadius: radius.pill, padding: space.md },
   action: { marginTop: space.sm },
   centred: { textAlign: 'center' },
 });

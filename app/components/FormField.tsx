@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { HelperText, TextInput, type TextInputProps } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
-import { radius, space } from '../utils/theme';
+import { radius } from '../utils/theme';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextInputProps, 'label' | 'style'> {
   control: Control<Values, unknown, Output>;
@@ -17,7 +17,7 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextIn
 export function FormField<Values extends FieldValues, Output>(props: FormFieldProps<Values, Output>): ReactElement {
   const { control, name, label, hint, style, ...input } = props;
   const { field, fieldState } = useController({ control, name });
-  const { error, mutedText, surface } = usePalette();
+  const { surface } = usePalette();
   const fieldError = fieldState.error?.message;
   return (
     <View style={style}>
@@ -36,9 +36,9 @@ export function FormField<Values extends FieldValues, Output>(props: FormFieldPr
         {...input}
       />
       {(fieldError ?? hint) !== undefined && (
-        <Text variant="bodySmall" role={fieldError ? 'alert' : undefined} style={[styles.note, { color: fieldError ? error : mutedText }]}>
+        <HelperText type={fieldError ? 'error' : 'info'} role={fieldError ? 'alert' : undefined}>
           {fieldError ?? hint}
-        </Text>
+        </HelperText>
       )}
     </View>
   );
@@ -46,5 +46,4 @@ export function FormField<Values extends FieldValues, Output>(props: FormFieldPr
 
 const styles = StyleSheet.create({
   outline: { borderRadius: radius.md },
-  note: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

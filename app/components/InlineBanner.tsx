@@ -15,7 +15,7 @@ interface InlineBannerProps {
   isFullWidth?: boolean;
 }
 
-/** An inline message, in place of an alert. */
+/** An inline message. Paper's `Banner` is always an alert, and its buttons cut their labels. */
 export function InlineBanner({ text, tone = 'info', icon, action, isFullWidth }: InlineBannerProps): ReactElement {
   const { background, foreground } = usePalette().tones[tone];
   return (

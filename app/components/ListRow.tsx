@@ -1,61 +1,69 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { List, useTheme } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
 import { AppIcon, type IconName } from './AppIcon';
-import { MutedText } from './MutedText';
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
-  /** In place of the chevron of a row that can be pressed. */
+  /** Shown at the end of the row, instead of the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
-  /** Makes the row a radio button, or with `isSwitch` a switch. */
+  role?: 'button' | 'radio' | 'switch';
   isChecked?: boolean;
-  isSwitch?: boolean;
 }
 
-export function ListRow({ title, detail, icon, trailing, onPress, isDisabled, isChecked, isSwitch }: ListRowProps): ReactElement {
+/** Paper's list item, with text that wraps, a role and a label. */
+export function ListRow({ title, detail, icon, trailing, onPress, isDisabled, role = 'button', isChecked }: ListRowProps): ReactElement {
   const { primary, mutedText } = usePalette();
-  const isRadio = isChecked !== undefined && !isSwitch;
-  const radioIcon = isChecked ? 'radio-button-checked' : 'radio-button-unchecked';
-  const content = (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
-      {icon && <AppIcon name={icon} color={primary} />}
-      <View style={styles.texts}>
-        <Text variant="bodyLarge">{title}</Text>
-        {detail !== undefined && <MutedText>{detail}</MutedText>}
+  const { fonts } = useTheme();
+  const content = {
+    title,
+    description: detail,
+    titleNumberOfLines: 0,
+    descriptionNumberOfLines: 0,
+    titleStyle: fonts.bodyLarge,
+    descriptionStyle: fonts.bodyMedium,
+    left: icon && (() => <AppIcon name={icon} color={primary} />),
+    containerStyle: styles.content,
+    contentStyle: styles.texts,
+  };
+
+  // Paper marks an item with no `onPress` as disabled, so controls go beside it and not inside it.
+  if (!onPress) {
+    return (
+      <View style={styles.plainRow}>
+        <List.Item {...content} accessible={false} style={[styles.item, styles.grow]} />
+        {trailing ? <View style={styles.controls}>{trailing}</View> : null}
       </View>
-      {trailing ?? (onPress && <AppIcon name={isRadio ? radioIcon : 'chevron-right'} color={isChecked ? primary : mutedText} />)}
-    </View>
-  );
-  if (!onPress) return content;
+    );
+  }
+
+  const radioIcon = isChecked ? 'radio-button-checked' : 'radio-button-unchecked';
   return (
-    <TouchableRipple
-      role={isSwitch ? 'switch' : isRadio ? 'radio' : 'button'}
+    <List.Item
+      {...content}
+      role={role}
       aria-label={detail ? `${title}, ${detail}` : title}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
-    >
-      {content}
-    </TouchableRipple>
+      right={() => trailing ?? <AppIcon name={role === 'radio' ? radioIcon : 'chevron-right'} color={isChecked ? primary : mutedText} />}
+      style={[styles.item, isDisabled && styles.disabled]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: size.mainAction,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  texts: { flex: 1 },
+  item: { minHeight: size.mainAction, justifyContent: 'center', paddingLeft: space.md, paddingRight: space.md },
+  content: { alignItems: 'center', gap: space.md, marginVertical: 0 },
+  texts: { flex: 1, paddingLeft: 0 },
+  grow: { flex: 1 },
+  plainRow: { flexDirection: 'row', alignItems: 'center' },
+  controls: { paddingRight: space.md },
   disabled: { opacity: 0.5 },
 });

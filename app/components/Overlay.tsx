@@ -17,8 +17,8 @@ function useIsScreenInFront(): boolean {
 }
 
 /**
- * The layer of every dialog and sheet: it holds the focus, and closes on Escape and on Android's Back.
- * While another screen covers its own, as after a tap on a notification, it waits out of sight.
+ * The modal under every dialog and sheet. Unlike Paper's `Modal` and `Dialog`, it holds the focus and closes on Escape.
+ * It is hidden while another screen covers its own, for example after a tap on a notification.
  */
 export function Overlay({ label, onClose, children }: PropsWithChildren<{ label: string; onClose: () => void }>): ReactElement {
   const { scrim } = usePalette();

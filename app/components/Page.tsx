@@ -12,19 +12,19 @@ type PageProps = PropsWithChildren<{
   isBroad?: boolean;
 }>;
 
-function useFootClearance(): { paddingBottom: number } {
+function useBottomPadding(): { paddingBottom: number } {
   const { bottom } = useSafeAreaInsets();
-  // A tab bar has cleared the home bar already.
+  // A tab bar already leaves room for the home bar.
   return { paddingBottom: space.md + (useContext(BottomTabBarHeightContext) ? 0 : bottom) };
 }
 
-/** Stays in reach of the thumb, and holds the main action. */
+/** Holds the main action, at the bottom of the screen. */
 export function PageFoot({ children }: PropsWithChildren): ReactElement {
   const { surface, border } = usePalette();
-  const clearance = useFootClearance();
+  const bottomPadding = useBottomPadding();
   return (
     <View style={[styles.footer, { backgroundColor: surface, borderColor: border }]}>
-      <View style={[styles.column, styles.actions, clearance]}>{children}</View>
+      <View style={[styles.column, styles.actions, bottomPadding]}>{children}</View>
     </View>
   );
 }
@@ -32,14 +32,14 @@ export function PageFoot({ children }: PropsWithChildren): ReactElement {
 /** A screen's scrolling column. */
 export function Page({ footer, isBroad, children }: PageProps): ReactElement {
   const { background } = usePalette();
-  const clearance = useFootClearance();
+  const bottomPadding = useBottomPadding();
   return (
     <View style={[styles.page, { backgroundColor: background }]}>
       <KeyboardScroll
         tabIndex={0}
         bottomOffset={space.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content, isBroad && styles.broad, !footer && clearance]}
+        contentContainerStyle={[styles.column, styles.content, isBroad && styles.broad, !footer && bottomPadding]}
       >
         {children}
       </KeyboardScroll>

@@ -1,21 +1,19 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
-import { usePalette } from '../hooks/display/usePalette';
-import { cardShadow, radius, space } from '../utils/theme';
+import { Card, Text, TouchableRipple } from 'react-native-paper';
+import { radius, space } from '../utils/theme';
 
 type PanelProps = PropsWithChildren<{
   title?: string;
-  /** For rows that run from edge to edge. */
+  /** No padding, for rows that run from edge to edge. */
   isFlush?: boolean;
   /** Makes the whole card one button. */
   press?: { label: string; onPress: () => void };
   style?: StyleProp<ViewStyle>;
 }>;
 
-/** A rounded card on the screen's ground. */
+/** Paper's card with a heading. `Card.Title` is no heading to a screen reader, and the card's own `onPress` has no role or label. */
 export function Panel({ title, isFlush, press, style, children }: PanelProps): ReactElement {
-  const cardStyle = [styles.card, { backgroundColor: usePalette().surface }, style];
   const content = (
     <View style={!isFlush && styles.padded}>
       {title !== undefined && (
@@ -26,16 +24,22 @@ export function Panel({ title, isFlush, press, style, children }: PanelProps): R
       {children}
     </View>
   );
-  if (!press) return <View style={cardStyle}>{content}</View>;
   return (
-    <TouchableRipple borderless role="button" aria-label={press.label} onPress={press.onPress} style={cardStyle}>
-      {content}
-    </TouchableRipple>
+    <Card style={[styles.rounded, style]} contentStyle={isFlush && [styles.rounded, styles.clipped]}>
+      {press ? (
+        <TouchableRipple borderless role="button" aria-label={press.label} onPress={press.onPress} style={styles.rounded}>
+          {content}
+        </TouchableRipple>
+      ) : (
+        content
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.lg, boxShadow: cardShadow, overflow: 'hidden' },
+  rounded: { borderRadius: radius.lg },
+  clipped: { overflow: 'hidden' },
   padded: { padding: space.md, gap: space.sm },
   flushTitle: { padding: space.md, paddingBottom: space.xs },
 });

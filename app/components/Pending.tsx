@@ -11,7 +11,7 @@ interface PendingProps {
   onRetry?: () => void;
 }
 
-/** Stands in for data that has not arrived: a spinner, or why it will not. */
+/** A spinner while data loads, or the error if it could not be loaded. */
 export function Pending({ error, onRetry }: PendingProps): ReactElement {
   const { t } = useTranslation();
   const { brand } = usePalette();

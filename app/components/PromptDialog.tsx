@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { space } from '../utils/theme';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Text } from 'react-native-paper';
+import { fontSize, space } from '../utils/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { DialogCard } from './DialogCard';
 import { InlineBanner } from './InlineBanner';
@@ -17,32 +17,36 @@ type PromptDialogProps = PropsWithChildren<{
   error?: string | null;
 }>;
 
-/** A question, with any fields that it needs. It shows for as long as it is mounted, so each asking starts afresh. */
+/** A question, with any fields that it needs. Mount it to show it, so that its fields start empty each time. */
 export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, error, children }: PromptDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <DialogCard label={title} onClose={onCancel} holdsInput={Boolean(children)}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text variant="titleLarge" role="heading" aria-level={2}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Dialog.Title aria-level={2} style={styles.title}>
           {title}
-        </Text>
-        {text !== undefined && <Text variant="bodyLarge">{text}</Text>}
-        {children}
+        </Dialog.Title>
+        <Dialog.Content style={styles.content}>
+          {text !== undefined && <Text variant="bodyLarge">{text}</Text>}
+          {children}
+        </Dialog.Content>
       </ScrollView>
-      {/* Outside the scroll, so that the keyboard leaves the buttons in sight. */}
-      <View style={styles.foot}>
-        {error ? <InlineBanner tone="danger" text={error} /> : null}
-        <View style={styles.actions}>
-          <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-          <ActionButton kind="filled" {...confirm} />
-        </View>
-      </View>
+      {/* Outside the scroll view, so that they stay visible when the keyboard is open. */}
+      {error ? (
+        <Dialog.Content style={styles.content}>
+          <InlineBanner tone="danger" text={error} />
+        </Dialog.Content>
+      ) : null}
+      <Dialog.Actions style={styles.actions}>
+        <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+        <ActionButton kind="filled" {...confirm} />
+      </Dialog.Actions>
     </DialogCard>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.lg, paddingBottom: space.sm, gap: space.md },
-  foot: { padding: space.lg, paddingTop: space.sm, gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  title: { marginTop: space.lg, fontSize: fontSize.xl, lineHeight: fontSize.xxl + space.xs },
+  content: { gap: space.md, paddingBottom: space.sm },
+  actions: { flexGrow: 0, flexWrap: 'wrap', rowGap: space.sm, paddingTop: space.sm },
 });

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
-import { fontSize, radius, size, space } from '../utils/theme';
-import { AppIcon } from './AppIcon';
-import { IconAction } from './IconAction';
+import { radius, size } from '../utils/theme';
 
 const MAX_QUERY_LENGTH = 40;
 
@@ -14,42 +13,33 @@ interface SearchFieldProps {
   onChange: (value: string) => void;
 }
 
+/** Not Paper's `Searchbar`: its two buttons are fixed at 40 px, and screen readers find them even when they do nothing. */
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { surface, border, primary, text, mutedText } = usePalette();
-  const [isFocused, setIsFocused] = useState(false);
+  const { surface, border } = usePalette();
+  const clear = <TextInput.Icon icon="close" accessibilityLabel={t('common.clear')} onPress={() => onChange('')} style={styles.clear} />;
   return (
-    <View style={[styles.field, { backgroundColor: surface, borderColor: isFocused ? primary : border }]}>
-      <AppIcon name="search" color={mutedText} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={mutedText}
-        value={value}
-        onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        maxLength={MAX_QUERY_LENGTH}
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={[styles.input, { color: text }]}
-      />
-      {value !== '' && <IconAction icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
-    </View>
+    <TextInput
+      mode="outlined"
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCorrect={false}
+      enterKeyHint="search"
+      left={<TextInput.Icon icon="search" aria-hidden tabIndex={-1} />}
+      right={value !== '' && clear}
+      outlineColor={border}
+      outlineStyle={styles.outline}
+      style={[styles.field, { backgroundColor: surface }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, borderRadius: radius.md, borderWidth: 1 },
-  // The frame shows the focus.
-  input: {
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    flex: 1,
-    minWidth: 0,
-    minHeight: size.touch,
-    paddingHorizontal: space.xs,
-    fontSize: fontSize.md,
-  },
+  field: { height: size.touch },
+  outline: { borderRadius: radius.md },
+  clear: { width: size.touch, height: size.touch, margin: 0 },
 });

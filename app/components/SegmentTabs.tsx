@@ -12,6 +12,7 @@ interface SegmentTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
+/** Paper has no tabs, and its `SegmentedButtons` cut their labels and have no room for a badge. */
 export function SegmentTabs<Value extends string>({ tabs, selected, onSelect }: SegmentTabsProps<Value>): ReactElement {
   const { surface, border, brand, primary, mutedText } = usePalette();
   return (
@@ -26,7 +27,7 @@ export function SegmentTabs<Value extends string>({ tabs, selected, onSelect }: 
             onPress={() => onSelect(value)}
             style={styles.tab}
           >
-            <View style={[styles.face, { borderColor: value === selected ? brand : surface }]}>
+            <View style={[styles.content, { borderColor: value === selected ? brand : surface }]}>
               <Text variant="titleSmall" style={[styles.label, { color: value === selected ? primary : mutedText }]}>
                 {count && !isUrgent ? `${label} · ${count}` : label}
               </Text>
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth, alignItems: 'center' },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column },
   tab: { flex: 1 },
-  face: {
+  content: {
     flexGrow: 1,
     minHeight: size.touch,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
 import { radius, space, type Tone } from '../utils/theme';
 
+/** Not Paper's `Chip`, which a screen reader announces as a button. */
 export function StatusPill({ label, tone }: { label: string; tone: Tone }): ReactElement {
   const { background, foreground } = usePalette().tones[tone];
   return (

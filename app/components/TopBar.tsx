@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Appbar, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
@@ -14,12 +14,13 @@ interface TopBarProps {
   trailing?: ReactNode;
 }
 
+/** Paper's app bar. `Appbar.Content` cuts the title to one line, so the title is ours and the bar grows with it. */
 export function TopBar({ title, onBack, trailing }: TopBarProps): ReactElement {
   const { t } = useTranslation();
-  const { surface, border } = usePalette();
+  const { border } = usePalette();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { backgroundColor: surface, borderColor: border, paddingTop: top, minHeight: size.mainAction + top }]}>
+    <Appbar safeAreaInsets={{ top }} style={[styles.bar, { borderColor: border, minHeight: size.mainAction + top }]}>
       {onBack && <IconAction icon="arrow-back" label={t('common.back')} onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.indented]}>
         {typeof title === 'string' ? (
@@ -31,18 +32,12 @@ export function TopBar({ title, onBack, trailing }: TopBarProps): ReactElement {
         )}
       </View>
       {trailing}
-    </View>
+    </Appbar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
+  bar: { height: undefined, gap: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
   title: { flex: 1 },
   indented: { paddingLeft: space.md - space.xs },
   text: { fontWeight: '600' },

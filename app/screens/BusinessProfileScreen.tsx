@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
-import { SwitchRow } from '../components/SwitchRow';
+import { SwitchRow } from '../components/Switches';
 import { useAction } from '../hooks/forms/useAction';
 import { useBusinessProfile, useIsOwner } from '../hooks/shop/useBusiness';
 import { useIsOffline } from '../hooks/device/useConnection';

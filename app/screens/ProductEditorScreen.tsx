@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
-import { SwitchRow } from '../components/SwitchRow';
+import { SwitchRow } from '../components/Switches';
 import { useCatalog, useProductWrites } from '../hooks/shop/useCatalog';
 import { useEditor } from '../hooks/forms/useEditor';
 import { useOpenedRecord } from '../hooks/shop/useReplica';

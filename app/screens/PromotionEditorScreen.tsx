@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
-import { SwitchRow } from '../components/SwitchRow';
+import { SwitchRow } from '../components/Switches';
 import { useEditor } from '../hooks/forms/useEditor';
 import { usePromotions, usePromotionWrites } from '../hooks/shop/usePromotions';
 import { useOpenedRecord } from '../hooks/shop/useReplica';

@@ -12,7 +12,7 @@ import { ConfirmDialog } from '../shared/ConfirmDialog';
 export function DraftsPanel(): ReactElement | null {
   const { t } = useTranslation();
   const { drafts, discard } = useWaitingDrafts();
-  const [doomed, setDoomed] = useState<CatalogDraft | null>(null);
+  const [draftToDiscard, setDraftToDiscard] = useState<CatalogDraft | null>(null);
   if (drafts.length === 0) return null;
 
   return (
@@ -22,16 +22,18 @@ export function DraftsPanel(): ReactElement | null {
           key={draft.id}
           title={draft.name}
           detail={[t(`catalog.actions.${draft.action}`), ...(draft.error ? [draft.error] : [])].join(' · ')}
-          trailing={<IconAction icon="close" label={t('catalog.discardDraft', { name: draft.name })} onPress={() => setDoomed(draft)} />}
+          trailing={
+            <IconAction icon="close" label={t('catalog.discardDraft', { name: draft.name })} onPress={() => setDraftToDiscard(draft)} />
+          }
         />
       ))}
-      {doomed && (
+      {draftToDiscard && (
         <ConfirmDialog
           title={t('common.discardQuestion')}
-          text={t('catalog.discardWarning', { name: doomed.name })}
+          text={t('catalog.discardWarning', { name: draftToDiscard.name })}
           confirm={{ label: t('common.discard') }}
-          onConfirm={() => discard(doomed.id)}
-          onClose={() => setDoomed(null)}
+          onConfirm={() => discard(draftToDiscard.id)}
+          onClose={() => setDraftToDiscard(null)}
         />
       )}
     </Panel>

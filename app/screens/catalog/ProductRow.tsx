@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { List } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
-import { SwitchButton } from '../../components/SwitchButton';
+import { SwitchButton } from '../../components/Switches';
 import { useMoney } from '../../hooks/shop/useBusiness';
 import { useProductWrites } from '../../hooks/shop/useCatalog';
 import { usePalette } from '../../hooks/display/usePalette';
@@ -34,24 +34,23 @@ export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProp
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor: surface }]}>
-      <TouchableRipple
+      <List.Item
         role="button"
         aria-label={[name, price, ...(isDraft ? [t('catalog.draft')] : [])].join(', ')}
         onPress={() => navigate('ProductEditor', { productId: id })}
-        style={styles.grow}
-      >
-        <View style={styles.face}>
-          <ProductPicture product={product} edge={size.touch} />
-          <View style={styles.grow}>
-            <Text variant="bodyLarge">{name}</Text>
-            <View style={styles.facts}>
-              <MutedText>{price}</MutedText>
-              {!available && <StatusPill tone="neutral" label={t('catalog.unavailable')} />}
-              {isDraft && <StatusPill tone="warning" label={t('catalog.draft')} />}
-            </View>
+        left={() => <ProductPicture product={product} edge={size.touch} />}
+        title={name}
+        titleNumberOfLines={0}
+        description={() => (
+          <View style={styles.facts}>
+            <MutedText>{price}</MutedText>
+            {!available && <StatusPill tone="neutral" label={t('catalog.unavailable')} />}
+            {isDraft && <StatusPill tone="warning" label={t('catalog.draft')} />}
           </View>
-        </View>
-      </TouchableRipple>
+        )}
+        style={styles.item}
+        containerStyle={styles.content}
+      />
       <SwitchButton
         label={t('catalog.isAvailable', { name })}
         isOn={available}
@@ -65,7 +64,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md, overflow: 'hidden' },
   first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
-  grow: { flex: 1 },
-  face: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  item: { flex: 1, paddingLeft: space.sm, paddingRight: space.sm },
+  content: { alignItems: 'center', marginVertical: 0 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
 });

@@ -1,9 +1,9 @@
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppIcon, type IconName } from '../../components/AppIcon';
+import { Avatar } from 'react-native-paper';
+import type { IconName } from '../../components/AppIcon';
 import { usePalette } from '../../hooks/display/usePalette';
-import { radius, space, type Tone } from '../../utils/theme';
+import { size, space, type Tone } from '../../utils/theme';
 
 const MARKS: Record<Side, { icon: IconName; tone: Tone }> = {
   customer: { icon: 'person', tone: 'info' },
@@ -16,13 +16,5 @@ export const peerOf = (thread: Pick<Thread, 'kind'>, side: Side): Side => (side 
 export function PeerMark({ peer }: { peer: Side }): ReactElement {
   const { icon, tone } = MARKS[peer];
   const { background, foreground } = usePalette().tones[tone];
-  return (
-    <View style={[styles.disc, { backgroundColor: background }]}>
-      <AppIcon name={icon} color={foreground} />
-    </View>
-  );
+  return <Avatar.Icon icon={icon} size={size.icon + space.md} color={foreground} style={{ backgroundColor: background }} />;
 }
-
-const styles = StyleSheet.create({
-  disc: { padding: space.sm, borderRadius: radius.pill },
-});

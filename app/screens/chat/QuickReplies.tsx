@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
 import { useIsWide } from '../../hooks/display/useIsWide';
 import { usePalette } from '../../hooks/display/usePalette';
-import { fontSize, radius, size, space } from '../../utils/theme';
+import { radius, size, space } from '../../utils/theme';
 import type { QuickReply } from './quickRepliesFor';
 
 interface QuickRepliesProps {
@@ -14,7 +15,7 @@ interface QuickRepliesProps {
 
 export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { primary, border, background, tones } = usePalette();
+  const { primary, border, background } = usePalette();
   // A mouse cannot swipe, so a wide screen wraps them.
   const isWide = useIsWide();
   if (replies.length === 0) return null;
@@ -30,19 +31,17 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
       contentContainerStyle={[styles.replies, isWide && styles.wrapped]}
     >
       {replies.map(reply => (
-        <Pressable
+        <Chip
           key={reply}
-          role="button"
+          mode="outlined"
+          selectedColor={primary}
           disabled={isDisabled}
           onPress={() => onSend(t(`chat.replies.${reply}`))}
-          style={({ pressed }) => [
-            styles.chip,
-            { borderColor: border, backgroundColor: pressed ? tones.info.background : background },
-            isDisabled && styles.disabled,
-          ]}
+          style={[styles.chip, { borderColor: border, backgroundColor: background }]}
+          textStyle={styles.label}
         >
-          <Text style={[styles.label, { color: primary }]}>{t(`chat.replies.${reply}`)}</Text>
-        </Pressable>
+          {t(`chat.replies.${reply}`)}
+        </Chip>
       ))}
     </ScrollView>
   );
@@ -51,7 +50,7 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
 const styles = StyleSheet.create({
   replies: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
   wrapped: { flexWrap: 'wrap' },
-  chip: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.md, borderWidth: 1, borderRadius: radius.pill },
-  label: { fontSize: fontSize.sm, fontWeight: '500' },
-  disabled: { opacity: 0.5 },
+  chip: { borderRadius: radius.pill },
+  // A chip is as high as its label and the label's margins.
+  label: { lineHeight: size.icon, marginVertical: (size.touch - size.icon) / 2 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/Switches';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useAvailability } from '../../hooks/delivery/useRider';
 import { LocationBanner } from './LocationBanner';

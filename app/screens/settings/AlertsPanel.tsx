@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/Switches';
 import { useAlerts } from '../../hooks/device/useAlerts';
 import { usePreferences } from '../../hooks/account/usePreferences';
 

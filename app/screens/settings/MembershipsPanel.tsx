@@ -19,6 +19,7 @@ export function MembershipsPanel(): ReactElement {
           icon="store"
           title={membership.business_name}
           detail={t(`roles.${membership.role}`)}
+          role="radio"
           isChecked={membership.id === session.membershipId}
           onPress={() => switching.run(membership)}
         />

@@ -12,11 +12,11 @@ type EditorPageProps = PropsWithChildren<{
   editor: Editor;
   isSaveDisabled?: boolean;
   worksOffline?: boolean;
-  /** For a record that exists: its name, what deleting it does, and the deed. */
+  /** For a record that exists: its name, what deleting it does, and the function that deletes it. */
   removal?: { name: string; warning: string; remove: () => Promise<void> } | null;
 }>;
 
-/** A form's page: Save at its foot, Delete at its end, and a question before either input or the record is lost. */
+/** A form's page: Save in the footer, Delete after the fields, and a question before input or the record is lost. */
 export function EditorPage({ editor, isSaveDisabled, worksOffline, removal, children }: EditorPageProps): ReactElement {
   const { t } = useTranslation();
   const isBlocked = useIsOffline() && !worksOffline;

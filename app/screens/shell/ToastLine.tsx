@@ -7,7 +7,7 @@ import { size } from '../../utils/theme';
 
 const SHOWN_FOR_MS = 5000;
 
-/** Under the header, since the foot of a screen holds its main action, the composer or the keyboard. */
+/** Under the header, since the bottom of a screen holds its main action, the composer or the keyboard. */
 export function ToastLine(): ReactElement | null {
   const { note, hide } = useShownToast();
   const { top } = useSafeAreaInsets();
@@ -20,7 +20,7 @@ export function ToastLine(): ReactElement | null {
         role="alert"
         duration={SHOWN_FOR_MS}
         onDismiss={hide}
-        action={note.action}
+        action={note.action && { ...note.action, contentStyle: styles.action }}
         wrapperStyle={styles.inFlow}
       >
         {note.text}
@@ -31,5 +31,6 @@ export function ToastLine(): ReactElement | null {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', width: '100%', maxWidth: size.dialog, alignSelf: 'center' },
+  action: { minHeight: size.touch },
   inFlow: { position: 'relative', paddingBottom: 0 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/FieldRow';
 import { IconAction } from '../../components/IconAction';
 import { ListRow } from '../../components/ListRow';
-import { SwitchButton } from '../../components/SwitchButton';
+import { SwitchButton } from '../../components/Switches';
 import { useAction } from '../../hooks/forms/useAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useTeam } from '../../hooks/shop/useTeam';

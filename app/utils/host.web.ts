@@ -2,8 +2,11 @@ import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
 
 export const serverUrl: string = process.env.EXPO_PUBLIC_API_URL ?? window.location.origin;
 
+// Any site can name a window. But `frameElement` is set only inside a page of the same server, and only the demo serves /demo.
+const isInDemoPage = /^\/demo(\/|$)/.test(window.frameElement?.ownerDocument.location.pathname ?? '');
+
 // A frame's name outlives its reloads, which its address does not.
-export const demoPane: string | null = window.name.startsWith('pane-') ? window.name : null;
+export const demoPane: string | null = isInDemoPage ? window.name : null;
 
 export const orderLinkToken: string | null = window.location.pathname === ORDER_PAGE_PATH ? window.location.hash.slice(1) : null;
 

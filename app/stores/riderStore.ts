@@ -1,7 +1,8 @@
-import { isOpenAssignment, type Assignment } from '@merchant-delivery/domain/assignments';
+import { isOpenAssignment, type Assignment, type AssignmentStatus } from '@merchant-delivery/domain/assignments';
 import type { AssignmentWithOrder, Order } from '@merchant-delivery/domain/orders';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LoadState } from './loadState';
+import { mergeById } from './mergeResponse';
 
 /** One of a rider's assignments, with its order. */
 export type Job = AssignmentWithOrder;
@@ -18,25 +19,16 @@ export interface RiderState {
 export const createRiderStore = (): StoreApi<RiderState> =>
   createStore<RiderState>(() => ({ jobs: {}, isAvailable: false, takenAwayId: null, load: 'loading' }));
 
-/** An assignment has no version, but it only ever gains these. */
-const progressOf = ({ picked_up_at, delivered_at, released_at, proof_photo_url }: Assignment): number =>
-  [picked_up_at, delivered_at, released_at, proof_photo_url].filter(Boolean).length;
+const STAGES: Record<AssignmentStatus, number> = { assigned: 0, picked_up: 1, delivered: 2, released: 2 };
 
 /**
- * The one merge, for HTTP answers and socket events alike: neither an assignment nor its order moves back. Only a job that is
- * still as it was `before` the asking takes any answer, since the server may have been restored from a backup.
+ * Every change to an assignment raises its order's `version`. But the response to a step has no order and is stored with the
+ * version that the app held, so the status is compared first, and an equal version brings nothing new.
  */
-export function withJobs(held: Jobs, incoming: readonly Job[], before: Jobs = {}): Jobs {
-  const merged = { ...held };
-  for (const job of incoming) {
-    const known = (merged[job.id] !== before[job.id] && merged[job.id]) || job;
-    merged[job.id] = {
-      ...(progressOf(known) > progressOf(job) ? known : job),
-      order: known.order.version > job.order.version ? known.order : job.order,
-    };
-  }
-  return merged;
-}
+const isOlderJob = (incoming: Job, held: Job): boolean =>
+  (STAGES[incoming.status] - STAGES[held.status] || incoming.order.version - held.order.version) <= 0;
+
+export const withJobs = (held: Jobs, incoming: readonly Job[], before?: Jobs): Jobs => mergeById(held, incoming, isOlderJob, before);
 
 export const jobsOf = (order: Order, assignments = order.assignment ? [order.assignment] : []): Job[] =>
   assignments.map(assignment => ({ ...assignment, order }));

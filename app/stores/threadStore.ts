@@ -46,7 +46,7 @@ export function afterReceipt(thread: Thread, log: MessageLog, { seq, side: reade
   return { thread: { ...thread, read_seq: seq, unread }, isExact: rest.length === thread.last_seq - seq };
 }
 
-/** Whether an answer was overtaken by events on its way. */
+/** Whether the app knows of a message, a read mark or a closing that the fetched thread lacks. */
 export const isBehind = (fetched: Thread, held: Thread): boolean =>
   fetched.last_seq < held.last_seq ||
   fetched.read_seq < held.read_seq ||

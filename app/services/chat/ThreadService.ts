@@ -1,6 +1,7 @@
 import type { ReadReceipt } from '@merchant-delivery/domain/events';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { readOnlyAt, type Message, type Side, type Thread } from '@merchant-delivery/domain/threads';
+import { isOvertaken, mergeById } from '../../stores/mergeResponse';
 import { NO_MESSAGES, withMessages, type MessageLog } from '../../stores/messageLog';
 import {
   afterMessage,
@@ -55,7 +56,7 @@ export class ThreadService implements LiveService {
   async fetch(call: () => Promise<Thread[]>): Promise<Thread[]> {
     const before = this.store.getState().threads;
     const fetched = await call();
-    this.adopt(fetched, before);
+    this.merge(fetched, before);
     return fetched;
   }
 
@@ -112,22 +113,17 @@ export class ThreadService implements LiveService {
     for (const thread of closing) this.commit(thread.id, { thread: { ...thread, read_only_at }, isExact: true }, this.logOf(thread.id));
   }
 
-  private adopt(fetched: readonly Thread[], before: ThreadsById): void {
-    const threads = { ...this.store.getState().threads };
+  private merge(fetched: readonly Thread[], before: ThreadsById): void {
+    const { threads } = this.store.getState();
     let { logs } = this.store.getState();
-    const overtaken: string[] = [];
+    const overtaken = fetched.filter(thread => isOvertaken(thread, threads[thread.id], before[thread.id], isBehind));
     for (const thread of fetched) {
-      const { id } = thread;
-      const held = threads[id];
-      if (held && held !== before[id] && isBehind(thread, held)) {
-        overtaken.push(id);
-        continue;
-      }
-      // With no event in between, only a server restored from a backup answers with fewer messages, or others. It is right.
-      if (held && contradicts(thread, held)) logs = { ...logs, [id]: NO_MESSAGES };
-      threads[id] = thread;
+      const held = threads[thread.id];
+      // The server was restored from a backup, and has lost messages that the app holds.
+      if (held && !overtaken.includes(thread) && contradicts(thread, held)) logs = { ...logs, [thread.id]: NO_MESSAGES };
     }
-    this.store.setState({ threads, logs });
-    for (const id of overtaken) this.reload(id);
+    this.store.setState({ threads: mergeById(threads, fetched, isBehind, before), logs });
+    // The response may still have had news that the events did not.
+    for (const { id } of overtaken) this.reload(id);
   }
 }

@@ -1,6 +1,7 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { createStore } from 'zustand/vanilla';
+import { hasLowerVersion, isOvertaken } from '../../stores/mergeResponse';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
@@ -13,8 +14,8 @@ export interface TrackedOrderState {
 /** The one order that a customer's link opens. */
 export class TrackedOrderService implements LiveService {
   readonly store = createStore<TrackedOrderState>(() => ({ order: null, error: null }));
-  /** An event may overtake the first answer. */
-  private latest: Order | null = null;
+  /** Kept apart from the store, because an event may arrive before the first response. */
+  private latest?: Order;
 
   constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live'>) {}
 
@@ -30,9 +31,7 @@ export class TrackedOrderService implements LiveService {
     const before = this.latest;
     try {
       const order = await this.parts.api.get<TrackedOrder>('/customer/order');
-      // With no event in between, the answer is right whatever its `version`: the server may have been restored from a backup.
-      if (this.latest === before) this.latest = null;
-      this.store.setState({ order: { ...order, ...this.newest(order) }, error: null });
+      this.store.setState({ order: { ...order, ...this.newest(order, before) }, error: null });
     } catch (error) {
       logIfUnexpected(error);
       const isRefused = failedWith(error, 'unauthenticated', 'forbidden', 'not_found');
@@ -54,8 +53,8 @@ export class TrackedOrderService implements LiveService {
     this.store.setState(({ order }) => ({ order: order && { ...order, ...newest } }));
   }
 
-  private newest(incoming: Order): Order {
-    if (!this.latest || incoming.version >= this.latest.version) this.latest = incoming;
+  private newest(incoming: Order, before?: Order): Order {
+    if (!this.latest || !isOvertaken(incoming, this.latest, before, hasLowerVersion)) this.latest = incoming;
     return this.latest;
   }
 }

@@ -3,6 +3,7 @@ import type { Membership } from '@merchant-delivery/domain/members';
 import type { AppConfig } from '@merchant-delivery/domain/platform';
 import type { LocalRepository } from '../../repositories/LocalRepository';
 import type { TokenVault } from '../../repositories/TokenVault';
+import { LatestRequest } from '../../stores/mergeResponse';
 import { createSessionStore, type Session } from '../../stores/sessionStore';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import { log } from '../../utils/log';
@@ -23,8 +24,7 @@ interface SessionParts {
 /** Who is signed in, and which of their memberships is in use. A browser's tabs share one storage, and so one session. */
 export class SessionService {
   readonly store = createSessionStore();
-  /** Counts questions to the server and changes made here. Only the latest question's answer is taken. */
-  private lastTurn = 0;
+  private readonly accountRequest = new LatestRequest();
 
   constructor(private readonly parts: SessionParts) {}
 
@@ -46,7 +46,7 @@ export class SessionService {
       this.store.setState({ config, session: token && stored ? { ...stored, token } : null });
       this.loadConfig().catch(logIfUnexpected);
       if (stored) void this.recheck();
-      else if (token) await this.ask(token);
+      else if (token) await this.loadAccount(token);
     } finally {
       this.store.setState({ isRestoring: false });
     }
@@ -58,9 +58,9 @@ export class SessionService {
     this.loadConfig().catch(logIfUnexpected);
   }
 
-  /** Asks the server what still holds. A refused token ends the session; a lost membership is left. */
+  /** Fetches the account again. A refused token ends the session; a lost membership is left. */
   async recheck(): Promise<void> {
-    if (this.session) await this.ask(this.session.token).catch(logIfUnexpected);
+    if (this.session) await this.loadAccount(this.session.token).catch(logIfUnexpected);
   }
 
   /** Switches to a membership, which may be one that the user has just gained. */
@@ -102,21 +102,21 @@ export class SessionService {
     const token = await this.parts.vault.read();
     if (token === this.session?.token) return;
     this.show(null);
-    await (token ? this.ask(token).catch(logIfUnexpected) : this.wipe());
+    await (token ? this.loadAccount(token).catch(logIfUnexpected) : this.wipe());
   }
 
   private async wipe(): Promise<void> {
     await Promise.all([this.parts.storage.remove('session'), this.parts.forgetAllBut([])]);
   }
 
-  private async ask(token: string): Promise<void> {
-    const turn = ++this.lastTurn;
-    const me = await this.apiFor(token).get<Me>('/me');
-    this.parts.clock.sync(me.now);
-    if (turn === this.lastTurn) await this.confirm(token, me);
+  private loadAccount(token: string): Promise<void> {
+    return this.accountRequest.run(this.apiFor(token).get<Me>('/me'), me => {
+      this.parts.clock.sync(me.now);
+      return this.confirm(token, me);
+    });
   }
 
-  /** Takes the server's word on the account. Only that can tell that a membership is gone: another tab may have just gained one. */
+  /** Uses the account that the server sent. Only then is a membership known to be gone: another tab may have just gained one. */
   private async confirm(token: string, account: Account): Promise<void> {
     const kept = account.memberships.filter(membership => membership.active);
     await Promise.all([
@@ -133,7 +133,7 @@ export class SessionService {
   }
 
   private show(session: Session | null): void {
-    this.lastTurn++;
+    this.accountRequest.cancel();
     this.store.setState({ session });
   }
 

@@ -117,12 +117,13 @@ test('the shop reassigns, releases and closes, and the timeline follows', async 
   await expect(milestones(counter)).toHaveText([
     /^Placed/,
     /^Accepted/,
-    /^Assigned to Rita/,
+    /^Marked ready by Olga/,
+    /^Assigned to Rita by Olga/,
     /^Picked up by Rita/,
-    /^Rita released.*assigned another rider/,
+    /^Olga took the order away from Rita.*assigned another rider/,
     /^Assigned to Remy/,
-    /^Remy released.*Vehicle problem/,
-    /^Not delivered/,
+    /^Olga took the order away from Remy.*Vehicle problem/,
+    /^Closed as not delivered by Olga.*No rider to be had/,
   ]);
   await expect(shown(counter, 'Order changed elsewhere')).toHaveCount(0);
   await button(counter, 'Back').click();

@@ -1,11 +1,10 @@
 import { createContext, useContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { deviceStorage } from '../repositories/deviceStorage';
 import { createOrderVisit, type OrderVisit } from '../services/customer/createOrderVisit';
 import { ServicesContext, useDevice } from './ServicesContext';
 
 export function OrderVisitProvider({ token, children }: PropsWithChildren<{ token: string }>): ReactElement {
   const device = useDevice();
-  const services = useMemo(() => ({ device, channel: createOrderVisit(device, deviceStorage, token) }), [device, token]);
+  const services = useMemo(() => ({ device, channel: createOrderVisit(device, device.storage, token) }), [device, token]);
 
   useEffect(() => services.channel.run(), [services]);
 

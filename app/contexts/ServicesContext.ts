@@ -3,11 +3,12 @@ import type { ChatServices } from '../services/chat/createChatServices';
 import type { Device } from '../services/createDevice';
 import type { Workspace } from '../services/createWorkspace';
 import type { ChannelParts } from '../services/live/Channel';
+import type { OrderHistoryService } from '../services/orders/OrderHistoryService';
 
 interface Services {
   device: Device;
   /** There for a member, and for a customer on the order page. */
-  channel?: ChannelParts & { chat: ChatServices };
+  channel?: ChannelParts & { chat: ChatServices; history: OrderHistoryService };
   /** There for a member. */
   workspace?: Workspace;
 }

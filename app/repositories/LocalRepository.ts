@@ -49,12 +49,12 @@ export class LocalRepository {
     await this.remove(...(await this.keys()).filter(key => !keptFolders.some(folder => key.startsWith(`${folder}/`))));
   }
 
-  /** Takes no more writes, so that a late answer cannot put back what signing out has wiped. */
+  /** Takes no more writes, so that a late response cannot put back what signing out has wiped. */
   seal(): void {
     this.isSealed = true;
   }
 
-  private async keys(): Promise<string[]> {
+  async keys(): Promise<string[]> {
     return (await this.storage.getAllKeys()).filter(key => key.startsWith(this.prefix)).map(key => key.slice(this.prefix.length));
   }
 }

@@ -21,7 +21,7 @@ import { TimelinePanel } from './order-detail/TimelinePanel';
 
 export default function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { order, assignments, error, retry } = useOrder(route.params.orderId);
+  const { order, error, retry } = useOrder(route.params.orderId);
   const [question, ask] = useDeliveryQuestion(route.params.orderId);
   const currency = useBusiness()?.currency;
   const number = order?.number;
@@ -37,7 +37,7 @@ export default function OrderDetailScreen({ route, navigation }: ScreenProps<'Or
   // While the order is in the kitchen its items come first; afterwards, what has become of it.
   const isInKitchen = order.finished_at === null && (order.status === 'new' || order.status === 'accepted');
   const status = <StatusPanel order={order} />;
-  const timeline = <TimelinePanel order={order} assignments={assignments} />;
+  const timeline = <TimelinePanel order={order} />;
   const items = (
     <Panel title={t('orders.items')}>
       <OrderLines order={order} currency={currency} />

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 import { speakLanguage } from '../locales/i18n';
-import { deviceStorage } from '../repositories/deviceStorage';
+import { deviceStorage, storageLayout } from '../repositories/deviceStorage';
 import { keychain } from '../repositories/keychain';
-import type { LocalRepository } from '../repositories/LocalRepository';
+import type { StorageLayout } from '../repositories/StorageLayout';
 import { logIfUnexpected } from '../utils/errors';
 import { serverUrl } from '../utils/host';
 import { AlertService } from './alerts/AlertService';
@@ -31,8 +31,7 @@ export interface Device extends ChannelHost {
   diagnostics: DiagnosticsService;
   session: SessionService;
   account: AccountService;
-  /** Holds one folder for each membership, which goes when the membership or the session does. */
-  memberCaches: LocalRepository;
+  storage: StorageLayout;
 }
 
 /** The composition root: the one place where services meet the platform's adapters. */
@@ -44,15 +43,15 @@ export function createDevice(): Device {
   const alerts = new AlertService(push, new Speaker(), preferences);
   const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
   const diagnostics = new DiagnosticsService(new ApiClient(serverUrl, null), platform);
-  const memberCaches = deviceStorage.folder('members');
   const session = new SessionService({
     serverUrl,
     vault: keychain,
     storage: deviceStorage,
     clock,
-    forgetAllBut: membershipIds => Promise.all([memberCaches.clear(membershipIds), forgetPhotosOfAllBut(membershipIds)]),
+    forgetAllBut: membershipIds => Promise.all([storageLayout.forgetMembersExcept(membershipIds), forgetPhotosOfAllBut(membershipIds)]),
   });
 
+  storageLayout.dropOtherCacheVersions().catch(logIfUnexpected);
   speakLanguage(null);
   preferences.store.subscribe(({ language }) => speakLanguage(language));
   watchSoundLock(isLocked => alerts.setSoundLocked(isLocked));
@@ -76,6 +75,6 @@ export function createDevice(): Device {
     diagnostics,
     session,
     account: new AccountService(session, Passkeys),
-    memberCaches,
+    storage: storageLayout,
   };
 }

@@ -1,4 +1,5 @@
 import type { Membership } from '@merchant-delivery/domain/members';
+import { sideOf } from '@merchant-delivery/domain/threads';
 import { BusinessService } from './business/BusinessService';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
 import type { Device } from './createDevice';
@@ -6,6 +7,7 @@ import { createDeliveryServices, type DeliveryServices } from './delivery/create
 import { Channel, type ChannelParts } from './live/Channel';
 import { NewOrderAlarm } from './orders/NewOrderAlarm';
 import { OrderBoardService } from './orders/OrderBoardService';
+import { OrderHistoryService } from './orders/OrderHistoryService';
 import { OrderService } from './orders/OrderService';
 import { ReleaseAlerts } from './orders/ReleaseAlerts';
 import { createShopServices, type ShopServices } from './shop/createShopServices';
@@ -16,6 +18,7 @@ export interface Workspace extends ChannelParts {
   business: BusinessService;
   orders: OrderService;
   board: OrderBoardService;
+  history: OrderHistoryService;
   chat: ChatServices;
   delivery: DeliveryServices;
   shop: ShopServices;
@@ -24,8 +27,8 @@ export interface Workspace extends ChannelParts {
 }
 
 export function createWorkspace(device: Device, token: string, membership: Workspace['membership']): Workspace {
-  const { session, memberCaches } = device;
-  const channel = new Channel(device, { token, membershipId: membership.id }, memberCaches.folder(membership.id), () => session.recheck());
+  const { session, storage } = device;
+  const channel = new Channel(device, { token, membershipId: membership.id }, storage.ofMember(membership.id), () => session.recheck());
   const { parts } = channel;
   // The role may have changed while the socket was down.
   parts.live.on('resync', () => void session.recheck());
@@ -33,11 +36,13 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const business = new BusinessService(parts, session);
   const orders = new OrderService(parts);
   const board = new OrderBoardService(parts, orders);
+  const history = new OrderHistoryService(parts, sideOf(membership.role));
   const chat = createChatServices(parts, membership);
   const delivery = createDeliveryServices(parts, membership, orders, business);
   const shop = createShopServices(parts, membership, session, delivery.photos);
   const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
 
-  const run = (): (() => void) => channel.run([business, orders, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);
-  return { ...parts, membership, business, orders, board, chat, delivery, shop, run };
+  const run = (): (() => void) =>
+    channel.run([business, orders, history, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);
+  return { ...parts, membership, business, orders, board, history, chat, delivery, shop, run };
 }

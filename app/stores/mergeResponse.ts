@@ -41,14 +41,14 @@ export class LatestRequest {
     return this.current !== null;
   }
 
-  /** Hands the response to `use`, unless another request or `cancel` came first. A failed request rejects either way. */
-  async run<Response>(request: Promise<Response>, use: (response: Response) => unknown): Promise<void> {
+  /** Hands the response to `apply`, unless another request or `cancel` came first. A failed request rejects either way. */
+  async run<Response>(request: Promise<Response>, apply: (response: Response) => unknown): Promise<void> {
     this.current = request;
     try {
       const response = await request;
       if (this.current !== request) return;
       this.current = null;
-      await use(response);
+      await apply(response);
     } finally {
       if (this.current === request) this.current = null;
     }

@@ -1,3 +1,4 @@
+import { CacheRepository } from '../repositories/CacheRepository';
 import { LocalRepository } from '../repositories/LocalRepository';
 
 /** A device's storage, which a test can read, change, fill up and keep across a restart. */
@@ -12,6 +13,11 @@ export class Disk extends Map {
       multiRemove: async keys => keys.forEach(key => this.delete(key)),
     };
     return new LocalRepository(storage, '');
+  }
+
+  /** One channel's storage, with no folders, so that a test finds a value by its short key. */
+  openChannel() {
+    return { cache: new CacheRepository(this.open()), unsent: this.open() };
   }
 
   put(key, value) {

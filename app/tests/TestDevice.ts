@@ -22,7 +22,7 @@ export class TestDevice {
     const { disk, caller, foreground, clock, alerts } = this;
     const openSocket = (url, token) => this.openSocket(url, token);
     const host = { serverUrl: caller.url, openSocket, onNetworkChange: () => () => {}, foreground, clock, alerts };
-    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, disk.open(), () => {});
+    const channel = new Channel(host, { token: caller.token, membershipId: caller.id }, disk.openChannel(), () => {});
     this.api = channel.parts.api;
     this.live = channel.parts.live;
     this.stop = channel.run(this.createServices(channel.parts));

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 /** A deleted account leaves no name behind. */
 export const memberNameOf = (name: string | null): string => name ?? t('delivery.formerMember');
 
-export function releaseReasonText({ release_reason }: Assignment): string {
+export function releaseReasonText({ release_reason }: Pick<Assignment, 'release_reason'>): string {
   const automatic = AUTOMATIC_RELEASE_REASONS.find(reason => reason === release_reason);
   return automatic ? t(`delivery.releasedBecause.${automatic}`) : t('orders.reasonGiven', { reason: release_reason });
 }

@@ -1,34 +1,35 @@
-import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { ActivityIndicator, Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
 import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useNow } from '../../hooks/device/useServerTime';
-import { timelineOf } from '../../utils/orderTimeline';
+import { useOrderHistory } from '../../hooks/orders/useOrderHistory';
+import { describeEntry } from '../../utils/historyWords';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from '../delivery/ProofPhoto';
 
-/** What happened, when, and by whose hand: the shop's answer when a customer asks days later. */
-export function TimelinePanel({ order, assignments }: { order: Order; assignments: Assignment[] }): ReactElement {
+/** Who did what, when and why. */
+export function TimelinePanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { moment } = useFormats();
   const { tones, border } = usePalette();
   const now = useNow(MINUTE_MS);
-  const milestones = timelineOf(order, assignments);
+  const { entries, error } = useOrderHistory(order);
 
   return (
     <Panel title={t('delivery.timeline')}>
       <View role="list" aria-label={t('delivery.timeline')}>
-        {milestones.map(({ at, title, detail, tone, proofUrl }, index) => {
-          const isLast = index === milestones.length - 1;
+        {entries?.map((entry, index) => {
+          const { title, details, tone, photoUrl } = describeEntry(entry, 'merchant');
+          const isLast = index === entries.length - 1;
           return (
-            <View key={`${at} ${title}`} role="listitem" style={styles.row}>
+            <View key={index} role="listitem" style={styles.row}>
               <View style={styles.rail}>
                 <View style={[styles.dot, { backgroundColor: tones[tone].foreground }]} />
                 {!isLast && <View style={[styles.line, { backgroundColor: border }]} />}
@@ -38,12 +39,14 @@ export function TimelinePanel({ order, assignments }: { order: Order; assignment
                   <Text variant={isLast ? 'titleMedium' : 'bodyLarge'} style={styles.grow}>
                     {title}
                   </Text>
-                  <MutedText>{moment(at, now)}</MutedText>
+                  <MutedText>{moment(entry.at, now)}</MutedText>
                 </View>
-                {detail !== undefined && <MutedText>{detail}</MutedText>}
-                {proofUrl ? (
+                {details.map(detail => (
+                  <MutedText key={detail}>{detail}</MutedText>
+                ))}
+                {photoUrl ? (
                   <View style={styles.photo}>
-                    <ProofPhoto url={proofUrl} label={t('delivery.proofOf', { number: order.number })} />
+                    <ProofPhoto url={photoUrl} label={t('delivery.proofOf', { number: order.number })} />
                   </View>
                 ) : null}
               </View>
@@ -51,6 +54,8 @@ export function TimelinePanel({ order, assignments }: { order: Order; assignment
           );
         })}
       </View>
+      {error !== null && <MutedText>{t('history.notLoaded')}</MutedText>}
+      {error === null && entries === null && <ActivityIndicator aria-label={t('common.loading')} />}
     </Panel>
   );
 }

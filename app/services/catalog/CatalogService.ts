@@ -1,6 +1,7 @@
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
+import { renameField } from '../../repositories/renameField';
 import { RequestError, failedWith, errorText, mayWorkLater, logIfUnexpected } from '../../utils/errors';
 import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
@@ -22,7 +23,7 @@ export class CatalogService implements LiveService {
   private readonly turns = new Map<string, Promise<unknown>>();
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'toasts'>,
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'unsent' | 'toasts'>,
     private readonly photos: Pick<PhotoService, 'upload' | 'discard'>
   ) {
     this.products = new RecordList(parts, 'products', { isKeptFresh: true });
@@ -30,9 +31,9 @@ export class CatalogService implements LiveService {
   }
 
   async start(): Promise<void> {
-    const { cache, live } = this.parts;
-    const [drafts] = await Promise.all([cache.readAll<CatalogDraft>(DRAFT_KEY), this.products.start(), this.categories.start()]);
-    for (const draft of drafts) if (!this.draftOf(draft.id)) this.show(draft);
+    const { unsent, live } = this.parts;
+    const [drafts] = await Promise.all([unsent.readAll<CatalogDraft>(DRAFT_KEY), this.products.start(), this.categories.start()]);
+    for (const draft of drafts) if (!this.draftOf(draft.id)) this.show(renameField(draft, 'failure', 'error'));
     live.on('resync', () => this.offerRetry());
   }
 
@@ -133,7 +134,7 @@ export class CatalogService implements LiveService {
   }
 
   private write(draft: CatalogDraft): Promise<void> {
-    return this.parts.cache.write(DRAFT_KEY + draft.id, draft);
+    return this.parts.unsent.write(DRAFT_KEY + draft.id, draft);
   }
 
   private restore(id: string, earlier: CatalogDraft | undefined): Promise<void> {
@@ -144,6 +145,6 @@ export class CatalogService implements LiveService {
 
   private async forget(id: string): Promise<void> {
     this.store.setState({ drafts: this.drafts.filter(draft => draft.id !== id) });
-    await this.parts.cache.remove(DRAFT_KEY + id);
+    await this.parts.unsent.remove(DRAFT_KEY + id);
   }
 }

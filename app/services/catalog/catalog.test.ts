@@ -25,7 +25,7 @@ beforeEach(async () => {
   const api = new ApiClient(server.url, { token: shop.owner.token });
   const request = api.request.bind(api);
   api.request = async config => deliver(await request(config), config.method);
-  catalog = new CatalogService({ api, live, cache: disk.open(), toasts: new ToastService() }, photos);
+  catalog = new CatalogService({ api, live, ...disk.openChannel(), toasts: new ToastService() }, photos);
   await catalog.start();
   await catalog.products.refresh();
 });

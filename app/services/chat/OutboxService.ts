@@ -1,6 +1,7 @@
 import { messageDraftSchema, type Message } from '@merchant-delivery/domain/threads';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { v4 as uuid } from 'uuid';
+import { renameField } from '../../repositories/renameField';
 import { createOutboxStore, type Outgoing } from '../../stores/outboxStore';
 import { RequestError, failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
@@ -17,18 +18,21 @@ export class OutboxService implements LiveService {
   private unsubscribe?: () => void;
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'clock'>,
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'unsent' | 'clock'>,
     private readonly tasks: BackgroundTasks,
     private readonly threads: ThreadService
   ) {}
 
   async start(): Promise<void> {
-    const { live, cache } = this.parts;
+    const { live, unsent } = this.parts;
     this.unsubscribe = this.threads.store.subscribe(() => this.forgetStored());
     live.on('resync', () => this.store.getState().outgoing.forEach(outgoing => this.lookFor(outgoing)));
-    const [drafts, unsent] = await Promise.all([cache.readAll<[string, string]>('draft/'), cache.readAll<Outgoing>('outgoing/')]);
+    const [drafts, messages] = await Promise.all([unsent.readAll<[string, string]>('draft/'), unsent.readAll<Outgoing>('outgoing/')]);
     this.store.setState(outbox => ({ drafts: { ...Object.fromEntries(drafts), ...outbox.drafts } }));
-    for (const outgoing of unsent) this.put({ ...outgoing, errorCode: outgoing.errorCode ?? 'no_answer' });
+    for (const stored of messages) {
+      const outgoing = renameField(stored, 'failure', 'errorCode');
+      this.put({ ...outgoing, errorCode: outgoing.errorCode ?? 'no_answer' });
+    }
     this.forgetStored();
   }
 
@@ -37,9 +41,9 @@ export class OutboxService implements LiveService {
   }
 
   setDraft(threadId: string, text: string): void {
-    const { cache } = this.parts;
+    const { unsent } = this.parts;
     this.store.setState(({ drafts }) => ({ drafts: { ...drafts, [threadId]: text } }));
-    (text === '' ? cache.remove(`draft/${threadId}`) : cache.write(`draft/${threadId}`, [threadId, text])).catch(logIfUnexpected);
+    (text === '' ? unsent.remove(`draft/${threadId}`) : unsent.write(`draft/${threadId}`, [threadId, text])).catch(logIfUnexpected);
   }
 
   /** Takes the draft in the same instant, so that a second tap finds none. */
@@ -104,7 +108,7 @@ export class OutboxService implements LiveService {
   }
 
   private save(outgoing: Outgoing): void {
-    this.parts.cache.write(`outgoing/${outgoing.id}`, outgoing).catch(logIfUnexpected);
+    this.parts.unsent.write(`outgoing/${outgoing.id}`, outgoing).catch(logIfUnexpected);
     this.put(outgoing);
   }
 
@@ -119,6 +123,6 @@ export class OutboxService implements LiveService {
     this.unpins.get(id)?.();
     this.unpins.delete(id);
     this.store.setState(outbox => ({ outgoing: outbox.outgoing.filter(outgoing => outgoing.id !== id) }));
-    this.parts.cache.remove(`outgoing/${id}`).catch(logIfUnexpected);
+    this.parts.unsent.remove(`outgoing/${id}`).catch(logIfUnexpected);
   }
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_LIMIT, MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import type { Thread } from '@merchant-delivery/domain/threads';
-import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
+import { dropUnlisted } from '../../stores/mergeResponse';
 import { latestFirst, type ThreadStoreState, type ThreadsById } from '../../stores/threadStore';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { BackgroundTasks } from './BackgroundTasks';
@@ -40,7 +40,7 @@ export class ThreadListService implements LiveService {
         load: 'cached',
       }));
     }
-    keepInCache(this.store, cache, 'threads', state => this.worthCaching(state));
+    cache.mirror('threads', this.store, state => this.worthCaching(state));
   }
 
   refresh(): void {
@@ -74,16 +74,13 @@ export class ThreadListService implements LiveService {
     return page;
   }
 
-  /** The fetched list replaces the old one, but for what is in use, and what arrived while it was on its way. */
+  /** The fetched list replaces the old one. Threads that are in use, or that changed while it was loading, stay. */
   private keepOnly(fetchedIds: Set<string>, before: ThreadsById, next: string | null): void {
     const { threads, logs } = this.store.getState();
-    const kept = Object.values(threads).filter(
-      thread => fetchedIds.has(thread.id) || thread !== before[thread.id] || this.threads.isPinned(thread)
-    );
-    const keptThreads = onlyOf(threads, kept);
+    const keptThreads = dropUnlisted(threads, before, thread => fetchedIds.has(thread.id) || this.threads.isPinned(thread));
     const keptLogs = Object.entries(logs).filter(([id]) => id in keptThreads || !(id in threads));
     this.store.setState({ threads: keptThreads, logs: Object.fromEntries(keptLogs), load: 'fresh', next });
-    for (const { id } of kept) if (!fetchedIds.has(id)) this.threads.reload(id);
+    for (const id of Object.keys(keptThreads)) if (!fetchedIds.has(id)) this.threads.reload(id);
   }
 
   /** Enough to show the counts, the list and the chats of the moment without a connection. */

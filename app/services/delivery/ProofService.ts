@@ -25,18 +25,18 @@ export class ProofService implements LiveService {
   private unsubscribe?: () => void;
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'live' | 'cache' | 'toasts'>,
+    private readonly parts: Pick<ChannelParts, 'live' | 'unsent' | 'toasts'>,
     private readonly rider: RiderService,
     private readonly photos: PhotoService
   ) {}
 
   async start(): Promise<void> {
-    const { live, cache, toasts } = this.parts;
-    for (const kept of await cache.readAll<KeptProof>(PROOFS)) this.show({ ...kept, stage: kept.url ? 'uploaded' : 'unsent' });
+    const { live, unsent, toasts } = this.parts;
+    for (const kept of await unsent.readAll<KeptProof>(PROOFS)) this.show({ ...kept, stage: kept.url ? 'uploaded' : 'unsent' });
     this.unsubscribe = this.rider.store.subscribe(() => this.pending.forEach(proof => this.advance(proof.assignmentId)));
     // A photo may have outlived its day's list.
     live.on('resync', () => this.pending.forEach(proof => void this.rider.lookUp(proof.orderId).catch(logIfUnexpected)));
-    const request = await cache.read<PhotoRequest>(REQUEST);
+    const request = await unsent.read<PhotoRequest>(REQUEST);
     if (request) this.keepPhoto(request, () => this.photos.recover()).catch(error => toasts.show(errorText(error)));
   }
 
@@ -58,7 +58,7 @@ export class ProofService implements LiveService {
   async take(job: Job, source: PhotoSource): Promise<void> {
     const request = { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number };
     // Android may kill the app while the camera is open.
-    await this.parts.cache.write(REQUEST, request).catch(log.warn);
+    await this.parts.unsent.write(REQUEST, request).catch(log.warn);
     await this.keepPhoto(request, () => this.photos.take(source));
   }
 
@@ -90,7 +90,7 @@ export class ProofService implements LiveService {
     const proof = this.proofOf(assignmentId);
     if (!proof) return;
     this.store.setState(({ proofs: { [assignmentId]: _discarded, ...proofs } }) => ({ proofs }));
-    await this.parts.cache.remove(PROOFS + assignmentId);
+    await this.parts.unsent.remove(PROOFS + assignmentId);
     await this.photos.discard(proof.photo);
   }
 
@@ -107,7 +107,7 @@ export class ProofService implements LiveService {
   }
 
   private async keepPhoto(request: PhotoRequest, fetchPhoto: PhotoService['recover']): Promise<void> {
-    const photo = await fetchPhoto().finally(() => this.parts.cache.remove(REQUEST));
+    const photo = await fetchPhoto().finally(() => this.parts.unsent.remove(REQUEST));
     if (!photo) return;
     const replaced = this.proofOf(request.assignmentId);
     const saving = this.save({ ...request, photo, url: null, stage: 'unsent' });
@@ -128,7 +128,7 @@ export class ProofService implements LiveService {
   private save(proof: PendingProof): Promise<void> {
     const { stage: _stage, error: _error, ...kept } = proof;
     this.show(proof);
-    return this.parts.cache.write(PROOFS + proof.assignmentId, kept).catch(log.warn);
+    return this.parts.unsent.write(PROOFS + proof.assignmentId, kept).catch(log.warn);
   }
 
   private show(proof: PendingProof): void {

@@ -3,17 +3,17 @@ import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
 import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import type { RiderStatus } from '@merchant-delivery/domain/riders';
 import { t } from 'i18next';
-import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
+import { dropUnlisted } from '../../stores/mergeResponse';
 import { createRiderStore, jobsOf, withJobs, type Job, type Jobs, type RiderState } from '../../stores/riderStore';
 import { RequestError, failedWith, logIfUnexpected, TranslatedError } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
-const shows = (assignment: Assignment, step: AssignmentStep): boolean =>
+const isStepShown = (assignment: Assignment, step: AssignmentStep): boolean =>
   step.status ? isStepDone(assignment, step.status) : assignment.proof_photo_url === step.proof_photo_url;
 
 /** A server restored from a backup may never have heard of the order. */
-function unlessGone(error: unknown): void {
+function ignoreNotFound(error: unknown): void {
   if (!failedWith(error, 'not_found')) throw error;
 }
 
@@ -31,7 +31,7 @@ export class RiderService implements LiveService {
     live.on('assignment.created', job => this.merge([job]));
     live.on('order.updated', order => this.merge(jobsOf(order)));
     live.on('resync', () => void this.refresh());
-    keepInCache(this.store, cache, 'rider', state => state);
+    cache.mirror('rider', this.store, state => state);
     const cached = await cache.read<RiderState>('rider');
     if (cached) this.store.setState({ ...cached, load: 'cached' });
   }
@@ -43,12 +43,12 @@ export class RiderService implements LiveService {
     try {
       const [status, listed] = await Promise.all([api.get<RiderStatus>('/rider/status'), api.getAll<Job>('/assignments')]);
       const isListed = (id: string): boolean => listed.some(job => job.id === id);
-      // The list holds today's only, and the rider is owed the end of a job that was open when the app last ran.
+      // The list has today's jobs only. The rider must still learn how a job ended that was open when the app last ran.
       const unlisted = Object.values(before).filter(job => isOpenAssignment(job) && !isListed(job.id));
-      await Promise.all(unlisted.map(job => this.lookUp(job.order_id).catch(unlessGone)));
+      await Promise.all(unlisted.map(job => this.lookUp(job.order_id).catch(ignoreNotFound)));
       this.merge(listed, before);
       this.store.setState(({ jobs, takenAwayId, isAvailable }) => ({
-        jobs: Object.fromEntries(Object.entries(jobs).filter(([id, job]) => isListed(id) || job !== before[id] || id === takenAwayId)),
+        jobs: dropUnlisted(jobs, before, ({ id }) => isListed(id) || id === takenAwayId),
         isAvailable: changesBefore === this.availabilityChanges ? status.available : isAvailable,
         load: 'fresh',
       }));
@@ -75,13 +75,17 @@ export class RiderService implements LiveService {
 
   /** When the reply is lost, the server is asked what happened before anything is said. */
   async step(job: Job, step: AssignmentStep): Promise<void> {
+    const before = this.store.getState().jobs;
     try {
-      this.merge([{ ...(await this.parts.api.patch<Assignment>(`/assignments/${job.id}`, step)), order: job.order }]);
+      const saved = await this.parts.api.patch<Assignment>(`/assignments/${job.id}`, step);
+      this.merge([{ ...saved, order: this.latest(job).order }], before);
+      // An event came first. The response has no version, so only the server can say which of the two is newer.
+      if (!isStepShown(this.latest(job), step)) await this.lookUp(job.order_id).catch(logIfUnexpected);
     } catch (error) {
       if (!failedWith(error, 'no_answer', 'order_changed', 'order_not_ready', 'pickup_required', 'proof_closed')) throw error;
       // The socket may have told already, and then nobody waits for a second call on a bad line.
-      const isKnown = shows(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, logIfUnexpected));
-      if (shows(this.latest(job), step)) return;
+      const isKnown = isStepShown(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, logIfUnexpected));
+      if (isStepShown(this.latest(job), step)) return;
       if (this.latest(job).status === 'released') throw new RequestError('order_changed');
       throw isKnown || error.code !== 'no_answer' || !step.status ? error : new TranslatedError(t('rider.outcomeUnknown'));
     }
@@ -89,8 +93,9 @@ export class RiderService implements LiveService {
 
   /** Fetches this rider's assignments of one order, whatever their day. */
   async lookUp(orderId: string): Promise<void> {
+    const before = this.store.getState().jobs;
     const { assignments, ...order } = await this.parts.api.get<OrderWithAssignments>(`/orders/${orderId}`);
-    this.merge(jobsOf(order, assignments));
+    this.merge(jobsOf(order, assignments), before);
   }
 
   acknowledgeRelease(): void {

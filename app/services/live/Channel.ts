@@ -1,4 +1,4 @@
-import type { LocalRepository } from '../../repositories/LocalRepository';
+import type { ChannelStorage } from '../../repositories/StorageLayout';
 import { failedWith, mayWorkLater, logIfUnexpected } from '../../utils/errors';
 import type { AlertService } from '../alerts/AlertService';
 import type { ToastService } from '../alerts/ToastService';
@@ -26,20 +26,19 @@ export interface ChannelHost {
 }
 
 /** What a service takes from its channel. */
-export interface ChannelParts extends Pick<ChannelHost, 'foreground' | 'clock' | 'alerts' | 'toasts'> {
+export interface ChannelParts extends ChannelStorage, Pick<ChannelHost, 'foreground' | 'clock' | 'alerts' | 'toasts'> {
   api: ApiClient;
   live: LiveSocket;
-  cache: LocalRepository;
 }
 
-/** One caller's line to the server: a member's, or a customer's on the order page. */
+/** One caller's connection to the server: a member's, or a customer's on the order page. */
 export class Channel {
   readonly parts: ChannelParts;
 
   constructor(
     private readonly host: ChannelHost,
     credentials: Credentials,
-    cache: LocalRepository,
+    storage: ChannelStorage,
     onRefused: () => void
   ) {
     const { serverUrl, openSocket, foreground, clock, alerts, toasts } = host;
@@ -50,12 +49,12 @@ export class Channel {
       if (failedWith(requestError, 'unauthenticated', 'forbidden')) onRefused();
       if (isRead && mayWorkLater(requestError)) live.resyncSoon();
     });
-    this.parts = { api, live, cache, foreground, clock, alerts, toasts };
+    this.parts = { api, live, ...storage, foreground, clock, alerts, toasts };
   }
 
   /** Starts the services and then the socket. Returns the function that ends them all. */
   run(services: readonly LiveService[]): () => void {
-    const { live, cache, foreground, alerts } = this.parts;
+    const { live, cache, unsent, foreground, alerts } = this.parts;
     let isEnded = false;
     const starting = Promise.all(services.map(service => service.start?.().catch(logIfUnexpected)));
     void starting.then(() => isEnded || live.start());
@@ -66,6 +65,7 @@ export class Channel {
     return () => {
       isEnded = true;
       cache.seal();
+      unsent.seal();
       live.stop();
       alerts.silence();
       unsubscribes.forEach(unsubscribe => unsubscribe());

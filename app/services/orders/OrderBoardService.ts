@@ -1,8 +1,8 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
-import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
-import { withAnswer, withOnly, withOrders, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
+import { dropUnlisted, LatestRequest } from '../../stores/mergeResponse';
+import { withOrders, type OrdersById, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
 import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { OrderService } from './OrderService';
@@ -16,7 +16,7 @@ function worthCaching({ orders }: OrderStoreState): Order[] {
 
 /** The shop's lists: all unfinished orders, finished ones page by page, and the search among those. */
 export class OrderBoardService implements LiveService {
-  private lastRefresh = 0;
+  private readonly listRequest = new LatestRequest();
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>,
@@ -30,17 +30,18 @@ export class OrderBoardService implements LiveService {
   async start(): Promise<void> {
     const { live, cache } = this.parts;
     live.on('resync', () => void this.refresh());
-    keepInCache(this.store, cache, 'orders', worthCaching);
+    cache.mirror('orders', this.store, worthCaching);
     const cached = await cache.read<Order[]>('orders');
     if (cached) this.store.setState(state => ({ orders: withOrders(state.orders, cached), load: 'cached' }));
   }
 
   async refresh(): Promise<void> {
-    const turn = ++this.lastRefresh;
     const before = this.store.getState().orders;
     try {
-      const [unfinished, finished] = await Promise.all([this.parts.api.getAll<Order>('/orders', { finished: false }), this.finishedPage()]);
-      if (turn === this.lastRefresh) this.replace(before, [...unfinished, ...finished.items], finished.next);
+      const lists = Promise.all([this.parts.api.getAll<Order>('/orders', { finished: false }), this.finishedPage()]);
+      await this.listRequest.run(lists, ([unfinished, finished]) =>
+        this.replace(before, [...unfinished, ...finished.items], finished.next)
+      );
     } catch (error) {
       this.store.setState(state => ({ load: afterFailedLoad(state.load) }));
       logIfUnexpected(error);
@@ -78,12 +79,12 @@ export class OrderBoardService implements LiveService {
     return this.parts.api.get('/orders', { finished: true, cursor, q });
   }
 
-  /** The fetched lists replace the old ones, but for what is on screen, and what arrived while they were on their way. */
-  private replace(before: OrderStoreState['orders'], fetched: Order[], nextFinished: string | null): void {
+  /** The fetched lists replace the old ones. Orders that are on screen, or that changed while the lists were loading, stay. */
+  private replace(before: OrdersById, fetched: Order[], nextFinished: string | null): void {
     this.store.setState(state => {
       const listed = new Set([...fetched.map(order => order.id), ...(state.search?.ids ?? [])]);
-      const { orders, histories } = withOnly(state, id => listed.has(id) || state.orders[id] !== before[id] || this.orders.isWatched(id));
-      return { orders: withAnswer(orders, before, fetched), histories, nextFinished, load: 'fresh' };
+      const kept = dropUnlisted(state.orders, before, ({ id }) => listed.has(id) || this.orders.isWatched(id));
+      return { orders: withOrders(kept, fetched, before), nextFinished, load: 'fresh' };
     });
   }
 }

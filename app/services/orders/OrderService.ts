@@ -1,9 +1,9 @@
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
-import { createOrderStore, withHistory, withOnly, withOrders } from '../../stores/orderStore';
+import { createOrderStore, withOrders, type OrdersById } from '../../stores/orderStore';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
-/** Keeps single orders true, for every role. The shop's lists are `OrderBoardService`'s. */
+/** Keeps single orders up to date, for every role. The shop's lists are `OrderBoardService`'s. */
 export class OrderService implements LiveService {
   readonly store = createOrderStore();
   /** One entry for each screen that shows an order. */
@@ -20,19 +20,14 @@ export class OrderService implements LiveService {
     live.on('resync', () => new Set(this.watched).forEach(id => void this.load(id).catch(logIfUnexpected)));
   }
 
-  merge(incoming: readonly Order[]): void {
-    const before = this.store.getState().orders;
-    const orders = withOrders(before, incoming);
-    if (orders === before) return;
-    this.store.setState({ orders });
-    // An order carries its latest assignment only, so how the one before it ended must be fetched.
-    for (const { id, assignment } of incoming) {
-      const previous = before[id]?.assignment;
-      if (this.isWatched(id) && previous && previous.id !== assignment?.id) this.load(id).catch(logIfUnexpected);
-    }
+  /** For a response to a read, pass the orders as they were `before` it was sent. */
+  merge(incoming: readonly Order[], before?: OrdersById): void {
+    const held = this.store.getState().orders;
+    const orders = withOrders(held, incoming, before);
+    if (orders !== held) this.store.setState({ orders });
   }
 
-  /** Keeps an order and its history current until the returned function is called. */
+  /** Keeps an order up to date until the returned function is called. */
   watch(id: string): () => void {
     this.watched.push(id);
     return () => void this.watched.splice(this.watched.indexOf(id), 1);
@@ -48,17 +43,17 @@ export class OrderService implements LiveService {
   }
 
   async load(id: string): Promise<void> {
-    const before = this.store.getState();
+    const before = this.store.getState().orders;
     try {
-      const order = await this.parts.api.get<OrderWithAssignments>(`/orders/${encodeURIComponent(id)}`);
-      this.store.setState(state => withHistory(state, before, order));
+      const { assignments: _assignments, ...order } = await this.parts.api.get<OrderWithAssignments>(`/orders/${encodeURIComponent(id)}`);
+      this.merge([order], before);
     } catch (error) {
-      if (failedWith(error, 'not_found')) this.store.setState(state => withOnly(state, other => other !== id));
+      if (failedWith(error, 'not_found')) this.store.setState(({ orders: { [id]: _gone, ...orders } }) => ({ orders }));
       throw error;
     }
   }
 
-  /** Runs a write on an order. If the order has changed elsewhere, or the reply is lost, it is reloaded before the failure is told. */
+  /** Runs a write on an order. If the order has changed elsewhere, or the reply is lost, it is reloaded before the error is thrown. */
   async write(id: string, work: () => Promise<void>): Promise<void> {
     this.writing.add(id);
     try {

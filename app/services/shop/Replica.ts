@@ -1,5 +1,5 @@
-import { keepInCache } from '../../repositories/keepInCache';
 import { afterFailedLoad } from '../../stores/loadState';
+import { LatestRequest } from '../../stores/mergeResponse';
 import { createReplicaStore } from '../../stores/replicaStore';
 import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
@@ -17,8 +17,7 @@ interface ReplicaSource<Value> {
 /** The app's copy of something on the server that no socket event announces. Once started, it is kept on the device too. */
 export class Replica<Value> implements LiveService {
   readonly store = createReplicaStore<Value>();
-  private lastTurn = 0;
-  private isFetching = false;
+  private readonly request = new LatestRequest();
 
   constructor(
     protected readonly parts: ReplicaParts,
@@ -33,7 +32,7 @@ export class Replica<Value> implements LiveService {
     const { cache, live } = this.parts;
     const { key, isKeptFresh } = this.source;
     if (isKeptFresh) live.on('resync', () => void this.refresh());
-    keepInCache(this.store, cache, key, ({ value }) => value);
+    cache.mirror(key, this.store, ({ value }) => value);
     const cached = await cache.read<Value>(key);
     if (cached !== null && this.value === null) this.store.setState({ value: cached, load: 'cached' });
   }
@@ -45,18 +44,15 @@ export class Replica<Value> implements LiveService {
   }
 
   async refresh(): Promise<void> {
-    const turn = ++this.lastTurn;
-    this.isFetching = true;
     if (this.value === null) this.store.setState({ load: 'loading' });
-    const value = await this.source.fetch().catch(logIfUnexpected);
-    if (turn !== this.lastTurn) return;
-    this.isFetching = false;
-    this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }));
+    await this.request.run(this.source.fetch().catch(logIfUnexpected), value =>
+      this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }))
+    );
   }
 
-  /** Takes in the answer to a write. A fetch that is on its way may have been read before the write, so it is made again. */
+  /** Applies the response to a write. A fetch that is still loading may not include that write, so it is made again. */
   update(change: (held: Value) => Value): void {
     if (this.value !== null) this.store.setState({ value: change(this.value) });
-    if (this.isFetching || this.value === null) void this.refresh();
+    if (this.request.isLoading || this.value === null) void this.refresh();
   }
 }

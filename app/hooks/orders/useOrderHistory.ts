@@ -1,0 +1,33 @@
+import type { HistoryEntry } from '@merchant-delivery/domain/history';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useChannel } from '../../contexts/ServicesContext';
+import { errorText } from '../../utils/errors';
+
+interface OrderHistory {
+  /** Oldest first. `null` until they have loaded once. */
+  entries: HistoryEntry[] | null;
+  /** Why the entries are missing, or lack the order's latest steps. The next reconnect tries again. */
+  error: string | null;
+}
+
+/** An order's history as the shop, the rider or the customer may read it. It follows the order that is passed in. */
+export function useOrderHistory(order: Order | null | undefined): OrderHistory {
+  const { history, live } = useChannel();
+  const held = useStore(history.store, state => (order ? state.histories[order.id] : undefined));
+  const [error, setError] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!order) return undefined;
+    const load = (): void =>
+      void history.load(order).then(
+        () => setError(null),
+        error => setError(errorText(error))
+      );
+    load();
+    return live.on('resync', load);
+  }, [history, live, order]);
+
+  return { entries: held?.entries ?? null, error: held?.version === order?.version ? null : error };
+}

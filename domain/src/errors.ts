@@ -18,6 +18,7 @@ export const ERRORS = {
   price_changed: { status: 409, message: 'The total is not the expected one' },
   owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },
   open_orders: { status: 409, message: 'The business has unfinished orders' },
+  cursor_expired: { status: 410, message: 'The events after that cursor are no longer kept' },
   too_large: { status: 413, message: 'The request is too large' },
   unsupported_image: { status: 415, message: 'The file is not a whole JPEG, PNG or WebP image' },
   outside_coverage: { status: 422, message: 'The address is outside coverage' },

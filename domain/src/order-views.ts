@@ -4,7 +4,7 @@ import { allowedFields, EVERYONE, MEMBERS, type AllowList, type Audience } from 
 import type { Order, OrderItem, OrderWithAssignments } from './orders';
 
 /** All that the server knows of an order. It has no `assignment`, so it cannot be sent as an `Order` without a view. */
-export type StoredOrder = Omit<OrderWithAssignments, 'assignment'>;
+export type StoredOrder = Omit<OrderWithAssignments, 'assignment'> & { placed_by: 'customer_app' | 'counter' };
 
 const ORDER_FIELDS: AllowList<Order> = {
   id: EVERYONE,
@@ -12,6 +12,7 @@ const ORDER_FIELDS: AllowList<Order> = {
   business_id: EVERYONE,
   customer_name: EVERYONE,
   customer_phone: ['shop', 'rider', 'customer'],
+  customer_ref: ['customer'],
   address: EVERYONE,
   lat: EVERYONE,
   lng: EVERYONE,

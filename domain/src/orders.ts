@@ -34,6 +34,8 @@ export const orderSchema = quoteSchema.extend({
   business_id: idField,
   customer_name: z.string(),
   customer_phone: z.string().nullable(),
+  /** The customer app's own name for its customer. */
+  customer_ref: z.string().nullable(),
   address: z.string(),
   lat: z.number(),
   lng: z.number(),

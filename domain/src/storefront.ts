@@ -2,13 +2,26 @@
 import { z } from 'zod';
 import { businessSchema } from './business';
 import { categorySchema, productSchema } from './catalog';
-import { addressField, blankableText, defaultedField, idField, nameField, optionalField, phoneField, pointShape } from './fields';
+import {
+  addressField,
+  blankableText,
+  defaultedField,
+  idField,
+  nameField,
+  optionalField,
+  phoneField,
+  pointShape,
+  requiredText,
+} from './fields';
 import { openingWindowSchema } from './hours';
 import { amountField } from './money';
 import { orderSchema } from './orders';
+import { pageQuerySchema } from './paging';
 import { promotionCodeField } from './promotions';
+import { zoneSchema } from './zones';
 
 export const MAX_QTY = 999;
+const MAX_CUSTOMER_REF_LENGTH = 80;
 
 const lineSchema = z.object({
   product_id: idField,
@@ -32,8 +45,12 @@ export const orderRequestSchema = quoteRequestSchema.extend({
   address: addressField,
   instructions: blankableText(500).default(null),
   expected_total: optionalField(amountField()),
+  customer_ref: optionalField(blankableText(MAX_CUSTOMER_REF_LENGTH)),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
+
+export const customerOrderQuerySchema = pageQuerySchema.extend({ customer_ref: requiredText(MAX_CUSTOMER_REF_LENGTH) });
+export type CustomerOrderQuery = z.infer<typeof customerOrderQuerySchema>;
 
 export const placedOrderSchema = z.object({ order: orderSchema, token: z.string(), thread_id: idField, link: z.string() });
 export type PlacedOrder = z.infer<typeof placedOrderSchema>;
@@ -41,7 +58,11 @@ export type PlacedOrder = z.infer<typeof placedOrderSchema>;
 export const listedBusinessSchema = businessSchema.extend({ hours: z.array(openingWindowSchema), open_now: z.boolean() });
 export type ListedBusiness = z.infer<typeof listedBusinessSchema>;
 
-export const storefrontSchema = listedBusinessSchema.extend({ categories: z.array(categorySchema), products: z.array(productSchema) });
+export const storefrontSchema = listedBusinessSchema.extend({
+  categories: z.array(categorySchema),
+  products: z.array(productSchema),
+  zones: z.array(zoneSchema),
+});
 export type Storefront = z.infer<typeof storefrontSchema>;
 
 /** The answer of `GET /customer/order`: all that the order page needs. */

@@ -10,6 +10,7 @@ import { customerAppKey } from './features/accounts/customer-app-key';
 import { accountRoutes } from './features/accounts/routes';
 import { businessRoutes } from './features/business/routes';
 import { catalogRoutes } from './features/catalog/routes';
+import { customerAppRoutes } from './features/customer-app/routes';
 import { deliveryEvents, deliveryRoutes } from './features/deliveries/routes';
 import { geocoderRoutes } from './features/geocoder/routes';
 import { memberRoutes } from './features/members/routes';
@@ -103,7 +104,12 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   await database.listen(hub);
   clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
 
-  const routes = [...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }), ...FEATURE_ROUTES, ...(demo?.routes ?? [])];
+  const routes = [
+    ...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }),
+    ...FEATURE_ROUTES,
+    ...customerAppRoutes(hub.feedReaders),
+    ...(demo?.routes ?? []),
+  ];
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await secureHeaders(app, settings);
@@ -119,6 +125,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
+    hub.feedReaders.close();
     // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
     const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();

@@ -23,7 +23,8 @@ const WHO_MAY = {
   rider: 'GET /rider/status, PUT /rider/status, POST /rider/location, GET /assignments, GET /assignments/:id/history',
   [SIDES]: `GET /threads, GET /threads/unread, GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read`,
   customer: 'GET /customer/order, GET /customer/order/history, POST /customer/order/cancel',
-  customer_app: 'GET /customer/businesses, GET /customer/businesses/:id, POST /customer/quotes, POST /customer/orders',
+  customer_app: `GET /customer/businesses, GET /customer/businesses/:id, POST /customer/quotes, POST /customer/orders, GET /customer/orders,
+    GET /customer/orders/:id, GET /customer/events`,
 };
 
 const RULES = Object.entries(WHO_MAY).flatMap(([who, endpoints]) =>

@@ -66,6 +66,8 @@ export async function setScene(target: Target) {
     'GET /reports': { from: '2027-03-01', to: '2027-03-10' },
     'POST /uploads': { purpose: 'product' },
     'GET /orders': { status: 'new,ready', finished: 'false', q: '600123456' },
+    'GET /customer/orders': { customer_ref: 'ana' },
+    'GET /customer/events': { wait: '0', limit: '5' },
     'GET /threads': { order_id: delivery.id, unread: 'false' },
     'GET /threads/:id/messages': { after: '0' },
   };

@@ -3,8 +3,10 @@ import type { AssignmentStatus } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import type { HistoryKind } from '@merchant-delivery/domain/history';
+import type { CustomerEvent } from '@merchant-delivery/domain/customer-events';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Invite, Role } from '@merchant-delivery/domain/members';
+import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
 import type { UploadPurpose } from '@merchant-delivery/domain/photos';
 import type { Promotion } from '@merchant-delivery/domain/promotions';
@@ -54,6 +56,9 @@ export interface Tables {
 
   orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment'> & {
     phone_key: string;
+    placed_by: StoredOrder['placed_by'];
+    /** Sorts one customer's orders across businesses. Orders from 0.1.0 have none, and no `customer_ref`. */
+    position: number | null;
     /** The quarter of an hour of `created_at`, counted from 1970: the finest step between time zones. */
     quarter: number;
   };
@@ -76,6 +81,8 @@ export interface Tables {
     /** The entry's `data`, without the assignment and its rider. A field that is left out reads as `null`. */
     data: JSONColumnType<Record<string, unknown>>;
   };
+  /** An event names what changed, and its data is looked up when it is read. `subject` is a message's id or a topic. */
+  customer_events: Listed & Pick<CustomerEvent, 'type' | 'at' | 'business_id' | 'order_id'> & { subject: string | null };
   order_tokens: { token_hash: string; order_id: string; expires_at: string | null };
 
   riders: { rider_id: string; business_id: string; available: boolean; last_seen: string | null };

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Acks, ClientEvents } from '@merchant-delivery/domain/events';
@@ -27,8 +28,14 @@ interface Contract<Allowed extends CallerKind, Body, Query, Answer> {
   /** A multipart body, for the OpenAPI document. The handler reads it for itself. */
   form?: z.ZodType;
   query?: z.ZodType<Query>;
-  /** Without one, the route answers 204. */
+  /** Without one, or a `file`, the route answers 204. */
   answer?: z.ZodType<Answer>;
+  /** For an answer that is a file: its media type. The handler gives its content. */
+  file?: string;
+  /** Answers 304 to a client that already has this answer. */
+  hasEtag?: boolean;
+  /** Open to anyone, but the handler may ask for a token. */
+  mayNeedToken?: boolean;
   /** Answers 201, or 200 to a repeat. */
   creates?: boolean;
 }
@@ -40,7 +47,7 @@ export interface Route extends Contract<CallerKind, unknown, unknown, unknown> {
 }
 
 /** Who may call it, what it takes and what it gives: the router, the OpenAPI document and the tests all read this. */
-export function route<Allowed extends CallerKind, Body = undefined, Query = undefined, Answer = void>(
+export function route<Allowed extends CallerKind, Body = undefined, Query = undefined, Answer = void | Buffer | Readable>(
   endpoint: `${Method} /${string}`,
   contract: Contract<Allowed, Body, Query, Answer>,
   handle: (call: Call<Allowed, Body, Query>) => Promise<Creation<NoInfer<Answer>>>

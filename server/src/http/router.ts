@@ -1,14 +1,13 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import swagger from '@fastify/swagger';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { z } from 'zod';
-import { errorBodySchema, ApiError } from '@merchant-delivery/domain/errors';
+import etag from '@fastify/etag';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
-import { authorize, allowsMembers, type Authenticator, type CallerKind, type Caller, type Callers } from '../callers';
+import { authorize, type Authenticator, type CallerKind, type Caller, type Callers } from '../callers';
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { found, parse } from '../errors';
+import { documentationOf, serveOpenApi } from './openapi';
 import type { Route } from './route';
 
 export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -24,25 +23,6 @@ function filledIn(query: QueryString): QueryString {
   return Object.fromEntries(Object.entries(query).flatMap(([name, value]) => (value === '' ? [] : [[name, String(value)]])));
 }
 
-const membershipHeaderSchema = z.object({
-  'x-membership-id': idField.optional().describe('The membership to act as. A user who has only one may leave it out.'),
-});
-
-function documentationOf({ url, summary, allow, body, form, query, answer, creates }: Route): FastifySchema {
-  const success = answer ? { 200: answer, ...(creates && { 201: answer }) } : { 204: z.null() };
-  return {
-    summary,
-    description: `Callers: ${allow.join(', ')}.`,
-    security: allow.includes('anyone') ? [] : [{ bearer: [] }],
-    ...(url.includes(':id') && { params: z.object({ id: idField }) }),
-    ...(allowsMembers(allow) && { headers: membershipHeaderSchema }),
-    ...(body && { body }),
-    ...(form && { body: form, consumes: ['multipart/form-data'] }),
-    ...(query && { querystring: query }),
-    response: { ...success, default: errorBodySchema },
-  };
-}
-
 function mount(app: FastifyInstance, context: Context, authenticator: Authenticator, route: Route): void {
   const { method, url, allow } = route;
   app.route<{ Params: { id?: string }; Querystring: QueryString }>({
@@ -54,7 +34,7 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
       if (!allow.includes('anyone')) request.setDecorator('caller', authorize(await callerOf(authenticator, request), allow));
     },
     async handler(request, reply) {
-      reply.header('cache-control', 'no-store');
+      reply.header('cache-control', route.hasEtag ? 'private, no-cache' : 'no-store');
       const result = await route.handle({
         context,
         caller: request.getDecorator<Callers[CallerKind]>('caller'),
@@ -65,6 +45,7 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
         reply,
         identify: () => callerOf(authenticator, request),
       });
+      if (route.file) return reply.type(route.file).send(result);
       if (!route.answer) return reply.code(204).send();
       return reply.code(route.creates && !(result instanceof Repeat) ? 201 : 200).send(recordOf(result));
     },
@@ -87,14 +68,10 @@ export async function mountRoutes(app: FastifyInstance, context: Context, authen
     done(body === '' ? null : new ApiError('invalid', { message: 'Send the body as application/json' }))
   );
 
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Local Merchant Delivery', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
+  await serveOpenApi(app);
+  for (const route of routes.filter(({ hasEtag }) => !hasEtag)) mount(app, context, authenticator, route);
+  await app.register(async scope => {
+    await scope.register(etag);
+    for (const route of routes.filter(({ hasEtag }) => hasEtag)) mount(scope, context, authenticator, route);
   });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  for (const route of routes) mount(app, context, authenticator, route);
 }

@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { CLOSE_SESSION_ENDED } from '@merchant-delivery/domain/events';
 import { audienceOf, type Participant } from '../callers';
+import { FeedReaders } from './feed-readers';
 import { gatherWrites } from './gather-writes';
 import type { Broadcast, BroadcastListener } from './broadcasts';
 
@@ -29,6 +30,7 @@ export class Hub<Client extends Subscriber = Subscriber> implements BroadcastLis
   isLive = false;
   /** Changes whenever something ends, so that a handshake can tell that its token needs another look. */
   endings = 0;
+  readonly feedReaders = new FeedReaders();
   private readonly audiences = new Map<string, Client[]>();
 
   join(client: Client): void {
@@ -52,6 +54,7 @@ export class Hub<Client extends Subscriber = Subscriber> implements BroadcastLis
     const ended = new Set<string>();
     for (const broadcast of broadcasts) {
       if ('ended' in broadcast) ended.add(broadcast.ended + broadcast.id);
+      else if ('hasFeedGrown' in broadcast) this.feedReaders.wake();
       else {
         this.end(ended);
         for (const audience of broadcast.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, broadcast.frame));
@@ -69,6 +72,7 @@ export class Hub<Client extends Subscriber = Subscriber> implements BroadcastLis
 
   resume(): void {
     this.isLive = true;
+    this.feedReaders.wake();
   }
 
   private end(ended: Set<string>): void {

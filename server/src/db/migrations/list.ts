@@ -1,5 +1,6 @@
 import { FIRST_SCHEMA } from './001-first-schema';
 import { addOrderHistory } from './002-order-history';
+import { addCustomerEvents } from './003-customer-events';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -7,4 +8,5 @@ import type { Migration } from './migration';
 export const MIGRATIONS: Migration[] = [
   FIRST_SCHEMA,
   addOrderHistory,
+  addCustomerEvents,
 ];

@@ -1,13 +1,23 @@
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Queries } from '../../db/database';
 
-const OWNED_TABLES = ['uploads', 'products', 'categories', 'promotions', 'zones', 'opening_hours', 'invites', 'memberships'] as const;
+const OWNED_TABLES = [
+  'customer_events',
+  'uploads',
+  'products',
+  'categories',
+  'promotions',
+  'zones',
+  'opening_hours',
+  'invites',
+  'memberships',
+] as const;
 
 /** Leaves the orders' figures, and nothing that points to a person or a place. */
 export async function eraseBusiness(tx: Queries, businessId: string, now: number): Promise<void> {
   const orders = tx.selectFrom('orders').select('id').where('business_id', '=', businessId);
   const nowhere = { address: '', lat: 0, lng: 0 };
-  const nobody = { customer_name: '', customer_phone: null, phone_key: '' };
+  const nobody = { customer_name: '', customer_phone: null, phone_key: '', customer_ref: null };
   // The orders go first: their locks keep a late proof from slipping in behind what follows.
   await tx
     .updateTable('orders')

@@ -6,6 +6,7 @@ import type { OrderRequest, PlacedOrder } from '@merchant-delivery/domain/storef
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Context, Write } from '../../context';
 import { createOnce, recordOf, Repeat, type Creation } from '../../db/claimed-ids';
+import { nextPosition } from '../../db/paging';
 import { quarterOf } from '../../db/quarters';
 import { required } from '../../errors';
 import { eventFor } from '../../live/broadcasts';
@@ -16,6 +17,7 @@ import { appendHistory, type StepActor } from './history';
 import { issueLink } from './links';
 import { priceBasket, type PricedBasket } from './pricing';
 import { loadOrder, lockOrder } from './queries';
+import { tellCustomerApp } from './save';
 import { phoneKeyOf } from './search';
 
 /** Call it with the business locked. */
@@ -38,6 +40,9 @@ async function insertOrder(write: Write, request: OrderRequest, { quote, lines }
       ...{ id, business_id, number, customer_name, customer_phone, address, lat, lng, instructions },
       ...{ subtotal: centsOf(quote.subtotal), discount: centsOf(quote.discount), fee: centsOf(quote.fee), total: centsOf(quote.total) },
       promotion_id: quote.promotion_id,
+      placed_by: by.role === 'customer' ? 'customer_app' : 'counter',
+      customer_ref: request.customer_ref,
+      position: nextPosition(),
       status: 'new',
       version: 1,
       phone_key: phoneKeyOf(customer_phone),
@@ -70,6 +75,7 @@ export function placeOrder(context: Context, request: OrderRequest): Promise<Cre
     async function create(): Promise<StoredOrder> {
       const order = await insertOrder(write, request, await priceBasket(tx, business, request, write.now), { role: 'customer' });
       write.emit(eventFor([business.id], 'order.new', orderForShop(order)));
+      await tellCustomerApp(write, order);
       return order;
     }
     const creation = await createOnce(tx, {

@@ -55,6 +55,10 @@ export async function completeOrders(queries: Queries, rows: Row<'orders'>[]): P
   return rows.map(row => toOrder(row, itemsOf(row.id), assignmentsOf(row.id)));
 }
 
+export async function loadOrders(queries: Queries, ids: string[]): Promise<StoredOrder[]> {
+  return ids.length > 0 ? completeOrders(queries, await queries.selectFrom('orders').selectAll().where('id', 'in', ids).execute()) : [];
+}
+
 type ById = Slots<{ id: string }>;
 const selectOrder = prepared((queries, { id }: ById) => queries.selectFrom('orders').selectAll().where('id', '=', id));
 const lockOrderRow = prepared((queries, { id }: ById) => queries.selectFrom('orders').selectAll().where('id', '=', id).forNoKeyUpdate());

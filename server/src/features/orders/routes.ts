@@ -1,22 +1,12 @@
 import { historyEntrySchema } from '@merchant-delivery/domain/history';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
-import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema, quoteSchema } from '@merchant-delivery/domain/orders';
+import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
-import {
-  listedBusinessSchema,
-  orderRequestSchema,
-  placedOrderSchema,
-  quoteRequestSchema,
-  storefrontSchema,
-  trackedOrderSchema,
-} from '@merchant-delivery/domain/storefront';
+import { trackedOrderSchema } from '@merchant-delivery/domain/storefront';
 import { route } from '../../http/route';
-import { placeOrder } from './create';
 import { customerHistory, shopHistory } from './history';
-import { quoteOrder } from './pricing';
 import { listOrders } from './search';
 import { cancelOrder, linkToOrder, readOrder, trackOrder } from './service';
-import { listBusinesses, storefrontOf } from './storefront';
 
 export const orderRoutes = [
   route(
@@ -44,26 +34,6 @@ export const orderRoutes = [
     ({ context, caller, id }) => linkToOrder(context, caller, id)
   ),
 
-  route(
-    'GET /customer/businesses',
-    { summary: 'List the businesses', allow: ['customer_app'], query: pageQuerySchema, answer: pageOf(listedBusinessSchema) },
-    ({ context, query }) => listBusinesses(context, query)
-  ),
-  route(
-    'GET /customer/businesses/:id',
-    { summary: 'A business with what it has for sale', allow: ['customer_app'], answer: storefrontSchema },
-    ({ context, id }) => storefrontOf(context, id)
-  ),
-  route(
-    'POST /customer/quotes',
-    { summary: 'Price a basket', allow: ['customer_app'], body: quoteRequestSchema, answer: quoteSchema },
-    ({ context, body }) => quoteOrder(context, body)
-  ),
-  route(
-    'POST /customer/orders',
-    { summary: 'Place an order', allow: ['customer_app'], body: orderRequestSchema, answer: placedOrderSchema, creates: true },
-    ({ context, body }) => placeOrder(context, body)
-  ),
   route('GET /customer/order', { summary: "The token's order", allow: ['customer'], answer: trackedOrderSchema }, ({ context, caller }) =>
     trackOrder(context, caller)
   ),

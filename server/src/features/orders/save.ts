@@ -9,6 +9,7 @@ import {
   type StoredOrder,
 } from '@merchant-delivery/domain/order-views';
 import type { Write } from '../../context';
+import { storeCustomerEvent } from '../../db/customer-events';
 import type { Tables } from '../../db/schema';
 import { eventFor } from '../../live/broadcasts';
 import { announceChange } from '../business/changes';
@@ -24,6 +25,10 @@ function riderOf(order: StoredOrder): string[] {
 }
 
 const busyRiderOf = ({ assignments }: StoredOrder): string | null | undefined => assignments.find(isOpenAssignment)?.rider_id;
+
+export async function tellCustomerApp(write: Write, { id, business_id, placed_by }: StoredOrder): Promise<void> {
+  if (placed_by === 'customer_app') await storeCustomerEvent(write, { type: 'order.updated', business_id, order_id: id });
+}
 
 async function storeAndTell(write: Write, before: StoredOrder, change: OrderChange): Promise<StoredOrder> {
   const { tx, emit } = write;
@@ -42,6 +47,7 @@ async function storeAndTell(write: Write, before: StoredOrder, change: OrderChan
   for (const riderId of new Set([...riderOf(before), ...riderOf(order)])) {
     emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
   }
+  await tellCustomerApp(write, order);
   if (busyRiderOf(before) !== busyRiderOf(order)) await announceChange(write, business_id, 'riders');
   return order;
 }

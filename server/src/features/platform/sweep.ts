@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { EVENTS_KEPT_MS } from '@merchant-delivery/domain/customer-events';
 import { UNATTACHED_UPLOAD_LIFETIME_MS } from '@merchant-delivery/domain/photos';
-import { isoTime } from '@merchant-delivery/domain/time';
+import { HOUR_MS, isoTime } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
 import { SESSION_IDLE_MS } from '../accounts/authenticate';
 import { UPLOAD_URL_PREFIX } from '../uploads/service';
@@ -14,6 +15,11 @@ export function sweep(context: Context): Promise<void> {
     const ago = (ms: number): string => isoTime(now - ms);
     for (const table of EXPIRING_TABLES) await tx.deleteFrom(table).where('expires_at', '<=', ago(0)).execute();
     await tx.deleteFrom('diagnostics').where('day', '<', ago(DIAGNOSTICS_KEPT_MS)).execute();
+    // An event is committed a moment after its time, so it is kept a little longer than a cursor lasts.
+    await tx
+      .deleteFrom('customer_events')
+      .where('at', '<', ago(EVENTS_KEPT_MS + HOUR_MS))
+      .execute();
 
     const tokens = [
       ...(await tx.deleteFrom('sessions').where('last_used_at', '<=', ago(SESSION_IDLE_MS)).returning('token_hash').execute()),

@@ -46,6 +46,7 @@ export const lockThreadToRead = prepared((queries, { id }: Slots<{ id: string }>
 export const lockThreadToSend = prepared(
   (queries, { id, senderId, messageId }: Slots<{ id: string; senderId: string; messageId: string }>) =>
     lockedThread(queries, id).select(eb => [
+      'o.placed_by',
       eb.selectFrom('memberships').select('display_name').where('memberships.id', '=', senderId).as('member_name'),
       eb.selectFrom('messages').select('messages.id').where('messages.id', '=', messageId).as('stored_id'),
     ])

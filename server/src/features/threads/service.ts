@@ -14,6 +14,7 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import { audienceOf, isShop, participantId, type Participant } from '../../callers';
 import type { Context, Write } from '../../context';
 import { Repeat, type Creation } from '../../db/claimed-ids';
+import { storeCustomerEvent } from '../../db/customer-events';
 import type { Queries } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/broadcasts';
@@ -83,7 +84,8 @@ export function sendMessage(
   { id, body }: MessageDraft
 ): Promise<Creation<Message>> {
   const senderId = participantId(caller);
-  const send = async ({ tx, emit, now }: Write): Promise<Creation<Message>> => {
+  const send = async (write: Write): Promise<Creation<Message>> => {
+    const { tx, emit, now } = write;
     const thread = ownThread(caller, await queries.lockThreadToSend(tx, { id: threadId, senderId, messageId: id }));
     const row: MessageRow = {
       id,
@@ -107,6 +109,9 @@ export function sendMessage(
     if (thread.kind === 'customer' && caller.role !== 'customer') {
       emit(eventFor([thread.business_id], 'message.new', whole));
       emit(eventFor([thread.guest_id], 'message.new', messageAs({ role: 'customer' }, row, thread)));
+      if (thread.placed_by === 'customer_app') {
+        await storeCustomerEvent(write, { type: 'message.new', business_id: thread.business_id, order_id: thread.guest_id, subject: id });
+      }
     } else emit(eventFor([thread.business_id, thread.guest_id], 'message.new', whole));
     return whole;
   };

@@ -1,7 +1,7 @@
 import { isReadOnly, messageForCustomer, readOnlyAt, type Message, type Thread } from '@merchant-delivery/domain/threads';
 import type { Participant } from '../../callers';
-import type { Row } from '../../db/database';
-import { endOf, type ThreadRow } from './queries';
+import type { Queries, Row } from '../../db/database';
+import { endOf, selectMessages, type ThreadRow } from './queries';
 
 type Names = Pick<ThreadRow, 'customer_name' | 'business_name'>;
 export type MessageRow = Row<'messages'> & { member_name: string | null };
@@ -12,6 +12,19 @@ export function messageAs(viewer: Pick<Participant, 'role'>, row: MessageRow, { 
   const sender_name = sender_side === 'customer' ? customer_name : row.member_name;
   const message = { id, thread_id, seq, sender_id, sender_side, sender_name, body, sent_at, read_at };
   return viewer.role === 'customer' ? messageForCustomer(message, business_name) : message;
+}
+
+/** Messages of any threads, each as its thread's customer sees it. */
+export async function messagesForCustomers(queries: Queries, ids: string[]): Promise<Message[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectMessages(queries)
+    .innerJoin('threads as t', 't.id', 'm.thread_id')
+    .innerJoin('orders as o', 'o.id', 't.order_id')
+    .innerJoin('businesses as b', 'b.id', 't.business_id')
+    .select(['o.customer_name', 'b.name as business_name'])
+    .where('m.id', 'in', ids)
+    .execute();
+  return rows.map(row => messageAs({ role: 'customer' }, row, row));
 }
 
 export function threadAs(viewer: Participant, row: ThreadRow, now: number): Thread {

@@ -39,10 +39,15 @@ export const uploadRoutes = [
   ),
   route(
     'GET /uploads/:id',
-    { summary: "A JPEG. A proof needs the token of the shop, its rider or the order's customer", allow: ['anyone'], answer: z.unknown() },
+    {
+      summary: "A JPEG. A proof needs the token of the shop, its rider or the order's customer",
+      allow: ['anyone'],
+      mayNeedToken: true,
+      file: 'image/jpeg',
+    },
     async ({ context, id, reply, identify }) => {
       const { jpeg, isPublic } = await readUpload(context, id, async () => authorize(await identify(), PARTICIPANTS));
-      reply.type('image/jpeg').header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store');
+      reply.header('cache-control', isPublic ? 'public, max-age=31536000, immutable' : 'private, no-store');
       return jpeg;
     }
   ),

@@ -9,6 +9,7 @@ import type { Queries } from '../../db/database';
 import { pageBy } from '../../db/paging';
 import { hoursOf, selectBusinesses, toBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
+import { zonesOf } from '../business/zones';
 import { categoriesOf } from '../catalog/categories';
 import { availableProducts } from '../catalog/products';
 
@@ -28,5 +29,6 @@ export async function storefrontOf(context: Context, businessId: string): Promis
     ...(await withHours(reader, await businessOf(context, { businessId }), clock.now())),
     categories: await categoriesOf(reader, businessId),
     products: await availableProducts(reader, businessId),
+    zones: await zonesOf(reader, businessId),
   };
 }

@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+import {
+  EVENTS_KEPT_MS,
+  storefrontTopicSchema,
+  type CustomerEvent,
+  type FeedPage,
+  type FeedQuery,
+} from '@merchant-delivery/domain/customer-events';
+import { orderForCustomer } from '@merchant-delivery/domain/order-views';
+import { isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import type { Context } from '../../context';
+import type { Queries, Row } from '../../db/database';
+import type { FeedReaders } from '../../live/feed-readers';
+import { loadOrders } from '../orders/queries';
+import { messagesForCustomers } from '../threads/views';
+import { cursorText, readCursor, type FeedCursor } from './cursor';
+
+type EventRow = Row<'customer_events'>;
+
+/** A reader of a quiet feed gets the same cursor back for this long. */
+const CURSOR_RENEWAL_MS = MINUTE_MS;
+
+const byId = <Item extends { id: string }>(items: Item[]): Map<string | null, Item> => new Map(items.map(item => [item.id, item]));
+
+/** An event whose business is erased at this very moment has no data any more, and is left out. */
+async function withData(queries: Queries, rows: EventRow[]): Promise<CustomerEvent[]> {
+  const idsIn = (column: 'order_id' | 'subject', type: EventRow['type']): string[] => [
+    ...new Set(rows.flatMap(row => (row.type === type && row[column]) || [])),
+  ];
+  const orders = byId((await loadOrders(queries, idsIn('order_id', 'order.updated'))).map(orderForCustomer));
+  const messages = byId(await messagesForCustomers(queries, idsIn('subject', 'message.new')));
+
+  return rows.flatMap(({ position, type, at, business_id, order_id, subject }): CustomerEvent | [] => {
+    const event = { id: String(position), type, at, business_id };
+    if (type === 'business.changed') return { ...event, type, order_id: null, data: { topic: storefrontTopicSchema.parse(subject) } };
+    const data = type === 'order.updated' ? orders.get(order_id) : messages.get(subject);
+    return data ? ({ ...event, order_id, data } as CustomerEvent) : [];
+  });
+}
+
+async function readPage({ reader, clock }: Context, after: FeedCursor | undefined, limit: number): Promise<FeedPage> {
+  const now = clock.now();
+  const events = reader.selectFrom('customer_events').select(['position', 'type', 'at', 'business_id', 'order_id', 'subject']);
+  const unread = after
+    ? events.where('position', '>', sql<number>`cast(${after.position} as bigint)`)
+    : events.where('at', '>=', isoTime(now - EVENTS_KEPT_MS));
+  const rows = await unread
+    .orderBy('position')
+    .limit(limit + 1)
+    .execute();
+  if (after && rows.length === 0 && now - after.completeUntil < CURSOR_RENEWAL_MS) return { items: [], next: cursorText(after) };
+
+  const [page, following] = [rows.slice(0, limit), rows[limit]];
+  const next = { position: page.at(-1)?.position ?? after?.position ?? 0, completeUntil: following ? Date.parse(following.at) : now };
+  return { items: await withData(reader, page), next: cursorText(next) };
+}
+
+export async function followFeed(context: Context, readers: FeedReaders, { after, wait, limit }: FeedQuery): Promise<FeedPage> {
+  const cursor = after ? readCursor(after, context.clock.now()) : undefined;
+  const deadline = performance.now() + wait * SECOND_MS;
+  for (;;) {
+    const { wakeUps } = readers;
+    const page = await readPage(context, cursor, limit);
+    if (page.items.length > 0 || !(await readers.wait(wakeUps, deadline - performance.now()))) return page;
+  }
+}

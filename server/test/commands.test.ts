@@ -7,8 +7,9 @@ import { sqliteFileIn } from '../src/db/sqlite';
 import { uploadPhoto } from './pictures';
 import { freePort, queryPostgres } from './postgres';
 import { finishCommand, startProcess, stopProcesses } from './process';
-import { foundBusiness, openShop, orderAt, say } from './shop';
+import { foundBusiness, openShop, orderAt, say, say } from './shop';
 import { ENGINES, storageOn, tempFolder, times } from './suite';
+import { eventually } from './wait';
 
 jest.setTimeout(90_000);
 afterEach(stopProcesses);
@@ -129,7 +130,7 @@ describe.each(ENGINES)('commands on %s', engine => {
   });
 });
 
-test('the demo prints its page first, ignores the stored data, and runs the example in docs/api.md', async () => {
+test('the demo prints its page first, ignores the stored data, and runs the examples in docs/api.md', async () => {
   const DATA_DIR = join(tempFolder(), 'data');
   const nowhere = `127.0.0.1:${await freePort()}`;
   const demo = await startProcess(
@@ -141,10 +142,24 @@ test('the demo prints its page first, ignores the stored data, and runs the exam
   expect(await demo.anonymous.outcome('POST', '/auth/start', { email: 'anyone@example.com' })).toBe('204');
   expect(existsSync(DATA_DIR)).toBe(false);
 
-  const [, example] = /```js\n([^]*?)```/.exec(readFileSync(join(__dirname, '../../docs/api.md'), 'utf8'));
-  const { stdout } = await promisify(execFile)(process.execPath, ['--input-type=module', '-e', example], { env: { SERVER: demo.url } });
+  const [ordering, following] = readFileSync(join(__dirname, '../../docs/api.md'), 'utf8').match(/(?<=```js\n)[^]*?(?=```)/g);
+  const runExample = code => promisify(execFile)(process.execPath, ['--input-type=module', '-e', code], { env: { SERVER: demo.url } });
+  const { stdout } = await runExample(ordering);
   const customer = demo.anonymous.with({ token: /\/app\/order#(\S+)/.exec(stdout)[1] });
-  const { thread_id, status, total } = await customer.get('/customer/order');
+  const { id, thread_id, status, total } = await customer.get('/customer/order');
   expect([status, stdout]).toEqual(['new', expect.stringContaining(total)]);
   expect((await customer.get(`/threads/${thread_id}`)).last_message.sender_side).toBe('customer');
+
+  const reader = runExample(following);
+  let heard = '';
+  reader.child.stdout.on('data', text => (heard += text));
+  try {
+    await eventually(() => heard.includes(`${id}: new, total ${total}`));
+    const { token } = await demo.anonymous.post('/auth/verify', { email: 'owner@example.com', code: '000000' });
+    await say(demo.anonymous.with({ token }), thread_id, 'Is rye all right?');
+    await eventually(() => heard.includes(`${id}: Horno Aurora writes "Is rye all right?"`));
+  } finally {
+    reader.child.kill();
+    await reader.catch(() => {});
+  }
 });

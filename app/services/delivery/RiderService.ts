@@ -20,8 +20,8 @@ function ignoreNotFound(error: unknown): void {
 /** A rider's availability, open assignment and day. */
 export class RiderService implements LiveService {
   readonly store = createRiderStore();
-  /** The jobs that this rider has asked to give back, whose release is no news. */
-  private readonly givenBack = new Set<string>();
+  /** The jobs that this rider is giving back right now, whose release is no news. */
+  private readonly givingBack = new Set<string>();
   private availabilityChanges = 0;
 
   constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>) {}
@@ -69,8 +69,8 @@ export class RiderService implements LiveService {
   }
 
   giveBack(job: Job, reason: string): Promise<void> {
-    this.givenBack.add(job.id);
-    return this.step(job, { status: 'released', release_reason: reason });
+    this.givingBack.add(job.id);
+    return this.step(job, { status: 'released', release_reason: reason }).finally(() => this.givingBack.delete(job.id));
   }
 
   /** When the reply is lost, the server is asked what happened before anything is said. */
@@ -108,7 +108,7 @@ export class RiderService implements LiveService {
 
   private merge(incoming: readonly Job[], before?: Jobs): void {
     this.store.setState(({ jobs, takenAwayId }) => {
-      const takenAway = incoming.find(({ id, status }) => status === 'released' && isOpenAssignment(jobs[id]) && !this.givenBack.has(id));
+      const takenAway = incoming.find(({ id, status }) => status === 'released' && isOpenAssignment(jobs[id]) && !this.givingBack.has(id));
       const isWorkingAgain = incoming.some(({ id, status }) => status === 'picked_up' && jobs[id]?.status === 'assigned');
       return { jobs: withJobs(jobs, incoming, before), takenAwayId: takenAway?.id ?? (isWorkingAgain ? null : takenAwayId) };
     });

@@ -5,7 +5,12 @@ import { MINUTE_MS, SECOND_MS } from './time';
 
 export const FIX_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_FIX_ACCURACY_M = 200;
-const FIX_STALE_AFTER_MS = 2 * MINUTE_MS;
+export const FIX_STALE_AFTER_MS = 2 * MINUTE_MS;
+/** A fix is wild when it lies further from the last one than this jump, plus the time between them at 180 km/h. */
+const MAX_JUMP_M = 3000;
+const MAX_METRES_PER_SECOND = 50;
+/** An assignment's first fix is wild when it lies further than this from the store. */
+const MAX_FIRST_FIX_M = 100_000;
 /** 15 km/h as the crow flies: a bicycle or scooter that follows a town's streets. */
 const RIDER_METRES_PER_MINUTE = 250;
 
@@ -29,7 +34,10 @@ export type Fix = z.infer<typeof fixSchema>;
 export const riderLocationSchema = fixSchema.extend({ rider_id: idField, order_id: idField, recorded_at: timestampField });
 export type RiderLocation = z.infer<typeof riderLocationSchema>;
 
-export const isAccurateEnough = (fix: Fix): boolean => fix.accuracy_m <= MAX_FIX_ACCURACY_M;
+export type TimedFix = Fix & Pick<RiderLocation, 'recorded_at'>;
+
+/** Some devices report 0, 0 when they have no position. */
+export const isAccurateEnough = ({ lat, lng, accuracy_m }: Fix): boolean => accuracy_m <= MAX_FIX_ACCURACY_M && (lat !== 0 || lng !== 0);
 
 /** `since` is the time of the last fix or, before the first one, of the assignment. */
 export const isLocationStale = (since: string, now: number): boolean => now - Date.parse(since) >= FIX_STALE_AFTER_MS;
@@ -38,3 +46,22 @@ export const metresBetween = (from: Point, to: Point): number =>
   Math.round(distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' }));
 
 export const etaMinutes = (metres: number): number => Math.max(1, Math.ceil(metres / RIDER_METRES_PER_MINUTE));
+
+function canFollow(fix: TimedFix, earlier: TimedFix): boolean {
+  const seconds = Math.max(0, Date.parse(fix.recorded_at) - Date.parse(earlier.recorded_at)) / SECOND_MS;
+  return metresBetween(earlier, fix) <= MAX_JUMP_M + seconds * MAX_METRES_PER_SECOND;
+}
+
+export interface EarlierFixes {
+  /** The assignment's last fix that was believed. */
+  last?: TimedFix | null;
+  /** The fix just before this one, if that was wild. */
+  doubted?: TimedFix | null;
+  store?: Point;
+}
+
+/** A wild fix is dropped. Two in a row that agree are a real jump, and the second is believed. */
+export function isWildFix(fix: TimedFix, { last, doubted, store }: EarlierFixes): boolean {
+  if (doubted && !isLocationStale(doubted.recorded_at, Date.parse(fix.recorded_at)) && canFollow(fix, doubted)) return false;
+  return last ? !canFollow(fix, last) : store !== undefined && metresBetween(store, fix) > MAX_FIRST_FIX_M;
+}

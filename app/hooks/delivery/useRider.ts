@@ -2,10 +2,8 @@ import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../../contexts/ServicesContext';
-import type { LocationAccess } from '../../services/location/Locator';
 import type { LoadState } from '../../stores/loadState';
 import { endOf, openJobOf, type Job } from '../../stores/riderStore';
-import { useAction, type Action } from '../forms/useAction';
 import { useIsOffline } from '../device/useConnection';
 
 interface RiderLoad {
@@ -64,19 +62,4 @@ interface JobSteps {
 export function useJobSteps(job: Job): JobSteps {
   const { rider, proofs } = useWorkspace().delivery;
   return { pickUp: () => rider.pickUp(job), deliver: () => proofs.deliver(job), giveBack: reason => rider.giveBack(job, reason) };
-}
-
-interface Availability {
-  access: LocationAccess | null;
-  change: Action<[boolean]>;
-  askAccess: Action<[]>;
-}
-
-export function useAvailability(): Availability {
-  const { location } = useWorkspace().delivery;
-  return {
-    access: useStore(location.store, state => state.access),
-    change: useAction((isAvailable: boolean) => location.setAvailable(isAvailable)),
-    askAccess: useAction(() => location.askAccess()),
-  };
 }

@@ -1,29 +1,38 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/Switches';
+import { useAvailability, useSharingStatus } from '../../hooks/delivery/useAvailability';
 import { useIsOffline } from '../../hooks/device/useConnection';
-import { useAvailability } from '../../hooks/delivery/useRider';
 import { LocationBanner } from './LocationBanner';
 
 export function AvailabilityPanel({ isAvailable, isDelivering }: { isAvailable: boolean; isDelivering?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { access, change } = useAvailability();
+  const { access, runsInBackground, change } = useAvailability();
+  const sharing = useSharingStatus();
   const isOffline = useIsOffline();
   const [hasTried, setHasTried] = useState(false);
+
+  function whatTheShopSees(): string {
+    if (sharing === null) return t(isAvailable && runsInBackground && access === 'granted' ? 'rider.standby' : 'rider.sharingHint');
+    // The banner above the job gives the cause of these.
+    return t(`rider.sharingStatus.${sharing === 'inaccurate' || sharing === 'no_fix' ? 'no_access' : sharing}`);
+  }
 
   return (
     <>
       <Panel isFlush>
         <SwitchRow
           title={t('rider.available')}
-          detail={isDelivering && access === 'granted' ? t('rider.sharing') : t('rider.sharingHint')}
+          detail={whatTheShopSees()}
           isOn={isAvailable}
           isDisabled={isOffline || change.isRunning}
           onChange={isOn => void change.run(isOn).then(() => setHasTried(isOn))}
         />
       </Panel>
       {!isDelivering && (hasTried || isAvailable) && <LocationBanner />}
+      {!isDelivering && isAvailable && !runsInBackground && <InlineBanner icon="web" text={t('rider.keepPageOpen')} />}
     </>
   );
 }

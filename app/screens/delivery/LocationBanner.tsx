@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineBanner } from '../../components/InlineBanner';
-import { useAvailability } from '../../hooks/delivery/useRider';
+import { useAvailability, useSharingStatus } from '../../hooks/delivery/useAvailability';
 
-/** Says why location is needed, while the app lacks it. Only the device's settings can undo a refusal. */
+/** Says what keeps the rider from being located, when they can do something about it. */
 export function LocationBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { access, askAccess } = useAvailability();
-  if (access === null || access === 'granted') return null;
-  const allow = access === 'undetermined' ? { label: t('alerts.allow'), onPress: askAccess.run } : undefined;
-  return <InlineBanner tone="danger" icon="location-off" text={t(`rider.location.${access}`)} action={allow} />;
+  const { access, askAccess, openSettings } = useAvailability();
+  const sharing = useSharingStatus();
+
+  if (access !== null && access !== 'granted') {
+    const allow = access === 'undetermined' && { label: t('alerts.allow'), onPress: askAccess.run };
+    const settings = access === 'denied' && openSettings && { label: t('rider.openSettings'), onPress: openSettings.run };
+    return <InlineBanner tone="danger" icon="location-off" text={t(`rider.location.${access}`)} action={allow || settings || undefined} />;
+  }
+  if (sharing !== 'inaccurate' && sharing !== 'no_fix') return null;
+  return <InlineBanner tone="warning" icon="location-off" text={t(`rider.sharingStatus.${sharing}`)} />;
 }

@@ -26,3 +26,35 @@ test('reads that keep failing do not put off the refetch', () => {
   }
   expect(onResync).toHaveBeenCalledTimes(2);
 });
+
+describe('with timers paused, as on Android in the background', () => {
+  const greet = socket => socket.onmessage({ data: JSON.stringify({ type: 'ready', data: { now: new Date() } }) });
+  const wakeAfter = seconds => {
+    jest.setSystemTime(Date.now() + seconds * 1000);
+    live.runOverdue();
+  };
+
+  test('wake-ups ping when that is due, take silence for death, and redial', () => {
+    greet(sockets[0]);
+    wakeAfter(10);
+    expect(sockets[0].send).not.toHaveBeenCalled();
+    wakeAfter(10);
+    expect(sockets[0].send.mock.calls).toEqual([['{"type":"ping","data":{}}']]);
+    wakeAfter(10);
+    expect(live.isOnline).toBe(false);
+    wakeAfter(10);
+    greet(sockets[1]);
+    expect(live.isOnline).toBe(true);
+  });
+
+  test('a request gives up, and nothing runs twice when the timers go on', async () => {
+    greet(sockets[0]);
+    const request = live.request('ping', {});
+    wakeAfter(10);
+    await expect(request).rejects.toMatchObject({ code: 'no_answer' });
+    sockets[0].onclose({ code: 1006 });
+    wakeAfter(10);
+    jest.advanceTimersByTime(9000);
+    expect(sockets).toHaveLength(2);
+  });
+});

@@ -11,6 +11,7 @@ import { EventEmitter } from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
 import { RequestError } from '../../utils/errors';
 import { requestErrorFrom } from '../api/ApiClient';
+import { DueTimer } from './DueTimer';
 import type { ServerClock } from './ServerClock';
 
 const PING_EVERY_MS = 15 * SECOND_MS;
@@ -34,7 +35,7 @@ interface LiveEvents extends ServerEvents {
 interface PendingRequest {
   resolve: (data: never) => void;
   reject: (error: RequestError) => void;
-  timer: ReturnType<typeof setTimeout>;
+  timer: DueTimer;
 }
 
 /** One socket that stays connected: it pings, takes silence for death, and retries with backoff. */
@@ -44,8 +45,8 @@ export class LiveSocket {
   private readonly pending = new Map<FrameRef, PendingRequest>();
   private socket: WebSocket | null = null;
   /** The one thing that is due next: a retry, a ping, or giving up on an answer. */
-  private timer?: ReturnType<typeof setTimeout>;
-  private resyncTimer?: ReturnType<typeof setTimeout>;
+  private readonly timer = new DueTimer();
+  private readonly resyncTimer = new DueTimer();
   private resyncedAt = 0;
   private lastRef = 0;
   private retries = 0;
@@ -81,7 +82,8 @@ export class LiveSocket {
     return new Promise((resolve, reject) => {
       if (!this.isOnline) throw new RequestError('no_answer');
       const ref = String(++this.lastRef);
-      const timer = setTimeout(() => this.settle(ref)?.reject(new RequestError('no_answer')), ANSWER_WITHIN_MS);
+      const timer = new DueTimer();
+      timer.set(ANSWER_WITHIN_MS, () => this.settle(ref)?.reject(new RequestError('no_answer')));
       this.pending.set(ref, { resolve, reject, timer });
       this.send({ type, data, ref });
     });
@@ -97,9 +99,15 @@ export class LiveSocket {
     }
   }
 
+  /** For a wake-up in the background, where Android pauses timers: pings, redials or gives up, whichever is due. */
+  runOverdue(): void {
+    const requestTimers = [...this.pending.values()].map(request => request.timer);
+    for (const timer of [this.timer, this.resyncTimer, ...requestTimers]) timer.runIfDue();
+  }
+
   /** For a fetch that failed while the socket stayed up, so that no reconnect will come to repeat it. */
   resyncSoon(): void {
-    if (this.isOnline) this.resyncTimer ??= setTimeout(() => this.resync(), RESYNC_AFTER_MS);
+    if (this.isOnline && !this.resyncTimer.isSet) this.resyncTimer.set(RESYNC_AFTER_MS, () => this.resync());
   }
 
   /** For a change of network, which a socket does not survive, though it may take long to notice. */
@@ -122,7 +130,7 @@ export class LiveSocket {
     // Android ignores `close` during the handshake, and would keep the socket open for nobody.
     socket.onopen = () => socket !== this.socket && socket.close();
     this.socket = socket;
-    this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
+    this.timer.set(ANSWER_WITHIN_MS, () => this.retryLater());
   }
 
   private receive(frame: ServerFrame): void {
@@ -146,24 +154,19 @@ export class LiveSocket {
   }
 
   private resync(): void {
-    this.cancelResync();
+    this.resyncTimer.clear();
     this.resyncedAt = this.clock.now();
     this.events.emit('resync');
   }
 
-  private cancelResync(): void {
-    clearTimeout(this.resyncTimer);
-    this.resyncTimer = undefined;
-  }
-
   private heard(serverNow: string): void {
     this.clock.sync(serverNow);
-    this.schedule(PING_EVERY_MS, () => this.ping());
+    this.timer.set(PING_EVERY_MS, () => this.ping());
   }
 
   private ping(): void {
     this.send({ type: 'ping', data: {} });
-    this.schedule(ANSWER_WITHIN_MS, () => this.retryLater());
+    this.timer.set(ANSWER_WITHIN_MS, () => this.retryLater());
   }
 
   /** A socket that is closing takes nothing, and its `close` will fail what waits. */
@@ -176,12 +179,12 @@ export class LiveSocket {
     this.hangUp();
     const backoffMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.retries++);
     // The jitter keeps a restarted server from meeting all of its apps in the same instant.
-    this.schedule(backoffMs * (0.5 + Math.random() / 2), () => this.connect());
+    this.timer.set(backoffMs * (0.5 + Math.random() / 2), () => this.connect());
   }
 
   private hangUp(): void {
-    this.cancelResync();
-    clearTimeout(this.timer);
+    this.resyncTimer.clear();
+    this.timer.clear();
     if (this.socket) {
       this.socket.onmessage = null;
       this.socket.onclose = null;
@@ -194,13 +197,8 @@ export class LiveSocket {
 
   private settle(ref: FrameRef): PendingRequest | undefined {
     const request = this.pending.get(ref);
-    clearTimeout(request?.timer);
+    request?.timer.clear();
     this.pending.delete(ref);
     return request;
-  }
-
-  private schedule(delayMs: number, task: () => void): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(task, delayMs);
   }
 }

@@ -1,40 +1,45 @@
-import { isAccurateEnough, type Fix } from '@merchant-delivery/domain/riders';
-import { createStore } from 'zustand/vanilla';
+import { isAccurateEnough, isWildFix, type Fix, type TimedFix } from '@merchant-delivery/domain/riders';
+import { isoTime } from '@merchant-delivery/domain/time';
+import { createLocationStore, isRecent } from '../../stores/locationStore';
 import { openJobOf } from '../../stores/riderStore';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { RiderService } from '../delivery/RiderService';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { LocationAccess, Locator } from './Locator';
+import type { Locator, LocatorListener, LocatorMode } from './Locator';
 
-/** Shares the rider's position while an assignment is open, and at no other time. */
+/** Shares the rider's position while an assignment is open, and at no other time. While they are Available it keeps a phone's app running. */
 export class LocationService implements LiveService {
-  readonly store = createStore<{ access: LocationAccess | null }>(() => ({ access: null }));
-  /** The assignment that the locator runs for. Until the server has answered, a phone's may be running from before. */
-  private sharedFor: string | null | undefined;
+  readonly store = createLocationStore();
+  /** The assignment that is being shared. */
+  private jobId: string | null = null;
+  /** Unknown until the server has answered: a phone's locator may be running from before. */
+  private mode?: LocatorMode;
+  private fixes: { last?: TimedFix; doubted?: TimedFix } = {};
   private switching = Promise.resolve();
   private unsubscribes: (() => void)[] = [];
+  private readonly listener: LocatorListener = { onFix: fix => this.take(fix), onWake: () => this.parts.live.runOverdue() };
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'foreground'>,
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'foreground' | 'clock'>,
     private readonly rider: RiderService,
-    private readonly locator: Locator
+    readonly locator: Locator
   ) {}
 
   async start(): Promise<void> {
     const follow = (): void => this.follow();
-    // The rider may come back from the system's settings with another permission.
-    const check = (): void => void this.locator.access().then(access => this.store.setState({ access }), logIfUnexpected);
     this.unsubscribes = [
       this.rider.store.subscribe(follow),
-      this.store.subscribe(follow),
-      this.parts.foreground.subscribe(({ isInFront }) => isInFront && check()),
+      this.store.subscribe(({ access }, before) => access !== before.access && follow()),
+      this.parts.foreground.subscribe(({ isInFront }) => isInFront && void this.resume()),
     ];
-    check();
+    void this.checkAccess();
   }
 
   stop(): void {
     this.unsubscribes.forEach(unsubscribe => unsubscribe());
-    void this.switching.then(() => this.locator.leave());
+    this.unsubscribes = [];
+    this.jobId = null;
+    this.switching.then(() => this.locator.leave()).catch(logIfUnexpected);
   }
 
   async askAccess(): Promise<boolean> {
@@ -48,26 +53,67 @@ export class LocationService implements LiveService {
     if (!isAvailable || (await this.askAccess())) await this.rider.setAvailable(isAvailable);
   }
 
+  /** Where the rider is on the open assignment, if the device has just told. It never waits for a new reading. */
+  currentFix(): Fix | null {
+    const { last } = this.fixes;
+    if (!last || !isRecent(Date.parse(last.recorded_at), this.parts.clock.now())) return null;
+    return { lat: last.lat, lng: last.lng, accuracy_m: last.accuracy_m };
+  }
+
+  private async checkAccess(): Promise<void> {
+    await this.locator.access().then(access => this.store.setState({ access }), logIfUnexpected);
+  }
+
+  /** The permission may have changed in the system's settings, and Android lets the locator change its mode only now. */
+  private async resume(): Promise<void> {
+    await this.checkAccess();
+    this.mode = undefined;
+    if (this.unsubscribes.length > 0) this.follow();
+  }
+
   private follow(): void {
     const state = this.rider.store.getState();
     const { access } = this.store.getState();
     if (state.load !== 'fresh' || access === null) return;
-    const wanted = (access === 'granted' && openJobOf(state)?.id) || null;
-    // A phone starts background location only from the foreground; the return there comes by here again.
-    if (wanted === this.sharedFor || (wanted && !this.parts.foreground.getState().isInFront)) return;
-    this.sharedFor = wanted;
+    const jobId = (access === 'granted' && openJobOf(state)?.id) || null;
+    const mode = jobId ? 'sharing' : access === 'granted' && state.isAvailable ? 'standby' : 'off';
+    if (mode === this.mode && jobId === this.jobId) return;
+    if (jobId !== this.jobId) {
+      this.fixes = {};
+      this.store.setState({ sentAt: null, problem: null });
+    }
+    this.mode = mode;
+    this.jobId = jobId;
     this.switching = this.switching
-      .then(() => (wanted ? this.locator.start(fix => this.report(fix)) : this.locator.stop()))
+      .then(() => this.locator.run(mode, this.listener))
       .catch(error => {
-        this.sharedFor = undefined;
+        if (!this.parts.foreground.getState().isInFront) return;
+        this.mode = undefined;
+        this.store.setState({ problem: 'no_fix' });
         logIfUnexpected(error);
       });
   }
 
-  private report(fix: Fix): void {
-    const { api, live } = this.parts;
-    if (!this.sharedFor || !isAccurateEnough(fix)) return;
-    const sending = live.isOnline ? live.request('rider.location', fix) : api.post('/rider/location', fix);
-    sending.catch(error => (failedWith(error, 'no_open_assignment') ? this.rider.refresh() : logIfUnexpected(error)));
+  private async take(fix: Fix | null): Promise<void> {
+    if (!this.jobId) return;
+    if (fix && isAccurateEnough(fix)) return this.send(fix);
+    this.store.setState({ problem: fix ? 'inaccurate' : 'no_fix' });
+    // A permission can be taken away while the page is open.
+    if (!fix) await this.checkAccess();
+  }
+
+  private async send(fix: Fix): Promise<void> {
+    const { api, live, clock, foreground } = this.parts;
+    const timed = { ...fix, recorded_at: isoTime(clock.now()) };
+    this.fixes = isWildFix(timed, this.fixes) ? { ...this.fixes, doubted: timed } : { last: timed };
+    try {
+      // In the background a dead socket is noticed late, while a request has the system's own time limit.
+      await (live.isOnline && foreground.getState().isInFront ? live.request('rider.location', fix) : api.post('/rider/location', fix));
+      this.store.setState({ sentAt: clock.now(), problem: null });
+    } catch (error) {
+      this.store.setState({ problem: 'unsent' });
+      if (failedWith(error, 'no_open_assignment')) await this.rider.refresh();
+      else logIfUnexpected(error);
+    }
   }
 }

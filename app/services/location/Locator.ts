@@ -1,16 +1,26 @@
 import type { Fix } from '@merchant-delivery/domain/riders';
+import type { LocationAccess } from '../../stores/locationStore';
 
-/** `off` is the whole device's location; `denied` is this app's. */
-export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'off';
+/** `standby` only keeps a phone's app running while its rider waits. Its positions go nowhere. */
+export type LocatorMode = 'off' | 'standby' | 'sharing';
+
+export interface LocatorListener {
+  /** About every 10 s while sharing. `null` when the device could not tell where it is. */
+  onFix(fix: Fix | null): Promise<void>;
+  /** The system has let the app run, also in the background, where Android pauses every timer. */
+  onWake(): void;
+}
 
 /** Where a rider's position comes from. */
 export interface Locator {
+  /** Whether it keeps the app running behind other apps and on a locked device. */
+  readonly runsInBackground: boolean;
   access(): Promise<LocationAccess>;
   askAccess(): Promise<LocationAccess>;
-  /** Takes a fix about every 10 s. A phone posts each one itself, since it goes on when the app's screens are gone. */
-  start(report: (fix: Fix) => void): Promise<void>;
-  /** The delivery is over. */
-  stop(): Promise<void>;
-  /** The membership is no longer on screen, though its delivery may go on. */
-  leave(): void;
+  /** Missing where the app cannot lead the user to the permission. */
+  openSettings?(): Promise<void>;
+  /** Safe to repeat. Android refuses all but `off` while the app is in the background. */
+  run(mode: LocatorMode, listener: LocatorListener): Promise<void>;
+  /** The membership is no longer on screen, though on a phone its delivery may go on. */
+  leave(): Promise<void>;
 }

@@ -1,5 +1,5 @@
-// The system may run this task without any screen, so it reads what it needs from the device and talks HTTP.
-import { FIX_INTERVAL_MS, isAccurateEnough } from '@merchant-delivery/domain/riders';
+// A phone has one location session. The system may run its task without any screen, so a delivery's rider is kept on the device.
+import { FIX_INTERVAL_MS, isAccurateEnough, type Fix } from '@merchant-delivery/domain/riders';
 import {
   Accuracy,
   hasStartedLocationUpdatesAsync,
@@ -14,52 +14,91 @@ import { keychain } from '../../repositories/keychain';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
 import { serverUrl } from '../../utils/host';
 import { ApiClient } from '../api/ApiClient';
+import type { LocatorListener, LocatorMode } from './Locator';
 
 const TASK = 'rider-location';
+/** The membership whose delivery is being shared. While there is none, no position leaves the task. */
 const RIDER_KEY = 'located-rider';
 /** iOS reports every second, and Android sometimes a little early. */
 const LEAST_GAP_MS = 0.8 * FIX_INTERVAL_MS;
 
+interface RiderOnScreen {
+  membershipId: string;
+  mode: LocatorMode;
+  listener: LocatorListener;
+}
+
+let onScreen: RiderOnScreen | null = null;
 let lastSentAt = 0;
 
-export async function startBackgroundLocation(membershipId: string): Promise<void> {
-  await deviceStorage.write(RIDER_KEY, membershipId);
-  lastSentAt = 0;
-  // Started like this, from the foreground and in plain sight, it needs no "always" permission on either platform.
-  await startLocationUpdatesAsync(TASK, {
-    accuracy: Accuracy.High,
+const sharedRider = (): Promise<string | null> => deviceStorage.read<string>(RIDER_KEY);
+
+/** Started like this, from the foreground and in plain sight, it needs no "always" permission on either platform. */
+const startSession = (mode: Exclude<LocatorMode, 'off'>): Promise<void> =>
+  startLocationUpdatesAsync(TASK, {
+    accuracy: mode === 'sharing' ? Accuracy.High : Accuracy.Lowest,
     timeInterval: FIX_INTERVAL_MS,
-    // A rider who waits at the counter must not turn stale.
+    // A rider who stands still must neither turn stale nor lose the socket.
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: t('rider.sharingTitle'), notificationBody: t('rider.sharing') },
+    foregroundService: { notificationTitle: t('rider.onDuty'), notificationBody: t(`rider.session.${mode}`) },
   });
+
+async function stopSessionIfUnused(): Promise<void> {
+  if (!(await hasStartedLocationUpdatesAsync(TASK)) || (await sharedRider())) return;
+  if (!onScreen || onScreen.mode === 'off') await stopLocationUpdatesAsync(TASK);
 }
 
-/** One user may ride for two shops, and an idle one must not end the other's delivery. */
-export async function stopBackgroundLocation(membershipId: string | null): Promise<void> {
-  if ((await deviceStorage.read<string>(RIDER_KEY)) !== membershipId) return;
-  await deviceStorage.remove(RIDER_KEY);
-  if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
-}
-
-async function post({ coords }: LocationObject): Promise<void> {
-  const fix = { lat: coords.latitude, lng: coords.longitude, accuracy_m: coords.accuracy ?? Infinity };
-  if (Math.abs(Date.now() - lastSentAt) < LEAST_GAP_MS) return;
-  if (isAccurateEnough(fix)) lastSentAt = Date.now();
-  const [token, membershipId] = await Promise.all([keychain.read(), deviceStorage.read<string>(RIDER_KEY)]);
-  if (!token || !membershipId) return stopBackgroundLocation(membershipId);
-  if (!isAccurateEnough(fix)) return;
-  try {
-    await new ApiClient(serverUrl, { token, membershipId }).post('/rider/location', fix);
-  } catch (error) {
-    if (failedWith(error, 'no_open_assignment', 'unauthenticated', 'forbidden')) await stopBackgroundLocation(membershipId);
-    else logIfUnexpected(error);
+export async function runBackgroundLocation(rider: RiderOnScreen): Promise<void> {
+  const { membershipId, mode } = rider;
+  onScreen = rider;
+  if (mode === 'sharing') {
+    // In this order: until Android has changed the session, its notification promises that nothing is sent.
+    await startSession(mode);
+    lastSentAt = 0;
+    return deviceStorage.write(RIDER_KEY, membershipId);
   }
+  // One user may ride for two shops, and an idle one must not end the other's delivery.
+  if (((await sharedRider()) ?? membershipId) !== membershipId) return;
+  await deviceStorage.remove(RIDER_KEY);
+  await (mode === 'standby' ? startSession(mode) : stopSessionIfUnused());
+}
+
+/** A delivery goes on without screens. Standby ends with them, since nothing would ring. */
+export async function leaveBackgroundLocation(membershipId: string): Promise<void> {
+  if (onScreen?.membershipId === membershipId) onScreen = null;
+  await stopSessionIfUnused();
+}
+
+/** Answers whether the delivery goes on. */
+async function postWithoutScreens(fix: Fix | null, membershipId: string): Promise<boolean> {
+  const token = await keychain.read();
+  if (!token) return false;
+  try {
+    if (fix && isAccurateEnough(fix)) await new ApiClient(serverUrl, { token, membershipId }).post('/rider/location', fix);
+  } catch (error) {
+    if (failedWith(error, 'no_open_assignment', 'unauthenticated', 'forbidden')) return false;
+    logIfUnexpected(error);
+  }
+  return true;
+}
+
+async function share(fix: Fix | null): Promise<void> {
+  const membershipId = await sharedRider();
+  if (!membershipId) return stopSessionIfUnused();
+  if (Math.abs(Date.now() - lastSentAt) < LEAST_GAP_MS) return;
+  if (fix && isAccurateEnough(fix)) lastSentAt = Date.now();
+  if (onScreen?.membershipId === membershipId) return onScreen.listener.onFix(fix);
+  if ((await postWithoutScreens(fix, membershipId)) || (await sharedRider()) !== membershipId) return;
+  await deviceStorage.remove(RIDER_KEY);
+  await (onScreen?.mode === 'standby' ? startSession('standby') : stopSessionIfUnused());
 }
 
 defineTask<{ locations: LocationObject[] } | null>(TASK, async ({ data }) => {
-  const latest = data?.locations.at(-1);
-  if (latest) await post(latest);
+  onScreen?.listener.onWake();
+  const coords = data?.locations.at(-1)?.coords;
+  await share(coords ? { lat: coords.latitude, lng: coords.longitude, accuracy_m: coords.accuracy ?? Infinity } : null).catch(
+    logIfUnexpected
+  );
 });

@@ -10,7 +10,7 @@ jest.mock('../../repositories/keychain', () => ({ keychain: { read: jest.fn() } 
 jest.mock('expo-location', () => {
   let isRunning = false;
   return {
-    Accuracy: { High: 4 },
+    Accuracy: { Lowest: 1, High: 4 },
     startLocationUpdatesAsync: jest.fn(async () => (isRunning = true)),
     stopLocationUpdatesAsync: async () => (isRunning = false),
     hasStartedLocationUpdatesAsync: async () => isRunning,
@@ -22,6 +22,8 @@ jest.mock('expo-location', () => {
 const [[taskName, task]] = defineTask.mock.calls;
 const post = jest.spyOn(ApiClient.prototype, 'post');
 const locator = deviceLocatorFor('rita');
+const listener = { onFix: jest.fn(), onWake: jest.fn() };
+const lastOptions = () => Location.startLocationUpdatesAsync.mock.lastCall[1];
 const isRunning = () => Location.hasStartedLocationUpdatesAsync(taskName);
 const report = (...accuracies) =>
   task({ data: { locations: accuracies.map(accuracy => ({ coords: { latitude: 40, longitude: -3, accuracy } })) } });
@@ -30,11 +32,13 @@ beforeEach(async () => {
   jest.useFakeTimers();
   keychain.read.mockResolvedValue('a-token');
   post.mockReset().mockResolvedValue(undefined);
-  await locator.start();
+  jest.clearAllMocks();
+  await locator.run('sharing', listener);
+  await locator.leave();
 });
 afterEach(() => jest.useRealTimers());
 
-test('the task posts the latest accurate fix, about every 10 s, with the stored credentials', async () => {
+test('with no screens, the task posts the latest accurate fix, about every 10 s, with the stored credentials', async () => {
   expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(taskName, expect.objectContaining({ distanceInterval: 0 }));
   await report(201);
   await report(5, 200);
@@ -64,10 +68,57 @@ test.each([5, 2000])('after a sign-out it sends nothing, and ends, at a fix of %
 });
 
 test('only the membership that started it stops it', async () => {
-  await deviceLocatorFor('rita-at-another-shop').stop();
-  expect(await isRunning()).toBe(true);
-  await locator.stop();
+  for (const mode of ['standby', 'off']) await deviceLocatorFor('rita-at-another-shop').run(mode, listener);
+  await report(5);
+  expect([await isRunning(), lastOptions().accuracy, listener.onFix.mock.calls]).toEqual([true, Location.Accuracy.High, []]);
+  expect(post.mock.contexts[0].headers['X-Membership-Id']).toBe('rita');
+  await locator.run('off', listener);
   expect(await isRunning()).toBe(false);
+});
+
+test('with screens, the task hands them each reading, and an error as none', async () => {
+  await locator.run('sharing', listener);
+  await task({ data: null, error: { message: 'denied' } });
+  await report(500);
+  await report(5);
+  expect(listener.onFix.mock.calls.map(([fix]) => fix?.accuracy_m)).toEqual([undefined, 500, 5]);
+  expect(post).not.toHaveBeenCalled();
+});
+
+test('on standby it runs in plain sight at the lowest accuracy, wakes the app, and tells nobody the position', async () => {
+  await locator.run('standby', listener);
+  await report(5);
+  expect(lastOptions()).toMatchObject({
+    accuracy: Location.Accuracy.Lowest,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {},
+  });
+  expect([listener.onWake, listener.onFix, post].map(spy => spy.mock.calls.length)).toEqual([1, 0, 0]);
+  expect(await isRunning()).toBe(true);
+
+  await locator.leave();
+  expect(await isRunning()).toBe(false);
+});
+
+test.each([
+  ['standby', 'sharing'],
+  ['sharing', 'standby'],
+])('when Android refuses the change from %s to %s in the background, the app stays awake and sends nothing', async (from, to) => {
+  await locator.run(from, listener);
+  Location.startLocationUpdatesAsync.mockRejectedValueOnce(new Error('not in the foreground'));
+  await expect(locator.run(to, listener)).rejects.toThrow('not in the foreground');
+  await report(5);
+  expect([listener.onWake, listener.onFix, post].map(spy => spy.mock.calls.length)).toEqual([1, 0, 0]);
+  expect(await isRunning()).toBe(true);
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('a refused permission with canAskAgain %s is %s', async (canAskAgain, access) => {
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(true);
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain });
+  expect(await locator.access()).toBe(access);
 });
 
 test('Android’s approximate location is not enough to ride', async () => {

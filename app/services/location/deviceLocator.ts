@@ -4,21 +4,25 @@ import {
   requestForegroundPermissionsAsync,
   type LocationPermissionResponse,
 } from 'expo-location';
-import { startBackgroundLocation, stopBackgroundLocation } from './backgroundLocation';
-import type { LocationAccess, Locator } from './Locator';
+import { Linking } from 'react-native';
+import type { LocationAccess } from '../../stores/locationStore';
+import { leaveBackgroundLocation, runBackgroundLocation } from './backgroundLocation';
+import type { Locator } from './Locator';
 
 async function accessFrom(permission: Promise<LocationPermissionResponse>): Promise<LocationAccess> {
-  const [{ status, android }, isOn] = await Promise.all([permission, hasServicesEnabledAsync()]);
+  const [{ status, canAskAgain, android }, isOn] = await Promise.all([permission, hasServicesEnabledAsync()]);
   if (!isOn) return 'off';
   // An approximate position is never accurate enough to be sent.
-  return android?.accuracy === 'coarse' ? 'denied' : status;
+  if (status === 'granted') return android?.accuracy === 'coarse' ? 'denied' : 'granted';
+  // After one "Don't allow" Android says `denied`, but still shows its prompt.
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const deviceLocatorFor = (membershipId: string): Locator => ({
+  runsInBackground: true,
   access: () => accessFrom(getForegroundPermissionsAsync()),
   askAccess: () => accessFrom(requestForegroundPermissionsAsync()),
-  start: () => startBackgroundLocation(membershipId),
-  stop: () => stopBackgroundLocation(membershipId),
-  // The task goes on, and ends itself with the delivery or the session.
-  leave: () => {},
+  openSettings: () => Linking.openSettings(),
+  run: (mode, listener) => runBackgroundLocation({ membershipId, mode, listener }),
+  leave: () => leaveBackgroundLocation(membershipId),
 });

@@ -1,6 +1,7 @@
 // A browser's watch is silent while the rider stands still, and expo-location's single reading may be of any age.
 import { FIX_INTERVAL_MS, type Fix } from '@merchant-delivery/domain/riders';
-import type { LocationAccess, Locator } from './Locator';
+import type { LocationAccess } from '../../stores/locationStore';
+import type { Locator } from './Locator';
 import { polling } from './pollingLocator';
 
 const ACCESS: Record<PermissionState, LocationAccess> = { granted: 'granted', denied: 'denied', prompt: 'undetermined' };
@@ -24,7 +25,8 @@ const read = (timeout: number): Promise<Fix | null> =>
   });
 
 async function access(): Promise<LocationAccess> {
-  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  // Safari before 16 has no `permissions`, and tells only by answering a reading.
+  const { state } = (await navigator.permissions?.query({ name: 'geolocation' })) ?? { state: 'prompt' as const };
   return state === 'prompt' && hasAgreed ? 'granted' : ACCESS[state];
 }
 

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { assignmentSchema } from './assignments';
-import { idField, reasonField, textField, timestampField, wholeNumberField } from './fields';
+import { idField, reasonField, textField, timestampField, wholeNumberField, type Point } from './fields';
 import { amountSchema } from './money';
 import { pageQuerySchema } from './paging';
 
 export const ORDER_STATUSES = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+/** `cash` and `card` are collected at the door. No money moves here. */
+export const PAYMENTS = ['cash', 'card', 'paid'] as const;
+export type Payment = (typeof PAYMENTS)[number];
+export const paymentField = z.enum(PAYMENTS);
 
 export const quoteSchema = z.object({
   subtotal: amountSchema,
@@ -37,8 +42,12 @@ export const orderSchema = quoteSchema.extend({
   /** The customer app's own name for its customer. */
   customer_ref: z.string().nullable(),
   address: z.string(),
-  lat: z.number(),
-  lng: z.number(),
+  /** Both are `null` for an order that the counter took with just a zone. */
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  /** The zone that set the fee, where that is known. */
+  zone_id: idField.nullable(),
+  payment: paymentField.nullable(),
   instructions: z.string().nullable(),
   items: z.array(orderItemSchema),
   status: z.enum(ORDER_STATUSES),
@@ -49,12 +58,17 @@ export const orderSchema = quoteSchema.extend({
   assignment: assignmentSchema.nullable(),
   created_at: timestampField,
   accepted_at: timestampField.nullable(),
+  /** When the kitchen should be done. It starts as `accepted_at` + `prep_minutes`. */
+  ready_at: timestampField.nullable(),
   delivered_at: timestampField.nullable(),
   finished_at: timestampField.nullable(),
   /** Grows with every change to the order or its assignments. */
   version: z.int(),
 });
 export type Order = z.infer<typeof orderSchema>;
+
+export const pointOf = ({ lat, lng }: { lat?: number | null; lng?: number | null }): Point | null =>
+  typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 
 export const orderWithAssignmentsSchema = orderSchema.extend({ assignments: z.array(assignmentSchema) });
 export type OrderWithAssignments = z.infer<typeof orderWithAssignmentsSchema>;

@@ -15,15 +15,16 @@ import {
 } from './fields';
 import { openingWindowSchema } from './hours';
 import { amountField } from './money';
-import { orderSchema } from './orders';
+import { orderSchema, paymentField } from './orders';
 import { pageQuerySchema } from './paging';
 import { promotionCodeField } from './promotions';
 import { zoneSchema } from './zones';
 
 export const MAX_QTY = 999;
+export const MAX_LINES = 200;
 const MAX_CUSTOMER_REF_LENGTH = 80;
 
-const lineSchema = z.object({
+export const basketLineSchema = z.object({
   product_id: idField,
   qty: z.int().min(1).max(MAX_QTY),
   note: blankableText(300).default(null),
@@ -33,7 +34,7 @@ const lineSchema = z.object({
 export const quoteRequestSchema = z.object({
   business_id: idField,
   ...pointShape,
-  items: z.array(lineSchema).min(1).max(200),
+  items: z.array(basketLineSchema).min(1).max(MAX_LINES),
   promotion_code: promotionCodeField.default(null),
 });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
@@ -44,6 +45,7 @@ export const orderRequestSchema = quoteRequestSchema.extend({
   customer_phone: phoneField,
   address: addressField,
   instructions: blankableText(500).default(null),
+  payment: optionalField(paymentField),
   expected_total: optionalField(amountField()),
   customer_ref: optionalField(blankableText(MAX_CUSTOMER_REF_LENGTH)),
 });

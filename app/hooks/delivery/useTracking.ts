@@ -1,5 +1,5 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
-import type { Order } from '@merchant-delivery/domain/orders';
+import { pointOf, type Order } from '@merchant-delivery/domain/orders';
 import { isLocationStale, metresBetween, type RiderLocation } from '@merchant-delivery/domain/riders';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { useEffect, useState } from 'react';
@@ -12,7 +12,7 @@ interface Tracking {
   location: RiderLocation | null;
   isStale: boolean;
   ageMs: number | null;
-  /** In straight lines to the door; before the pickup, by way of the store. */
+  /** In straight lines to the door; before the pickup, by way of the store. `null` too for an order without a point. */
   metresLeft: number | null;
 }
 
@@ -27,10 +27,11 @@ export function useTracking(order: Order, assignment: Assignment): Tracking {
   // The order's last fix may be an earlier rider's.
   const location = held?.rider_id === assignment.rider_id && held.recorded_at >= assignment.assigned_at ? held : null;
   const via = assignment.status === 'assigned' ? store : null;
+  const door = pointOf(order);
   return {
     location,
     isStale: isLoaded && isLocationStale(location?.recorded_at ?? assignment.assigned_at, now),
     ageMs: location && Math.max(0, now - Date.parse(location.recorded_at)),
-    metresLeft: location && (via ? metresBetween(location, via) + metresBetween(via, order) : metresBetween(location, order)),
+    metresLeft: location && door && (via ? metresBetween(location, via) + metresBetween(via, door) : metresBetween(location, door)),
   };
 }

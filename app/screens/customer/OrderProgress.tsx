@@ -18,9 +18,8 @@ import { CancelButton } from './CancelButton';
 const STEPS: readonly OrderStatus[] = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered'];
 
 /** The time that the sentence about each status names. */
-function timeOf({ status, accepted_at, prep_minutes, delivered_at, created_at }: Order): string | number {
-  if (status === 'accepted' && accepted_at !== null) return Date.parse(accepted_at) + (prep_minutes ?? 0) * MINUTE_MS;
-  return delivered_at ?? created_at;
+function timeOf({ status, ready_at, delivered_at, created_at }: Order): string {
+  return (status === 'accepted' ? ready_at : delivered_at) ?? created_at;
 }
 
 export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: boolean }): ReactElement {

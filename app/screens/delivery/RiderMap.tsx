@@ -47,6 +47,12 @@ export function RiderMap({ order, assignment }: { order: Order; assignment: Assi
   const age = (ms: number): string => (ms < MINUTE_MS ? t('tracking.seconds', { seconds: Math.floor(ms / SECOND_MS) }) : duration(ms));
   // An old fix would promise a time that nobody knows.
   const eta = metresLeft === null || isStale ? null : duration(etaMinutes(metresLeft) * MINUTE_MS);
+  const etaText = eta === null ? t('tracking.noEta') : t('tracking.eta', { duration: eta });
+  const distanceText = metresLeft === null ? null : distance(metresLeft);
+  const fixText =
+    ageMs === null
+      ? t('tracking.noFix')
+      : t(distanceText ? 'tracking.lastFix' : 'tracking.updated', { distance: distanceText, age: age(ageMs) });
 
   return (
     <View style={styles.fill}>
@@ -60,7 +66,7 @@ export function RiderMap({ order, assignment }: { order: Order; assignment: Assi
       <View style={[styles.foot, { backgroundColor: surface, borderColor: border, paddingBottom: bottom }]}>
         <View style={styles.facts}>
           <View style={styles.row}>
-            <Text variant="headlineSmall">{eta === null ? t('tracking.noEta') : t('tracking.eta', { duration: eta })}</Text>
+            <Text variant="headlineSmall">{order.lat === null ? t('counter.noPoint') : etaText}</Text>
             <View role="status">
               {isStale && <StatusPill tone="warning" label={t('tracking.stale')} />}
               {!isStale && location && <StatusPill tone="success" label={t('tracking.live')} />}
@@ -73,11 +79,7 @@ export function RiderMap({ order, assignment }: { order: Order; assignment: Assi
               address: order.address,
             })}
           </Text>
-          <MutedText>
-            {metresLeft === null || ageMs === null
-              ? t('tracking.noFix')
-              : t('tracking.lastFix', { distance: distance(metresLeft), age: age(ageMs) })}
-          </MutedText>
+          <MutedText>{fixText}</MutedText>
         </View>
       </View>
     </View>

@@ -16,17 +16,21 @@ export function AddressPanel({ order }: { order: Order }): ReactElement {
   const markers = useOrderMarkers(order);
   const { copy, share } = useOrderLink(order);
   const isOffline = useIsOffline();
+  const mapboxToken = useMapboxToken();
+  const hasPoint = order.lat !== null;
   return (
     <Panel isFlush>
-      <ListRow icon="place" title={order.address} />
-      <MapCanvas
-        mapboxToken={useMapboxToken()}
-        accessibilityLabel={t('place.map')}
-        markers={markers}
-        focus={markers.map(marker => marker.point)}
-        isInteractive={false}
-        style={styles.map}
-      />
+      <ListRow icon="place" title={order.address} detail={hasPoint ? undefined : t('counter.noPoint')} />
+      {hasPoint && (
+        <MapCanvas
+          mapboxToken={mapboxToken}
+          accessibilityLabel={t('place.map')}
+          markers={markers}
+          focus={markers.map(marker => marker.point)}
+          isInteractive={false}
+          style={styles.map}
+        />
+      )}
       <View style={styles.links}>
         <ActionButton kind="plain" icon="link" label={t('chat.copyLink')} onPress={copy.run} isDisabled={isOffline} />
         {share && <ActionButton kind="plain" icon="share" label={t('chat.shareLink')} onPress={share.run} isDisabled={isOffline} />}

@@ -1,6 +1,6 @@
 import { needsRider } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,12 +23,12 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { moment } = useFormats();
   const now = useNow(30 * SECOND_MS);
-  const { status, finished_at, accepted_at, prep_minutes, assignment, customer_phone: phone } = order;
+  const { status, finished_at, ready_at, assignment, customer_phone: phone } = order;
   const reason = order.reject_reason ?? order.close_reason;
   const rider = assignment?.status === 'assigned' ? assignment : null;
   const dropout = needsRider(order) && assignment?.status === 'released' ? assignment : null;
   const isPreparing = status === 'accepted' && finished_at === null;
-  const dueAt = isPreparing && accepted_at !== null ? Date.parse(accepted_at) + (prep_minutes ?? 0) * MINUTE_MS : null;
+  const dueAt = isPreparing ? ready_at : null;
 
   return (
     <Panel>

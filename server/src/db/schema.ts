@@ -1,4 +1,4 @@
-import type { JSONColumnType } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { AssignmentStatus } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
@@ -57,6 +57,10 @@ export interface Tables {
   orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment'> & {
     phone_key: string;
     placed_by: StoredOrder['placed_by'];
+    /** The promotion as it was when the order was placed. It stays when an amendment makes the promotion lapse. */
+    promotion_terms: JSONColumnType<Pick<Promotion, 'id' | 'kind' | 'value' | 'min_order'> | null, string | null, string | null>;
+    /** The fee that free delivery took off. */
+    waived_fee: Generated<number>;
     /** Sorts one customer's orders across businesses. Orders from 0.1.0 have none, and no `customer_ref`. */
     position: number | null;
     /** The quarter of an hour of `created_at`, counted from 1970: the finest step between time zones. */

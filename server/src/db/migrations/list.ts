@@ -1,6 +1,7 @@
 import { FIRST_SCHEMA } from './001-first-schema';
 import { addOrderHistory } from './002-order-history';
 import { addCustomerEvents } from './003-customer-events';
+import { addCounterColumns } from './004-counter';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -9,4 +10,5 @@ export const MIGRATIONS: Migration[] = [
   FIRST_SCHEMA,
   addOrderHistory,
   addCustomerEvents,
+  addCounterColumns,
 ];

@@ -42,6 +42,7 @@ async function insertOrder(write: Write, request: OrderRequest, { quote, lines }
       promotion_id: quote.promotion_id,
       placed_by: by.role === 'customer' ? 'customer_app' : 'counter',
       customer_ref: request.customer_ref,
+      payment: request.payment,
       position: nextPosition(),
       status: 'new',
       version: 1,

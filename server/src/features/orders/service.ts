@@ -4,7 +4,7 @@ import { isFinalStatus, moveError } from '@merchant-delivery/domain/order-flow';
 import { orderDetailForRider, orderDetailForShop, orderForCustomer, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
-import { isoTime } from '@merchant-delivery/domain/time';
+import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import { found, required } from '../../errors';
@@ -36,7 +36,8 @@ export async function moveOrder(write: Write, order: StoredOrder, move: Transiti
   throwIfError(moveError(order, to, by.role === 'customer' ? 'customer' : 'shop'));
   const at = isoTime(write.now);
   if (isFinalStatus(to)) await countUse(write, order, -1);
-  const times = { ...(to === 'accepted' && { accepted_at: at }), ...(isFinalStatus(to) && { finished_at: at }) };
+  const acceptance = move.to === 'accepted' && { accepted_at: at, ready_at: isoTime(write.now + move.prep_minutes * MINUTE_MS) };
+  const times = { ...acceptance, ...(isFinalStatus(to) && { finished_at: at }) };
   return saveOrder(write, order, [stepOf(move, by)], { status: to, ...details, ...times });
 }
 

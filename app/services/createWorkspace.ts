@@ -1,10 +1,12 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import { sideOf } from '@merchant-delivery/domain/threads';
 import { BusinessService } from './business/BusinessService';
+import { MidnightService } from './business/MidnightService';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
 import type { Device } from './createDevice';
 import { createDeliveryServices, type DeliveryServices } from './delivery/createDeliveryServices';
 import { Channel, type ChannelParts } from './live/Channel';
+import { followChanges } from './live/followChanges';
 import { NewOrderAlarm } from './orders/NewOrderAlarm';
 import { OrderBoardService } from './orders/OrderBoardService';
 import { OrderHistoryService } from './orders/OrderHistoryService';
@@ -32,6 +34,8 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const { parts } = channel;
   // The role may have changed while the socket was down.
   parts.live.on('resync', () => void session.recheck());
+  // A membership carries its role and its business's name.
+  followChanges(parts.live, ['business', 'members'], () => session.recheck());
 
   const business = new BusinessService(parts, session);
   const orders = new OrderService(parts);
@@ -43,6 +47,15 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
 
   const run = (): (() => void) =>
-    channel.run([business, orders, history, ...forCounter, ...chat.running, ...delivery.running, ...shop.running]);
+    channel.run([
+      business,
+      new MidnightService(parts, business.profile),
+      orders,
+      history,
+      ...forCounter,
+      ...chat.running,
+      ...delivery.running,
+      ...shop.running,
+    ]);
   return { ...parts, membership, business, orders, board, history, chat, delivery, shop, run };
 }

@@ -15,7 +15,21 @@ export class RequestError extends Error {
   }
 }
 
-/** A failure on the device, with a message that is already in the user's language. */
+/** A write got no reply, and the server has since shown that it did not happen. */
+export class NotSavedError extends RequestError {
+  constructor() {
+    super('no_answer');
+  }
+}
+
+/** A write got no reply, and the server could not be asked about it. `checkAgain` ends in the same three ways as the write. */
+export class UnknownOutcomeError extends RequestError {
+  constructor(readonly checkAgain: () => Promise<void>) {
+    super('no_answer');
+  }
+}
+
+/** An error on the device, with a message that is already in the user's language. */
 export class TranslatedError extends Error {}
 
 export const failedWith = (error: unknown, ...codes: RequestErrorCode[]): error is RequestError =>
@@ -25,6 +39,8 @@ export const failedWith = (error: unknown, ...codes: RequestErrorCode[]): error 
 export const mayWorkLater = (error: unknown): boolean => failedWith(error, 'no_answer', 'unavailable', 'internal', 'rate_limited');
 
 export function errorText(error: unknown): string {
+  if (error instanceof NotSavedError) return t('errors.notSaved');
+  if (error instanceof UnknownOutcomeError) return t('errors.outcomeUnknown');
   if (error instanceof RequestError) return t(`errors.${error.code}`);
   if (error instanceof TranslatedError) return error.message;
   log.error(error);

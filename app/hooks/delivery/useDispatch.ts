@@ -67,7 +67,7 @@ export function useDeliveryQuestion(orderId: string): [DeliveryQuestion | null, 
     if (!question) return undefined;
     return orders.store.subscribe((state, before) => {
       if (deliveryStateOf(state.orders[orderId]) === deliveryStateOf(before.orders[orderId])) return;
-      if (!orders.isWriting(orderId)) toasts.show(t('errors.order_changed'));
+      if (!orders.isOwnChange(before.orders[orderId])) toasts.show(t('errors.order_changed'));
       ask(null);
     });
   }, [orders, toasts, orderId, question]);

@@ -5,13 +5,17 @@ import { useToast } from '../device/useToast';
 /** The work behind a dialog's answer. The dialog closes when it is done, and stays open with the `error` while another try can help. */
 export function useDialogAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>, onClose: () => void): Action<Args> {
   const toast = useToast();
-  return useAction(async (...args: Args) => {
-    try {
-      await work(...args);
-    } catch (error) {
-      if (!failedWith(error, 'order_changed')) throw error;
-      toast(errorText(error));
-    }
-    onClose();
-  }, 'inline');
+  return useAction(
+    async (...args: Args) => {
+      try {
+        await work(...args);
+      } catch (error) {
+        if (!failedWith(error, 'order_changed')) throw error;
+        toast(errorText(error));
+      }
+      onClose();
+    },
+    'inline',
+    onClose
+  );
 }

@@ -8,8 +8,9 @@ export function useChangedElsewhereToast({ id, status }: Order, isAsking: boolea
   const { orders, toasts } = useWorkspace();
   useEffect(() => {
     if (!isAsking) return undefined;
-    return orders.store.subscribe(state => {
-      if (state.orders[id]?.status !== status && !orders.isWriting(id)) toasts.show(t('errors.order_changed'));
+    return orders.store.subscribe((state, before) => {
+      if (before.orders[id]?.status === status && state.orders[id]?.status !== status && !orders.isOwnChange(before.orders[id]))
+        toasts.show(t('errors.order_changed'));
     });
   }, [orders, toasts, id, status, isAsking]);
 }

@@ -11,7 +11,8 @@ export function CancelButton({ isOffered }: { isOffered: boolean }): ReactElemen
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isAsking, setIsAsking] = useState(false);
-  const cancelling = useAction(useTrackedOrder().cancel, 'inline');
+  const { order, cancel } = useTrackedOrder();
+  const cancelling = useAction(cancel, 'inline');
 
   async function confirm(): Promise<void> {
     if (await cancelling.run()) setIsAsking(false);
@@ -22,7 +23,7 @@ export function CancelButton({ isOffered }: { isOffered: boolean }): ReactElemen
       {isOffered && (
         <ActionButton kind="plain" isDestructive label={t('orderPage.cancel')} onPress={() => setIsAsking(true)} isDisabled={isOffline} />
       )}
-      {isAsking && (
+      {isAsking && order?.status !== 'cancelled' && (
         <PromptDialog
           title={t('orderPage.cancelQuestion')}
           error={isOffered || cancelling.isRunning ? cancelling.error : t('orderPage.tooLate')}

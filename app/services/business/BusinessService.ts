@@ -1,7 +1,9 @@
 import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import { isSameData } from '../../stores/mergeResponse';
 import type { LiveService } from '../live/Channel';
 import type { SessionService } from '../session/SessionService';
+import { hasFields } from '../shop/RecordList';
 import { Replica, type ReplicaParts } from '../shop/Replica';
 
 type WeeklyHours = { items: OpeningWindow[] };
@@ -16,9 +18,13 @@ export class BusinessService implements LiveService {
     private readonly session: Pick<SessionService, 'recheck'>
   ) {
     const { api } = parts;
-    this.profile = new Replica(parts, { key: 'business', fetch: () => api.get('/business'), isKeptFresh: true });
-    this.hours = new Replica(parts, { key: 'hours', fetch: () => api.get('/hours') });
-    this.checklist = new Replica(parts, { key: 'checklist', fetch: () => api.get('/business/checklist') });
+    this.profile = new Replica(parts, { key: 'business', topics: ['business'], fetch: () => api.get('/business'), isKeptFresh: true });
+    this.hours = new Replica(parts, { key: 'hours', topics: ['hours'], fetch: () => api.get('/hours') });
+    this.checklist = new Replica(parts, {
+      key: 'checklist',
+      topics: ['catalog', 'hours', 'zones'],
+      fetch: () => api.get('/business/checklist'),
+    });
   }
 
   async start(): Promise<void> {
@@ -26,14 +32,14 @@ export class BusinessService implements LiveService {
   }
 
   async change(change: BusinessChange): Promise<void> {
-    const business = await this.parts.api.patch<Business>('/business', change);
-    this.profile.update(() => business);
+    const write = this.parts.api.patch<Business>('/business', change).then(business => this.profile.update(() => business));
+    await this.profile.settle(write, business => hasFields(business, change));
     // A membership carries its business's name.
     if (change.name !== undefined) await this.session.recheck();
   }
 
   async setHours(hours: WeeklyHours): Promise<void> {
-    const stored = await this.parts.api.put<WeeklyHours>('/hours', hours);
-    this.hours.update(() => stored);
+    const write = this.parts.api.put<WeeklyHours>('/hours', hours).then(stored => this.hours.update(() => stored));
+    await this.hours.settle(write, ({ items }) => isSameData(items, hours.items));
   }
 }

@@ -26,8 +26,8 @@ export class CatalogService implements LiveService {
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'unsent' | 'toasts'>,
     private readonly photos: Pick<PhotoService, 'upload' | 'discard'>
   ) {
-    this.products = new RecordList(parts, 'products', { isKeptFresh: true });
-    this.categories = new RecordList(parts, 'categories', { isKeptFresh: true });
+    this.products = new RecordList(parts, 'products', { topics: ['catalog'], isKeptFresh: true });
+    this.categories = new RecordList(parts, 'categories', { topics: ['catalog'], isKeptFresh: true });
   }
 
   async start(): Promise<void> {

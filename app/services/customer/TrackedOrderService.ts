@@ -3,6 +3,7 @@ import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { createStore } from 'zustand/vanilla';
 import { hasLowerVersion, isOvertaken } from '../../stores/mergeResponse';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 export interface TrackedOrderState {
@@ -28,10 +29,8 @@ export class TrackedOrderService implements LiveService {
   }
 
   async load(): Promise<void> {
-    const before = this.latest;
     try {
-      const order = await this.parts.api.get<TrackedOrder>('/customer/order');
-      this.store.setState({ order: { ...order, ...this.newest(order, before) }, error: null });
+      await this.fetch();
     } catch (error) {
       logIfUnexpected(error);
       const isRefused = failedWith(error, 'unauthenticated', 'forbidden', 'not_found');
@@ -40,12 +39,20 @@ export class TrackedOrderService implements LiveService {
   }
 
   async cancel(): Promise<void> {
+    const isCancelled = (): boolean => this.latest?.status === 'cancelled';
+    const write = this.parts.api.post<Order>('/customer/order/cancel').then(order => this.merge(order));
     try {
-      this.merge(await this.parts.api.post<Order>('/customer/order/cancel'));
+      await settleWrite(write, async () => isCancelled() || this.fetch().then(isCancelled));
     } catch (error) {
-      if (failedWith(error, 'order_changed', 'no_answer')) await this.load();
-      if (this.latest?.status !== 'cancelled') throw error;
+      if (failedWith(error, 'order_changed')) await this.load();
+      if (!isCancelled()) throw error;
     }
+  }
+
+  private async fetch(): Promise<void> {
+    const before = this.latest;
+    const order = await this.parts.api.get<TrackedOrder>('/customer/order');
+    this.store.setState({ order: { ...order, ...this.newest(order, before) }, error: null });
   }
 
   private merge(incoming: Order): void {

@@ -2,7 +2,7 @@ import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { AssignableRider } from '@merchant-delivery/domain/riders';
 import { v4 as uuid } from 'uuid';
-import { failedWith, logIfUnexpected } from '../../utils/errors';
+import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts } from '../live/Channel';
 import type { OrderService } from '../orders/OrderService';
 
@@ -27,7 +27,7 @@ export class DispatchService {
 
   release({ id, order_id }: Assignment, reason: string): Promise<void> {
     const call = this.api.patch(`/assignments/${id}`, { status: 'released', release_reason: reason });
-    return this.write(order_id, call, latest => latest.id === id && latest.status === 'released');
+    return this.write(order_id, call, latest => latest.id === id && latest.release_reason === reason);
   }
 
   /** For a rider whose phone cannot. */
@@ -36,19 +36,13 @@ export class DispatchService {
     return this.write(orderId, call, latest => latest.status === 'delivered');
   }
 
-  private async write(orderId: string, call: Promise<unknown>, isShownBy: (latest: Assignment) => boolean): Promise<void> {
-    const isShown = (): boolean => {
-      const latest = this.orders.store.getState().orders[orderId]?.assignment;
-      return latest ? isShownBy(latest) : false;
+  private write(orderId: string, call: Promise<unknown>, isShownBy: (latest: Assignment) => boolean): Promise<void> {
+    const isSaved = ({ assignment }: Order): boolean => assignment !== null && isShownBy(assignment);
+    const work = async (): Promise<void> => {
+      await call;
+      // The response has no order, and its event may be late.
+      if (!this.orders.shows(orderId, isSaved)) await this.orders.load(orderId).catch(logIfUnexpected);
     };
-    try {
-      await this.orders.write(orderId, async () => {
-        await call;
-        // The answer holds no order, and its event may be late.
-        if (!isShown()) await this.orders.load(orderId).catch(logIfUnexpected);
-      });
-    } catch (error) {
-      if (!failedWith(error, 'no_answer') || !isShown()) throw error;
-    }
+    return this.orders.write(orderId, work, isSaved);
   }
 }

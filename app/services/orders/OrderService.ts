@@ -1,14 +1,20 @@
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import { createOrderStore, withOrders, type OrdersById } from '../../stores/orderStore';
-import { failedWith, logIfUnexpected } from '../../utils/errors';
+import { failedWith, logIfUnexpected, RequestError, UnknownOutcomeError } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { hasFields } from '../shop/RecordList';
+
+/** Tells whether an order shows the effect of a write. */
+type IsSaved = (order: Order) => boolean;
 
 /** Keeps single orders up to date, for every role. The shop's lists are `OrderBoardService`'s. */
 export class OrderService implements LiveService {
   readonly store = createOrderStore();
   /** One entry for each screen that shows an order. */
   private readonly watched: string[] = [];
-  private readonly writing = new Set<string>();
+  /** By order: the write that is running, or whose outcome is not known. */
+  private readonly writes = new Map<string, IsSaved>();
 
   constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live'>) {}
 
@@ -37,9 +43,10 @@ export class OrderService implements LiveService {
     return this.watched.includes(id);
   }
 
-  /** Whether a change to the order may be this device's own. */
-  isWriting(id: string): boolean {
-    return this.writing.has(id);
+  /** Whether this device's own write is what changed the order from `before` to what it is now. */
+  isOwnChange(before: Order | undefined): boolean {
+    const isSaved = before && this.writes.get(before.id);
+    return isSaved !== undefined && before !== undefined && !isSaved(before) && this.shows(before.id, isSaved);
   }
 
   async load(id: string): Promise<void> {
@@ -53,25 +60,49 @@ export class OrderService implements LiveService {
     }
   }
 
-  /** Runs a write on an order. If the order has changed elsewhere, or the reply is lost, it is reloaded before the error is thrown. */
-  async write(id: string, work: () => Promise<void>): Promise<void> {
-    this.writing.add(id);
+  /**
+   * Runs a write on an order, and ends it as done, not done or not known. If someone else has changed the order, it is
+   * reloaded and the error is `order_changed`.
+   */
+  async write(id: string, work: () => Promise<void>, isSaved: IsSaved): Promise<void> {
+    const version = this.find(id)?.version;
+    const wasSaved = async (): Promise<boolean> => {
+      // The socket may have told already, and then nobody waits for a second call on a bad connection.
+      if (!this.shows(id, isSaved)) await this.load(id);
+      if (!this.shows(id, isSaved) && this.find(id)?.version !== version) throw new RequestError('order_changed');
+      return this.shows(id, isSaved);
+    };
+    const write = async (): Promise<void> => {
+      try {
+        await work();
+      } catch (error) {
+        if (failedWith(error, 'order_changed')) await this.load(id).catch(logIfUnexpected);
+        throw error;
+      }
+    };
+
+    this.writes.set(id, isSaved);
     try {
-      await work();
+      await settleWrite(write(), wasSaved);
+      this.writes.delete(id);
     } catch (error) {
-      if (failedWith(error, 'order_changed', 'no_answer')) await this.load(id).catch(logIfUnexpected);
+      if (!(error instanceof UnknownOutcomeError)) this.writes.delete(id);
       throw error;
-    } finally {
-      this.writing.delete(id);
     }
   }
 
+  shows(id: string, isSaved: IsSaved): boolean {
+    const order = this.find(id);
+    return order !== undefined && isSaved(order);
+  }
+
   transition(id: string, transition: Transition): Promise<void> {
-    return this.change(id, 'transition', transition);
+    const { to, ...details } = transition;
+    return this.change(id, 'transition', transition, order => hasFields(order, { status: to, ...details }));
   }
 
   close(id: string, reason: string): Promise<void> {
-    return this.change(id, 'close', { reason });
+    return this.change(id, 'close', { reason }, order => order.close_reason === reason);
   }
 
   /** To the order page, for the customer. */
@@ -79,7 +110,11 @@ export class OrderService implements LiveService {
     return (await this.parts.api.post<{ link: string }>(`/orders/${id}/link`)).link;
   }
 
-  private change(id: string, verb: string, body: unknown): Promise<void> {
-    return this.write(id, async () => this.merge([await this.parts.api.post<Order>(`/orders/${id}/${verb}`, body)]));
+  private find(id: string): Order | undefined {
+    return this.store.getState().orders[id];
+  }
+
+  private change(id: string, verb: string, body: unknown, isSaved: IsSaved): Promise<void> {
+    return this.write(id, async () => this.merge([await this.parts.api.post<Order>(`/orders/${id}/${verb}`, body)]), isSaved);
   }
 }

@@ -32,12 +32,13 @@ export class ReleaseAlerts implements LiveService {
     if (before.load !== 'fresh' || orders === before.orders) return;
     for (const orderId of this.announced) if (!hasLostItsRider(orders[orderId])) this.dismiss(orderId);
     for (const order of Object.values(orders).filter(hasLostItsRider)) {
-      if (before.orders[order.id]?.assignment?.released_at !== order.assignment?.released_at) this.announce(order);
+      const earlier = before.orders[order.id];
+      if (earlier?.assignment?.released_at !== order.assignment?.released_at && !this.orders.isOwnChange(earlier)) this.announce(order);
     }
   }
 
   private announce({ id: orderId, number, assignment }: Order): void {
-    if (!assignment || this.orders.isWriting(orderId)) return;
+    if (!assignment) return;
     this.announced.add(orderId);
     this.alerts.chime({
       title: `${t('orders.named', { number })} · ${t('orders.needsRider')}`,

@@ -14,7 +14,7 @@ export class ReportService {
   constructor(private readonly parts: ReplicaParts) {}
 
   reportOn(period: ReportPeriod): Replica<DatedReport> {
-    return new Replica(this.parts, { key: 'report', fetch: () => this.fetch(period) });
+    return new Replica(this.parts, { key: 'report', topics: ['orders', 'business', 'catalog'], fetch: () => this.fetch(period) });
   }
 
   private async fetch(period: ReportPeriod): Promise<DatedReport> {

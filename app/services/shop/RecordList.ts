@@ -1,5 +1,6 @@
+import { isSameData } from '../../stores/mergeResponse';
 import { failedWith } from '../../utils/errors';
-import { Replica, type ReplicaParts } from './Replica';
+import { Replica, type ReplicaParts, type ReplicaSource } from './Replica';
 
 export interface Identified {
   id: string;
@@ -9,20 +10,24 @@ export interface Identified {
 export const withRecord = <Item extends Identified>(items: readonly Item[], record: Item): Item[] =>
   items.some(({ id }) => id === record.id) ? items.map(item => (item.id === record.id ? record : item)) : [...items, record];
 
+/** Whether the record has each of these values. */
+export const hasFields = <Item extends object>(record: Item, fields: Partial<Item>): boolean =>
+  Object.entries(fields).every(([name, value]) => value === undefined || isSameData(record[name as keyof Item], value));
+
 /** One of the server's lists, with its routes to add, change and remove a record. */
 export class RecordList<Item extends Identified> extends Replica<Item[]> {
   constructor(
     parts: ReplicaParts,
     private readonly name: string,
-    { isKeptFresh = false } = {}
+    following: Pick<ReplicaSource<Item[]>, 'topics' | 'isKeptFresh'>
   ) {
-    super(parts, { key: name, fetch: () => parts.api.getAll(`/${name}`), isKeptFresh });
+    super(parts, { key: name, fetch: () => parts.api.getAll(`/${name}`), ...following });
   }
 
   /** Safe to repeat with the same `id`, even with other fields. */
   async add(id: string, fields: Partial<Item>): Promise<void> {
     try {
-      this.keep(await this.parts.api.post<Item>(`/${this.name}`, { ...fields, id }));
+      await this.save(id, fields, this.parts.api.post(`/${this.name}`, { ...fields, id }));
     } catch (error) {
       if (!failedWith(error, 'id_reused')) throw error;
       // An earlier try arrived though its reply did not, and the fields were edited since.
@@ -30,20 +35,21 @@ export class RecordList<Item extends Identified> extends Replica<Item[]> {
     }
   }
 
-  async change(id: string, fields: Partial<Item>): Promise<void> {
-    this.keep(await this.parts.api.patch<Item>(`/${this.name}/${id}`, fields));
+  change(id: string, fields: Partial<Item>): Promise<void> {
+    return this.save(id, fields, this.parts.api.patch(`/${this.name}/${id}`, fields));
   }
 
   async remove(id: string): Promise<void> {
     try {
-      await this.parts.api.delete(`/${this.name}/${id}`);
+      await this.settle(this.parts.api.delete(`/${this.name}/${id}`), items => !items.some(item => item.id === id));
     } catch (error) {
       if (!failedWith(error, 'not_found')) throw error;
     }
     this.update(items => items.filter(item => item.id !== id));
   }
 
-  private keep(record: Item): void {
-    this.update(items => withRecord(items, record));
+  private save(id: string, fields: Partial<Item>, request: Promise<Item>): Promise<void> {
+    const write = request.then(record => this.update(items => withRecord(items, record)));
+    return this.settle(write, items => items.some(item => item.id === id && hasFields(item, fields)));
   }
 }

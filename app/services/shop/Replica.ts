@@ -2,22 +2,28 @@ import { afterFailedLoad } from '../../stores/loadState';
 import { LatestRequest } from '../../stores/mergeResponse';
 import { createReplicaStore } from '../../stores/replicaStore';
 import { logIfUnexpected } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { followChanges, type ChangeTopic } from '../live/followChanges';
 
 export type ReplicaParts = Pick<ChannelParts, 'api' | 'live' | 'cache'>;
 
-interface ReplicaSource<Value> {
+export interface ReplicaSource<Value> {
   /** Its name in the device's cache. */
   key: string;
   fetch: () => Promise<Value>;
-  /** Refetched on every connect, and not only while a screen watches it. */
+  /** The changes on the server that make it out of date. */
+  topics: readonly ChangeTopic[];
+  /** Followed all the time, and not only while a screen watches it. */
   isKeptFresh?: boolean;
 }
 
-/** The app's copy of something on the server that no socket event announces. Once started, it is kept on the device too. */
+/** The app's copy of something on the server, fetched whole when it changes. Once started, it is kept on the device too. */
 export class Replica<Value> implements LiveService {
   readonly store = createReplicaStore<Value>();
   private readonly request = new LatestRequest();
+  private watchers = 0;
+  private stopFollowing?: () => void;
 
   constructor(
     protected readonly parts: ReplicaParts,
@@ -29,30 +35,58 @@ export class Replica<Value> implements LiveService {
   }
 
   async start(): Promise<void> {
-    const { cache, live } = this.parts;
+    const { cache } = this.parts;
     const { key, isKeptFresh } = this.source;
-    if (isKeptFresh) live.on('resync', () => void this.refresh());
+    if (isKeptFresh) this.follow();
     cache.mirror(key, this.store, ({ value }) => value);
     const cached = await cache.read<Value>(key);
     if (cached !== null && this.value === null) this.store.setState({ value: cached, load: 'cached' });
   }
 
-  /** Refetches now and on every connect, until the returned function is called. */
+  stop(): void {
+    this.stopFollowing?.();
+  }
+
+  /** Refetches now, on every change and on every connect, until the returned function is called. */
   watch(): () => void {
     void this.refresh();
-    return this.source.isKeptFresh ? () => {} : this.parts.live.on('resync', () => void this.refresh());
+    return this.follow();
   }
 
   async refresh(): Promise<void> {
     if (this.value === null) this.store.setState({ load: 'loading' });
-    await this.request.run(this.source.fetch().catch(logIfUnexpected), value =>
-      this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }))
-    );
+    await this.load().catch(logIfUnexpected);
+  }
+
+  /** Ends a write as done, not done or not known. If no reply comes, `isSaved` looks for its effect in a fresh copy. */
+  settle(write: Promise<unknown>, isSaved: (fresh: Value) => boolean): Promise<void> {
+    return settleWrite(write, async () => isSaved(await this.load()));
   }
 
   /** Applies the response to a write. A fetch that is still loading may not include that write, so it is made again. */
   update(change: (held: Value) => Value): void {
     if (this.value !== null) this.store.setState({ value: change(this.value) });
     if (this.request.isLoading || this.value === null) void this.refresh();
+  }
+
+  private async load(): Promise<Value> {
+    const fetching = this.source.fetch();
+    await this.request.run(
+      fetching.catch(() => undefined),
+      value => this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }))
+    );
+    return fetching;
+  }
+
+  /** Screens that watch at the same time share one subscription. */
+  private follow(): () => void {
+    if (this.watchers++ === 0) {
+      const { live } = this.parts;
+      const unsubscribes = [live.on('resync', () => void this.refresh()), followChanges(live, this.source.topics, () => this.refresh())];
+      this.stopFollowing = () => unsubscribes.forEach(unsubscribe => unsubscribe());
+    }
+    return () => {
+      if (--this.watchers === 0) this.stop();
+    };
   }
 }

@@ -26,8 +26,8 @@ export function createShopServices(
 ): ShopServices {
   const stored = {
     catalog: new CatalogService(parts, photos),
-    zones: new RecordList<Zone>(parts, 'zones'),
-    promotions: new RecordList<Promotion>(parts, 'promotions'),
+    zones: new RecordList<Zone>(parts, 'zones', { topics: ['zones'] }),
+    promotions: new RecordList<Promotion>(parts, 'promotions', { topics: ['promotions'] }),
     team: new TeamService(parts, session),
   };
   return { ...stored, reports: new ReportService(parts), running: role === 'rider' ? [] : Object.values(stored) };

@@ -1,4 +1,6 @@
 import type { Invite, Membership } from '@merchant-delivery/domain/members';
+import { failedWith } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { LiveService } from '../live/Channel';
 import type { SessionService } from '../session/SessionService';
 import { RecordList } from '../shop/RecordList';
@@ -14,8 +16,8 @@ export class TeamService implements LiveService {
     private readonly parts: ReplicaParts,
     private readonly session: Pick<SessionService, 'recheck'>
   ) {
-    this.members = new RecordList(parts, 'members');
-    this.invites = new Replica(parts, { key: 'invites', fetch: () => parts.api.getAll('/invites') });
+    this.members = new RecordList(parts, 'members', { topics: ['members'] });
+    this.invites = new Replica(parts, { key: 'invites', topics: ['members'], fetch: () => parts.api.getAll('/invites') });
   }
 
   start(): Promise<void> {
@@ -23,8 +25,11 @@ export class TeamService implements LiveService {
   }
 
   async invite(role: Invite['role']): Promise<void> {
-    const invite = await this.parts.api.post<Invite>('/invites', { role });
-    this.invites.update(invites => [invite, ...invites.filter(({ code }) => code !== invite.code)]);
+    const knownCodes = this.invites.value?.map(({ code }) => code) ?? [];
+    const write = this.parts.api
+      .post<Invite>('/invites', { role })
+      .then(invite => this.invites.update(invites => [invite, ...invites.filter(({ code }) => code !== invite.code)]));
+    await this.invites.settle(write, invites => invites.some(invite => invite.role === role && !knownCodes.includes(invite.code)));
   }
 
   async rename(membershipId: string, name: string): Promise<void> {
@@ -33,12 +38,20 @@ export class TeamService implements LiveService {
   }
 
   async transferBusiness(membershipId: string): Promise<void> {
-    await this.parts.api.post('/business/transfer', { membership_id: membershipId });
+    const write = this.parts.api.post('/business/transfer', { membership_id: membershipId });
+    await this.members.settle(write, members => members.some(({ id, role }) => id === membershipId && role === 'owner'));
     await this.session.recheck();
   }
 
   async deleteBusiness(): Promise<void> {
-    await this.parts.api.delete('/business');
+    const { api } = this.parts;
+    await settleWrite(api.delete('/business'), () =>
+      api.get('/business').then(
+        () => false,
+        // The membership went with the business.
+        (error: unknown) => failedWith(error, 'forbidden', 'not_found') || Promise.reject(error)
+      )
+    );
     await this.session.recheck();
   }
 }

@@ -1,7 +1,7 @@
-import { phoneDigits } from '@merchant-delivery/domain/fields';
+import { dialString } from '@merchant-delivery/domain/phones';
 import { Linking } from 'react-native';
 import { log } from './log';
 
 export function dial(phone: string): void {
-  Linking.openURL(`tel:${phone.startsWith('+') ? '+' : ''}${phoneDigits(phone)}`).catch(log.warn);
+  Linking.openURL(`tel:${dialString(phone)}`).catch(log.warn);
 }

@@ -19,6 +19,8 @@ export const ERRORS = {
   owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },
   open_orders: { status: 409, message: 'The business has unfinished orders' },
   cursor_expired: { status: 410, message: 'The events after that cursor are no longer kept' },
+  name_taken: { status: 409, message: 'Another category has that name' },
+  currency_in_use: { status: 409, message: 'The currency cannot change once an order was delivered' },
   too_large: { status: 413, message: 'The request is too large' },
   unsupported_image: { status: 415, message: 'The file is not a whole JPEG, PNG or WebP image' },
   outside_coverage: { status: 422, message: 'The address is outside coverage' },

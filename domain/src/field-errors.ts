@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 const FIELD_ERROR_TEXT = {
   required: 'is required',
+  blank: 'holds only invisible characters',
   invalid: 'is not valid',
   too_long: 'holds at most {limit} characters',
   too_few: 'needs at least {limit} entries',
@@ -9,19 +10,23 @@ const FIELD_ERROR_TEXT = {
   too_small: 'must be at least {limit}',
   too_big: 'must be at most {limit}',
   not_whole: 'must be a whole number',
+  ambiguous_number: 'is ambiguous: write it without a point or comma',
   not_text: 'holds a character that cannot be stored',
   not_email: 'must be an e-mail address',
   not_phone: 'must be a phone number',
   not_sign_in_code: 'must be six digits',
   not_amount: 'must be an amount such as 12.50',
   ambiguous_amount: 'is ambiguous: use at most two decimals and no thousands separator',
+  not_whole_amount: 'must be a whole amount, as the currency has no decimals',
   not_time: 'must be a time such as 18:00',
   not_date: 'must be a date such as 2027-01-31',
-  not_time_zone: 'must be a time zone such as Europe/Madrid',
+  not_time_zone: 'must be the time zone of a place, such as Europe/Madrid',
   not_currency: 'must be the code of a currency with at most two decimals, such as EUR',
   ends_before_start: 'must come after the start',
   range_too_long: 'must be within {limit} days of the start',
   not_polygon: 'must be one closed ring that encloses an area',
+  several_outlines: 'must be one outline: make a zone of each part',
+  too_wide: 'would span half the globe: it cannot cross the 180th meridian',
   crosses_itself: 'must not cross itself',
 } as const;
 

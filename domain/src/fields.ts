@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { withFieldError } from './field-errors';
+import { cleanPhone, phoneDigits, readPhone } from './phones';
+import { unlessRepeated } from './repeats';
+import { isBlank, plainDigits } from './text';
 
 export const idField = z.guid().toLowerCase();
 export const timestampField = z.iso.datetime({ offset: true });
@@ -40,7 +43,14 @@ export const textField = (max: number) =>
     .refine(isStorable, withFieldError('not_text'))
     .meta({ maxLength: max });
 
-export const requiredText = (max: number) => textField(max).refine(value => value !== '', { ...withFieldError('required'), abort: true });
+export const nonEmptyText = (max: number) => textField(max).refine(value => value !== '', { ...withFieldError('required'), abort: true });
+
+/** Text with something in it that can be seen. */
+export const requiredText = (max: number) =>
+  nonEmptyText(max).refine(
+    unlessRepeated((value: string) => !isBlank(value)),
+    { ...withFieldError('blank'), abort: true }
+  );
 
 /** Text that is `null` when left blank. */
 export const blankableText = (max: number) =>
@@ -60,23 +70,24 @@ export const emailField = requiredText(254)
   .normalize()
   .refine(value => z.regexes.html5Email.test(value.replace(ACCENTED_LETTERS, 'a')) && /@.+\../.test(value), withFieldError('not_email'));
 
-export const phoneDigits = (phone: string): string => phone.replace(/\D/g, '');
-
-/** A number copied from a phone's contacts comes wrapped in invisible direction marks. */
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
-
-export const isPhoneLike = (text: string): boolean => /^[+\d\s().\-\u2010-\u2013/]+$/.test(text.replace(DIRECTION_MARKS, ''));
-
 export const phoneField = requiredText(40)
-  .overwrite(value => value.replace(DIRECTION_MARKS, ''))
-  .refine(value => isPhoneLike(value) && phoneDigits(value).length >= 3, withFieldError('not_phone'));
+  .overwrite(cleanPhone)
+  .refine(value => phoneDigits(readPhone(value)?.number ?? '').length >= 3, withFieldError('not_phone'));
+
+/** `1,000` and `2.000` are thousands in one country and decimals in the next. */
+const isUnambiguous = unlessRepeated((typed: string) => !/^\d{1,3}([.,]\d{3})+$/.test(typed));
+
+/** A space or an apostrophe before three digits can only group thousands. */
+const withoutGrouping = (typed: string): string => typed.replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1');
 
 /** A whole number, sent as a number or typed into a form or query string. */
 export const wholeNumberField = (min: number, max: number) =>
-  z.preprocess(
-    (value: number | string) => (typeof value === 'string' && value.trim() !== '' ? Number(value.replace(',', '.')) : value),
-    z.int().min(min).max(max)
-  );
+  z.preprocess((input: number | string, context) => {
+    if (typeof input !== 'string' || isBlank(input)) return input;
+    const typed = plainDigits(input).trim();
+    if (!isUnambiguous(typed)) context.issues.push({ code: 'custom', input, ...withFieldError('ambiguous_number') });
+    return Number(withoutGrouping(typed).replace(',', '.'));
+  }, z.int().min(min).max(max));
 
 /** The largest value of a PostgreSQL `integer`. */
 export const MAX_INTEGER = 2_147_483_647;

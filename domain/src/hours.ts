@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { withFieldError } from './field-errors';
+import { plainDigits } from './text';
 
 /** Takes `9`, `9:00`, `9.00`, `9h00` and `09:00:00` alike, and gives `09:00`. Midnight may be written `24:00`. */
 function padTime(typed: string): string {
-  const [, hour, minute = '00'] = /^(\d{1,2})[:.,h]?(?:(\d{2})(?::00)?)?$/i.exec(typed.replace(/\s/g, '')) ?? [];
+  const [, hour, minute = '00'] = /^(\d{1,2})[:.,h]?(?:(\d{2})(?::00)?)?$/i.exec(plainDigits(typed).replace(/\s/g, '')) ?? [];
   return hour ? `${hour.padStart(2, '0')}:${minute}`.replace('24:00', '00:00') : typed;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { withFieldError, type FieldError } from './field-errors';
+import { plainDigits } from './text';
 
 /** An amount as it travels: a string with two decimals. Arithmetic is done on integer cents. */
 export type Amount = string;
@@ -17,6 +18,25 @@ export const lineCents = ({ unit_price, qty }: { unit_price: Amount; qty: number
 /** Whole-number division that rounds half up. */
 export const divideRounded = (dividend: number, divisor: number): number => Math.floor((2 * dividend + divisor) / (2 * divisor));
 
+/** ISO 4217 gives these no minor unit. Their amounts still travel with two decimals, which are zero. */
+const WHOLE_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+
+/** The cents in the smallest amount that can be paid. */
+const smallestUnitOf = (currency?: string): number => (currency && WHOLE_CURRENCIES.includes(currency) ? 100 : 1);
+
+export const fitsCurrency = (amount: Amount, currency?: string): boolean => centsOf(amount) % smallestUnitOf(currency) === 0;
+
+/** Divides cents, and rounds half up to what can be paid. */
+export const divideCents = (cents: number, divisor: number, currency: string): number =>
+  divideRounded(cents, divisor * smallestUnitOf(currency)) * smallestUnitOf(currency);
+
+/** A stored price may have decimals that its currency lacks: it is from 0.1.0, or from before a change of currency. */
+export const payableAmount = (amount: Amount, currency: string): Amount => amountOf(divideCents(centsOf(amount), 1, currency));
+
+/** How many decimals to show. An amount that does not fit its currency is shown as it is. */
+export const decimalsOf = (amount: Amount, currency?: string): number =>
+  smallestUnitOf(currency) > 1 && fitsCurrency(amount, currency) ? 0 : 2;
+
 function readCents(typed: string): number | FieldError {
   if (typed === '') return { code: 'required' };
   const parts = /^(-?)(\d*)(?:[.,](\d{0,2}))?$/.exec(typed);
@@ -32,7 +52,7 @@ export const amountField = (minCents = 0, maxCents = MAX_CENTS) =>
       context.issues.push({ code: 'custom', input, ...withFieldError(code, limit) });
       return z.NEVER;
     };
-    const cents = readCents(String(input).trim());
+    const cents = readCents(plainDigits(String(input)).trim());
     if (typeof cents !== 'number') return refuse(cents);
     if (cents < minCents) return refuse({ code: 'too_small', limit: amountOf(minCents) });
     if (cents > maxCents) return refuse({ code: 'too_big', limit: amountOf(maxCents) });

@@ -1,12 +1,17 @@
 import { ApiError } from './errors';
 import { fieldErrorText } from './field-errors';
-import { amountOf, centsOf, divideRounded, lineCents, MAX_CENTS, type Amount } from './money';
+import { amountOf, centsOf, divideCents, lineCents, MAX_CENTS, payableAmount, type Amount } from './money';
 import type { Quote } from './orders';
-import { promotionPhase, type Promotion } from './promotions';
+import { isSameCode, promotionPhase, type Promotion } from './promotions';
+import { isBlank } from './text';
 import type { Zone } from './zones';
 
-interface PricingFacts {
+interface Basket {
   lines: readonly { unit_price: Amount; qty: number }[];
+  currency: string;
+}
+
+interface PricingFacts extends Basket {
   /** The zone that holds the address, if any does. */
   zone: Pick<Zone, 'fee' | 'min_order'> | undefined;
   /** Oldest first: of two that save the same, the older applies. */
@@ -15,46 +20,51 @@ interface PricingFacts {
   now: number;
 }
 
-interface Offer {
-  promotion_id: string | null;
-  discount: number;
-  fee: number;
-}
+export type PromotionTerms = Pick<Promotion, 'id' | 'kind' | 'value' | 'min_order'>;
 
-function offerOf({ id, kind, value }: Promotion, subtotal: number, fee: number): Offer {
+const subtotalOf = ({ lines }: Basket): number => lines.reduce((sum, line) => sum + lineCents(line), 0);
+
+function discountOf({ kind, value }: PromotionTerms, subtotal: number, currency: string): number {
   switch (kind) {
     case 'percent':
-      return { promotion_id: id, discount: divideRounded(subtotal * centsOf(value), 100 * 100), fee };
+      return divideCents(subtotal * centsOf(value), 100 * 100, currency);
     case 'fixed':
-      return { promotion_id: id, discount: Math.min(centsOf(value), subtotal), fee };
+      return centsOf(payableAmount(value, currency));
     case 'free_delivery':
-      return { promotion_id: id, discount: 0, fee: 0 };
+      return 0;
   }
 }
 
-const foldCode = (code?: string | null): string => (code ?? '').normalize().toUpperCase();
-
-function bestOffer({ promotions, code, now }: PricingFacts, subtotal: number, fee: number): Offer {
-  const offers = promotions
-    .filter(promotion => foldCode(promotion.code) === foldCode(code))
-    .filter(promotion => promotionPhase(promotion, now) === 'active' && subtotal >= centsOf(promotion.min_order))
-    .map(promotion => offerOf(promotion, subtotal, fee));
-  // Without a code, a promotion that saves nothing must not use up one of its uses.
-  if (!code) offers.unshift({ promotion_id: null, discount: 0, fee });
-  if (offers.length === 0) throw new ApiError('promotion_not_applicable');
-  return offers.reduce((best, offer) => (offer.fee - offer.discount < best.fee - best.discount ? offer : best));
-}
-
-export function priceOrder(facts: PricingFacts): Quote {
-  const { lines, zone } = facts;
-  if (!zone) throw new ApiError('outside_coverage');
-  const subtotal = lines.reduce((sum, line) => sum + lineCents(line), 0);
-  if (subtotal < centsOf(zone.min_order)) throw new ApiError('below_minimum');
-
-  const { promotion_id, discount, fee } = bestOffer(facts, subtotal, centsOf(zone.fee));
+/** The price with this one promotion, which lapses below its minimum. */
+export function quoteWith(basket: Basket, fullFee: Amount, promotion: PromotionTerms | null): Quote {
+  const subtotal = subtotalOf(basket);
+  const applied = promotion && subtotal >= centsOf(promotion.min_order) ? promotion : null;
+  const discount = applied ? Math.min(discountOf(applied, subtotal, basket.currency), subtotal) : 0;
+  const fee = applied?.kind === 'free_delivery' ? 0 : centsOf(payableAmount(fullFee, basket.currency));
   const total = subtotal - discount + fee;
   if (Math.max(subtotal, total) > MAX_CENTS) {
     throw new ApiError('invalid', { fields: { total: fieldErrorText({ code: 'too_big', limit: amountOf(MAX_CENTS) }) } });
   }
+  const promotion_id = applied?.id ?? null;
   return { subtotal: amountOf(subtotal), discount: amountOf(discount), fee: amountOf(fee), total: amountOf(total), promotion_id };
+}
+
+/** Those of the typed code, then the automatic ones: a code never makes an order cost more. */
+function promotionsOnOffer({ promotions, code, now }: PricingFacts, subtotal: number): Promotion[] {
+  const open = promotions.filter(promotion => promotionPhase(promotion, now) === 'active' && subtotal >= centsOf(promotion.min_order));
+  const automatic = open.filter(promotion => promotion.code === null);
+  if (!code || isBlank(code)) return automatic;
+  const coded = open.filter(promotion => isSameCode(promotion.code, code));
+  if (coded.length === 0) throw new ApiError('promotion_not_applicable');
+  return [...coded, ...automatic];
+}
+
+export function priceOrder(facts: PricingFacts): Quote {
+  const { zone } = facts;
+  if (!zone) throw new ApiError('outside_coverage');
+  const subtotal = subtotalOf(facts);
+  if (subtotal < centsOf(zone.min_order)) throw new ApiError('below_minimum');
+  // No promotion comes first, so that one which saves nothing keeps its use.
+  const quotes = [null, ...promotionsOnOffer(facts, subtotal)].map(promotion => quoteWith(facts, zone.fee, promotion));
+  return quotes.reduce((best, quote) => (centsOf(quote.total) < centsOf(best.total) ? quote : best));
 }

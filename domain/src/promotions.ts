@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { withFieldError, type FieldError } from './field-errors';
 import { blankableText, defaultedField, draftIdField, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
 import { amountOrZeroField, amountSchema, centsOf } from './money';
+import { unlessRepeated } from './repeats';
+import { foldText, isBlank } from './text';
 import { isoTime } from './time';
 
 export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
@@ -11,6 +13,8 @@ const MIN_PERCENT = 1;
 const MAX_PERCENT = 90;
 
 export const promotionCodeField = blankableText(40);
+
+export const isSameCode = (stored: string | null, typed: string): boolean => stored !== null && foldText(stored) === foldText(typed);
 
 const instantField = timestampField
   .transform(time => isoTime(Date.parse(time)))
@@ -22,7 +26,10 @@ const promotionFieldsSchema = z.object({
   kind: z.enum(PROMOTION_KINDS),
   value: amountOrZeroField,
   min_order: amountOrZeroField,
-  code: promotionCodeField,
+  code: promotionCodeField.refine(
+    unlessRepeated((code: string | null) => code === null || !isBlank(code)),
+    withFieldError('blank')
+  ),
   starts_at: instantField,
   ends_at: instantField,
   max_uses: wholeNumberField(1, MAX_INTEGER).nullable(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, MAX_INTEGER, requiredText, timestampField, wholeNumberField } from './fields';
+import { idField, MAX_INTEGER, nonEmptyText, timestampField, wholeNumberField } from './fields';
 import type { Role } from './members';
 import { pageQuerySchema } from './paging';
 import { HOUR_MS, isoTime } from './time';
@@ -57,7 +57,8 @@ export type ThreadQuery = z.infer<typeof threadQuerySchema>;
 export const messageQuerySchema = pageQuerySchema.extend({ after: wholeNumberField(0, MAX_INTEGER).optional() });
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
-export const messageDraftSchema = z.object({ id: idField, body: requiredText(MAX_MESSAGE_LENGTH) });
+/** The server refuses a blank body itself, once it knows that the message is no repeat. */
+export const messageDraftSchema = z.object({ id: idField, body: nonEmptyText(MAX_MESSAGE_LENGTH) });
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 export const readMarkSchema = z.object({ seq: z.int().min(0) });

@@ -65,13 +65,15 @@ describe.each(ENGINES)('pricing on %s', engine => {
     expect(await quote(3)).toMatchObject({ discount: '3.00', total: '2.00' });
   });
 
-  test('without a code the best promotion applies; a typed code applies in any case, or is refused', async () => {
+  test('the best promotion applies, with a code or without; a code that does not apply is refused', async () => {
     await promote({ value: 10 });
     await promote({ kind: 'free_delivery', value: 0 });
     await promote({ kind: 'fixed', value: 1, code: 'Año27', min_order: 5 });
     expect(await quote(10)).toMatchObject({ discount: '0.00', fee: '0.00' });
     expect(await quote(30)).toMatchObject({ discount: '3.00', fee: '2.00' });
-    expect(await quote(30, { promotion_code: ' AÑO27 ' })).toMatchObject({ discount: '1.00' });
+    expect(await quote(30, { promotion_code: ' AÑO27 ' })).toMatchObject({ discount: '3.00' });
+    await promote({ kind: 'fixed', value: 5, code: 'Łódź' });
+    expect(await quote(30, { promotion_code: 'lodz' })).toMatchObject({ discount: '5.00' });
     expect(await quote(4, { promotion_code: 'año27' })).toBe('422 promotion_not_applicable');
     expect(await quote(30, { promotion_code: 'NOPE' })).toBe('422 promotion_not_applicable');
   });

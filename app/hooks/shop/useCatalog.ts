@@ -1,10 +1,11 @@
 import type { Category } from '@merchant-delivery/domain/catalog';
+import { nameKeyOf } from '@merchant-delivery/domain/text';
 import { useEffect, useMemo, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../../contexts/ServicesContext';
 import type { CatalogDraft, EditedProduct } from '../../services/catalog/catalogDrafts';
-import { catalogOf, foldText, type Catalog } from '../../services/catalog/catalogGroups';
+import { catalogOf, type Catalog } from '../../services/catalog/catalogGroups';
 import type { KeptPhoto } from '../../services/photos/photoParts';
 import { usePhoto } from '../photos/usePhoto';
 import { useRecordId, useReplica, type RecordWrites, type Watched } from './useReplica';
@@ -68,7 +69,7 @@ export function useCategoryWrites(categories: Category[]): CategoryWrites {
 
   return {
     async add(name) {
-      const namesake = categories.find(category => foldText(category.name) === foldText(name));
+      const namesake = categories.find(category => nameKeyOf(category.name) === nameKeyOf(name));
       const id = namesake?.id ?? uuid();
       if (!namesake) await save('add', { id, name }, { name, sort: (categories.at(-1)?.sort ?? -1) + 1 });
       return id;

@@ -1,4 +1,5 @@
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import { foldText, searchWordsOf } from '@merchant-delivery/domain/text';
 import { withDrafts, type CatalogDraft, type EditedProduct } from './catalogDrafts';
 
 export interface Catalog {
@@ -21,18 +22,9 @@ export function catalogOf(products: Product[], categories: Category[], drafts: r
   return { categories: sorted, products: withDrafts(products, 'products', drafts).map(placed) };
 }
 
-/** Text without its accents and letter case. Upper case also turns ß into SS. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toUpperCase()
-    .replace(/Œ/g, 'OE')
-    .replace(/’/g, "'");
-
 /** The products whose name and category hold every word of the query, by category and then by name. */
 export function groupCatalog({ categories, products }: Catalog, query: string, locale: string): CatalogGroup[] {
-  const words = foldText(query).split(/\s+/);
+  const words = searchWordsOf(query);
   const { compare } = new Intl.Collator(locale, { numeric: true });
 
   function groupOf(category: Category | null): CatalogGroup {

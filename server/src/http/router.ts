@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { found, parse } from '../errors';
 import { documentationOf, serveOpenApi } from './openapi';
+import { parseCreate } from './parse-create';
 import type { Route } from './route';
 
 export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -35,12 +36,13 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
     },
     async handler(request, reply) {
       reply.header('cache-control', route.hasEtag ? 'private, no-cache' : 'no-store');
+      const input = request.body ?? {};
       const result = await route.handle({
         context,
         caller: request.getDecorator<Callers[CallerKind]>('caller'),
         id: request.params.id === undefined ? '' : found(idField.safeParse(request.params.id).data),
         query: route.query && parse(route.query, filledIn(request.query)),
-        body: route.body && parse(route.body, request.body ?? {}),
+        body: route.body && (route.creates ? await parseCreate(context.reader, route.body, input) : parse(route.body, input)),
         request,
         reply,
         identify: () => callerOf(authenticator, request),

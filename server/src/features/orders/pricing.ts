@@ -1,5 +1,6 @@
 import type { Business } from '@merchant-delivery/domain/business';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { payableAmount } from '@merchant-delivery/domain/money';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
 import type { OrderItem, Quote } from '@merchant-delivery/domain/orders';
 import { priceOrder } from '@merchant-delivery/domain/pricing';
@@ -23,15 +24,16 @@ export interface PricedBasket {
 /** A quote is refused for just the reasons that the order would be. */
 export async function priceBasket(queries: Queries, business: Business, request: QuoteRequest, now: number): Promise<PricedBasket> {
   if (!isOpenAt(business, await hoursOf(queries, business.id), now)) throw new ApiError('business_closed');
+  const { currency } = business;
   const products = await availableProducts(queries, business.id, [...new Set(request.items.map(item => item.product_id))]);
   const lines = request.items.map((item, index): Line => {
     const product = products.find(({ id }) => id === item.product_id);
     if (!product) throw new ApiError('product_unavailable', { fields: { [`items.${index}.product_id`]: 'is not available' } });
-    return { ...item, name_snapshot: product.name, unit_price: product.price };
+    return { ...item, name_snapshot: product.name, unit_price: payableAmount(product.price, currency) };
   });
   const zone = zoneAt(await zonesOf(queries, business.id), request);
   const promotions = await unendedPromotions(queries, business.id, now);
-  return { lines, quote: priceOrder({ lines, zone, promotions, code: request.promotion_code, now }) };
+  return { lines, quote: priceOrder({ lines, currency, zone, promotions, code: request.promotion_code, now }) };
 }
 
 export async function quoteOrder(context: Context, request: QuoteRequest): Promise<Quote> {

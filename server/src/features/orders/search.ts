@@ -1,36 +1,38 @@
-import { isPhoneLike, MAX_INTEGER, phoneDigits } from '@merchant-delivery/domain/fields';
+import { MAX_INTEGER } from '@merchant-delivery/domain/fields';
 import { isFinalStatus } from '@merchant-delivery/domain/order-flow';
 import { orderForShop } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Page } from '@merchant-delivery/domain/paging';
+import { phoneDigits, readPhone } from '@merchant-delivery/domain/phones';
+import { plainDigits } from '@merchant-delivery/domain/text';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { pageBy, pageQuery } from '../../db/paging';
+import { keysOfSamePhone, phoneKeyOf } from './phone-search';
 import { completeOrders } from './queries';
 
 const NEWEST_FIRST = ['orders.number', 'desc'] as const;
 const MIN_PHONE_PART = 4;
 const MIN_NATIONAL_NUMBER = 7;
 
-/** A phone is the same number with or without its country code or leading zero, so it is indexed by its end: its digits, backwards. */
-export const phoneKeyOf = (phone: string): string => [...phoneDigits(phone.replace('(0)', '')).replace(/^0+/, '')].reverse().join('');
-
 /**
- * The numbers of the orders that `q` finds: by their own number, or by a phone that ends as `q` does.
+ * The numbers of the orders that `q` finds: by their own number, or by a phone that ends as `q` does or is the same in another form.
  * Any other part of a phone takes a walk through all of the shop's, so it is looked for only when those find nothing.
  */
-async function searchFor(queries: Queries, businessId: string, q: string) {
+export async function searchFor(queries: Queries, businessId: string, q: string) {
   const orders = queries.selectFrom('orders').select('number').where('business_id', '=', businessId);
-  const number = Number(/^#?\s*(\d+)$/.exec(q)?.[1] ?? 0);
+  const number = Number(/^#?\s*(\d+)$/.exec(plainDigits(q).trim())?.[1] ?? 0);
   const byNumber = orders.where('number', '=', number > MAX_INTEGER ? 0 : number);
-  const key = isPhoneLike(q) && phoneDigits(q).length >= MIN_PHONE_PART ? phoneKeyOf(q) : '';
+  const phone = readPhone(q);
+  const key = phone && phoneDigits(phone.number).length >= MIN_PHONE_PART ? phoneKeyOf(q) : '';
   // One of the digits typed may be a leading zero, which no key holds.
   if (key.length < MIN_PHONE_PART - 1) return { numbers: byNumber };
 
   const shorterKeys = Array.from(key, (_, index) => key.slice(0, index)).slice(MIN_NATIONAL_NUMBER);
+  const wholeKeys = [...shorterKeys, ...(await keysOfSamePhone(queries, businessId, q))];
   let indexed = byNumber.unionAll(orders.where('phone_key', '>=', key).where('phone_key', '<', `${key}a`));
-  if (shorterKeys.length > 0) indexed = indexed.unionAll(orders.where('phone_key', 'in', shorterKeys));
+  if (wholeKeys.length > 0) indexed = indexed.unionAll(orders.where('phone_key', 'in', wholeKeys));
   // Wrapped, as a query builder cannot be the value of a promise.
   return { numbers: (await indexed.limit(1).executeTakeFirst()) ? indexed : orders.where('phone_key', 'like', `%${key}%`) };
 }
@@ -52,3 +54,5 @@ export async function listOrders({ reader }: Context, { businessId }: ShopMember
   const { items, next } = await pageBy(orders, NEWEST_FIRST, query, row => row);
   return { items: (await completeOrders(reader, items)).map(orderForShop), next };
 }
+
+export { phoneKeyOf };

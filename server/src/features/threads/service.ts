@@ -10,6 +10,7 @@ import {
   type Thread,
   type ThreadQuery,
 } from '@merchant-delivery/domain/threads';
+import { isBlank } from '@merchant-delivery/domain/text';
 import { isoTime } from '@merchant-delivery/domain/time';
 import { audienceOf, isShop, participantId, type Participant } from '../../callers';
 import type { Context, Write } from '../../context';
@@ -18,7 +19,7 @@ import { storeCustomerEvent } from '../../db/customer-events';
 import type { Queries } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/broadcasts';
-import { found } from '../../errors';
+import { found, invalidField } from '../../errors';
 import * as queries from './queries';
 import { endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
 import { messageAs, threadAs, type MessageRow } from './views';
@@ -100,6 +101,7 @@ export function sendMessage(
     };
     // First, so that a repeat is refused neither as too late nor for its rate.
     if (thread.stored_id) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
+    if (isBlank(body)) throw invalidField('body', 'blank');
     if (isReadOnly(readOnlyAt(thread.finished_at), now)) throw new ApiError('thread_read_only');
     context.limits.takeLocally(['messages', senderId], now);
     await queries.insertMessage(tx, row);

@@ -1,0 +1,47 @@
+import { getCountryForTimezone } from 'countries-and-timezones';
+import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import { dialString, phoneDigits, readPhone } from '@merchant-delivery/domain/phones';
+import type { Queries } from '../../db/database';
+import { findBusiness } from '../business/queries';
+
+/** However a number is written, prefixes and area codes never change this many digits at its end. */
+const STABLE_ENDING = 6;
+/** Far more than ever share an ending by chance. It bounds the time spent parsing. */
+const MAX_CANDIDATES = 200;
+
+/** A phone is the same number with or without its country code or leading zero, so it is indexed by its end: its digits, backwards. */
+export function phoneKeyOf(phone: string): string {
+  const number = readPhone(phone)?.number ?? '';
+  return [...phoneDigits(number.replace('(0)', '')).replace(/^0+/, '')].reverse().join('');
+}
+
+const parsePhone = (phone: string, country?: CountryCode) => parsePhoneNumberFromString(dialString(phone).replace(/,.*/, ''), country);
+
+/** One without a calling code is read as the other's country would dial it, and as the shop's would. */
+function isSameNumber(one: string, other: string, shopCountry?: CountryCode): boolean {
+  const countries = [one, other].flatMap(phone => parsePhone(phone, shopCountry)?.getPossibleCountries().slice(0, 1) ?? []);
+  return [shopCountry, ...countries].some(country => {
+    const number = parsePhone(one, country)?.number;
+    return number !== undefined && number === parsePhone(other, country)?.number;
+  });
+}
+
+/** The keys under which the shop's orders hold this whole number, in any form: +7 999 555-01-23 for 8 999 555-01-23. */
+export async function keysOfSamePhone(queries: Queries, businessId: string, phone: string): Promise<string[]> {
+  const key = phoneKeyOf(phone);
+  if (key.length <= STABLE_ENDING) return [];
+  const ending = key.slice(0, STABLE_ENDING);
+  const candidates = await queries
+    .selectFrom('orders')
+    .select(['phone_key', 'customer_phone'])
+    .distinct()
+    .where('business_id', '=', businessId)
+    .where('phone_key', '>=', ending)
+    .where('phone_key', '<', `${ending}a`)
+    .limit(MAX_CANDIDATES)
+    .execute();
+  if (candidates.length === 0) return [];
+  const country = getCountryForTimezone((await findBusiness(queries, businessId))?.timezone ?? '')?.id;
+  const shopCountry = country && isSupportedCountry(country) ? country : undefined;
+  return candidates.filter(row => isSameNumber(phone, row.customer_phone ?? '', shopCountry)).map(row => row.phone_key);
+}

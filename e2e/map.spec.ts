@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { orderAt } from '../server/test/shop';
-import { button } from './support/controls';
+import { button, shown } from './support/controls';
 import { test } from './support/fixtures';
 import { detailOf } from './support/riding';
 
@@ -20,16 +20,24 @@ async function track(shop, open, options = {}) {
   return { page, tiles };
 }
 
-test('without a token the map has a scale that follows its zoom, and asks Mapbox for nothing', async ({ shop, open }) => {
+test('without a token the map says why it has no streets, has a scale and rings that follow its zoom, and asks Mapbox for nothing', async ({
+  shop,
+  open,
+}) => {
   const { page, tiles } = await track(shop, open);
   const scale = page
     .getByRole('group')
     .filter({ has: button(page, 'Zoom in') })
     .getByText(/^\d+ k?m$/);
   const before = await scale.textContent();
+  const firstRing = page.locator('.leaflet-container').last().locator('[data-distance]').first();
+  await expect(firstRing).toHaveAttribute('data-distance', /^\d+ k?m$/);
+  const radius = await firstRing.getAttribute('data-distance');
+  await expect(shown(page, /^No streets: this server has no Mapbox token/)).toBeVisible();
   await button(page, 'Zoom in').click();
   await button(page, 'Zoom in').click();
   await expect(scale).not.toHaveText(before);
+  await expect(firstRing).not.toHaveAttribute('data-distance', radius);
   expect(tiles).toEqual([]);
 });
 

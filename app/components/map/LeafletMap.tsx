@@ -9,7 +9,7 @@ import type { MapSurfaceProps } from './mapProps';
 
 /** Expo asks that a DOM component be its file's default export. */
 export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }): React.JSX.Element {
-  const { accessibilityLabel, isInteractive, palette } = props;
+  const { accessibilityLabel, isInteractive, palette, tileUrl, noStreetsNote } = props;
   const container = useRef<HTMLDivElement>(null);
   const scene = useRef<LeafletScene>(null);
 
@@ -31,6 +31,7 @@ export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }):
   return (
     <div className="map-frame" style={colours}>
       <div ref={container} role="group" aria-label={accessibilityLabel} />
+      {tileUrl === null && <p className="map-note">{noStreetsNote}</p>}
     </div>
   );
 }

@@ -1,5 +1,6 @@
 import type { Point } from '@merchant-delivery/domain/fields';
 import L from 'leaflet';
+import { distanceRings } from './distanceRings';
 import { areaLook, FIT_PADDING, MARKER_SIZE, markerLook, MAX_ZOOM, TILE_SIZE } from './mapLook';
 import type { MapMarker, MapSurfaceProps } from './mapProps';
 
@@ -17,6 +18,7 @@ export class LeafletScene {
   private readonly map: L.Map;
   private readonly sizeWatcher = new ResizeObserver(() => this.onResize());
   private readonly areas = L.layerGroup();
+  private readonly rings = L.layerGroup();
   private readonly markers = new Map<string, { layer: L.Marker; look: string }>();
   private tiles?: L.TileLayer;
   private zoomButtons?: L.Control;
@@ -42,9 +44,10 @@ export class LeafletScene {
       touchZoom: isInteractive,
       keyboard: isInteractive,
     });
-    L.gridLayer({ className: 'map-grid', zIndex: 0 }).addTo(this.map);
     L.control.scale({ position: 'topleft', imperial: false }).addTo(this.map);
+    this.rings.addTo(this.map);
     this.areas.addTo(this.map);
+    this.map.on('zoomend', () => this.showRings());
     this.map.on('click', ({ latlng }) => this.props?.onPress?.(pointOf(latlng)));
     this.map.on('dragstart zoomstart', () => (this.isMovedByUser = true));
     this.sizeWatcher.observe(container);
@@ -58,6 +61,7 @@ export class LeafletScene {
     if (hasChanged('tileUrl')) this.showTiles(props);
     if (hasChanged('zoomLabels')) this.showZoomButtons(props);
     if (hasChanged('areas') || hasChanged('palette')) this.showAreas(props);
+    if (hasChanged('markers') || hasChanged('tileUrl') || hasChanged('locale')) this.showRings();
     this.showMarkers(props);
   }
 
@@ -97,6 +101,13 @@ export class LeafletScene {
     this.tiles = L.tileLayer(tileUrl, { tileSize: TILE_SIZE, zoomOffset: -1, maxZoom: MAX_ZOOM, referrerPolicy: 'strict-origin' }).addTo(
       this.map
     );
+  }
+
+  private showRings(): void {
+    this.rings.clearLayers();
+    const store = this.props?.markers.find(marker => marker.kind === 'store');
+    if (!store || this.props?.tileUrl !== null) return;
+    for (const ring of distanceRings(this.map, L.latLng(store.point), this.props.locale)) this.rings.addLayer(ring);
   }
 
   private showZoomButtons({ isInteractive, zoomLabels }: MapSurfaceProps): void {

@@ -18,14 +18,23 @@ interface MapCanvasProps extends Pick<MapSurfaceProps, 'accessibilityLabel' | 'm
 }
 
 export function MapCanvas({ mapboxToken, areas = [], isInteractive = true, style, ...surface }: MapCanvasProps): React.JSX.Element {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const palette = usePalette();
   const zoomLabels = { zoomInTitle: t('map.zoomIn'), zoomOutTitle: t('map.zoomOut') };
   const tileUrl = mapboxToken ? mapboxTileUrl(mapboxToken, palette) : null;
   return (
     <View style={[styles.frame, { backgroundColor: palette.tones.neutral.background }, style]}>
       <View style={[StyleSheet.absoluteFill, !isInteractive && styles.still]}>
-        <MapSurface {...surface} areas={areas} isInteractive={isInteractive} tileUrl={tileUrl} palette={palette} zoomLabels={zoomLabels} />
+        <MapSurface
+          {...surface}
+          areas={areas}
+          isInteractive={isInteractive}
+          tileUrl={tileUrl}
+          palette={palette}
+          zoomLabels={zoomLabels}
+          noStreetsNote={t('map.noStreets')}
+          locale={i18n.language}
+        />
       </View>
       {tileUrl !== null && <MapboxCredits palette={palette} />}
     </View>

@@ -1,19 +1,41 @@
 .map-frame {
   position: absolute;
   inset: 0;
+  display: flex;
+  flex-direction: column;
   /* Keeps Leaflet's high z-indexes inside the map, under dialogs and sheets. */
   isolation: isolate;
 }
 
 .map-frame > div {
-  height: 100%;
+  flex: 1;
   background: var(--map-ground);
 }
 
-.map-frame .map-grid .leaflet-tile {
-  background-image: linear-gradient(var(--map-line) 1px, transparent 1px), linear-gradient(90deg, var(--map-line) 1px, transparent 1px);
-  background-size: 64px 64px;
-  filter: opacity(0.18);
+.map-frame .map-ring {
+  stroke: var(--map-line);
+  stroke-dasharray: 3 4;
+}
+
+.map-frame .map-ring-label span::after {
+  content: attr(data-distance);
+  position: absolute;
+  transform: translate(-50%, -50%);
+  padding: 0 4px;
+  background: var(--map-ground);
+  color: var(--map-ink);
+  white-space: nowrap;
+}
+
+.map-frame .map-note {
+  margin: 0;
+  padding: 4px 8px;
+  border-top: 1px solid var(--map-surface);
+  background: var(--map-ground);
+  color: var(--map-ink);
+  font:
+    12px/16px system-ui,
+    sans-serif;
 }
 
 .map-frame .leaflet-control-scale-line {

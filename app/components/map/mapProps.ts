@@ -27,5 +27,8 @@ export interface MapSurfaceProps {
   /** A template with `{z}`, `{x}` and `{y}`, or `null` for a plain ground. */
   tileUrl: string | null;
   palette: Palette;
+  /** Says why a map without tiles has no streets. The map on iOS has Apple's. */
+  noStreetsNote: string;
+  locale: string;
   zoomLabels: { zoomInTitle: string; zoomOutTitle: string };
 }

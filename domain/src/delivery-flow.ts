@@ -1,6 +1,7 @@
 import { isOpenAssignment, type Assignment } from './assignments';
 import type { RuleError } from './errors';
 import { isUnderway, type OrderState } from './order-flow';
+import type { RiderDutyState } from './riders';
 import { HOUR_MS, MINUTE_MS } from './time';
 
 export const RIDER_SEEN_WITHIN_MS = 5 * MINUTE_MS;
@@ -8,15 +9,22 @@ export const PROOF_WINDOW_MS = 24 * HOUR_MS;
 
 type AssignmentState = Pick<Assignment, 'status'>;
 
-interface RiderState {
+export interface RiderFacts {
   available: boolean;
   last_seen: string | null;
   isBusy: boolean;
 }
 
-export function riderError({ available, last_seen, isBusy }: RiderState, now: number): RuleError {
-  if (isBusy) return 'rider_busy';
-  return available && last_seen !== null && now - Date.parse(last_seen) <= RIDER_SEEN_WITHIN_MS ? null : 'rider_unavailable';
+export function riderStateOf({ available, last_seen, isBusy }: RiderFacts, now: number): RiderDutyState {
+  if (isBusy) return 'busy';
+  if (!available) return 'off_duty';
+  return last_seen !== null && now - Date.parse(last_seen) <= RIDER_SEEN_WITHIN_MS ? 'available' : 'unreachable';
+}
+
+export function riderError(rider: RiderFacts, now: number): RuleError {
+  const state = riderStateOf(rider, now);
+  if (state === 'available') return null;
+  return state === 'busy' ? 'rider_busy' : 'rider_unavailable';
 }
 
 export const assignError = (order: OrderState): RuleError => (isUnderway(order) ? null : 'order_changed');

@@ -24,6 +24,7 @@ export interface ServerEvents {
   'order.updated': Order;
   'assignment.created': AssignmentWithOrder;
   'rider.location': RiderLocation;
+  'order.eta': { eta_at: string };
   'message.new': Message;
   'message.read': ReadReceipt;
   'shop.changed': { topic: ShopTopic };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { draftIdField, idField, nameField, optionalField, requiredText, timestampField } from './fields';
+import { draftIdField, idField, nameField, optionalField, phoneField, requiredText, timestampField } from './fields';
 import { HOUR_MS } from './time';
 
 export const ROLES = ['owner', 'staff', 'rider'] as const;
@@ -15,11 +15,25 @@ export const membershipSchema = z.object({
   business_name: z.string(),
   role: z.enum(ROLES),
   display_name: z.string(),
+  phone: z.string().nullable(),
   active: z.boolean(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const memberChangeSchema = z.object({ active: optionalField(z.boolean()), display_name: optionalField(nameField) });
+/** `null` when left blank. */
+const memberPhoneField = z.preprocess(
+  (value: string | null) => (typeof value === 'string' && value.trim() === '' ? null : value),
+  phoneField.nullable()
+);
+
+/** What any member may change about themselves. */
+export const ownMembershipChangeSchema = z.object({ phone: memberPhoneField });
+
+export const memberChangeSchema = z.object({
+  active: optionalField(z.boolean()),
+  display_name: optionalField(nameField),
+  phone: memberPhoneField.optional(),
+});
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 
 export const ownershipTransferSchema = z.object({ membership_id: idField });

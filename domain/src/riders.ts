@@ -1,7 +1,8 @@
 import { distance } from '@turf/distance';
 import { z } from 'zod';
 import { idField, pointShape, timestampField, type Point } from './fields';
-import { MINUTE_MS, SECOND_MS } from './time';
+import { pageQuerySchema } from './paging';
+import { isoTime, MINUTE_MS, SECOND_MS } from './time';
 
 export const FIX_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_FIX_ACCURACY_M = 200;
@@ -28,6 +29,21 @@ export const assignableRiderSchema = z.object({
 });
 export type AssignableRider = z.infer<typeof assignableRiderSchema>;
 
+export const RIDER_STATES = ['available', 'busy', 'unreachable', 'off_duty'] as const;
+export type RiderDutyState = (typeof RIDER_STATES)[number];
+
+/** `order_id` and `order_number` are those of the open assignment. */
+export const rosterRiderSchema = assignableRiderSchema.extend({
+  last_seen: timestampField.nullable(),
+  state: z.enum(RIDER_STATES),
+  order_id: idField.nullable(),
+  order_number: z.int().nullable(),
+  phone: z.string().nullable(),
+});
+export type RosterRider = z.infer<typeof rosterRiderSchema>;
+
+export const riderQuerySchema = pageQuerySchema.extend({ all: z.stringbool().optional() });
+
 export const fixSchema = z.object({ ...pointShape, accuracy_m: z.number().min(0) });
 export type Fix = z.infer<typeof fixSchema>;
 
@@ -46,6 +62,10 @@ export const metresBetween = (from: Point, to: Point): number =>
   Math.round(distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' }));
 
 export const etaMinutes = (metres: number): number => Math.max(1, Math.ceil(metres / RIDER_METRES_PER_MINUTE));
+
+/** Whole minutes from the fix, so that it tells a customer little about where the rider is. */
+export const etaAt = (fix: TimedFix, door: Point): string =>
+  isoTime(Date.parse(fix.recorded_at) + etaMinutes(metresBetween(fix, door)) * MINUTE_MS);
 
 function canFollow(fix: TimedFix, earlier: TimedFix): boolean {
   const seconds = Math.max(0, Date.parse(fix.recorded_at) - Date.parse(earlier.recorded_at)) / SECOND_MS;

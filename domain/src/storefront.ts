@@ -12,6 +12,7 @@ import {
   phoneField,
   pointShape,
   requiredText,
+  timestampField,
 } from './fields';
 import { openingWindowSchema } from './hours';
 import { amountField } from './money';
@@ -67,8 +68,12 @@ export const storefrontSchema = listedBusinessSchema.extend({
 });
 export type Storefront = z.infer<typeof storefrontSchema>;
 
+/** Both are `null` unless the order is on its way with a fresh fix. `eta_at` holds until `eta_expires_at`, when that fix turns stale. */
+const orderEtaSchema = z.object({ eta_at: timestampField.nullable(), eta_expires_at: timestampField.nullable() });
+export type OrderEta = z.infer<typeof orderEtaSchema>;
+
 /** The answer of `GET /customer/order`: all that the order page needs. */
-export const trackedOrderSchema = orderSchema.extend({ thread_id: idField, business: businessSchema });
+export const trackedOrderSchema = orderSchema.extend({ thread_id: idField, business: businessSchema, ...orderEtaSchema.shape });
 export type TrackedOrder = z.infer<typeof trackedOrderSchema>;
 
 /** The order page in the web build. Its token follows as the fragment, which a browser sends to no server. */

@@ -37,6 +37,7 @@ export async function setScene(target: Target) {
     'POST /businesses': BUSINESS_DRAFT,
     'PATCH /business': { name: 'Sol', timezone: 'Europe/Lisbon', currency: 'EUR', ...STORE, is_closed: false },
     'POST /business/transfer': { membership_id: shop.staff.id },
+    'PATCH /membership': { phone: '+34 600 000 001' },
     'PATCH /members/:id': { display_name: 'Sammy' },
     'POST /invites': { role: 'staff' },
     'POST /invites/redeem': { code: 'ABCDEF', display_name: 'Ivy' },

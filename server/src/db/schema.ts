@@ -10,6 +10,7 @@ import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
 import type { UploadPurpose } from '@merchant-delivery/domain/photos';
 import type { Promotion } from '@merchant-delivery/domain/promotions';
+import type { TimedFix } from '@merchant-delivery/domain/riders';
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
 import type { Polygon, Zone } from '@merchant-delivery/domain/zones';
 
@@ -36,7 +37,15 @@ export interface Tables {
   passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
 
   businesses: Business & Listed & { last_order_number: number; deleted_at: string | null };
-  memberships: Listed & { id: string; user_id: string; business_id: string; role: Role; display_name: string; active: boolean };
+  memberships: Listed & {
+    id: string;
+    user_id: string;
+    business_id: string;
+    role: Role;
+    display_name: string;
+    phone: string | null;
+    active: boolean;
+  };
   invites: Invite & Listed;
   opening_hours: OpeningWindow & Listed & { business_id: string };
   zones: Omit<InCents<Zone, 'fee' | 'min_order'>, 'polygon'> & Listed & { polygon: JSONColumnType<Polygon> };
@@ -89,7 +98,14 @@ export interface Tables {
   customer_events: Listed & Pick<CustomerEvent, 'type' | 'at' | 'business_id' | 'order_id'> & { subject: string | null };
   order_tokens: { token_hash: string; order_id: string; expires_at: string | null };
 
-  riders: { rider_id: string; business_id: string; available: boolean; last_seen: string | null };
+  riders: {
+    rider_id: string;
+    business_id: string;
+    available: boolean;
+    last_seen: string | null;
+    /** The latest fix, if it was dropped as wild. The next one may bear it out. */
+    doubted_fix: JSONColumnType<TimedFix | null, string | null, string | null>;
+  };
   rider_fixes: { rider_id: string; assignment_id: string; lat: number; lng: number; accuracy_m: number; recorded_at: string };
   assignments: Listed & {
     id: string;

@@ -19,7 +19,7 @@ import { uploadSchema } from '@merchant-delivery/domain/photos';
 import { placeSchema } from '@merchant-delivery/domain/places';
 import { promotionSchema } from '@merchant-delivery/domain/promotions';
 import { reportSchema } from '@merchant-delivery/domain/reports';
-import { assignableRiderSchema, riderLocationSchema, riderStatusSchema } from '@merchant-delivery/domain/riders';
+import { assignableRiderSchema, riderLocationSchema, riderStatusSchema, rosterRiderSchema } from '@merchant-delivery/domain/riders';
 import { listedBusinessSchema, placedOrderSchema, storefrontSchema, trackedOrderSchema } from '@merchant-delivery/domain/storefront';
 import { messageSchema, threadSchema } from '@merchant-delivery/domain/threads';
 import { zoneSchema } from '@merchant-delivery/domain/zones';
@@ -53,6 +53,7 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   Report: reportSchema,
   RiderLocation: riderLocationSchema,
   RiderStatus: riderStatusSchema,
+  RosterRider: rosterRiderSchema,
   SignedIn: signedInSchema,
   Storefront: storefrontSchema,
   Thread: threadSchema,

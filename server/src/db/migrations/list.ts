@@ -2,6 +2,7 @@ import { FIRST_SCHEMA } from './001-first-schema';
 import { addOrderHistory } from './002-order-history';
 import { addCustomerEvents } from './003-customer-events';
 import { addCounterColumns } from './004-counter';
+import { ADD_RIDER_DETAILS } from './005-rider-details';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -11,4 +12,5 @@ export const MIGRATIONS: Migration[] = [
   addOrderHistory,
   addCustomerEvents,
   addCounterColumns,
+  ADD_RIDER_DETAILS,
 ];

@@ -7,8 +7,10 @@ import type { Context, Write } from '../../context';
 import type { Queries } from '../../db/database';
 import type { Quota } from '../../limits';
 import { digest, newToken } from '../../secrets';
+import { takeOffDuty } from '../deliveries/riders';
 import { activeMembershipsOf } from '../members/queries';
 import { leaveAllBusinesses } from '../members/service';
+import { SESSION_IDLE_MS } from './authenticate';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_WRONG_TRIES = 5;
@@ -92,10 +94,22 @@ export async function describeMe({ reader, clock }: Context, { userId }: SignedI
   return { ...(await accountOf(reader, userId)), now: isoTime(clock.now()) };
 }
 
-export function signOut(context: Context, { tokenHash }: SignedInUser): Promise<void> {
-  return context.write(async ({ tx, emit }) => {
+export function signOut(context: Context, { tokenHash, userId }: SignedInUser): Promise<void> {
+  return context.write(async write => {
+    const { tx, emit, now } = write;
+    // Locked, so that two devices that sign out together do not each count on the other.
+    await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
     await tx.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
     emit({ ended: 'tokenHash', id: tokenHash });
+
+    const others = tx.selectFrom('sessions').select('token_hash').where('user_id', '=', userId);
+    if (
+      !(await others
+        .where('last_used_at', '>', isoTime(now - SESSION_IDLE_MS))
+        .limit(1)
+        .executeTakeFirst())
+    )
+      await takeOffDuty(write, userId);
   });
 }
 

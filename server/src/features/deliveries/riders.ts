@@ -1,24 +1,17 @@
-import { riderError } from '@merchant-delivery/domain/delivery-flow';
-import { ApiError, type RuleError } from '@merchant-delivery/domain/errors';
-import {
-  isAccurateEnough,
-  metresBetween,
-  type AssignableRider,
-  type Fix,
-  type RiderLocation,
-  type RiderStatus,
-} from '@merchant-delivery/domain/riders';
+import { riderError, riderStateOf, type RiderFacts } from '@merchant-delivery/domain/delivery-flow';
+import type { RuleError } from '@merchant-delivery/domain/errors';
+import { pointOf } from '@merchant-delivery/domain/orders';
+import { metresBetween, type AssignableRider, type RiderStatus, type RosterRider } from '@merchant-delivery/domain/riders';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import type { Queries, Row } from '../../db/database';
-import { prepared, type Slots } from '../../db/prepared';
-import { eventFor } from '../../live/broadcasts';
 import { found, required } from '../../errors';
 import { announceChange } from '../business/changes';
 import { businessOf } from '../business/service';
 import type { StepActor } from '../orders/history';
-import { loadOrder, lockOrder } from '../orders/queries';
+import { lockOrder } from '../orders/queries';
+import { forgetFixes } from './fixes';
 import { openAssignmentOf, release } from './steps';
 
 const STATUS_COLUMNS = ['rider_id', 'available', 'last_seen'] as const;
@@ -28,43 +21,58 @@ const selectRiders = (queries: Queries, businessId: string) =>
     .selectFrom('riders as r')
     .innerJoin('memberships as m', 'm.id', 'r.rider_id')
     .leftJoin('assignments as a', join => join.onRef('a.rider_id', '=', 'r.rider_id').on('a.ended_at', 'is', null))
+    .leftJoin('orders as o', 'o.id', 'a.order_id')
     .leftJoin('rider_fixes as f', 'f.rider_id', 'r.rider_id')
-    .select([
-      'r.rider_id',
-      'r.available',
-      'r.last_seen',
-      'm.display_name',
-      'm.active',
-      'a.id as open_id',
-      'f.lat',
-      'f.lng',
-      'f.recorded_at',
-    ])
+    .select(['r.rider_id', 'r.available', 'r.last_seen', 'm.display_name', 'm.phone', 'm.active'])
+    .select(['a.order_id', 'o.number as order_number', 'f.lat', 'f.lng', 'f.recorded_at'])
     .where('r.business_id', '=', businessId);
 
-type RiderRow = Pick<Row<'riders'>, 'available' | 'last_seen'> & { active: boolean; open_id: string | null };
+type RiderRow = Pick<Row<'riders'>, 'available' | 'last_seen'> & { active: boolean; order_id: string | null };
 
-function errorOfRider({ active, available, last_seen, open_id }: RiderRow, now: number): RuleError {
-  return riderError({ available: active && available, last_seen, isBusy: open_id !== null }, now);
-}
+const factsOf = ({ active, available, last_seen, order_id }: RiderRow): RiderFacts => ({
+  available: active && available,
+  last_seen,
+  isBusy: order_id !== null,
+});
 
 export async function chosenRiderError({ tx, now }: Write, businessId: string, riderId: string): Promise<RuleError> {
-  return errorOfRider(found(await selectRiders(tx, businessId).where('r.rider_id', '=', riderId).executeTakeFirst(), 'rider_id'), now);
+  return riderError(
+    factsOf(found(await selectRiders(tx, businessId).where('r.rider_id', '=', riderId).executeTakeFirst(), 'rider_id')),
+    now
+  );
+}
+
+/** Every active rider, in the order that they joined. */
+export async function rosterOf(context: Context, member: ShopMember): Promise<RosterRider[]> {
+  const store = await businessOf(context, member);
+  const rows = await selectRiders(context.reader, member.businessId).where('m.active', '=', true).orderBy('m.position').execute();
+  return rows.map(row => {
+    const { rider_id, display_name, last_seen, phone, order_id, order_number, recorded_at } = row;
+    const place = pointOf(row);
+    const whereabouts = { last_seen, distance_m: place && metresBetween(place, store), located_at: recorded_at };
+    return {
+      rider_id,
+      display_name,
+      ...whereabouts,
+      state: riderStateOf(factsOf(row), context.clock.now()),
+      order_id,
+      order_number,
+      phone,
+    };
+  });
 }
 
 /** Nearest first, by their last fix; those without one come last. */
 export async function assignableRiders(context: Context, member: ShopMember): Promise<AssignableRider[]> {
-  const store = await businessOf(context, member);
-  const riders = await selectRiders(context.reader, member.businessId).orderBy('m.position').execute();
   const far = Number.MAX_SAFE_INTEGER;
-  return riders
-    .filter(rider => !errorOfRider(rider, context.clock.now()))
-    .map(({ rider_id, display_name, last_seen, lat, lng, recorded_at }) => ({
+  return (await rosterOf(context, member))
+    .filter(({ state }) => state === 'available')
+    .map(({ rider_id, display_name, last_seen, distance_m, located_at }) => ({
       rider_id,
       display_name,
       last_seen: required(last_seen, 'time that an assignable rider was seen'),
-      distance_m: lat === null || lng === null ? null : metresBetween({ lat, lng }, store),
-      located_at: recorded_at,
+      distance_m,
+      located_at,
     }))
     .sort((one, other) => (one.distance_m ?? far) - (other.distance_m ?? far));
 }
@@ -82,49 +90,28 @@ export function setAvailable(context: Context, { membershipId, businessId }: Rid
   });
 }
 
-const selectOpenAssignment = prepared((queries, { riderId }: Slots<{ riderId: string }>) =>
-  queries.selectFrom('assignments').select(['id', 'order_id']).where('rider_id', '=', riderId).where('ended_at', 'is', null)
-);
-
-const keepFix = prepared((queries, { rider_id, assignment_id, lat, lng, accuracy_m, recorded_at }: Slots<Row<'rider_fixes'>>) => {
-  const fix = { assignment_id, lat, lng, accuracy_m, recorded_at };
-  return queries
-    .insertInto('rider_fixes')
-    .values({ rider_id, ...fix })
-    .onConflict(conflict => conflict.column('rider_id').doUpdateSet(fix));
-});
-
-export function recordFix(context: Context, { membershipId, businessId }: Rider, fix: Fix): Promise<void> {
-  return context.write(async ({ tx, emit, now }) => {
-    const [open] = await selectOpenAssignment(tx, { riderId: membershipId });
-    if (!open) throw new ApiError('no_open_assignment');
-    if (!isAccurateEnough(fix)) return;
-    const location = { ...fix, rider_id: membershipId, order_id: open.order_id, recorded_at: isoTime(now) };
-    await keepFix(tx, { ...location, assignment_id: open.id });
-    emit(eventFor([businessId], 'rider.location', location));
-  });
-}
-
-export async function locationOf({ reader }: Context, { businessId }: ShopMember, orderId: string): Promise<RiderLocation | null> {
-  const open = openAssignmentOf(await loadOrder(reader, businessId, orderId));
-  if (!open) return null;
-  const fix = await reader
-    .selectFrom('rider_fixes')
-    .select(['rider_id', 'lat', 'lng', 'accuracy_m', 'recorded_at'])
-    .where('rider_id', '=', open.rider_id)
-    .where('assignment_id', '=', open.id)
-    .executeTakeFirst();
-  return fix ? { ...fix, order_id: orderId } : null;
+/** For a user who has no session left, and so no device that could ring. */
+export async function takeOffDuty(write: Write, userId: string): Promise<void> {
+  const held = write.tx.selectFrom('memberships').select('id').where('user_id', '=', userId);
+  const onDuty = write.tx.updateTable('riders').where('rider_id', 'in', held).where('available', '=', true);
+  for (const { business_id } of await onDuty.set({ available: false }).returning('business_id').execute()) {
+    await announceChange(write, business_id, 'riders');
+  }
 }
 
 /** For a rider who is deactivated or deleted, with the business locked. */
 export async function withdrawRider(write: Write, businessId: string, riderId: string, by: StepActor): Promise<void> {
   const { tx } = write;
-  const [open] = await selectOpenAssignment(tx, { riderId });
+  const open = await tx
+    .selectFrom('assignments')
+    .select(['id', 'order_id'])
+    .where('rider_id', '=', riderId)
+    .where('ended_at', 'is', null)
+    .executeTakeFirst();
   const order = open && (await lockOrder(tx, businessId, open.order_id));
   // The delivery may have ended while the lock was awaited.
   const assignment = order && openAssignmentOf(order);
   if (assignment && assignment.id === open?.id) await release(write, order, assignment, by, 'rider_removed');
   await tx.updateTable('riders').set({ available: false }).where('rider_id', '=', riderId).execute();
-  await tx.deleteFrom('rider_fixes').where('rider_id', '=', riderId).execute();
+  await forgetFixes(tx, riderId);
 }

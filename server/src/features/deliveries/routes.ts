@@ -9,12 +9,17 @@ import {
   availabilitySchema,
   fixSchema,
   riderLocationSchema,
+  riderQuerySchema,
   riderStatusSchema,
+  rosterRiderSchema,
 } from '@merchant-delivery/domain/riders';
+import { trackedOrderSchema } from '@merchant-delivery/domain/storefront';
 import { pageFrom } from '../../db/paging';
 import { onEvent, route } from '../../http/route';
 import { assignmentHistory } from '../orders/history';
-import { assignableRiders, locationOf, recordFix, setAvailable, statusOf } from './riders';
+import { trackOrder } from '../orders/service';
+import { etaOf, locationOf, recordFix } from './fixes';
+import { assignableRiders, rosterOf, setAvailable, statusOf } from './riders';
 import { assignRider, closeOrder, listAssignments, stepAssignment, transitionOrder } from './service';
 
 export const deliveryRoutes = [
@@ -33,16 +38,25 @@ export const deliveryRoutes = [
     { summary: 'The last fix of the open assignment', allow: SHOP_ROLES, answer: z.object({ location: riderLocationSchema.nullable() }) },
     async ({ context, caller, id }) => ({ location: await locationOf(context, caller, id) })
   ),
+  route(
+    'GET /customer/order',
+    { summary: "The token's order, with its arrival time", allow: ['customer'], answer: trackedOrderSchema },
+    async ({ context, caller }) => {
+      const order = await trackOrder(context, caller);
+      return { ...order, ...(await etaOf(context, order)) };
+    }
+  ),
 
   route(
     'GET /riders',
     {
-      summary: 'The riders who can be assigned, nearest first',
+      summary: 'The riders who can be assigned, nearest first; with `all`, every active rider and their state',
       allow: SHOP_ROLES,
-      query: pageQuerySchema,
-      answer: pageOf(assignableRiderSchema),
+      query: riderQuerySchema,
+      answer: pageOf(z.union([rosterRiderSchema, assignableRiderSchema])),
     },
-    async ({ context, caller, query }) => pageFrom(await assignableRiders(context, caller), query)
+    async ({ context, caller, query }) =>
+      query.all ? pageFrom(await rosterOf(context, caller), query) : pageFrom(await assignableRiders(context, caller), query)
   ),
   route(
     'GET /rider/status',

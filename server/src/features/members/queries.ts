@@ -26,7 +26,7 @@ export async function findMembership(queries: Queries, businessId: string, id: s
   return row && toMembership(row);
 }
 
-export async function insertMembership(tx: Queries, fields: Omit<Row<'memberships'>, 'position' | 'active'>): Promise<void> {
+export async function insertMembership(tx: Queries, fields: Omit<Row<'memberships'>, 'position' | 'active' | 'phone'>): Promise<void> {
   const { id, business_id, role } = fields;
   await tx
     .insertInto('memberships')

@@ -6,13 +6,15 @@ import {
   memberChangeSchema,
   membershipSchema,
   ownershipTransferSchema,
+  ownMembershipChangeSchema,
+  ROLES,
   SHOP_ROLES,
 } from '@merchant-delivery/domain/members';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { route } from '../../http/route';
 import { createInvite, openInvites, redeemInvite } from './invites';
 import { membersOf } from './queries';
-import { changeMember, createBusiness, deleteBusiness, transferBusiness } from './service';
+import { changeMember, createBusiness, deleteBusiness, setOwnPhone, transferBusiness } from './service';
 
 export const memberRoutes = [
   route(
@@ -41,8 +43,18 @@ export const memberRoutes = [
   ),
   route(
     'PATCH /members/:id',
-    { summary: 'Rename, deactivate or reactivate a member', allow: ['owner'], body: memberChangeSchema, answer: membershipSchema },
+    {
+      summary: 'Rename, deactivate or reactivate a member, or set their phone',
+      allow: ['owner'],
+      body: memberChangeSchema,
+      answer: membershipSchema,
+    },
     ({ context, caller, id, body }) => changeMember(context, caller, id, body)
+  ),
+  route(
+    'PATCH /membership',
+    { summary: "Give or remove the caller's own phone number", allow: ROLES, body: ownMembershipChangeSchema, answer: membershipSchema },
+    ({ context, caller, body }) => setOwnPhone(context, caller, body.phone)
   ),
   route(
     'GET /invites',

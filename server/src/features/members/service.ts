@@ -84,11 +84,22 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     const { tx } = write;
     await lockAsOwner(tx, owner);
     const member = found(await findMembership(tx, owner.businessId, id));
-    const { active = member.active, display_name = member.display_name } = change;
+    const { active = member.active, display_name = member.display_name, phone = member.phone } = change;
     if (!active) await endAccess(write, member, owner);
-    await tx.updateTable('memberships').set({ active, display_name }).where('id', '=', id).execute();
+    await tx.updateTable('memberships').set({ active, display_name, phone }).where('id', '=', id).execute();
     await announceMember(write, member);
-    return { ...member, active, display_name };
+    return { ...member, active, display_name, phone };
+  });
+}
+
+export function setOwnPhone(context: Context, { businessId, membershipId }: Member, phone: string | null): Promise<Membership> {
+  return context.write(async write => {
+    // The owner's change of a member writes the phone too.
+    await lockBusiness(write.tx, businessId);
+    const member = found(await findMembership(write.tx, businessId, membershipId));
+    await write.tx.updateTable('memberships').set({ phone }).where('id', '=', membershipId).execute();
+    await announceMember(write, member);
+    return { ...member, phone };
   });
 }
 

@@ -2,11 +2,10 @@ import { historyEntrySchema } from '@merchant-delivery/domain/history';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
-import { trackedOrderSchema } from '@merchant-delivery/domain/storefront';
 import { route } from '../../http/route';
 import { customerHistory, shopHistory } from './history';
 import { listOrders } from './search';
-import { cancelOrder, linkToOrder, readOrder, trackOrder } from './service';
+import { cancelOrder, linkToOrder, readOrder } from './service';
 
 export const orderRoutes = [
   route(
@@ -34,9 +33,6 @@ export const orderRoutes = [
     ({ context, caller, id }) => linkToOrder(context, caller, id)
   ),
 
-  route('GET /customer/order', { summary: "The token's order", allow: ['customer'], answer: trackedOrderSchema }, ({ context, caller }) =>
-    trackOrder(context, caller)
-  ),
   route(
     'GET /customer/order/history',
     {

@@ -3,7 +3,7 @@ import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
 import { isFinalStatus, moveError } from '@merchant-delivery/domain/order-flow';
 import { orderDetailForRider, orderDetailForShop, orderForCustomer, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
-import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
+import type { OrderEta, TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
@@ -59,7 +59,7 @@ export function linkToOrder(context: Context, { businessId }: ShopMember, id: st
   });
 }
 
-export async function trackOrder(context: Context, customer: Customer): Promise<TrackedOrder> {
+export async function trackOrder(context: Context, customer: Customer): Promise<Omit<TrackedOrder, keyof OrderEta>> {
   const { businessId, orderId } = customer;
   return {
     ...orderForCustomer(await loadOrder(context.reader, businessId, orderId)),

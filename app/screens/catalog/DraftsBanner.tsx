@@ -4,9 +4,10 @@ import { InlineBanner } from '../../components/InlineBanner';
 import { useAction } from '../../hooks/forms/useAction';
 import { useWaitingDrafts } from '../../hooks/shop/useCatalog';
 import { useIsOffline } from '../../hooks/device/useConnection';
+import { draftsText } from '../../services/catalog/catalogDrafts';
 
-/** Belongs below a list: above, it would shift the rows under a finger that is going through their switches. */
-export function DraftsBanner(): ReactElement | null {
+/** Belongs below a list: above, it would shift the rows under a finger. */
+export function DraftsBanner({ isFullWidth }: { isFullWidth?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { drafts, retry } = useWaitingDrafts();
   const isOffline = useIsOffline();
@@ -14,9 +15,10 @@ export function DraftsBanner(): ReactElement | null {
   if (drafts.length === 0 && !retrying.isRunning) return null;
   return (
     <InlineBanner
+      isFullWidth={isFullWidth}
       tone="warning"
       icon="cloud-off"
-      text={retrying.isRunning ? t('catalog.sending') : t('catalog.unsent', { count: drafts.length })}
+      text={retrying.isRunning ? t('catalog.sending') : draftsText(drafts)}
       action={{ label: t('common.retry'), isDisabled: isOffline, isLoading: retrying.isRunning, onPress: retrying.run }}
     />
   );

@@ -5,9 +5,12 @@ import { IconAction } from '../../components/IconAction';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { useWaitingDrafts } from '../../hooks/shop/useCatalog';
-import type { CatalogDraft } from '../../services/catalog/catalogDrafts';
+import { draftKey, type CatalogDraft } from '../../services/catalog/catalogDrafts';
 import { space } from '../../utils/theme';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
+
+const actionOf = ({ action, only, fields }: CatalogDraft): CatalogDraft['action'] | 'onSale' | 'soldOut' =>
+  only === 'available' ? (fields.available ? 'onSale' : 'soldOut') : action;
 
 export function DraftsPanel(): ReactElement | null {
   const { t } = useTranslation();
@@ -19,9 +22,9 @@ export function DraftsPanel(): ReactElement | null {
     <Panel isFlush title={t('catalog.drafts')} style={styles.panel}>
       {drafts.map(draft => (
         <ListRow
-          key={draft.id}
+          key={draftKey(draft)}
           title={draft.name}
-          detail={[t(`catalog.actions.${draft.action}`), ...(draft.error ? [draft.error] : [])].join(' · ')}
+          detail={[t(`catalog.actions.${actionOf(draft)}`), ...(draft.error ? [draft.error] : [])].join(' · ')}
           trailing={
             <IconAction icon="close" label={t('catalog.discardDraft', { name: draft.name })} onPress={() => setDraftToDiscard(draft)} />
           }
@@ -32,7 +35,7 @@ export function DraftsPanel(): ReactElement | null {
           title={t('common.discardQuestion')}
           text={t('catalog.discardWarning', { name: draftToDiscard.name })}
           confirm={{ label: t('common.discard') }}
-          onConfirm={() => discard(draftToDiscard.id)}
+          onConfirm={() => discard(draftKey(draftToDiscard))}
           onClose={() => setDraftToDiscard(null)}
         />
       )}

@@ -7,7 +7,7 @@ import { Disk } from '../../tests/Disk';
 import { RequestError } from '../../utils/errors';
 import { ToastService } from '../alerts/ToastService';
 import { ApiClient } from '../api/ApiClient';
-import { groupCatalog } from './catalogGroups';
+import { catalogOf, groupCatalog } from './catalogGroups';
 import { CatalogService } from './CatalogService';
 
 let server, shop, catalog, disk, live, photos;
@@ -20,7 +20,7 @@ beforeEach(async () => {
   shop = await openShop(server);
   disk = new Disk();
   deliver = answer => answer;
-  live = { store: createStore(() => ({ status: 'online' })), on: () => {} };
+  live = { store: createStore(() => ({ status: 'online' })), on: () => () => {} };
   photos = { discard: jest.fn(async () => {}) };
   const api = new ApiClient(server.url, { token: shop.owner.token });
   const request = api.request.bind(api);
@@ -56,6 +56,57 @@ test('quick taps on the toggle end as the last one left it', async () => {
   await Promise.all([false, true, false, true, false].map(available => edit('change', { available })));
   expect(await stored()).toMatchObject([{ available: false }]);
   expect(catalog.products.value).toMatchObject([{ available: false }]);
+});
+
+test('each tap on the toggle shows at once, so that the next one starts from it', async () => {
+  const shown = () => catalogOf(catalog.products.value, [], drafts()).products[0].available;
+  await Promise.all([1, 2, 3].map(() => edit('change', { available: !shown() })));
+  expect(await stored()).toMatchObject([{ available: false }]);
+});
+
+test('the toggle does not publish an older draft, nor does that draft undo the toggle', async () => {
+  await offline(() => edit('change', { price: '9.00', available: true }));
+  await edit('change', { available: false });
+  expect(await stored()).toMatchObject([{ price: '1.50', available: false }]);
+  await catalog.retryDrafts();
+  expect(await stored()).toMatchObject([{ price: '9.00', available: false }]);
+});
+
+test('the toggle does not publish a product that is still a draft', async () => {
+  const id = randomUUID();
+  await offline(() => edit('add', { name: 'Concha', price: '2.00', available: true }, id));
+  await edit('change', { available: false }, id);
+  expect(await stored()).toHaveLength(1);
+  await catalog.retryDrafts();
+  expect((await stored())[1]).toMatchObject({ id, available: false });
+});
+
+test('"sold out" does not wait for the product’s photo', async () => {
+  let failUpload;
+  photos.upload = () => new Promise((_resolve, reject) => (failUpload = reject));
+  const saving = edit('change', { photo: { id: 'slow' }, price: '1.80' });
+  await eventually(() => failUpload);
+  await edit('change', { available: false });
+  expect(await stored()).toMatchObject([{ price: '1.50', available: false }]);
+  failUpload(new RequestError('no_answer'));
+  await saving;
+  expect(drafts().map(draft => draft.fields)).toEqual([{ photo: { id: 'slow' }, price: '1.80' }]);
+});
+
+test('a new product whose reply was lost is unconfirmed, and stops being a draft when the list shows it', async () => {
+  deliver = () => Promise.reject(new RequestError('no_answer'));
+  await edit('add', { name: 'Concha', price: '2.00' }, randomUUID());
+  expect(drafts()).toMatchObject([{ isUnconfirmed: true }]);
+  deliver = answer => answer;
+  await catalog.products.refresh();
+  await eventually(() => drafts().length === 0);
+});
+
+test('a new product is no draft when only its reply is lost', async () => {
+  deliver = (answer, method) => (method === 'GET' ? answer : Promise.reject(new RequestError('no_answer')));
+  await edit('add', { name: 'Concha', price: '2.00' }, randomUUID());
+  expect(drafts()).toEqual([]);
+  expect(catalog.products.value).toHaveLength(2);
 });
 
 test('a list that was read before a save does not undo it', async () => {

@@ -20,8 +20,10 @@ type PromptDialogProps = PropsWithChildren<{
 /** A question, with any fields that it needs. Mount it to show it, so that its fields start empty each time. */
 export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, error, children }: PromptDialogProps): ReactElement {
   const { t } = useTranslation();
+  // What was confirmed cannot be called back, so the dialog offers no Cancel until it has ended.
+  const { isLoading } = confirm;
   return (
-    <DialogCard label={title} onClose={onCancel} holdsInput={Boolean(children)}>
+    <DialogCard label={title} onClose={isLoading ? () => {} : onCancel} holdsInput={Boolean(children)}>
       <ScrollView keyboardShouldPersistTaps="handled">
         <Dialog.Title aria-level={2} style={styles.title}>
           {title}
@@ -38,7 +40,7 @@ export function PromptDialog({ title, text, confirm, cancelLabel, onCancel, erro
         </Dialog.Content>
       ) : null}
       <Dialog.Actions style={styles.actions}>
-        <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+        <ActionButton kind="plain" label={cancelLabel ?? t('common.cancel')} isDisabled={isLoading} onPress={onCancel} />
         <ActionButton kind="filled" {...confirm} />
       </Dialog.Actions>
     </DialogCard>

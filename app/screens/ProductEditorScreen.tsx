@@ -52,7 +52,7 @@ function ProductForm({ product, categories }: { product: EditedProduct | null; c
         <SwitchRow title={t('catalog.available')} isOn={available.value} onChange={available.onChange} />
       </Panel>
       <CategoryField categories={categories} selected={category.value} onSelect={category.onChange} />
-      <PhotoField product={{ photo: photo.value, photo_url: photoUrl.value }} onChange={replacePhoto} />
+      <PhotoField product={{ photo: photo.value, photo_url: photoUrl.value }} onChange={replacePhoto} onTake={editor.waitFor} />
     </EditorPage>
   );
 }

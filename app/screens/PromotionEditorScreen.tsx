@@ -1,5 +1,5 @@
 import { PROMOTION_KINDS, type Promotion } from '@merchant-delivery/domain/promotions';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../components/ChoiceChips';
@@ -19,9 +19,9 @@ import { Loaded } from './shared/Loaded';
 
 function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactElement {
   const { t } = useTranslation();
-  const now = useNowUntil(null);
+  const [openedAt] = useState(useNowUntil(null));
   const { save, remove } = usePromotionWrites(promotion);
-  const editor = useEditor(promotionFormSchema, promotion ? promotionFormOf(promotion) : blankPromotionForm(now), save);
+  const editor = useEditor(promotionFormSchema, promotion ? promotionFormOf(promotion) : blankPromotionForm(openedAt), save);
   const { control, formState } = editor.form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: active } = useController({ control, name: 'active' });

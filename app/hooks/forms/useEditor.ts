@@ -1,25 +1,43 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { isSameData } from '../../stores/mergeResponse';
 import { useAction } from './useAction';
 import { useLeaveGuard, type LeaveGuard } from './useLeaveGuard';
 import { useSchemaForm } from './useSchemaForm';
 
+/** The answers to "someone else has changed what you edited". */
+export interface EditConflict {
+  replaceTheirs: () => void;
+  showTheirs: () => void;
+  keepEditing: () => void;
+}
+
 export interface Editor {
   guard: LeaveGuard;
   submit: () => void;
+  /** Makes Save wait for a value that is still being prepared, such as a photo. If that fails, nothing is saved. */
+  waitFor: (isPrepared: Promise<boolean>) => void;
   isSaving: boolean;
   error: string | null;
+  conflict: EditConflict | null;
 }
 
 function changedFields<Fields extends object>(before: Fields | undefined, after: Fields): Partial<Fields> {
-  const isChanged = ([name, value]: [string, unknown]): boolean => JSON.stringify(value) !== JSON.stringify(before?.[name as keyof Fields]);
+  const isChanged = ([name, value]: [string, unknown]): boolean => !isSameData(value, before?.[name as keyof Fields]);
   return Object.fromEntries(Object.entries(after).filter(isChanged)) as Partial<Fields>;
 }
 
+/** Whether a field that the user edited has been given another value elsewhere. */
+function hasConflict<Fields extends object>(opened: Fields | undefined, mine: Fields, theirs: Fields | undefined): boolean {
+  if (!opened || !theirs) return false;
+  const [myEdits, theirEdits] = [changedFields(opened, mine), changedFields(opened, theirs)];
+  return Object.keys(changedFields(theirs, mine)).some(name => name in myEdits && name in theirEdits);
+}
+
 /**
- * A form that saves and goes back. It follows `stored` until the user edits it, and `changed` then holds only what they
- * edited, so that saving does not undo what someone else did to another field meanwhile.
+ * A form that saves and goes back. It follows `stored` until the user edits it. `changed` holds only what they edited, so saving
+ * leaves a colleague's change to another field alone. Before it replaces a colleague's change to the same field, it asks.
  */
 export function useEditor<Input extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Input>,
@@ -29,16 +47,58 @@ export function useEditor<Input extends FieldValues, Output extends object>(
 ): Editor & { form: UseFormReturn<Input, unknown, Output> } {
   const form = useSchemaForm(schema, stored as DefaultValues<Input>, mode);
   const { isDirty, defaultValues } = form.formState;
-  const guard = useLeaveGuard(isDirty);
+  const opened = (): Output | undefined => schema.safeParse(defaultValues).data;
+  const [isPreparing, setIsPreparing] = useState(false);
+  const [isSaveDue, setIsSaveDue] = useState(false);
+  const [conflicting, setConflicting] = useState<Output | null>(null);
+
   const saving = useAction(async (fields: Output) => {
-    await save(fields, changedFields(schema.safeParse(defaultValues).data, fields));
+    await save(fields, changedFields(opened(), fields));
     guard.finish();
   }, 'inline');
+  const guard = useLeaveGuard(isDirty || isPreparing, saving.isRunning);
 
-  const isOutdated = !isDirty && JSON.stringify(stored) !== JSON.stringify(defaultValues);
+  const saveOrAsk = form.handleSubmit(fields =>
+    hasConflict(opened(), fields, schema.safeParse(stored).data) ? setConflicting(fields) : saving.run(fields)
+  );
+
+  const isOutdated = !isDirty && !isSameData(stored, defaultValues);
   useEffect(() => {
     if (isOutdated) form.reset(stored);
   }, [isOutdated, form, stored]);
 
-  return { form, guard, submit: form.handleSubmit(fields => saving.run(fields)), isSaving: saving.isRunning, error: saving.error };
+  // A save that waits is dropped with the screen, and does not start behind the question about discarding.
+  const mayStart = isSaveDue && !isPreparing && !guard.isAsking;
+  useEffect(() => {
+    if (!mayStart) return;
+    setIsSaveDue(false);
+    void saveOrAsk();
+  }, [mayStart, saveOrAsk]);
+
+  async function waitFor(isPrepared: Promise<boolean>): Promise<void> {
+    setIsPreparing(true);
+    if (!(await isPrepared)) setIsSaveDue(false);
+    setIsPreparing(false);
+  }
+
+  function answer(act: () => unknown): () => void {
+    return () => {
+      setConflicting(null);
+      act();
+    };
+  }
+
+  return {
+    form,
+    guard,
+    submit: () => (isPreparing ? setIsSaveDue(true) : void saveOrAsk()),
+    waitFor: isPrepared => void waitFor(isPrepared),
+    isSaving: saving.isRunning || isSaveDue,
+    error: saving.error,
+    conflict: conflicting && {
+      replaceTheirs: answer(() => saving.run(conflicting)),
+      showTheirs: answer(() => form.reset(stored)),
+      keepEditing: answer(() => {}),
+    },
+  };
 }

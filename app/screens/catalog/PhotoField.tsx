@@ -15,9 +15,11 @@ import { ProductPicture } from './ProductPicture';
 interface PhotoFieldProps {
   product: Pick<EditedProduct, 'photo' | 'photo_url'>;
   onChange: (photo: KeptPhoto | null) => void;
+  /** Called when a photo is asked for, with whether that went without an error. */
+  onTake: (isPrepared: Promise<boolean>) => void;
 }
 
-export function PhotoField({ product, onChange }: PhotoFieldProps): ReactElement {
+export function PhotoField({ product, onChange, onTake }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { take, isCameraRefused } = usePhoto(null);
   const noteUnsaved = useUnsavedPhotos();
@@ -37,9 +39,14 @@ export function PhotoField({ product, onChange }: PhotoFieldProps): ReactElement
             label={t('catalog.camera')}
             icon="photo-camera"
             isDisabled={taking.isRunning}
-            onPress={() => taking.run('camera')}
+            onPress={() => onTake(taking.run('camera'))}
           />
-          <ActionButton label={t('catalog.gallery')} icon="image" isDisabled={taking.isRunning} onPress={() => taking.run('gallery')} />
+          <ActionButton
+            label={t('catalog.gallery')}
+            icon="image"
+            isDisabled={taking.isRunning}
+            onPress={() => onTake(taking.run('gallery'))}
+          />
         </View>
       </View>
       {(product.photo ?? product.photo_url) !== null && (

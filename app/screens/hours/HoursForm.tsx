@@ -28,7 +28,7 @@ export function HoursForm({ windows, save }: HoursFormProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const zone = useBusiness()?.timezone;
-  const editor = useEditor(weeklyHoursSchema, { items: windows }, save);
+  const editor = useEditor(weeklyHoursSchema, { items: windows }, async (week, changed) => changed.items && save(week));
   const { control, getValues } = editor.form;
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
 

@@ -7,6 +7,7 @@ import { Page } from '../../components/Page';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import type { Editor } from '../../hooks/forms/useEditor';
 import { ConfirmDialog } from './ConfirmDialog';
+import { ConflictDialog } from './ConflictDialog';
 
 type EditorPageProps = PropsWithChildren<{
   editor: Editor;
@@ -49,6 +50,7 @@ export function EditorPage({ editor, isSaveDisabled, worksOffline, removal, chil
           onClose={() => setIsDeleting(false)}
         />
       )}
+      {editor.conflict && <ConflictDialog {...editor.conflict} />}
       <DiscardDialog {...editor.guard} />
     </Page>
   );

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX, MAX_UPLOAD_PIXELS } from '@merchant-delivery/domain/photos';
+import { decodeInTurn } from './decoding-queue';
 
 // No photo is decoded twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -26,12 +27,7 @@ function unsupported(): never {
   throw new ApiError('unsupported_image');
 }
 
-/** Decodes the whole picture and writes it afresh: upright, without metadata, and small enough. */
-export async function cleanPhoto(file: Buffer): Promise<Photo> {
-  if (!SIGNATURES.test(file.toString('hex', 0, 12))) unsupported();
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
-  if (width * height > MAX_UPLOAD_PIXELS) throw new ApiError('too_large', { message: 'The picture has more than 25 megapixels' });
-
+async function rewrite(file: Buffer): Promise<Photo> {
   for (const { edge, quality } of STEPS) {
     const { data, info } = await sharp(file, { limitInputPixels: MAX_UPLOAD_PIXELS })
       .rotate()
@@ -43,4 +39,12 @@ export async function cleanPhoto(file: Buffer): Promise<Photo> {
     if (data.length <= MAX_PHOTO_BYTES) return { jpeg: data, width: info.width, height: info.height };
   }
   throw new ApiError('too_large');
+}
+
+/** Decodes the whole picture and writes it afresh: upright, without metadata, and small enough. */
+export async function cleanPhoto(file: Buffer, businessId: string): Promise<Photo> {
+  if (!SIGNATURES.test(file.toString('hex', 0, 12))) unsupported();
+  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
+  if (width * height > MAX_UPLOAD_PIXELS) throw new ApiError('too_large', { message: 'The picture has more than 25 megapixels' });
+  return decodeInTurn(businessId, width * height, () => rewrite(file));
 }

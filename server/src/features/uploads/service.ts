@@ -25,8 +25,8 @@ export async function storeUpload(
   if ((purpose === 'proof') !== (member.role === 'rider')) throw new ApiError('forbidden');
   const file = await readFile();
   // Counted before the decoding, which is the costly part, whether or not that succeeds.
-  await context.write(write => context.limits.take(write, ['uploads', member.membershipId]));
-  const { jpeg, width, height } = await cleanPhoto(file);
+  await context.write(write => context.limits.take(write, ['uploads', member.userId]));
+  const { jpeg, width, height } = await cleanPhoto(file, member.businessId);
   const id = randomUUID();
   await context.write(async ({ tx, now }) => {
     // The business may have been deleted during the decoding, and its photos with it.

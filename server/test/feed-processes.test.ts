@@ -74,7 +74,8 @@ if (HAS_POSTGRES) {
       const slowId = randomUUID();
       await queryPostgres(
         DATABASE_URL,
-        `create function hold() returns trigger language plpgsql as $$ begin perform pg_advisory_xact_lock(1); return null; end $$;
+        `create function hold() returns trigger language plpgsql set lock_timeout = 0
+           as $$ begin perform pg_advisory_xact_lock(1); return null; end $$;
          create trigger hold after insert on customer_events for each row when (new.subject = '${slowId}') execute function hold()`
       );
       const gate = new pg.Client(DATABASE_URL);

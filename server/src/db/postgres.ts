@@ -31,14 +31,22 @@ const configOf = (url: string): pg.PoolConfig => ({
   // A connection holds its prepared statements, so it is worth keeping through a lull.
   idleTimeoutMillis: 60_000,
   query_timeout: 60_000,
-  // A process that freezes must not hold its row locks against the others for good.
-  idle_in_transaction_session_timeout: 30_000,
 });
+
+/**
+ * A process that freezes must not hold its row locks for good, and writes that wait for those locks must not fill a healthy
+ * process's pool. These are set for each transaction, as PgBouncer refuses them when a connection starts.
+ */
+const BEGIN = "begin; set local idle_in_transaction_session_timeout = '30s'; set local lock_timeout = '2s'";
+/** Commits wait only for each other, and so only for the disk. */
+const COMMIT = 'set local lock_timeout = 0; commit';
+const LOCK_TIMED_OUT = '55P03';
 
 /** Anything but the server's verdict on a statement means that the connection, or the server, is in trouble. */
 function translate(error: unknown): unknown {
   if (!(error instanceof pg.DatabaseError)) return unavailable(error);
   if (error.code === '23503') return deletedMeanwhile();
+  if (error.code === LOCK_TIMED_OUT) return unavailable(error, 'Another request has held this record for too long');
   if (error.code === '53100') return diskFull(error);
   return error.severity !== 'ERROR' || /^(08|25|53|57|58)/.test(error.code ?? '') ? unavailable(error) : error;
 }
@@ -113,9 +121,9 @@ class PostgresDatabase implements Database {
     const broadcasts: Broadcast[] = [];
     let isBroken = false;
     try {
-      await client.query('begin').catch(rethrow);
+      await client.query(BEGIN).catch(rethrow);
       const result = await work(client, broadcast => void broadcasts.push(broadcast));
-      await client.query(`${notifyStatement(broadcasts)} commit`).catch(rethrow);
+      await client.query(`${notifyStatement(broadcasts)} ${COMMIT}`).catch(rethrow);
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));

@@ -25,13 +25,14 @@ const USAGE = `Usage: merchant-delivery COMMAND
   customer-key              Print the customer app's secret
   diagnostics [DAYS]        Print the apps' screen counts and errors
 
-Settings come from the environment, and from .env in the current folder.`;
+Settings come from the environment, and from .env in the current folder, which the demo does not read.`;
 
 async function run([name = '', argument, ...rest]: string[]): Promise<void> {
   if ([name, argument].some(word => word === '--help' || word === '-h') || name === 'help') return console.log(USAGE);
   const command = COMMANDS.get(name);
   if (!command || rest.length > 0) throw new StartupError(USAGE);
-  if (existsSync('.env')) process.loadEnvFile();
+  // On the real server's port, the demo would turn away every device's token, and so sign them all out.
+  if (name !== 'demo' && existsSync('.env')) process.loadEnvFile();
   await command(process.env, argument);
 }
 

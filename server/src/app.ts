@@ -1,6 +1,5 @@
 import type { AddressInfo } from 'node:net';
 import multipart from '@fastify/multipart';
-import Fastify from 'fastify';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { HOUR_MS } from '@merchant-delivery/domain/time';
 import type { Clock, Context } from './context';
@@ -22,6 +21,7 @@ import { reportRoutes } from './features/reports/routes';
 import { threadEvents, threadRoutes } from './features/threads/routes';
 import { uploadRoutes } from './features/uploads/routes';
 import { reportError, sendError } from './http/error-handler';
+import { createHttpServer } from './http/http-server';
 import type { Route } from './http/route';
 import { mountRoutes } from './http/router';
 import { serveSockets } from './http/socket-server';
@@ -31,10 +31,6 @@ import type { Mailer } from './mail/mailer';
 import { digest } from './secrets';
 import type { Settings } from './settings';
 import { StartupError } from './startup-error';
-
-const MAX_BODY_BYTES = 256 * 1024;
-/** Long enough for a photo over a poor mobile connection. */
-const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 export interface ServerParts {
   settings: Settings;
@@ -77,15 +73,7 @@ export function localUrl(host: string, port: number): string {
 }
 
 export async function startServer({ settings, database, clock, mailer, webDir, log, demo }: ServerParts): Promise<RunningServer> {
-  const app = Fastify({
-    // Only trouble is logged, and never a URL, which can hold a phone number.
-    logger: { level: 'warn', stream: log, serializers: { req: ({ method }) => ({ method }) } },
-    bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
-    return503OnClosing: false,
-    frameworkErrors: sendError,
-  });
+  const app = createHttpServer(settings, log);
   let port = settings.PORT;
   const context: Context = {
     reader: database.reader,

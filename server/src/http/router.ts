@@ -7,6 +7,7 @@ import { authorize, type Authenticator, type CallerKind, type Caller, type Calle
 import type { Context } from '../context';
 import { recordOf, Repeat } from '../db/claimed-ids';
 import { found, parse } from '../errors';
+import { KNOWN_CALLER } from './http-server';
 import { documentationOf, serveOpenApi } from './openapi';
 import { parseCreate } from './parse-create';
 import type { Route } from './route';
@@ -30,6 +31,7 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
     method,
     url,
     schema: documentationOf(route),
+    ...(!allow.includes('anyone') && { bodyLimit: KNOWN_CALLER.bodyBytes }),
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request) {
       if (!allow.includes('anyone')) request.setDecorator('caller', authorize(await callerOf(authenticator, request), allow));
@@ -58,7 +60,6 @@ export async function mountRoutes(app: FastifyInstance, context: Context, authen
   // Fastify is shown the schemas only to document them. Requests are parsed above, and answers are checked by the tests.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => answer => JSON.stringify(answer));
-  app.decorateRequest('caller');
 
   // Many clients declare JSON on a call that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

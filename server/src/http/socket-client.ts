@@ -8,6 +8,7 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import { authorize, type Authenticator, type Participant } from '../callers';
 import type { Context } from '../context';
 import { recordOf } from '../db/claimed-ids';
+import type { FrameBudget } from '../live/frame-budget';
 import { sendFrame, type Hub } from '../live/hub';
 import { eventFrame } from '../live/broadcasts';
 import { invalidField, parse } from '../errors';
@@ -25,6 +26,7 @@ export interface SocketHost {
   context: Context;
   authenticator: Authenticator;
   hub: Hub<SocketClient>;
+  budget: FrameBudget;
   log: FastifyBaseLogger;
   handlers: Map<unknown, SocketHandler>;
 }
@@ -44,6 +46,7 @@ export class SocketClient {
   private isAlive = true;
   private isFinishing = false;
   private framesInHand = 0;
+  private rest?: NodeJS.Timeout;
   /** The last frame in hand for each thread. One thread's frames are handled in the order sent; different threads' at once. */
   private queues?: Map<unknown, Promise<void>>;
 
@@ -57,10 +60,15 @@ export class SocketClient {
     // `ws` closes the socket itself after a protocol error or an oversized frame.
     socket.on('error', ignore);
     socket.on('message', raw => this.receive(raw));
-    socket.on('pong', () => (this.isAlive = true));
-    socket.on('close', () => host.hub.leave(this));
+    for (const controlFrame of ['ping', 'pong']) socket.on(controlFrame, () => this.countFrame());
+    socket.on('close', () => {
+      clearTimeout(this.rest);
+      host.hub.leave(this);
+    });
     host.hub.join(this);
     this.tellTime('ready');
+    // A new socket does not escape what the token's earlier ones owe.
+    this.keepToBudget(0);
   }
 
   tellTime(type: 'ready' | 'pong'): void {
@@ -80,9 +88,29 @@ export class SocketClient {
     this.socket.close(CLOSE_GOING_AWAY);
   }
 
+  private countFrame(): void {
+    this.isAlive = true;
+    this.keepToBudget(1);
+  }
+
+  private keepToBudget(frames: number): void {
+    const restMs = this.host.budget.spend(this.caller.tokenHash, frames);
+    if (restMs === 0 || this.rest) return;
+    this.socket.pause();
+    this.rest = setTimeout(() => {
+      this.rest = undefined;
+      this.keepToBudget(0);
+      this.resumeIfIdle();
+    }, restMs);
+  }
+
+  private resumeIfIdle(): void {
+    if (this.framesInHand === 0 && !this.rest) this.socket.resume();
+  }
+
   private receive(raw: RawData): void {
     if (this.isFinishing || this.socket.readyState !== this.socket.OPEN) return;
-    this.isAlive = true;
+    this.countFrame();
     try {
       this.enqueue(readFrame(raw));
     } catch (error) {
@@ -99,7 +127,7 @@ export class SocketClient {
       if (queues.get(key) === answered) queues.delete(key);
       if (--this.framesInHand > 0) return;
       this.queues = undefined;
-      this.socket.resume();
+      this.resumeIfIdle();
     };
     const answered = answer(queues.get(key));
     queues.set(key, answered);

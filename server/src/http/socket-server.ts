@@ -5,6 +5,7 @@ import { WebSocketServer } from 'ws';
 import { ERRORS, ApiError } from '@merchant-delivery/domain/errors';
 import type { Authenticator, Participant } from '../callers';
 import type { Context } from '../context';
+import { FrameBudget } from '../live/frame-budget';
 import { Hub } from '../live/hub';
 import { reportError, errorBodyOf } from './error-handler';
 import type { SocketHandler } from './route';
@@ -39,10 +40,12 @@ export function serveSockets(
   handlers: SocketHandler[]
 ): Hub<SocketClient> {
   const hub = new Hub<SocketClient>();
+  const budget = new FrameBudget(context.settings.RATE_LIMIT_FACTOR);
   const host: SocketHost = {
     context,
     authenticator,
     hub,
+    budget,
     log: app.log,
     handlers: new Map(handlers.map(handler => [handler.type, handler])),
   };

@@ -1,0 +1,22 @@
+import { LRUCache } from 'lru-cache';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
+
+const FRAMES_PER_SECOND = 20;
+/** How far a token may run ahead of that rate: enough for an app that catches up. */
+const BURST_MS = 25 * SECOND_MS;
+
+/** How fast the sockets of one token may send. Frames beyond it are not refused: the socket is simply not read for a while. */
+export class FrameBudget {
+  /** For each token, the time at which its frames so far would have been sent at the allowed rate. */
+  private readonly paidUntil = new LRUCache<string, number>({ max: 50_000 });
+
+  constructor(private readonly factor: number) {}
+
+  /** Counts frames, and gives the milliseconds for which the token's sockets should now rest. */
+  spend(tokenHash: string, frames: number): number {
+    const now = performance.now();
+    const paidUntil = Math.max(now, this.paidUntil.get(tokenHash) ?? 0) + (frames * SECOND_MS) / (FRAMES_PER_SECOND * this.factor);
+    this.paidUntil.set(tokenHash, paidUntil);
+    return Math.max(0, paidUntil - now - BURST_MS);
+  }
+}

@@ -1,5 +1,5 @@
 // The whole app as a phone would run it, against the real server. Only the device's own modules are stood in for.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { startProcess, stopProcesses } from '../server/test/process';
 import { openShop, orderAt, say, signIn } from '../server/test/shop';
 import { App } from './App';
@@ -116,9 +116,12 @@ test('a dialog opens over its screen, and waits while another is in front', asyn
   render(<App />);
   await screen.findByText('Active · 1', {}, PATIENCE);
   await act(async () => mockNavigation.navigate('Settings'));
-  fireEvent.press(await screen.findByText('Sign out', {}, PATIENCE));
   const warning = () => screen.queryByText(/no more alerts/, { includeHiddenElements: true });
-  expect(warning()).not.toBeNull();
+  // A button that has just appeared ignores taps.
+  await waitFor(() => {
+    if (!warning()) fireEvent.press(screen.getByText('Sign out'));
+    expect(warning()).not.toBeNull();
+  }, PATIENCE);
 
   await act(async () => mockNavigation.navigate('Categories'));
   expect(warning()).toBeNull();

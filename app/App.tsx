@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/CrashBoundary';
 import { AppIcon, type IconName } from './components/AppIcon';
 import { KeyboardRoot } from './components/keyboard/keyboardViews';
+import { TapArea } from './components/taps/TapArea';
 import { ServicesContext } from './contexts/ServicesContext';
 import { lazyScreen } from './navigation/lazyScreen';
 import { SessionGate } from './navigation/SessionGate';
@@ -31,13 +32,15 @@ export function App(): ReactElement {
       <KeyboardRoot>
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style="auto" />
-          <SafeAreaView edges={['left', 'right']} style={[styles.app, { backgroundColor: theme.palette.background }]}>
-            <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
-              {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
-              {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
-            </CrashBoundary>
-            <ToastLine />
-          </SafeAreaView>
+          <TapArea>
+            <SafeAreaView edges={['left', 'right']} style={[styles.app, { backgroundColor: theme.palette.background }]}>
+              <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
+                {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
+                {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
+              </CrashBoundary>
+              <ToastLine />
+            </SafeAreaView>
+          </TapArea>
         </PaperProvider>
       </KeyboardRoot>
     </ServicesContext>

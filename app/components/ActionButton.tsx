@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { fontSize, radius, size, space, type AppTheme } from '../utils/theme';
 import { AppIcon, type IconName } from './AppIcon';
+import { Tappable } from './taps/Tappable';
 
 export interface ActionButtonProps {
   label: string;
@@ -48,13 +49,14 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
   const color = isFilled ? colors.onFill : colors.foreground;
 
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isInactive}
-      onPress={() => onPress()}
+      meaning={`${kind} ${label}`}
+      onPress={onPress}
       style={[
         styles.button,
         isMain && styles.main,
@@ -69,7 +71,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

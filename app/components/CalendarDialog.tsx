@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useFormats } from '../hooks/display/useFormats';
 import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
@@ -10,6 +10,7 @@ import { DialogCard } from './DialogCard';
 import { DialogHeading } from './DialogHeading';
 import { IconAction } from './IconAction';
 import { MutedText } from './MutedText';
+import { Tappable } from './taps/Tappable';
 
 export interface CalendarDialogProps {
   label: string;
@@ -33,7 +34,7 @@ export function CalendarDialog({ label, date, onPick, onClose }: CalendarDialogP
     day === null ? (
       <View key={column} style={styles.cell} />
     ) : (
-      <TouchableRipple
+      <Tappable
         key={column}
         borderless
         role="radio"
@@ -45,7 +46,7 @@ export function CalendarDialog({ label, date, onPick, onClose }: CalendarDialogP
         <Text variant="bodyLarge" style={{ color: day === date ? onPrimary : text }}>
           {Number(day.slice(-2))}
         </Text>
-      </TouchableRipple>
+      </Tappable>
     );
 
   return (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
+import { Tappable } from './taps/Tappable';
 
 interface ChoiceChipsProps<Value> {
   label: string;
@@ -19,7 +20,7 @@ export function ChoiceChips<Value>({ label, choices, selected, onSelect }: Choic
       {choices.map(choice => {
         const isSelected = choice.value === selected;
         return (
-          <TouchableRipple
+          <Tappable
             key={String(choice.value)}
             borderless
             role="radio"
@@ -31,7 +32,7 @@ export function ChoiceChips<Value>({ label, choices, selected, onSelect }: Choic
             <Text variant="labelLarge" style={{ color: isSelected ? onPrimary : text }}>
               {choice.label}
             </Text>
-          </TouchableRipple>
+          </Tappable>
         );
       })}
     </View>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { CalendarDialog, type CalendarDialogProps } from './CalendarDialog';
 import { AppIcon } from './AppIcon';
 import { MutedText } from './MutedText';
@@ -8,6 +8,7 @@ import { useFormats } from '../hooks/display/useFormats';
 import { usePalette } from '../hooks/display/usePalette';
 import { radius, size, space } from '../utils/theme';
 import { noonOf } from '../utils/wallClock';
+import { Tappable } from './taps/Tappable';
 
 /** A date, written as the user's language writes it and picked from a calendar. */
 export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'onClose'>): ReactElement {
@@ -17,7 +18,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
 
   return (
     <>
-      <TouchableRipple
+      <Tappable
         borderless
         role="button"
         aria-label={`${label}, ${written}`}
@@ -31,7 +32,7 @@ export function DateField({ label, date, onPick }: Omit<CalendarDialogProps, 'on
           </View>
           <AppIcon name="event" color={primary} size={size.smallIcon} />
         </View>
-      </TouchableRipple>
+      </Tappable>
       {isOpen && <CalendarDialog label={label} date={date} onPick={onPick} onClose={() => setOpen(false)} />}
     </>
   );

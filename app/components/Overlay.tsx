@@ -1,7 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useContext, useLayoutEffect, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/display/usePalette';
+import { TapArea } from './taps/TapArea';
+import { blockLastTouch } from './taps/tapGuard';
 
 /** `useIsFocused` throws on the customer's page, which has no navigator. */
 function useIsScreenInFront(): boolean {
@@ -22,6 +24,12 @@ function useIsScreenInFront(): boolean {
  */
 export function Overlay({ label, onClose, children }: PropsWithChildren<{ label: string; onClose: () => void }>): ReactElement {
   const { scrim } = usePalette();
+
+  useLayoutEffect(() => {
+    blockLastTouch();
+    return blockLastTouch;
+  }, []);
+
   return (
     <Modal
       visible={useIsScreenInFront()}
@@ -32,7 +40,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<{ label:
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <View style={[styles.fill, { backgroundColor: scrim }]}>{children}</View>
+      <TapArea style={{ backgroundColor: scrim }}>{children}</TapArea>
     </Modal>
   );
 }
@@ -41,7 +49,3 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<{ label:
 export function Backdrop({ onTap }: { onTap: () => void }): ReactElement {
   return <View onStartShouldSetResponder={() => true} onResponderRelease={() => onTap()} style={StyleSheet.absoluteFill} />;
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card, Text, TouchableRipple } from 'react-native-paper';
+import { Card, Text } from 'react-native-paper';
 import { radius, space } from '../utils/theme';
+import { Tappable } from './taps/Tappable';
 
 type PanelProps = PropsWithChildren<{
   title?: string;
@@ -27,9 +28,9 @@ export function Panel({ title, isFlush, press, style, children }: PanelProps): R
   return (
     <Card style={[styles.rounded, style]} contentStyle={isFlush && [styles.rounded, styles.clipped]}>
       {press ? (
-        <TouchableRipple borderless role="button" aria-label={press.label} onPress={press.onPress} style={styles.rounded}>
+        <Tappable borderless role="button" aria-label={press.label} onPress={press.onPress} style={styles.rounded}>
           {content}
-        </TouchableRipple>
+        </Tappable>
       ) : (
         content
       )}

@@ -1,4 +1,12 @@
-import { View } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { RowIndexContext } from './taps/useTapGuard';
 
-/** A `CellRendererComponent` for FlashList. A phone's screen reader goes by position, so only the web build has work to do. */
-export const ReadingOrderCell = View;
+/** The `CellRendererComponent` of every FlashList. It tells the tap guard when a row moves. Only the web twin has to sort the cells. */
+export function ReadingOrderCell({ index, ...props }: ViewProps & { index: number; ref: RefObject<View | null> }): ReactElement {
+  return (
+    <RowIndexContext value={index}>
+      <View {...props} />
+    </RowIndexContext>
+  );
+}

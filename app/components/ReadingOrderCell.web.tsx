@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { RowIndexContext } from './taps/useTapGuard';
 
 const indexes = new WeakMap<Element, number>();
 const unsorted = new Set<Element>();
@@ -33,5 +34,9 @@ export function ReadingOrderCell({ index, ref, ...props }: ViewProps & { index: 
     unsorted.add(list);
     queueMicrotask(() => sortCells(list));
   }, [ref, index]);
-  return <View ref={ref} {...props} />;
+  return (
+    <RowIndexContext value={index}>
+      <View ref={ref} {...props} />
+    </RowIndexContext>
+  );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch, TouchableRipple } from 'react-native-paper';
+import { Switch } from 'react-native-paper';
 import { radius, size, space } from '../utils/theme';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Tappable } from './taps/Tappable';
 
 interface SwitchProps {
   isOn: boolean;
@@ -30,7 +31,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchProps & Pick<ListRow
 /** A switch in a row that has other things to press. */
 export function SwitchButton({ label, isOn, onChange, isDisabled }: SwitchProps & { label: string }): ReactElement {
   return (
-    <TouchableRipple
+    <Tappable
       borderless
       role="switch"
       aria-label={label}
@@ -40,7 +41,7 @@ export function SwitchButton({ label, isOn, onChange, isDisabled }: SwitchProps 
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <SwitchIndicator isOn={isOn} />
-    </TouchableRipple>
+    </Tappable>
   );
 }
 

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { blockLastTouch } from '../components/taps/tapGuard';
 import { useDevice } from '../contexts/ServicesContext';
 import { usePalette } from '../hooks/display/usePalette';
 import { maySee, type Viewer } from '../utils/screenAccess';
@@ -35,6 +36,11 @@ export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
     countScreen();
   }
 
+  function followScreen(): void {
+    blockLastTouch();
+    countScreen();
+  }
+
   useEffect(() => {
     // The tap that launched the app is handed over at once, and navigating before the container is ready does nothing.
     if (!isReady) return undefined;
@@ -47,7 +53,7 @@ export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
   }, [push, navigation, viewer, isReady]);
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={start} onStateChange={countScreen}>
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={start} onStateChange={followScreen}>
       <Stack.Navigator
         initialRouteName={firstScreenOf(viewer)}
         screenOptions={{ header: props => screenHeader(props, maySee(viewer, 'Orders')) }}

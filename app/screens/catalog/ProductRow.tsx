@@ -6,6 +6,7 @@ import { List } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
 import { SwitchButton } from '../../components/Switches';
+import { useTapGuard } from '../../components/taps/useTapGuard';
 import { useMoney } from '../../hooks/shop/useBusiness';
 import { useProductWrites } from '../../hooks/shop/useCatalog';
 import { usePalette } from '../../hooks/display/usePalette';
@@ -31,13 +32,14 @@ export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProp
   const { save } = useProductWrites(product);
   const { id, name, available } = product;
   const price = useMoney()(product.price);
+  const press = useTapGuard(() => navigate('ProductEditor', { productId: id }));
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor: surface }]}>
       <List.Item
         role="button"
         aria-label={[name, price, ...(isDraft ? [t('catalog.draft')] : [])].join(', ')}
-        onPress={() => navigate('ProductEditor', { productId: id })}
+        {...press}
         left={() => <ProductPicture product={product} edge={size.touch} />}
         title={name}
         titleNumberOfLines={0}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from 'react-native-paper';
+import { ActionChip } from '../../components/ActionChip';
 import { useIsWide } from '../../hooks/display/useIsWide';
-import { usePalette } from '../../hooks/display/usePalette';
-import { radius, size, space } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import type { QuickReply } from './quickRepliesFor';
 
 interface QuickRepliesProps {
@@ -15,7 +14,6 @@ interface QuickRepliesProps {
 
 export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { primary, border, background } = usePalette();
   // A mouse cannot swipe, so a wide screen wraps them.
   const isWide = useIsWide();
   if (replies.length === 0) return null;
@@ -31,17 +29,12 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
       contentContainerStyle={[styles.replies, isWide && styles.wrapped]}
     >
       {replies.map(reply => (
-        <Chip
+        <ActionChip
           key={reply}
-          mode="outlined"
-          selectedColor={primary}
-          disabled={isDisabled}
+          label={t(`chat.replies.${reply}`)}
+          isDisabled={isDisabled}
           onPress={() => onSend(t(`chat.replies.${reply}`))}
-          style={[styles.chip, { borderColor: border, backgroundColor: background }]}
-          textStyle={styles.label}
-        >
-          {t(`chat.replies.${reply}`)}
-        </Chip>
+        />
       ))}
     </ScrollView>
   );
@@ -50,7 +43,4 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
 const styles = StyleSheet.create({
   replies: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
   wrapped: { flexWrap: 'wrap' },
-  chip: { borderRadius: radius.pill },
-  // A chip is as high as its label and the label's margins.
-  label: { lineHeight: size.icon, marginVertical: (size.touch - size.icon) / 2 },
 });

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
 import { IconAction } from '../../components/IconAction';
+import { Tappable } from '../../components/taps/Tappable';
 import { usePalette } from '../../hooks/display/usePalette';
 import type { ThreadSubject } from '../../hooks/chat/useThreadOrder';
 import { useChatSide } from '../../hooks/chat/useTranscript';
@@ -31,7 +32,7 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
 
   return (
     <View style={styles.row}>
-      <TouchableRipple
+      <Tappable
         borderless
         role="button"
         aria-label={`${threadTitle(thread)}, ${t(`chat.peers.${peer}`)}, ${orderName}`}
@@ -52,7 +53,7 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
             </View>
           </View>
         </View>
-      </TouchableRipple>
+      </Tappable>
       {customerPhone !== null &&
         // Beside a rider's or the shop's name, a bare phone would seem to call them.
         (peer === 'customer' ? (

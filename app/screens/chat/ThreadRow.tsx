@@ -2,9 +2,10 @@ import { isReadOnly, type Thread } from '@merchant-delivery/domain/threads';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { CountBadge } from '../../components/CountBadge';
 import { AppIcon } from '../../components/AppIcon';
+import { Tappable } from '../../components/taps/Tappable';
 import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useUnsent } from '../../hooks/chat/useThreadList';
@@ -44,7 +45,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, now, isSelected, onOp
   if (unread > 0) spoken.push(t('orders.unread', { count: unread }));
 
   return (
-    <TouchableRipple
+    <Tappable
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-current={isSelected}
@@ -78,7 +79,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, now, isSelected, onOp
           </View>
         </View>
       </View>
-    </TouchableRipple>
+    </Tappable>
   );
 });
 

@@ -4,14 +4,21 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
 import { useAction } from '../../hooks/forms/useAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { space } from '../../utils/theme';
+import { OrderButtonsArea } from '../shared/OrderButtonsArea';
 import { DecisionButtons } from './DecisionButtons';
 
-/** The buttons that follow the state of an unfinished order, with its next step as the dominant one. */
-export function OrderActions({ order, onAssign }: { order: Order; onAssign: () => void }): ReactElement {
+interface OrderActionsProps {
+  order: Order;
+  onAssign: () => void;
+}
+
+function StepButtons({ order, onAssign }: OrderActionsProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const move = useAction(useOrderMoves(order.id).transition);
@@ -38,3 +45,16 @@ export function OrderActions({ order, onAssign }: { order: Order; onAssign: () =
     </>
   );
 }
+
+/** The buttons that follow the state of an unfinished order, with its next step as the dominant one. */
+export function OrderActions(props: OrderActionsProps): ReactElement {
+  return (
+    <OrderButtonsArea orderId={props.order.id} style={styles.buttons}>
+      <StepButtons {...props} />
+    </OrderButtonsArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm },
+});

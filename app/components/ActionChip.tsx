@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { usePalette } from '../hooks/display/usePalette';
+import { radius, size } from '../utils/theme';
+import { useTapGuard } from './taps/useTapGuard';
+
+interface ActionChipProps {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+/** Paper's chip, high enough for a thumb. Its label stays on one line, so put it in a row that scrolls or has room. */
+export function ActionChip({ label, onPress, isDisabled }: ActionChipProps): ReactElement {
+  const { primary, border, background } = usePalette();
+  return (
+    <Chip
+      {...useTapGuard(onPress, label)}
+      mode="outlined"
+      selectedColor={primary}
+      disabled={isDisabled}
+      style={[styles.chip, { borderColor: border, backgroundColor: background }]}
+      textStyle={styles.label}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: radius.pill },
+  // A chip is as high as its label and the label's margins.
+  label: { lineHeight: size.icon, marginVertical: (size.touch - size.icon) / 2 },
+});

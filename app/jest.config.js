@@ -1,3 +1,5 @@
+const { transform, transformIgnorePatterns } = require('../server/jest.config');
+
 const UNCOMPILED_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@gorhom|@shopify/flash-list|gifted-charts-core|uuid|country-to-currency';
 
@@ -12,6 +14,6 @@ const phone = platform => ({
 });
 
 // Services are plain TypeScript, so their tests run in Node against the real server.
-const services = { displayName: 'app', rootDir: __dirname, testMatch: ['**/*.test.ts'], transform: { '\\.ts$': '@swc/jest' } };
+const services = { displayName: 'app', rootDir: __dirname, testMatch: ['**/*.test.ts'], transform, transformIgnorePatterns };
 
 module.exports = { testTimeout: 30_000, projects: [phone('ios'), phone('android'), services] };

@@ -1,6 +1,8 @@
 module.exports = {
   displayName: 'server',
-  transform: { '\\.ts$': '@swc/jest' },
+  transform: { '\\.ts$|country-to-currency': '@swc/jest' },
+  // That package is published only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!country-to-currency)'],
   globalSetup: '<rootDir>/test/global-setup.ts',
   globalTeardown: '<rootDir>/test/global-teardown.ts',
 };

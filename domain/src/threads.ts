@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idField, MAX_INTEGER, nonEmptyText, timestampField, wholeNumberField } from './fields';
+import { idField, MAX_INTEGER, nonEmptyText, textField, timestampField, wholeNumberField } from './fields';
+import { isBlank } from './text';
 import type { Role } from './members';
 import { pageQuerySchema } from './paging';
 import { HOUR_MS, isoTime } from './time';
@@ -59,6 +60,15 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 /** The server refuses a blank body itself, once it knows that the message is no repeat. */
 export const messageDraftSchema = z.object({ id: idField, body: nonEmptyText(MAX_MESSAGE_LENGTH) });
+
+const anyText = textField(Infinity);
+
+/** Why a typed text cannot be sent, its length aside. An empty field needs no reason. */
+export function messageError(draft: string): 'blank' | 'not_text' | null {
+  if (!anyText.safeParse(draft).success) return 'not_text';
+  return draft.trim() !== '' && isBlank(draft) ? 'blank' : null;
+}
+
 export type MessageDraft = z.infer<typeof messageDraftSchema>;
 
 export const readMarkSchema = z.object({ seq: z.int().min(0) });

@@ -52,9 +52,19 @@ test.each([
   ['a hole', { ...square, coordinates: [...square.coordinates, ...shape('1,1 2,1 2,2').coordinates] }, 'not_polygon'],
   ['no ring', { ...square, coordinates: [] }, 'not_polygon'],
   ['a latitude past the pole', shape('0,0 1,0 1,91'), 'too_big'],
+  ['corners on both sides of the 180th meridian', shape('179,-17 -179,-17 -179,-16 179,-16'), 'too_wide'],
+  ['two parts', { type: 'MultiPolygon', coordinates: [square.coordinates, square.coordinates] }, 'several_outlines'],
   ['a corner tapped twice', shape('0,0 4,0 4,0 4,4'), undefined],
 ])('the fault of a polygon with %s', (_title, polygon, code) => {
   expect(fieldErrorIn(polygonField, polygon)).toBe(code);
+});
+
+test('one outline is taken in whatever a map editor wraps it', () => {
+  const multiPolygon = { type: 'MultiPolygon', coordinates: [square.coordinates] };
+  const feature = { type: 'Feature', properties: {}, geometry: multiPolygon };
+  for (const wrapped of [multiPolygon, feature, { type: 'FeatureCollection', features: [feature] }]) {
+    expect(polygonField.parse(wrapped)).toEqual(square);
+  }
 });
 
 test('any simple zone of 3 to 50 corners, drawn either way round, is valid and holds what it should', () => {

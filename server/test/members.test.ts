@@ -38,7 +38,7 @@ describe.each(ENGINES)('businesses and members on %s', engine => {
       lat: 'must be at most 90',
       email: 'is required',
     });
-    expect(await fieldsFor({ timezone: 'Mars/Olympus' })).toEqual({ timezone: 'must be a time zone such as Europe/Madrid' });
+    expect(await fieldsFor({ timezone: 'Mars/Olympus' })).toEqual({ timezone: 'must be the time zone of a place, such as Europe/Madrid' });
   });
 
   test("the day is the business's own", async () => {

@@ -95,13 +95,15 @@ describe.each(ENGINES)('pricing on %s', engine => {
     expect(await usesOf()).toEqual([2]);
   });
 
-  test('a use is given back when its order is rejected or cancelled', async () => {
+  test('a use is given back when its order is rejected, cancelled or closed', async () => {
     await promote({});
     const [rejected, cancelled, accepted] = await times(3, () => placeOrder(shop));
     await shop.staff.post(`/orders/${rejected.id}/transition`, { to: 'rejected', reject_reason: 'Sin stock' });
     await cancelled.customer.post('/customer/order/cancel');
     await shop.staff.post(`/orders/${accepted.id}/transition`, { to: 'accepted', prep_minutes: 5 });
     expect(await usesOf()).toEqual([1]);
+    await times(2, () => shop.staff.send('POST', `/orders/${accepted.id}/close`, { reason: 'Nobody home' }));
+    expect(await usesOf()).toEqual([0]);
   });
 
   test('a change must leave a valid promotion', async () => {

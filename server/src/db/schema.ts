@@ -64,6 +64,8 @@ export interface Tables {
   };
 
   orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment'> & {
+    /** The customer's name, folded for search. */
+    name_key: string;
     phone_key: string;
     placed_by: StoredOrder['placed_by'];
     /** The promotion as it was when the order was placed. It stays when an amendment makes the promotion lapse. */

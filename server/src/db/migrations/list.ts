@@ -3,6 +3,8 @@ import { addOrderHistory } from './002-order-history';
 import { addCustomerEvents } from './003-customer-events';
 import { addCounterColumns } from './004-counter';
 import { ADD_RIDER_DETAILS } from './005-rider-details';
+import { ZONE_SORT } from './006-zone-sort';
+import { addNameKeys } from './007-customer-names';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -13,4 +15,6 @@ export const MIGRATIONS: Migration[] = [
   addCustomerEvents,
   addCounterColumns,
   ADD_RIDER_DETAILS,
+  ZONE_SORT,
+  addNameKeys,
 ];

@@ -1,16 +1,13 @@
 import { DateTime } from 'luxon';
 import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
-import { isTimeZone } from '@merchant-delivery/domain/opening';
 import type { Member } from '../../callers';
 import type { Context } from '../../context';
-import { found, invalidField } from '../../errors';
+import { found } from '../../errors';
 import { announceChange } from './changes';
+import { checkCurrencyChange } from './currency';
 import { findBusiness, lockBusiness } from './queries';
-
-export function checkTimeZone({ timezone }: { timezone?: string }): void {
-  if (timezone !== undefined && !isTimeZone(timezone)) throw invalidField('timezone', 'not_time_zone');
-}
+import { placeTimeZone } from './time-zones';
 
 export const businessOf = async ({ reader }: Context, { businessId }: { businessId: string }): Promise<Business> =>
   found(await findBusiness(reader, businessId));
@@ -22,10 +19,13 @@ export async function todayAt(context: Context, member: Member): Promise<DateTim
 }
 
 export function changeBusiness(context: Context, { businessId }: Member<'owner'>, change: BusinessChange): Promise<Business> {
-  checkTimeZone(change);
   return context.write(async write => {
     const { tx } = write;
-    const business = { ...(await lockBusiness(tx, businessId)), ...change };
+    const stored = await lockBusiness(tx, businessId);
+    const business = { ...stored, ...change };
+    // Checked only when they change: what 0.1.0 stored may break today's rules, and still works.
+    if (business.timezone !== stored.timezone) business.timezone = placeTimeZone(business.timezone);
+    if (business.currency !== stored.currency) await checkCurrencyChange(tx, stored, business.currency);
     const { id, ...fields } = business;
     await tx.updateTable('businesses').set(fields).where('id', '=', id).execute();
     await announceChange(write, businessId, 'business');

@@ -8,10 +8,13 @@ import type { Member } from '../../callers';
 import type { Context } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
-import { nextPosition, pageBy } from '../../db/paging';
+import { nextPosition, pageFrom } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
 import { found } from '../../errors';
 import { announceChange } from './changes';
+import { checkAmounts } from './currency';
+import { lockBusiness } from './queries';
+import { defaultSort, makeRoom } from './zone-order';
 
 function toZone({ position: _position, fee, min_order, ...zone }: Row<'zones'>): Zone {
   return { ...zone, fee: amountOf(fee), min_order: amountOf(min_order) };
@@ -22,26 +25,21 @@ function columnsOf({ name, polygon, fee, min_order }: ZoneDraft) {
 }
 
 const selectAll = prepared((queries, { businessId }: Slots<{ businessId: string }>) =>
-  queries.selectFrom('zones').selectAll().where('business_id', '=', businessId).orderBy('position')
+  queries.selectFrom('zones').selectAll().where('business_id', '=', businessId).orderBy('sort')
 );
 
-/** Oldest first, which is the order in which they win. */
+/** In the order in which they win. */
 export const zonesOf = async (queries: Queries, businessId: string): Promise<Zone[]> =>
   (await selectAll(queries, { businessId })).map(toZone);
 
-async function lockZone(tx: Queries, businessId: string, id: string): Promise<Zone | undefined> {
-  const row = await tx
-    .selectFrom('zones')
-    .selectAll()
-    .where('business_id', '=', businessId)
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirst();
-  return row && toZone(row);
+/** Changes to zones take turns on the business, since one can move the others. */
+async function lockZones(tx: Queries, businessId: string): Promise<Zone[]> {
+  await lockBusiness(tx, businessId);
+  return zonesOf(tx, businessId);
 }
 
-export function listZones({ reader }: Context, { businessId }: Member, page: PageQuery): Promise<Page<Zone>> {
-  return pageBy(reader.selectFrom('zones').selectAll().where('business_id', '=', businessId), ['zones.position', 'asc'], page, toZone);
+export async function listZones({ reader }: Context, { businessId }: Member, page: PageQuery): Promise<Page<Zone>> {
+  return pageFrom(await zonesOf(reader, businessId), page);
 }
 
 export async function lookUpZone({ reader }: Context, { businessId }: Member, point: Point): Promise<z.infer<typeof zoneTermsSchema>> {
@@ -51,26 +49,39 @@ export async function lookUpZone({ reader }: Context, { businessId }: Member, po
 }
 
 export function createZone(context: Context, { businessId, membershipId }: Member<'owner'>, draft: ZoneDraft): Promise<Creation<Zone>> {
-  return context.write(write =>
-    createOnce(write.tx, {
+  return context.write(async write => {
+    const { tx } = write;
+    const zones = await lockZones(tx, businessId);
+    return createOnce(tx, {
       kind: 'zone',
       senderId: membershipId,
       draft,
-      find: id => lockZone(write.tx, businessId, id),
+      find: async id => zones.find(zone => zone.id === id),
       async create(id) {
-        const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition() };
+        await checkAmounts(tx, businessId, { fee: draft.fee, min_order: draft.min_order });
+        const sort = draft.sort ?? defaultSort(zones, draft.polygon);
+        await makeRoom(tx, zones, sort);
+        const row = { ...columnsOf(draft), id, business_id: businessId, sort, position: nextPosition() };
         await announceChange(write, businessId, 'zones');
-        return toZone(await write.tx.insertInto('zones').values(row).returningAll().executeTakeFirstOrThrow());
+        return toZone(await tx.insertInto('zones').values(row).returningAll().executeTakeFirstOrThrow());
       },
-    })
-  );
+    });
+  });
 }
 
 export function changeZone(context: Context, { businessId }: Member<'owner'>, id: string, change: ZoneChange): Promise<Zone> {
   return context.write(async write => {
     const { tx } = write;
-    const zone = { ...found(await lockZone(tx, businessId, id)), ...change };
-    await tx.updateTable('zones').set(columnsOf(zone)).where('id', '=', id).execute();
+    const zones = await lockZones(tx, businessId);
+    const stored = found(zones.find(zone => zone.id === id));
+    const zone = { ...stored, ...change };
+    await checkAmounts(tx, businessId, { fee: change.fee, min_order: change.min_order });
+    await makeRoom(tx, zones, zone.sort, stored.sort);
+    await tx
+      .updateTable('zones')
+      .set({ ...columnsOf(zone), sort: zone.sort })
+      .where('id', '=', id)
+      .execute();
     await announceChange(write, businessId, 'zones');
     return zone;
   });
@@ -79,7 +90,7 @@ export function changeZone(context: Context, { businessId }: Member<'owner'>, id
 export function deleteZone(context: Context, { businessId }: Member<'owner'>, id: string): Promise<void> {
   return context.write(async write => {
     const { tx } = write;
-    found(await lockZone(tx, businessId, id));
+    found((await lockZones(tx, businessId)).find(zone => zone.id === id));
     await tx.deleteFrom('zones').where('id', '=', id).execute();
     await announceChange(write, businessId, 'zones');
   });

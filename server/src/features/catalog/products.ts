@@ -9,6 +9,7 @@ import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { found } from '../../errors';
 import { announceChange } from '../business/changes';
+import { checkAmounts } from '../business/currency';
 import { checkProductPhoto } from '../uploads/service';
 import { lockCategory } from './categories';
 
@@ -31,7 +32,8 @@ export function listProducts({ reader }: Context, { businessId }: ShopMember, pa
   return pageBy(selectProducts(reader, businessId), ['products.position', 'asc'], page, toProduct);
 }
 
-async function checkReferences(tx: Queries, businessId: string, { category_id, photo_url }: ProductChange): Promise<void> {
+async function checkFields(tx: Queries, businessId: string, { price, category_id, photo_url }: ProductChange): Promise<void> {
+  if (price) await checkAmounts(tx, businessId, { price });
   if (category_id) found(await lockCategory(tx, businessId, category_id), 'category_id');
   if (photo_url) await checkProductPhoto(tx, businessId, photo_url);
 }
@@ -48,7 +50,7 @@ export function createProduct(context: Context, { businessId, membershipId }: Sh
       draft,
       find: async id => (await write.tx.selectFrom('products').selectAll().where('id', '=', id).execute()).map(toProduct)[0],
       async create(id) {
-        await checkReferences(write.tx, businessId, draft);
+        await checkFields(write.tx, businessId, draft);
         const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition() };
         await announceChange(write, businessId, 'catalog');
         return toProduct(await write.tx.insertInto('products').values(row).returningAll().executeTakeFirstOrThrow());
@@ -60,7 +62,7 @@ export function createProduct(context: Context, { businessId, membershipId }: Sh
 export function changeProduct(context: Context, { businessId }: ShopMember, id: string, change: ProductChange): Promise<Product> {
   return context.write(async write => {
     const { tx } = write;
-    await checkReferences(tx, businessId, change);
+    await checkFields(tx, businessId, change);
     const product = { ...(await lockProduct(tx, businessId, id)), ...change };
     await tx.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
     await announceChange(write, businessId, 'catalog');

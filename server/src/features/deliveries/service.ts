@@ -16,6 +16,7 @@ import { todayAt } from '../business/service';
 import { completeOrders, lockOrder } from '../orders/queries';
 import { saveOrder } from '../orders/save';
 import { moveOrder } from '../orders/service';
+import { countUse } from '../promotions/service';
 import { openThread } from '../threads/queries';
 import { chosenRiderError } from './riders';
 import { attachProof, deliver, openAssignmentOf, pickUp, release, releaseOpen } from './steps';
@@ -41,6 +42,7 @@ export function closeOrder(context: Context, by: ShopMember, id: string, reason:
     const order = await lockOrder(write.tx, by.businessId, id);
     throwIfError(closeError(order));
     const released = await releaseOpen(write, order, by, 'order_closed');
+    await countUse(write, order, -1);
     const change = { finished_at: isoTime(write.now), close_reason: reason };
     return orderForShop(await saveOrder(write, order, [...released, { kind: 'closed', by, data: { reason } }], change));
   });

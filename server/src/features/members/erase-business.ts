@@ -17,7 +17,7 @@ const OWNED_TABLES = [
 export async function eraseBusiness(tx: Queries, businessId: string, now: number): Promise<void> {
   const orders = tx.selectFrom('orders').select('id').where('business_id', '=', businessId);
   const nowhere = { address: '', lat: 0, lng: 0 };
-  const nobody = { customer_name: '', customer_phone: null, phone_key: '', customer_ref: null };
+  const nobody = { customer_name: '', customer_phone: null, name_key: '', phone_key: '', customer_ref: null };
   // The orders go first: their locks keep a late proof from slipping in behind what follows.
   await tx
     .updateTable('orders')

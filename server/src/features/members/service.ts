@@ -9,7 +9,8 @@ import type { Queries } from '../../db/database';
 import { nextPosition } from '../../db/paging';
 import { found, invalidField, required } from '../../errors';
 import { findBusiness, lockBusiness } from '../business/queries';
-import { checkTimeZone } from '../business/service';
+import { checkCurrency } from '../business/currency';
+import { placeTimeZone } from '../business/time-zones';
 import { withdrawRider } from '../deliveries/riders';
 import type { StepActor } from '../orders/history';
 import { announceMember } from './changes';
@@ -17,7 +18,6 @@ import { eraseBusiness } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
 
 export function createBusiness(context: Context, { userId }: SignedInUser, draft: BusinessDraft): Promise<Creation<FoundedBusiness>> {
-  checkTimeZone(draft);
   return context.write(({ tx, now }) => {
     async function find(id: string): Promise<FoundedBusiness | undefined> {
       const business = await findBusiness(tx, id);
@@ -26,7 +26,8 @@ export function createBusiness(context: Context, { userId }: SignedInUser, draft
     }
 
     async function create(id: string): Promise<FoundedBusiness> {
-      const { display_name = draft.name, ...profile } = draft;
+      checkCurrency(draft.currency);
+      const { display_name = draft.name, ...profile } = { ...draft, timezone: placeTimeZone(draft.timezone) };
       await tx
         .insertInto('businesses')
         .values({ ...profile, id, position: nextPosition(), is_closed: false, last_order_number: 0, created_at: isoTime(now) })

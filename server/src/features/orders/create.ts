@@ -3,6 +3,7 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import { centsOf } from '@merchant-delivery/domain/money';
 import { orderForCustomer, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { OrderRequest, PlacedOrder } from '@merchant-delivery/domain/storefront';
+import { foldText } from '@merchant-delivery/domain/text';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Context, Write } from '../../context';
 import { createOnce, recordOf, Repeat, type Creation } from '../../db/claimed-ids';
@@ -18,7 +19,7 @@ import { issueLink } from './links';
 import { priceBasket, type PricedBasket } from './pricing';
 import { loadOrder, lockOrder } from './queries';
 import { tellCustomerApp } from './save';
-import { phoneKeyOf } from './search';
+import { phoneKeyOf } from './phone-search';
 
 /** Call it with the business locked. */
 async function insertOrder(write: Write, request: OrderRequest, { quote, lines }: PricedBasket, by: StepActor): Promise<StoredOrder> {
@@ -46,6 +47,7 @@ async function insertOrder(write: Write, request: OrderRequest, { quote, lines }
       position: nextPosition(),
       status: 'new',
       version: 1,
+      name_key: foldText(customer_name),
       phone_key: phoneKeyOf(customer_phone),
       quarter: quarterOf(now),
       created_at: isoTime(now),

@@ -4,9 +4,10 @@ import { orderForShop } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Page } from '@merchant-delivery/domain/paging';
 import { phoneDigits, readPhone } from '@merchant-delivery/domain/phones';
-import { plainDigits } from '@merchant-delivery/domain/text';
+import { plainDigits, searchWordsOf } from '@merchant-delivery/domain/text';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
+import { containsWords } from '../../db/contains-words';
 import type { Queries } from '../../db/database';
 import { pageBy, pageQuery } from '../../db/paging';
 import { keysOfSamePhone, phoneKeyOf } from './phone-search';
@@ -37,11 +38,22 @@ export async function searchFor(queries: Queries, businessId: string, q: string)
   return { numbers: (await indexed.limit(1).executeTakeFirst()) ? indexed : orders.where('phone_key', 'like', `%${key}%`) };
 }
 
+const isName = (q: string): boolean => !readPhone(plainDigits(q).replace(/^#/, ''));
+
+/** Walks the shop's names in their index, without reading the orders. */
+const numbersByName = (queries: Queries, businessId: string, q: string) =>
+  queries
+    .selectFrom('orders')
+    .select('number')
+    .where('business_id', '=', businessId)
+    .where(containsWords('name_key', searchWordsOf(q)));
+
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
   const { status, finished, q } = query;
   let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
   if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
-  if (q) orders = orders.where('number', 'in', (await searchFor(reader, businessId, q)).numbers);
+  if (q && isName(q)) orders = orders.where('number', 'in', numbersByName(reader, businessId, q));
+  else if (q) orders = orders.where('number', 'in', (await searchFor(reader, businessId, q)).numbers);
   if (status) {
     const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
     // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.
@@ -54,5 +66,3 @@ export async function listOrders({ reader }: Context, { businessId }: ShopMember
   const { items, next } = await pageBy(orders, NEWEST_FIRST, query, row => row);
   return { items: (await completeOrders(reader, items)).map(orderForShop), next };
 }
-
-export { phoneKeyOf };

@@ -11,6 +11,7 @@ import { nextPosition, pageBy } from '../../db/paging';
 import { prepared, type Slots } from '../../db/prepared';
 import { found, parse } from '../../errors';
 import { announceChange } from '../business/changes';
+import { checkAmounts } from '../business/currency';
 
 function toPromotion({ position: _position, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
   return { ...promotion, value: amountOf(value), min_order: amountOf(min_order) };
@@ -19,6 +20,9 @@ function toPromotion({ position: _position, value, min_order, ...promotion }: Ro
 function columnsOf({ id: _id, value, min_order, ...fields }: PromotionDraft) {
   return { ...fields, value: centsOf(value), min_order: centsOf(min_order) };
 }
+
+/** The value of a percentage is no amount of money. */
+const amountsOf = ({ kind, value, min_order }: PromotionChange) => ({ min_order, value: kind === 'fixed' ? value : undefined });
 
 const selectUnended = prepared((queries, { businessId, now }: Slots<{ businessId: string; now: string }>) =>
   queries.selectFrom('promotions').selectAll().where('business_id', '=', businessId).where('ends_at', '>', now).orderBy('position')
@@ -63,6 +67,7 @@ export function createPromotion(context: Context, owner: Member<'owner'>, draft:
       draft,
       find: id => lockPromotion(write.tx, owner.businessId, id),
       async create(id) {
+        await checkAmounts(write.tx, owner.businessId, amountsOf(draft));
         const row = { ...columnsOf(draft), id, business_id: owner.businessId, uses: 0, position: nextPosition() };
         await announceChange(write, owner.businessId, 'promotions');
         return toPromotion(await write.tx.insertInto('promotions').values(row).returningAll().executeTakeFirstOrThrow());
@@ -80,6 +85,7 @@ export function changePromotion(
   return context.write(async write => {
     const { tx } = write;
     const promotion = { ...found(await lockPromotion(tx, businessId, id)), ...change };
+    await checkAmounts(tx, businessId, amountsOf({ ...change, kind: promotion.kind, ...(change.kind && { value: promotion.value }) }));
     await tx
       .updateTable('promotions')
       .set(columnsOf(parse(promotionDraftSchema, promotion)))

@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import { amountOf, divideRounded } from '@merchant-delivery/domain/money';
+import { amountOf, divideCents } from '@merchant-delivery/domain/money';
 import type { OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Report, ReportRange } from '@merchant-delivery/domain/reports';
 import { DAY_MS, HOUR_MS, isoTime } from '@merchant-delivery/domain/time';
@@ -14,7 +14,7 @@ const TOP_PRODUCTS = 10;
 
 export async function reportOn(context: Context, owner: Member<'owner'>, range: ReportRange): Promise<Report> {
   const { reader } = context;
-  const { id: businessId, timezone } = await businessOf(context, owner);
+  const { id: businessId, timezone, currency } = await businessOf(context, owner);
   const zone = IANAZone.create(timezone);
   const [firstDay, afterLastDay] = [Date.parse(range.from), Date.parse(range.to) + DAY_MS];
   const startOf = (day: number): number =>
@@ -49,7 +49,7 @@ export async function reportOn(context: Context, owner: Member<'owner'>, range: 
     delivered,
     rejected,
     revenue: amountOf(revenue),
-    average_ticket: amountOf(delivered && divideRounded(revenue, delivered)),
+    average_ticket: amountOf(delivered && divideCents(revenue, delivered, currency)),
     rejection_rate: decided && rejected / decided,
     per_day,
     top_products,

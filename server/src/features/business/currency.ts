@@ -1,0 +1,27 @@
+import type { Business } from '@merchant-delivery/domain/business';
+import { CURRENCIES } from '@merchant-delivery/domain/currencies';
+import { ApiError } from '@merchant-delivery/domain/errors';
+import { fitsCurrency, type Amount } from '@merchant-delivery/domain/money';
+import type { Queries } from '../../db/database';
+import { found, invalidField } from '../../errors';
+import { findBusiness } from './queries';
+
+export function checkCurrency(currency: string): void {
+  if (!CURRENCIES.includes(currency)) throw invalidField('currency', 'not_currency');
+}
+
+/** Orders store no currency, so a change would relabel their revenue. A mistyped code from 0.1.0 can still be corrected. */
+export async function checkCurrencyChange(tx: Queries, business: Business, currency: string): Promise<void> {
+  checkCurrency(currency);
+  if (!CURRENCIES.includes(business.currency)) return;
+  const delivered = tx.selectFrom('orders').select('number').where('business_id', '=', business.id).where('status', '=', 'delivered');
+  if (await delivered.limit(1).executeTakeFirst()) throw new ApiError('currency_in_use');
+}
+
+/** Takes the amounts by their fields' names. */
+export async function checkAmounts(tx: Queries, businessId: string, amounts: Record<string, Amount | undefined>): Promise<void> {
+  const { currency } = found(await findBusiness(tx, businessId));
+  for (const [field, amount] of Object.entries(amounts)) {
+    if (amount !== undefined && !fitsCurrency(amount, currency)) throw invalidField(field, 'not_whole_amount');
+  }
+}

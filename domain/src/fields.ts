@@ -3,9 +3,16 @@ import { withFieldError } from './field-errors';
 import { cleanPhone, phoneDigits, readPhone } from './phones';
 import { unlessRepeated } from './repeats';
 import { isBlank, plainDigits } from './text';
+import { isoTime } from './time';
 
 export const idField = z.guid().toLowerCase();
 export const timestampField = z.iso.datetime({ offset: true });
+
+/** A time with any offset, given back in UTC. */
+export const instantField = timestampField
+  .transform(time => isoTime(Date.parse(time)))
+  // An offset can push the first or last day of the calendar outside the four-digit years.
+  .refine(time => /^\d/.test(time), withFieldError('not_date'));
 
 export const pointShape = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 export interface Point {

@@ -23,8 +23,17 @@ export const isUnderway = (order: OrderState): boolean => order.status !== 'new'
 /** A closed order keeps its last status, as no transition leads anywhere else. */
 export const isClosedUndelivered = (order: OrderState): boolean => order.finished_at !== null && !isFinalStatus(order.status);
 
+export type OrderOutcome = OrderStatus | 'not_delivered';
+
+export const outcomeOf = (order: OrderState): OrderOutcome => (isClosedUndelivered(order) ? 'not_delivered' : order.status);
+
 export function needsRider(order: OrderState & Pick<Order, 'assignment'>): boolean {
   return isUnderway(order) && !isOpenAssignment(order.assignment) && (order.assignment !== null || order.status !== 'accepted');
+}
+
+/** When the order should leave the shop. `null` before it is accepted, and while a rider is on the way with it. */
+export function dueAt(order: OrderState & Pick<Order, 'assignment' | 'ready_at'>): string | null {
+  return isUnderway(order) && order.assignment?.status !== 'picked_up' ? order.ready_at : null;
 }
 
 export const BOARD_TABS = ['new', 'active', 'done'] as const;

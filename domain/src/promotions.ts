@@ -1,10 +1,19 @@
 import { z } from 'zod';
 import { withFieldError, type FieldError } from './field-errors';
-import { blankableText, defaultedField, draftIdField, idField, MAX_INTEGER, nameField, timestampField, wholeNumberField } from './fields';
+import {
+  blankableText,
+  defaultedField,
+  draftIdField,
+  idField,
+  instantField,
+  MAX_INTEGER,
+  nameField,
+  timestampField,
+  wholeNumberField,
+} from './fields';
 import { amountOrZeroField, amountSchema, centsOf } from './money';
 import { unlessRepeated } from './repeats';
 import { foldText, isBlank } from './text';
-import { isoTime } from './time';
 
 export const PROMOTION_KINDS = ['percent', 'fixed', 'free_delivery'] as const;
 export type PromotionKind = (typeof PROMOTION_KINDS)[number];
@@ -15,11 +24,6 @@ const MAX_PERCENT = 90;
 export const promotionCodeField = blankableText(40);
 
 export const isSameCode = (stored: string | null, typed: string): boolean => stored !== null && foldText(stored) === foldText(typed);
-
-const instantField = timestampField
-  .transform(time => isoTime(Date.parse(time)))
-  // An offset can push the first or last day of the calendar outside the four-digit years.
-  .refine(time => /^\d/.test(time), withFieldError('not_date'));
 
 const promotionFieldsSchema = z.object({
   title: nameField,

@@ -30,5 +30,32 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export const CSV_LANGUAGES = ['en', 'es', 'fr', 'de'] as const;
+export type CsvLanguage = (typeof CSV_LANGUAGES)[number];
+
+/** `de-AT` and `DE` are German too. */
+const csvLanguageField = z
+  .string()
+  .transform(tag => tag.trim().toLowerCase().split(/[-_]/)[0])
+  .pipe(z.enum(CSV_LANGUAGES));
+
+export const csvQuerySchema = reportRangeSchema.safeExtend({ lang: csvLanguageField.default('en') });
+export type CsvQuery = z.infer<typeof csvQuerySchema>;
+
+/** Without a date, the business's today. */
+export const riderTotalsQuerySchema = z.object({ date: z.iso.date().optional() });
+
+/** `display_name` is `null` once the rider's account is deleted. */
+export const riderTotalSchema = z.object({
+  rider_id: idField,
+  display_name: z.string().nullable(),
+  deliveries: z.int(),
+  cash: amountSchema,
+  card: amountSchema,
+});
+export type RiderTotal = z.infer<typeof riderTotalSchema>;
+
+export const openNowSchema = z.object({ open_now: z.boolean() });
+
 /** The business's wall clock, for an app that does no time-zone arithmetic of its own. */
 export const businessDaySchema = z.object({ today: z.iso.date() });

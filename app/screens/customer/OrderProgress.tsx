@@ -1,35 +1,24 @@
 import { isClosedUndelivered, moveError } from '@merchant-delivery/domain/order-flow';
 import type { Order, OrderStatus } from '@merchant-delivery/domain/orders';
-import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
-import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
-import { useNow } from '../../hooks/device/useServerTime';
 import { orderStatusLook } from '../../utils/orderStatusLook';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from '../delivery/ProofPhoto';
 import { CancelButton } from './CancelButton';
+import { OrderStanding } from './OrderStanding';
 
 const STEPS: readonly OrderStatus[] = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered'];
-
-/** The time that the sentence about each status names. */
-function timeOf({ status, ready_at, delivered_at, created_at }: Order): string {
-  return (status === 'accepted' ? ready_at : delivered_at) ?? created_at;
-}
 
 export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { brand, border } = usePalette();
-  const { moment } = useFormats();
-  const now = useNow(MINUTE_MS);
   const status = isClosedUndelivered(order) ? 'not_delivered' : order.status;
   const reached = STEPS.findIndex(step => step === status);
-  const isHeldUp = status === 'out_for_delivery' && order.assignment?.status !== 'picked_up';
   const reason = order.reject_reason ?? order.close_reason;
   const photoUrl = order.assignment?.proof_photo_url;
   const photo = photoUrl ? <ProofPhoto url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
@@ -42,7 +31,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
             <Text variant="titleMedium">{t('orders.named', { number: order.number })}</Text>
             <StatusPill {...orderStatusLook(order)} />
           </View>
-          <MutedText>{t(`orderPage.standing.${isHeldUp ? 'held_up' : status}`, { time: moment(timeOf(order), now) })}</MutedText>
+          <OrderStanding order={order} />
           {reason !== null && <Text numberOfLines={isCompact ? 2 : undefined}>{t('orders.reasonGiven', { reason })}</Text>}
         </View>
         {isCompact && photo}

@@ -1,5 +1,7 @@
 import type { Order } from '@merchant-delivery/domain/orders';
-import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
+import { FIX_STALE_AFTER_MS } from '@merchant-delivery/domain/riders';
+import type { OrderEta, TrackedOrder } from '@merchant-delivery/domain/storefront';
+import { isoTime } from '@merchant-delivery/domain/time';
 import { createStore } from 'zustand/vanilla';
 import { hasLowerVersion, isOvertaken } from '../../stores/mergeResponse';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
@@ -8,21 +10,28 @@ import type { ChannelParts, LiveService } from '../live/Channel';
 
 export interface TrackedOrderState {
   order: TrackedOrder | null;
+  /** Kept apart from the order, as it has events of its own and no version. */
+  eta: OrderEta;
   /** A `refused` link is wrong or has expired, for good. */
   error: 'refused' | 'unreachable' | null;
 }
 
+const NO_ETA: OrderEta = { eta_at: null, eta_expires_at: null };
+
 /** The one order that a customer's link opens. */
 export class TrackedOrderService implements LiveService {
-  readonly store = createStore<TrackedOrderState>(() => ({ order: null, error: null }));
+  readonly store = createStore<TrackedOrderState>(() => ({ order: null, eta: NO_ETA, error: null }));
   /** Kept apart from the store, because an event may arrive before the first response. */
   private latest?: Order;
 
-  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live'>) {}
+  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'clock'>) {}
 
   async start(): Promise<void> {
-    const { live } = this.parts;
+    const { live, clock } = this.parts;
     live.on('order.updated', order => this.merge(order));
+    live.on('order.eta', ({ eta_at }) =>
+      this.store.setState({ eta: { eta_at, eta_expires_at: isoTime(clock.now() + FIX_STALE_AFTER_MS) } })
+    );
     live.on('resync', () => void this.load());
     live.on('refused', () => void this.load());
     await this.load();
@@ -51,13 +60,22 @@ export class TrackedOrderService implements LiveService {
 
   private async fetch(): Promise<void> {
     const before = this.latest;
+    const etaBefore = this.store.getState().eta;
     const order = await this.parts.api.get<TrackedOrder>('/customer/order');
-    this.store.setState({ order: { ...order, ...this.newest(order, before) }, error: null });
+    const { eta_at, eta_expires_at } = order;
+    this.store.setState(({ eta }) => ({
+      order: { ...order, ...this.newest(order, before) },
+      eta: eta === etaBefore ? { eta_at, eta_expires_at } : eta,
+      error: null,
+    }));
   }
 
   private merge(incoming: Order): void {
     const newest = this.newest(incoming);
-    this.store.setState(({ order }) => ({ order: order && { ...order, ...newest } }));
+    this.store.setState(({ order, eta }) => ({
+      order: order && { ...order, ...newest },
+      eta: newest.assignment?.status === 'picked_up' ? eta : NO_ETA,
+    }));
   }
 
   private newest(incoming: Order, before?: Order): Order {

@@ -64,6 +64,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
             />
           )}
           <RiderChatButton order={order} style={styles.wide} />
+          {store && <ActionButton icon="call" label={t('rider.callShop')} onPress={() => dial(store.phone)} style={styles.wide} />}
         </View>
       </Panel>
       <Panel title={t('orders.items')}>

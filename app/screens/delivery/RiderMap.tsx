@@ -1,7 +1,7 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Point } from '@merchant-delivery/domain/fields';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { etaMinutes, metresBetween } from '@merchant-delivery/domain/riders';
+import { etaMinutes } from '@merchant-delivery/domain/riders';
 import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../components/map/MapCanvas';
+import { extraFramePoint } from '../../components/map/mapFrame';
 import type { MapMarker } from '../../components/map/mapProps';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
@@ -20,15 +21,12 @@ import { useTracking } from '../../hooks/delivery/useTracking';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { size, space } from '../../utils/theme';
 
-/** What the map is fitted to. It widens for a rider who leaves it and otherwise holds still, so that the marker is what moves. */
+/** What the map is fitted to. */
 function useFrame(ends: Point[], rider: Point | null): Point[] {
-  const [strayed, setStrayed] = useState<Point[]>([]);
-  const frame = [...ends, ...strayed];
-  const spans = (axis: keyof Point, at: Point): boolean => frame.some(p => p[axis] <= at[axis]) && frame.some(p => p[axis] >= at[axis]);
-  const isNear = (at: Point): boolean => frame.some(point => metresBetween(point, at) < 50);
-  if (rider && !(spans('lat', rider) && spans('lng', rider)) && !isNear(rider))
-    setStrayed([...strayed, { lat: rider.lat, lng: rider.lng }]);
-  return frame;
+  const [extra, setExtra] = useState<Point | null>(null);
+  const wanted = extraFramePoint(ends, extra, rider);
+  if (wanted !== extra) setExtra(wanted);
+  return wanted ? [...ends, wanted] : ends;
 }
 
 export function RiderMap({ order, assignment }: { order: Order; assignment: Assignment }): ReactElement {

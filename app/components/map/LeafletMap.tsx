@@ -7,11 +7,17 @@ import { useEffect, useRef, type CSSProperties } from 'react';
 import { LeafletScene } from './LeafletScene';
 import type { MapSurfaceProps } from './mapProps';
 
+interface WebViewProps {
+  dom?: DOMProps;
+  onReady?: () => void;
+}
+
 /** Expo asks that a DOM component be its file's default export. */
-export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }): React.JSX.Element {
+export default function LeafletMap(props: MapSurfaceProps & WebViewProps): React.JSX.Element {
   const { accessibilityLabel, isInteractive, palette, tileUrl, noStreetsNote } = props;
   const container = useRef<HTMLDivElement>(null);
   const scene = useRef<LeafletScene>(null);
+  const onReady = useRef(props.onReady);
 
   useEffect(() => {
     const opened = new LeafletScene(container.current!, isInteractive);
@@ -20,6 +26,7 @@ export default function LeafletMap(props: MapSurfaceProps & { dom?: DOMProps }):
   }, [isInteractive]);
 
   useEffect(() => scene.current?.show(props));
+  useEffect(() => void onReady.current?.(), []);
 
   const colours = {
     '--map-ground': palette.tones.neutral.background,

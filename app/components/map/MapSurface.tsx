@@ -1,6 +1,6 @@
 // The map on iOS. Android and the web have twins.
 import type { Point } from '@merchant-delivery/domain/fields';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polygon, UrlTile, type LatLng } from 'react-native-maps';
 import { SvgXml } from 'react-native-svg';
@@ -13,7 +13,20 @@ const STREET_LEVEL_DEGREES = 0.003;
 const coordinateOf = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 const pointOf = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
 
-export function MapSurface(props: MapSurfaceProps): React.JSX.Element {
+/** The map draws a new child at once only if it is the last one. So children stay in the order in which they first appeared. */
+function useOrderOfArrival(children: ReactElement[]): ReactElement[] {
+  const [known, setKnown] = useState<ReactElement['key'][]>([]);
+  const placeOf = ({ key }: ReactElement): number => (known.includes(key) ? known.indexOf(key) : known.length);
+  const ordered = [...children].sort((one, other) => placeOf(one) - placeOf(other));
+  const keys = ordered.map(({ key }) => key);
+  if (keys.join() !== known.join()) setKnown(keys);
+  return ordered;
+}
+
+/** Tiles that were added last would cover the areas, so other tiles get a new map. */
+export const MapSurface = (props: MapSurfaceProps): ReactElement => <AppleMap key={props.tileUrl} {...props} />;
+
+function AppleMap(props: MapSurfaceProps): ReactElement {
   const { markers, areas, palette, tileUrl, isInteractive, onPress, onMarkerDrag } = props;
   const map = useRef<MapView>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
@@ -24,6 +37,41 @@ export function MapSurface(props: MapSurfaceProps): React.JSX.Element {
     const reach = focus.flatMap(({ lat, lng }) => [-1, 1].map(side => coordinateOf({ lat: lat + side * STREET_LEVEL_DEGREES, lng })));
     if (isLaidOut && reach.length > 0) map.current?.fitToCoordinates(reach, { edgePadding: FIT_PADDING, animated: false });
   }, [focusJson, isLaidOut]);
+
+  const tiles =
+    tileUrl === null
+      ? []
+      : [<UrlTile key="tiles" urlTemplate={tileUrl} tileSize={TILE_SIZE} maximumZ={MAX_ZOOM} shouldReplaceMapContent />];
+  const polygons = areas
+    .filter(area => area.corners.length > 1)
+    .map(area => {
+      const { stroke, fill, width } = areaLook(area, palette);
+      return (
+        <Polygon
+          key={`area ${area.id}`}
+          coordinates={area.corners.map(coordinateOf)}
+          strokeColor={stroke}
+          fillColor={fill}
+          strokeWidth={width}
+        />
+      );
+    });
+  const pins = markers.map(({ id, kind, point, label, isDraggable }) => {
+    const { svg, anchorY } = markerLook(kind, palette);
+    return (
+      <Marker
+        key={`marker ${id}`}
+        coordinate={coordinateOf(point)}
+        centerOffset={{ x: 0, y: MARKER_SIZE / 2 - anchorY }}
+        accessibilityLabel={label}
+        draggable={isDraggable}
+        onDragEnd={({ nativeEvent }) => onMarkerDrag?.(id, pointOf(nativeEvent.coordinate))}
+      >
+        <SvgXml xml={svg} />
+      </Marker>
+    );
+  });
+  const children = useOrderOfArrival([...tiles, ...polygons, ...pins]);
 
   return (
     <MapView
@@ -39,30 +87,7 @@ export function MapSurface(props: MapSurfaceProps): React.JSX.Element {
       onLayout={() => setIsLaidOut(true)}
       onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.(pointOf(nativeEvent.coordinate))}
     >
-      {tileUrl !== null && <UrlTile key={tileUrl} urlTemplate={tileUrl} tileSize={TILE_SIZE} maximumZ={MAX_ZOOM} shouldReplaceMapContent />}
-      {areas
-        .filter(area => area.corners.length > 1)
-        .map(area => {
-          const { stroke, fill, width } = areaLook(area, palette);
-          return (
-            <Polygon key={area.id} coordinates={area.corners.map(coordinateOf)} strokeColor={stroke} fillColor={fill} strokeWidth={width} />
-          );
-        })}
-      {markers.map(({ id, kind, point, label, isDraggable }) => {
-        const { svg, anchorY } = markerLook(kind, palette);
-        return (
-          <Marker
-            key={id}
-            coordinate={coordinateOf(point)}
-            centerOffset={{ x: 0, y: MARKER_SIZE / 2 - anchorY }}
-            accessibilityLabel={label}
-            draggable={isDraggable}
-            onDragEnd={({ nativeEvent }) => onMarkerDrag?.(id, pointOf(nativeEvent.coordinate))}
-          >
-            <SvgXml xml={svg} />
-          </Marker>
-        );
-      })}
+      {children}
     </MapView>
   );
 }

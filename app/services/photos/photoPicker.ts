@@ -3,10 +3,18 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { photoFileAt } from './photoFile';
 import type { PhotoFile, PhotoPicker } from './photoParts';
+
+// By default iOS hands over a gallery photo as it is stored, which may be a RAW or HDR format that cannot be compressed here.
+const OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 /** The picker hands over a copy in the app's cache, so discarding it never touches the gallery. */
 function fileOf({ assets }: ImagePickerResult): PhotoFile | null {
@@ -16,7 +24,7 @@ function fileOf({ assets }: ImagePickerResult): PhotoFile | null {
 
 export const photoPicker: PhotoPicker = {
   mayUseCamera: async () => (await requestCameraPermissionsAsync()).granted,
-  pick: async source => fileOf(await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({ mediaTypes: 'images' })),
+  pick: async source => fileOf(await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)(OPTIONS)),
   async recover() {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? fileOf(result) : null;

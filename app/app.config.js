@@ -1,7 +1,18 @@
-const server = process.env.EXPO_PUBLIC_API_URL;
+const { withEntitlementsPlist } = require('expo/config-plugins');
 
-// iOS offers a passkey only to an app that names the passkey's domain.
-module.exports = ({ config }) => ({
-  ...config,
-  ios: { ...config.ios, associatedDomains: server ? [`webcredentials:${new URL(server).hostname}`] : [] },
-});
+/** expo-notifications always asks for push. The app's notifications are local, and a free Apple account cannot sign an app with push. */
+const withoutPush = config =>
+  withEntitlementsPlist(config, mod => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+/** iOS offers a passkey only to an app that names the passkey's domain. That takes a paid Apple account, so it is opt-in. */
+function withPasskeyDomain(config) {
+  const { IOS_PASSKEYS, EXPO_PUBLIC_API_URL: server } = process.env;
+  if (IOS_PASSKEYS !== 'true') return config;
+  if (!URL.canParse(server)) throw new Error('IOS_PASSKEYS needs EXPO_PUBLIC_API_URL, the address of your server, in app/.env.');
+  return { ...config, ios: { ...config.ios, associatedDomains: [`webcredentials:${new URL(server).hostname}`] } };
+}
+
+module.exports = ({ config }) => withoutPush(withPasskeyDomain(config));

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { inProject } from './paths.mjs';
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** app/.env is for phone builds. Its server address must not end up in the web build. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 
 /** Starts a package's command as a child process. */
 export function startTool(packageName, args, { command, cwd = '.', env, nodeArgs = [], stdio = ['ignore', 'pipe', 'pipe'] } = {}) {

@@ -1,6 +1,6 @@
 // Where the app finds itself running. The web build has a twin.
 
-/** The server's address, fixed when the phone app is built. */
+/** The server's address, fixed when the phone app is built. Only a debug build can be made without one. */
 export const serverUrl: string = (process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000').replace(/\/+$/, '');
 
 /** The name of the demo page's pane that holds this app, or `null`. */

@@ -7,6 +7,8 @@ export const useSession = (): Session | null => useStore(useDevice().session.sto
 
 export const useMembership = (): Membership | null => useStore(useDevice().session.store, membershipInUse);
 
-export const useMapboxToken = (): string | null => useStore(useDevice().session.store, state => state.config?.mapbox_token ?? null);
+/** A phone sends Mapbox no referrer, so a token that is restricted to a site fails there. A phone build can bring its own. */
+export const useMapboxToken = (): string | null =>
+  useStore(useDevice().session.store, state => process.env.EXPO_PUBLIC_MAPBOX_TOKEN || (state.config?.mapbox_token ?? null));
 
 export const useIsDemo = (): boolean => useStore(useDevice().session.store, state => state.config?.demo ?? false);

@@ -55,6 +55,7 @@ const TOURS = {
     ['More', 'Olga · Owner'],
     ['OrderDetail', 'Picked up by Rita', ({ order }) => ({ orderId: order.id })],
     ['LiveTracking', /^Rita is taking order #1/, ({ order }) => ({ orderId: order.id })],
+    ['Riders', 'Busy'],
     ['Thread', 'Is it on its way?', ({ order }) => ({ threadId: order.thread_id })],
     ['ProductEditor', 'No category', ({ shop }) => ({ productId: shop.product.id })],
     ['Categories', 'No categories yet'],

@@ -29,6 +29,7 @@ async function fillDay(shop: Shop) {
 
   const delivered = await orderAt(shop, 'delivered');
   await rider.patch(`/assignments/${delivered.assignment.id}`, { proof_photo_url: await uploadPhoto(rider, 'proof') });
+  await rider.patch('/membership', { phone: '+34 600 111 222' });
   const riding = await orderAt(shop, 'picked_up');
   await rider.post('/rider/location', { ...INSIDE_ZONE, lng: INSIDE_ZONE.lng - 0.005, accuracy_m: 10 });
   const waiting = await placeOrder(shop, { customer_name: 'Maximiliane Schwarzenberger-Oppenheimer' });
@@ -52,6 +53,7 @@ const TOURS: Record<string, Tour> = {
       [`orders/${riding.id}`, delivery.reassign, delivery.release, delivery.markDelivered, delivery.close],
       [`orders/${delivered.id}`, delivery.proofOf.replace('{{number}}', '1')],
       `orders/${riding.id}/tracking`,
+      'riders',
     ],
   ],
   'chats and the catalog': async (shop, { riding }, { common, catalog }) => [

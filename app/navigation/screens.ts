@@ -21,6 +21,7 @@ export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; compone
   Join: { path: 'join', component: lazyScreen(() => import('../screens/JoinScreen')) },
   OrderDetail: { path: 'orders/:orderId', component: lazyScreen(() => import('../screens/OrderDetailScreen')) },
   LiveTracking: { path: 'orders/:orderId/tracking', component: lazyScreen(() => import('../screens/LiveTrackingScreen')) },
+  Riders: { path: 'riders', component: lazyScreen(() => import('../screens/RidersScreen')) },
   ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },
   Thread: { path: 'chats/:threadId', component: lazyScreen(() => import('../screens/ThreadScreen')) },
   ProductEditor: { path: 'product/:productId?', component: lazyScreen(() => import('../screens/ProductEditorScreen')) },

@@ -18,6 +18,7 @@ export type StackRoutes = {
   Join: undefined;
   OrderDetail: { orderId: string };
   LiveTracking: { orderId: string };
+  Riders: undefined;
   ConfirmDelivery: { assignmentId: string };
   Thread: { threadId: string };
   ProductEditor: { productId?: string } | undefined;

@@ -8,6 +8,7 @@ import { useMembership } from '../hooks/account/useSession';
 import { maySee } from '../utils/screenAccess';
 
 const ENTRIES = [
+  { screen: 'Riders', icon: 'delivery-dining' },
   { screen: 'BusinessProfile', icon: 'store' },
   { screen: 'Promotions', icon: 'local-offer' },
   { screen: 'Settings', icon: 'settings' },

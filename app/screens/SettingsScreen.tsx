@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { Page } from '../components/Page';
+import { useMembership } from '../hooks/account/useSession';
 import { AccountPanel } from './settings/AccountPanel';
 import { AlertsPanel } from './settings/AlertsPanel';
 import { LanguagePanel } from './settings/LanguagePanel';
 import { MembershipsPanel } from './settings/MembershipsPanel';
+import { OwnPhonePanel } from './shared/OwnPhonePanel';
 
 export default function SettingsScreen(): ReactElement {
+  const membership = useMembership();
   return (
     <Page>
       <MembershipsPanel />
+      {membership && <OwnPhonePanel membership={membership} />}
       <AlertsPanel />
       <LanguagePanel />
       <AccountPanel />

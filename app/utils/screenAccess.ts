@@ -25,6 +25,7 @@ const VIEWERS: Record<ScreenName, readonly Viewer[]> = {
   Orders: SHOP_ROLES,
   OrderDetail: SHOP_ROLES,
   LiveTracking: SHOP_ROLES,
+  Riders: SHOP_ROLES,
   Catalog: SHOP_ROLES,
   ProductEditor: SHOP_ROLES,
   Categories: SHOP_ROLES,

@@ -1,43 +1,8 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
-import type { AssignableRider } from '@merchant-delivery/domain/riders';
-import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useWorkspace } from '../../contexts/ServicesContext';
-import { errorText } from '../../utils/errors';
-
-/** No event tells of a rider who goes Available. */
-const RIDERS_EVERY_MS = 3 * SECOND_MS;
-
-interface AssignableRiders {
-  riders: AssignableRider[] | null;
-  error: string | null;
-}
-
-export function useAssignableRiders(): AssignableRiders {
-  const { dispatch } = useWorkspace().delivery;
-  const [state, setState] = useState<AssignableRiders>({ riders: null, error: null });
-
-  useEffect(() => {
-    let isOpen = true;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    async function poll(): Promise<void> {
-      await dispatch.riders().then(
-        riders => setState({ riders, error: null }),
-        error => setState(({ riders }) => ({ riders, error: errorText(error) }))
-      );
-      if (isOpen) timer = setTimeout(poll, RIDERS_EVERY_MS);
-    }
-    void poll();
-    return () => {
-      isOpen = false;
-      clearTimeout(timer);
-    };
-  }, [dispatch]);
-
-  return state;
-}
 
 interface RiderMoves {
   assign: (riderId: string) => Promise<void>;

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { InlineBanner } from '../../components/InlineBanner';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/Switches';
+import { useMembership } from '../../hooks/account/useSession';
 import { useAvailability, useSharingStatus } from '../../hooks/delivery/useAvailability';
 import { useIsOffline } from '../../hooks/device/useConnection';
+import { OwnPhonePanel } from '../shared/OwnPhonePanel';
 import { LocationBanner } from './LocationBanner';
 
 export function AvailabilityPanel({ isAvailable, isDelivering }: { isAvailable: boolean; isDelivering?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { access, runsInBackground, change } = useAvailability();
   const sharing = useSharingStatus();
+  const membership = useMembership();
   const isOffline = useIsOffline();
   const [hasTried, setHasTried] = useState(false);
 
@@ -33,6 +36,7 @@ export function AvailabilityPanel({ isAvailable, isDelivering }: { isAvailable: 
       </Panel>
       {!isDelivering && (hasTried || isAvailable) && <LocationBanner />}
       {!isDelivering && isAvailable && !runsInBackground && <InlineBanner icon="web" text={t('rider.keepPageOpen')} />}
+      {!isDelivering && membership?.phone === null && <OwnPhonePanel membership={membership} />}
     </>
   );
 }

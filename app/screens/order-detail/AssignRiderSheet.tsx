@@ -1,9 +1,10 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { AssignableRider } from '@merchant-delivery/domain/riders';
-import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 import { EmptyNote } from '../../components/EmptyNote';
 import { ListRow } from '../../components/ListRow';
 import { InlineBanner } from '../../components/InlineBanner';
@@ -12,24 +13,21 @@ import { Sheet } from '../../components/Sheet';
 import { RowIndexContext } from '../../components/taps/useTapGuard';
 import { useDialogAction } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
-import { useAssignableRiders, useRiderMoves } from '../../hooks/delivery/useDispatch';
+import { useRiderMoves } from '../../hooks/delivery/useDispatch';
+import { useAssignableRiders } from '../../hooks/delivery/useRoster';
+import { useAgo } from '../../hooks/display/useAgo';
 import { useFormats } from '../../hooks/display/useFormats';
-import { useNow } from '../../hooks/device/useServerTime';
 import { memberNameOf } from '../../utils/deliveryWords';
 
 export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { distance, duration } = useFormats();
-  const now = useNow(5 * SECOND_MS);
-  const { riders, error } = useAssignableRiders();
+  const { navigate } = useNavigation();
+  const { distance } = useFormats();
+  const ago = useAgo();
+  const { value: riders, load } = useAssignableRiders();
   const assign = useDialogAction(useRiderMoves(order).assign, onClose);
   const isOffline = useIsOffline();
   const replaced = isOpenAssignment(order.assignment) ? order.assignment : null;
-
-  function ago(instant: string): string {
-    const ms = now - Date.parse(instant);
-    return ms < MINUTE_MS ? t('delivery.justNow') : t('delivery.ago', { duration: duration(ms) });
-  }
 
   function whereabouts({ rider_id, distance_m, located_at, last_seen }: AssignableRider): string {
     const place =
@@ -47,7 +45,7 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
       )}
       {isOffline && <InlineBanner isFullWidth tone="warning" icon="cloud-off" text={t('common.offline')} />}
       {assign.error !== null && <InlineBanner isFullWidth tone="danger" text={assign.error} />}
-      {riders === null && <Pending error={error} />}
+      {riders === null && <Pending error={load === 'failed'} />}
       {riders?.length === 0 && <EmptyNote icon="delivery-dining" title={t('delivery.noRiders')} hint={t('delivery.noRidersHint')} />}
       {riders?.map((rider, index) => (
         <RowIndexContext key={rider.rider_id} value={index}>
@@ -60,6 +58,10 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
           />
         </RowIndexContext>
       ))}
+      <Divider />
+      <RowIndexContext value={riders?.length ?? 0}>
+        <ListRow icon="groups" title={t('roster.all')} detail={t('roster.allHint')} onPress={() => navigate('Riders')} />
+      </RowIndexContext>
     </Sheet>
   );
 }

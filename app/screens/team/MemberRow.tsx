@@ -39,7 +39,7 @@ export function MemberRow({ member, isEditable }: { member: Membership; isEditab
       <ListRow
         icon={role === 'rider' ? 'delivery-dining' : 'person'}
         title={name}
-        detail={active ? t(`roles.${role}`) : `${t(`roles.${role}`)} · ${t('team.inactive')}`}
+        detail={[t(`roles.${role}`), !active && t('team.inactive'), member.phone].filter(Boolean).join(' · ')}
         trailing={isEditable ? controls : undefined}
       />
       {question === 'rename' && (

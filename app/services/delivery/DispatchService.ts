@@ -1,6 +1,5 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Order } from '@merchant-delivery/domain/orders';
-import type { AssignableRider } from '@merchant-delivery/domain/riders';
 import { v4 as uuid } from 'uuid';
 import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts } from '../live/Channel';
@@ -12,11 +11,6 @@ export class DispatchService {
     private readonly api: ChannelParts['api'],
     private readonly orders: OrderService
   ) {}
-
-  /** Nearest first. */
-  riders(): Promise<AssignableRider[]> {
-    return this.api.getAll('/riders');
-  }
 
   /** Releases the order's open assignment, if it has one. */
   assign(order: Order, riderId: string): Promise<void> {

@@ -16,11 +16,13 @@ import { DispatchService } from './DispatchService';
 import { ProofService } from './ProofService';
 import { RiderAlarm } from './RiderAlarm';
 import { RiderService } from './RiderService';
+import { RosterService } from './RosterService';
 import { TrackingService } from './TrackingService';
 
 export interface DeliveryServices {
   photos: PhotoService;
   dispatch: DispatchService;
+  roster: RosterService;
   tracking: TrackingService;
   rider: RiderService;
   proofs: ProofService;
@@ -51,14 +53,16 @@ export function createDeliveryServices(
   const proofs = new ProofService(parts, rider, photos);
   const location = new LocationService(parts, rider, locator);
   const alarm = new RiderAlarm(parts.alerts, rider);
+  const roster = new RosterService(parts);
   return {
     photos,
     dispatch: new DispatchService(parts.api, orders),
+    roster,
     tracking: new TrackingService(parts),
     rider,
     proofs,
     location,
     alarm,
-    running: isRider ? [photos, rider, proofs, location, alarm] : [photos],
+    running: isRider ? [photos, rider, proofs, location, alarm] : [photos, roster],
   };
 }

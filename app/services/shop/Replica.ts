@@ -34,6 +34,10 @@ export class Replica<Value> implements LiveService {
     return this.store.getState().value;
   }
 
+  get isLoading(): boolean {
+    return this.request.isLoading;
+  }
+
   async start(): Promise<void> {
     const { cache } = this.parts;
     const { key, isKeptFresh } = this.source;
@@ -66,7 +70,7 @@ export class Replica<Value> implements LiveService {
   /** Applies the response to a write. A fetch that is still loading may not include that write, so it is made again. */
   update(change: (held: Value) => Value): void {
     if (this.value !== null) this.store.setState({ value: change(this.value) });
-    if (this.request.isLoading || this.value === null) void this.refresh();
+    if (this.isLoading || this.value === null) void this.refresh();
   }
 
   private async load(): Promise<Value> {

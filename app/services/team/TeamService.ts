@@ -1,3 +1,4 @@
+import type { Me } from '@merchant-delivery/domain/accounts';
 import type { Invite, Membership } from '@merchant-delivery/domain/members';
 import { failedWith } from '../../utils/errors';
 import { settleWrite } from '../api/settleWrite';
@@ -34,6 +35,14 @@ export class TeamService implements LiveService {
 
   async rename(membershipId: string, name: string): Promise<void> {
     await this.members.change(membershipId, { display_name: name });
+    await this.session.recheck();
+  }
+
+  /** For any role: it does not read the list of members, which a rider may not. */
+  async setOwnPhone(membershipId: string, phone: string | null): Promise<void> {
+    const { api } = this.parts;
+    const isSaved = ({ memberships }: Me): boolean => memberships.some(held => held.id === membershipId && held.phone === phone);
+    await settleWrite(api.patch('/membership', { phone }), () => api.get<Me>('/me').then(isSaved));
     await this.session.recheck();
   }
 

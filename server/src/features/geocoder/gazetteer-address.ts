@@ -1,4 +1,5 @@
 // Reads an address for where in it a town's name may stand.
+import { postcodesIn } from './gazetteer-postcodes';
 import { wordsOf } from './gazetteer-words';
 
 const MAX_NAME_WORDS = 7;
@@ -9,6 +10,12 @@ const byLanguage = (lists: Record<string, string>): Map<string, string> =>
 const BEFORE_STREET_NAME = byLanguage({
   es: 'calle c cl cra carrer carrera carretera ctra avenida avda av paseo plaza pza placa camino ronda via calzada glorieta travesia pasaje colonia col',
   fr: 'rue avenue boulevard bd place chemin route allee quai impasse cours faubourg',
+  it: 'viale piazza corso vicolo',
+  pt: 'rua praca travessa',
+  pl: 'ul ulica aleja',
+  ru: 'ул улица проспект пр переулок',
+  ar: 'شارع',
+  el: 'οδοσ λεωφοροσ',
 });
 const AFTER_STREET_NAME = byLanguage({
   en: 'street st road rd avenue ave boulevard blvd lane ln drive dr way place square sq court terrace highway parkway',
@@ -38,7 +45,9 @@ export interface Address {
   phrases: Phrase[];
   /** Told by the word for "street". */
   language: string | undefined;
+  /** The last five digits that stand alone. */
   postcode: string | undefined;
+  possiblePostcodes: string[];
 }
 
 interface Street {
@@ -90,8 +99,8 @@ function phrasesIn(words: string[], offset: number, street: Street | undefined, 
 }
 
 export function readAddress(text: string): Address {
-  const address: Address = { words: [], phrases: [], language: undefined, postcode: undefined };
-  for (const line of text.split(/[,;\n·|]| [-–] /)) {
+  const address: Address = { words: [], phrases: [], language: undefined, postcode: undefined, possiblePostcodes: postcodesIn(text) };
+  for (const line of text.split(/[,;\n·|،，、]| [-–] /)) {
     const words = wordsOf(line);
     const street = streetIn(words);
     address.phrases.push(...phrasesIn(words, address.words.length, street, wordsOf(line.replace(/\(.*/, '')).length));

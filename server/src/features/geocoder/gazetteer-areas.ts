@@ -61,3 +61,18 @@ export function postcodePrefix(country: string, district: string): string | null
 
 /** The language that most of a country speaks. */
 export const languageOf = (country: string): string => new Intl.Locale(`und-${country}`).maximize().language;
+
+/** What addresses call a town, and GeoNames does not. By the town's name and country there. */
+export const TOWN_NICKNAMES: Record<string, string[]> = {
+  'Buenos Aires, AR': ['CABA', 'C.A.B.A.', 'Capital Federal', 'Cap. Fed.', 'Bs. As.'],
+  'Barcelona, ES': ['BCN', 'Barna'],
+  'Belo Horizonte, BR': ['BH'],
+  'Frankfurt am Main, DE': ['FFM', 'Frankfurt a. M.'],
+  'Guadalajara, MX': ['GDL'],
+  'Ho Chi Minh City, VN': ['HCMC', 'TP. HCM', 'TPHCM'],
+  'Kuala Lumpur, MY': ['KL'],
+  'Los Angeles, US': ['LA', 'L.A.'],
+  'Monterrey, MX': ['MTY'],
+  'Saint Petersburg, RU': ['СПб'],
+  'San Francisco, US': ['SF'],
+};

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
-import { COUNTRY_NICKNAMES, languageOf, LANGUAGES, postcodePrefix, states } from './gazetteer-areas';
+import { COUNTRY_NICKNAMES, languageOf, LANGUAGES, postcodePrefix, states, TOWN_NICKNAMES } from './gazetteer-areas';
 import { keyOf } from './gazetteer-words';
 
 const SCHEMA = `
@@ -15,6 +15,8 @@ const SCHEMA = `
 /** Historical, abandoned and destroyed places. */
 const GONE = ['PPLH', 'PPLQ', 'PPLW'];
 const MIN_POPULATION_FOR_ALIASES = 5000;
+/** Keeps a nickname from the town's small namesakes. */
+const MIN_POPULATION_FOR_NICKNAMES = 500_000;
 const MIN_POPULATION_FOR_INITIALS = 5_000_000;
 
 // The package's own loader throws on a row that lacks a feature code, so its GeoNames table is read directly.
@@ -53,7 +55,8 @@ const shortName = (name: string): string => name.replace(/[ -](\(|(am|an der|im|
 function aliasesOf({ name, alternateNames, population }: City): string[] {
   if (population < MIN_POPULATION_FOR_ALIASES) return [];
   const isTyped = (alias: string): boolean =>
-    /^\p{Lu}[\p{Script=Latin}\p{P} ]+$/u.test(alias) && (/\p{Ll}/u.test(alias) || population >= MIN_POPULATION_FOR_INITIALS);
+    !/\p{Script=Latin}/u.test(alias) ||
+    (/^\p{Lu}[\p{Script=Latin}\p{P} ]+$/u.test(alias) && (/\p{Ll}/u.test(alias) || population >= MIN_POPULATION_FOR_INITIALS));
   return [shortName(name), ...alternateNames.split(',').filter(isTyped)];
 }
 
@@ -81,9 +84,10 @@ function insertTowns(db: Database.Database, cities: City[]): void {
       const added = insertDistrict.run(countryCode, languageOf(countryCode), admin1Code, postcode, timezone, districtLabel(city));
       districts.set(district, added.lastInsertRowid);
     }
+    const nicknames = city.population >= MIN_POPULATION_FOR_NICKNAMES ? (TOWN_NICKNAMES[`${name}, ${countryCode}`] ?? []) : [];
     const [lat, lng] = [city.latitude, city.longitude].map(degrees => Math.round(degrees * 1e4));
     const id = insertTown.run(name, lat, lng, city.population, districts.get(district)).lastInsertRowid;
-    for (const key of new Set(spellings([name, ...name.split(' / ')]))) insertName.run(key, id, 0);
+    for (const key of new Set(spellings([name, ...name.split(' / '), ...nicknames]))) insertName.run(key, id, 0);
     for (const key of new Set(aliasesOf(city).map(keyOf))) insertName.run(key, id, 1);
   }
 }
@@ -91,7 +95,8 @@ function insertTowns(db: Database.Database, cities: City[]): void {
 function insertAreas(db: Database.Database, countries: Set<string>): void {
   const insertArea = db.prepare('insert or ignore into areas values (?, ?, ?)');
   for (const country of countries) {
-    const names = [country, ...LANGUAGES.map(language => countryName(country, language)), ...(COUNTRY_NICKNAMES[country] ?? [])];
+    const ownName = new Intl.DisplayNames(languageOf(country), { type: 'region' }).of(country) ?? country;
+    const names = [country, ownName, ...LANGUAGES.map(language => countryName(country, language)), ...(COUNTRY_NICKNAMES[country] ?? [])];
     for (const key of spellings(names)) insertArea.run(key, country, '');
   }
   for (const { country, code, names } of states) for (const key of spellings(names)) insertArea.run(key, country, code);

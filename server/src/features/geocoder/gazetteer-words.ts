@@ -1,4 +1,4 @@
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i' };
+import { foldText } from '@merchant-delivery/domain/text';
 
 const SHORT_FORMS = new Map(
   Object.entries({ saint: 'st', sankt: 'st', sainte: 'ste', santa: 'sta', fort: 'ft', mount: 'mt', ciudad: 'cd' })
@@ -6,14 +6,12 @@ const SHORT_FORMS = new Map(
 
 /** The words of a name or an address, without the case, accents, punctuation and abbreviations that people vary. */
 export function wordsOf(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(/[ßæœøłđðþı]/g, letter => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/['’]s\b/g, 's')
-    .replace(/(\d{4})(?=\p{L}{3})/gu, '$1 ');
-  return (plain.match(/[\p{L}\p{N}]+/gu) ?? []).map(word => SHORT_FORMS.get(word) ?? word);
+  const plain = foldText(text)
+    .replace(/'s\b/g, 's')
+    .replace(/(\d{4})(?=\p{L}{3})/gu, '$1 ')
+    // Chinese and Japanese are written without spaces, so each character counts as a word.
+    .replace(/[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー]/gu, ' $& ');
+  return (plain.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map(word => SHORT_FORMS.get(word) ?? word);
 }
 
 export const keyOf = (name: string): string => wordsOf(name).join(' ');

@@ -21,6 +21,7 @@ test('a place has its position, time zone and country, and is only town-exact', 
     timezone: 'Europe/Madrid',
     precision: 'town',
     country: 'ES',
+    is_sure: true,
   });
 });
 
@@ -108,6 +109,62 @@ findsFirst('names in another of the four languages', {
   'Córdoba, Argentine': /^Córdoba, Argentina/,
   'Nueva York, Estados Unidos': /^New York City/,
   'Seville, Spain': /^Sevilla/,
+});
+
+findsFirst('short forms', {
+  'Av. Corrientes 1200, CABA': /^Buenos Aires, Argentina/,
+  'Av. Santa Fe 3253, C1425 C.A.B.A.': /^Buenos Aires, Argentina/,
+  'Defensa 855, Capital Federal': /^Buenos Aires, Argentina/,
+  'Carrer de Mallorca 401, BCN': /^Barcelona,.*España/,
+  '12 Lê Lợi, Quận 1, TP. HCM': /^Ho Chi Minh/,
+  'Caba, Philippines': /^Caba,/,
+});
+
+findsFirst('the shape of a postcode', {
+  '300 Dufferin Ave, London N6A 4L9': /^London, Ontario/,
+  '2 High Street, Perth PH1 5PH': /^Perth, Scotland/,
+  '1 Main St, Cambridge 02142': /^Cambridge, Massachusetts/,
+  '12 Wide Bargate, Boston PE21 6SR': /^Boston, England/,
+  'Bv. San Juan 50, X5000 Córdoba': /^Córdoba, Argentina/,
+  'Rua Direita 5, 8600-315 Lagos': /^Lagos, Portugal/,
+});
+
+findsFirst('other scripts', {
+  'ул. Тверская 7, Москва': /^Moscow/,
+  'Россия, г. Казань, ул. Баумана 5': /^Kazan/,
+  'вул. Хрещатик 22, Київ, Україна': /^Kyiv|^Kiev/,
+  'Ερμού 10, ΑΘΗΝΑ': /^Athens, Greece/,
+  'شارع التحرير ١٥، القاهرة': /^Cairo/,
+  'خیابان ولیعصر، تهران': /^Tehran/,
+  'דיזנגוף 50, תל אביב': /^Tel Aviv/,
+  '東京都渋谷区神南1-2-3': /Japan/,
+  北京市朝阳区建国路88号: /^Beijing/,
+  '서울특별시 중구 세종대로 110': /^Seoul/,
+  'एमजी रोड, मुंबई': /^Mumbai/,
+});
+
+test.each([
+  ['Calle Real 3, Valencia', { region: 'ES' }, /España/],
+  ['Calle Real 3, Valencia', { region: 'US', timezone: 'Europe/Madrid' }, /España/],
+  ['Calle Real 3, Valencia', { region: 'ES', timezone: 'America/Caracas' }, /Venezuela/],
+  ['Calle Real 3, Valencia, Venezuela', { region: 'ES', timezone: 'Europe/Madrid' }, /Venezuela/],
+  ['10 Main St, Paris, TX', { region: 'FR', timezone: 'Europe/Paris' }, /Texas/],
+  ['5 Congress St, Portland', { region: 'US', timezone: 'America/New_York' }, /Maine/],
+  ['Calle Mayor 1, Madrid', { region: 'US', timezone: 'America/Chicago' }, /España/],
+  ['Calle Mayor 1, Madrid', { region: '419', timezone: 'constructor' }, /España/],
+])('%s on a device with %j', async (address, hints, label) => {
+  expect((await findPlaces(address, hints))[0].label).toMatch(label);
+});
+
+test.each([
+  ['Calle Real 3, Valencia', {}, false],
+  ['Calle Real 3, Valencia', { region: 'ES', timezone: 'Europe/Madrid' }, true],
+  ['12 Main St, Springfield', { region: 'US' }, false],
+  ['Calle Real 12, Getafe, Madrid', {}, true],
+  ['Av. Corrientes 1200, CABA', {}, true],
+])('%s with %j is sure: %s', async (address, hints, isSure) => {
+  const [best, ...others] = await findPlaces(address, hints);
+  expect([best.is_sure, others.some(place => place.is_sure)]).toEqual([isSure, false]);
 });
 
 test('namesakes are offered beside the likeliest town, at most five in all', async () => {

@@ -1,11 +1,15 @@
 // Finds the town in an address. The towns come from GeoNames (https://www.geonames.org), under CC BY 4.0.
-import type { Place } from '@merchant-delivery/domain/places';
+import { getCountryForTimezone } from 'countries-and-timezones';
+import type { Place, PlaceHints } from '@merchant-delivery/domain/places';
 import Database from 'better-sqlite3';
 import { builtFile } from '../../built-files';
 import { readAddress, type Address, type Phrase } from './gazetteer-address';
+import { fitsPostcodeOf } from './gazetteer-postcodes';
 
 const MAX_PLACES = 5;
 const MAX_NAMESAKES = 100;
+/** About 30 km. The owner moves the pin anyway, so a choice between neighbours is not worth a question. */
+const NEIGHBOUR_DEGREES = 0.3;
 
 /** What each clue is worth. One point equals ten times the population. */
 const POINTS = {
@@ -14,6 +18,9 @@ const POINTS = {
   comesLate: 1,
   besidePostcode: 1.5,
   inPostcodeDistrict: 3,
+  fitsPostcodeShape: 2.5,
+  /** For each of the device's region, its time zone, and that zone's country. */
+  nearDevice: 1.25,
   inNamedArea: 5,
   inNamedProvince: 3.5,
   speaksLanguage: 1.5,
@@ -21,6 +28,8 @@ const POINTS = {
   beforeHouseNumber: -3,
   /** A place further behind the best than this is no alternative to it. */
   maxLag: 3.5,
+  /** The best place is sure with this lead over any that is not its neighbour. */
+  sureLead: 1.5,
 };
 
 interface Town {
@@ -108,6 +117,7 @@ function scoreOf(mention: TownMention, address: Address, named: AreaMention[], c
     [phrase.end / address.words.length, POINTS.comesLate],
     [phrase.isBesidePostcode, POINTS.besidePostcode],
     [town.postcode === address.postcode?.slice(0, 2), POINTS.inPostcodeDistrict],
+    [fitsPostcodeOf(town.country, address.possiblePostcodes, phrase.isBesidePostcode), POINTS.fitsPostcodeShape],
     [after.length, POINTS.inNamedArea],
     [isInProvince, POINTS.inNamedProvince],
     [town.language === address.language, POINTS.speaksLanguage],
@@ -117,8 +127,15 @@ function scoreOf(mention: TownMention, address: Address, named: AreaMention[], c
   return clues.reduce((score, [weight, points]) => score + Number(weight) * points, Math.log10(town.population + 100));
 }
 
+function hintScorer({ region, timezone }: PlaceHints): (town: Town) => number {
+  const countries = [region, timezone && getCountryForTimezone(timezone)?.id];
+  return town => (countries.filter(country => country === town.country).length + Number(town.timezone === timezone)) * POINTS.nearDevice;
+}
+
+const areNeighbours = (one: Town, other: Town): boolean => Math.hypot(one.lat - other.lat, one.lng - other.lng) < NEIGHBOUR_DEGREES;
+
 /** The towns that an address may lie in, best first. */
-export async function findPlaces(text: string): Promise<Place[]> {
+export async function findPlaces(text: string, hints: PlaceHints = {}): Promise<Place[]> {
   const { towns, areas } = (gazetteer ??= openGazetteer());
   const address = readAddress(text);
   const named = areasAtEnd(address, key => areas.all(key));
@@ -131,15 +148,22 @@ export async function findPlaces(text: string): Promise<Place[]> {
     .filter(mention => !lastNamed || !contradicts(mention, lastNamed));
   const capitals = mentions.filter(({ phrase, town }) => phrase.opens && phrase.closes && town.population >= 30_000).slice(-MAX_NAMESAKES);
 
+  // What the address says of its state or country counts for more than where the device is.
+  const namesItsArea = mentions.some(({ phrase, town }) => named.some(area => area.phrase.start >= phrase.end && liesIn(town, area)));
+  const hintScoreOf = hintScorer(namesItsArea ? {} : hints);
   const ranked = mentions
-    .map(mention => ({ ...mention.town, score: scoreOf(mention, address, named, capitals) }))
+    .map(mention => ({ ...mention.town, score: scoreOf(mention, address, named, capitals) + hintScoreOf(mention.town) }))
     .sort((a, b) => b.score - a.score);
-  const lowestScore = (ranked[0]?.score ?? 0) - POINTS.maxLag;
+  const [best] = ranked;
+  if (!best) return [];
+  const lowestScore = best.score - POINTS.maxLag;
+  const isSure = ranked.every(town => areNeighbours(town, best) || best.score - town.score >= POINTS.sureLead);
 
   const places = new Map<string, Place>();
   for (const { label, lat, lng, timezone, country, score } of ranked) {
     if (score < lowestScore || places.size === MAX_PLACES) break;
-    if (!places.has(label)) places.set(label, { label, lat, lng, timezone, precision: 'town', country });
+    if (!places.has(label))
+      places.set(label, { label, lat, lng, timezone, precision: 'town', country, is_sure: isSure && places.size === 0 });
   }
   return [...places.values()];
 }

@@ -7,6 +7,6 @@ export const geocoderRoutes = [
   route(
     'POST /geocode',
     { summary: 'The towns that an address may be in, best first', allow: ['user'], body: geocodeQuerySchema, answer: pageOf(placeSchema) },
-    async ({ body }) => ({ items: await findPlaces(body.address), next: null })
+    async ({ body }) => ({ items: await findPlaces(body.address, body), next: null })
   ),
 ];

@@ -2,11 +2,11 @@ import { isOpenAssignment, type Assignment, type AssignmentStep } from '@merchan
 import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
 import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import type { RiderStatus } from '@merchant-delivery/domain/riders';
-import { t } from 'i18next';
 import { afterFailedLoad } from '../../stores/loadState';
 import { dropUnlisted } from '../../stores/mergeResponse';
 import { createRiderStore, jobsOf, withJobs, type Job, type Jobs, type RiderState } from '../../stores/riderStore';
-import { RequestError, failedWith, logIfUnexpected, TranslatedError } from '../../utils/errors';
+import { RequestError, failedWith, logIfUnexpected, mayWorkLater } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
 const isStepShown = (assignment: Assignment, step: AssignmentStep): boolean =>
@@ -58,10 +58,16 @@ export class RiderService implements LiveService {
     }
   }
 
-  async setAvailable(available: boolean): Promise<void> {
-    const status = await this.parts.api.put<RiderStatus>('/rider/status', { available });
-    this.availabilityChanges++;
-    this.store.setState({ isAvailable: status.available });
+  setAvailable(available: boolean): Promise<void> {
+    const { api } = this.parts;
+    const show = (status: RiderStatus): boolean => {
+      this.availabilityChanges++;
+      this.store.setState({ isAvailable: status.available });
+      return status.available === available;
+    };
+    return settleWrite(api.put<RiderStatus>('/rider/status', { available }).then(show), () =>
+      api.get<RiderStatus>('/rider/status').then(show)
+    );
   }
 
   pickUp(job: Job): Promise<void> {
@@ -73,21 +79,16 @@ export class RiderService implements LiveService {
     return this.step(job, { status: 'released', release_reason: reason }).finally(() => this.givingBack.delete(job.id));
   }
 
-  /** When the reply is lost, the server is asked what happened before anything is said. */
   async step(job: Job, step: AssignmentStep): Promise<void> {
-    const before = this.store.getState().jobs;
     try {
-      const saved = await this.parts.api.patch<Assignment>(`/assignments/${job.id}`, step);
-      this.merge([{ ...saved, order: this.latest(job).order }], before);
-      // An event came first. The response has no version, so only the server can say which of the two is newer.
-      if (!isStepShown(this.latest(job), step)) await this.lookUp(job.order_id).catch(logIfUnexpected);
+      await settleWrite(this.send(job, step), () => this.wasSaved(job, step));
     } catch (error) {
-      if (!failedWith(error, 'no_answer', 'order_changed', 'order_not_ready', 'pickup_required', 'proof_closed')) throw error;
-      // The socket may have told already, and then nobody waits for a second call on a bad line.
-      const isKnown = isStepShown(this.latest(job), step) || (await this.lookUp(job.order_id).then(() => true, logIfUnexpected));
-      if (isStepShown(this.latest(job), step)) return;
-      if (this.latest(job).status === 'released') throw new RequestError('order_changed');
-      throw isKnown || error.code !== 'no_answer' || !step.status ? error : new TranslatedError(t('rider.outcomeUnknown'));
+      if (!failedWith(error, 'order_changed', 'order_not_ready', 'pickup_required', 'proof_closed')) throw error;
+      // The app's copy of the job is out of date, and the step may have been done already.
+      const isSaved = await this.wasSaved(job, step).catch(
+        (checkError: unknown) => !mayWorkLater(checkError) && Promise.reject(checkError)
+      );
+      if (!isSaved) throw error;
     }
   }
 
@@ -100,6 +101,22 @@ export class RiderService implements LiveService {
 
   acknowledgeRelease(): void {
     this.store.setState({ takenAwayId: null });
+  }
+
+  private async send(job: Job, step: AssignmentStep): Promise<void> {
+    const before = this.store.getState().jobs;
+    const saved = await this.parts.api.patch<Assignment>(`/assignments/${job.id}`, step);
+    this.merge([{ ...saved, order: this.latest(job).order }], before);
+    // An event came first. The response has no version, so only the server can say which of the two is newer.
+    if (!isStepShown(this.latest(job), step)) await this.lookUp(job.order_id).catch(logIfUnexpected);
+  }
+
+  private async wasSaved(job: Job, step: AssignmentStep): Promise<boolean> {
+    // The socket may have told already, and then nobody waits for a second call on a bad connection.
+    if (!isStepShown(this.latest(job), step)) await this.lookUp(job.order_id);
+    const isSaved = isStepShown(this.latest(job), step);
+    if (!isSaved && this.latest(job).status === 'released') throw new RequestError('order_changed');
+    return isSaved;
   }
 
   private latest(job: Job): Job {

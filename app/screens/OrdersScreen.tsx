@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MutedText } from '../components/MutedText';
 import { PausedWhileHidden } from '../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { SearchField } from '../components/SearchField';
@@ -13,6 +14,7 @@ import { useOrderBoard } from '../hooks/orders/useOrderBoard';
 import { useScreenAwake } from '../hooks/device/useScreenAwake';
 import { useNow } from '../hooks/device/useServerTime';
 import { space } from '../utils/theme';
+import { DraftsBanner } from './catalog/DraftsBanner';
 import { ClosedBanner } from './orders/ClosedBanner';
 import { EmptyBoard } from './orders/EmptyBoard';
 import { OrderTicket } from './orders/OrderTicket';
@@ -47,6 +49,7 @@ export default function OrdersScreen(): ReactElement {
       {tab === 'done' && (
         <View style={styles.search}>
           <SearchField label={t('orders.search')} value={query} onChange={setQuery} />
+          {board.isSearchLocal && <MutedText>{t('orders.searchedOffline')}</MutedText>}
         </View>
       )}
       <PausedWhileHidden isShown={isFocused}>
@@ -65,12 +68,13 @@ export default function OrdersScreen(): ReactElement {
           ListFooterComponent={tab === 'new' ? SetupChecklist : null}
         />
       </PausedWhileHidden>
+      <DraftsBanner isFullWidth />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  search: { paddingHorizontal: space.md, paddingTop: space.md },
+  search: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md },
   list: { padding: space.sm },
 });

@@ -9,6 +9,7 @@ export interface OrderSearch {
   query: string;
   ids: string[];
   next: string | null;
+  /** When it has `failed`, only the orders on the device can be searched. */
   load: LoadState;
 }
 
@@ -25,3 +26,7 @@ export const createOrderStore = (): StoreApi<OrderStoreState> =>
 
 export const withOrders = (held: OrdersById, incoming: readonly Order[], before?: OrdersById): OrdersById =>
   mergeById(held, incoming, hasLowerVersion, before);
+
+/** The order of Done, which is the server's for `sort=finished_at`. */
+export const latestFinishedFirst = (a: Order, b: Order): number =>
+  Date.parse(b.finished_at ?? '') - Date.parse(a.finished_at ?? '') || b.number - a.number;

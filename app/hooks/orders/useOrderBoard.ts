@@ -4,7 +4,10 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../../contexts/ServicesContext';
 import type { LoadState } from '../../stores/loadState';
+import { latestFinishedFirst } from '../../stores/orderStore';
 import { logIfUnexpected } from '../../utils/errors';
+import { matchesSearch } from '../../utils/orderSearch';
+import { useIsOffline } from '../device/useConnection';
 
 const SEARCH_AFTER_MS = 250;
 
@@ -14,15 +17,17 @@ export interface OrderBoard {
   counts: Record<BoardTab, number>;
   load: LoadState;
   isSearching: boolean;
+  /** The server did not answer, so only the orders on the device were searched. */
+  isSearchLocal: boolean;
   reload: () => void;
   loadMore: () => void;
 }
 
-/** New and Active are queues, with the longest wait on top; Done is a history, with the latest on top. */
+/** New and Active are queues, with the longest wait on top; Done is a history, with the last one finished on top. */
 function sortIntoTabs(orders: Order[]): Record<BoardTab, Order[]> {
   const tabs: Record<BoardTab, Order[]> = { new: [], active: [], done: [] };
   for (const order of orders.sort((a, b) => a.number - b.number)) tabs[boardTabOf(order)].push(order);
-  tabs.done.reverse();
+  tabs.done.sort(latestFinishedFirst);
   return tabs;
 }
 
@@ -31,6 +36,14 @@ export function useOrderBoard(tab: BoardTab, query: string): OrderBoard {
   const { orders, load, search: heldSearch } = useStore(service.store);
   const tabs = useMemo(() => sortIntoTabs(Object.values(orders)), [orders]);
   const search = tab === 'done' ? heldSearch : null;
+  const isOffline = useIsOffline();
+  const isSearchLocal = search !== null && (search.load === 'failed' || (search.load === 'loading' && isOffline));
+
+  const listed = useMemo(() => {
+    if (!search) return tabs[tab];
+    const found = new Set(search.ids);
+    return tabs.done.filter(order => (isSearchLocal ? matchesSearch(order, search.query) : found.has(order.id)));
+  }, [search, isSearchLocal, tabs, tab]);
 
   useEffect(() => {
     const timer = setTimeout(() => void board.search(query), query ? SEARCH_AFTER_MS : 0);
@@ -38,10 +51,11 @@ export function useOrderBoard(tab: BoardTab, query: string): OrderBoard {
   }, [board, query]);
 
   return {
-    orders: useMemo(() => search?.ids.flatMap(id => orders[id] ?? []) ?? tabs[tab], [search, orders, tabs, tab]),
+    orders: listed,
     counts: { new: tabs.new.length, active: tabs.active.length, done: tabs.done.length },
-    load: search?.load ?? load,
+    load: search && !isSearchLocal ? search.load : load,
     isSearching: search !== null,
+    isSearchLocal,
     reload: () => void (search ? board.search(query) : board.refresh()),
     loadMore: () => tab === 'done' && void board.loadMoreFinished().catch(logIfUnexpected),
   };

@@ -2,16 +2,17 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import { afterFailedLoad } from '../../stores/loadState';
 import { dropUnlisted, LatestRequest } from '../../stores/mergeResponse';
-import { withOrders, type OrdersById, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
+import { latestFinishedFirst, withOrders, type OrdersById, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
 import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { followChanges } from '../live/followChanges';
 import type { OrderService } from './OrderService';
 
 /** Every unfinished order, and the latest finished ones. */
 function worthCaching({ orders }: OrderStoreState): Order[] {
-  const newestFirst = Object.values(orders).sort((a, b) => b.number - a.number);
-  const finished = newestFirst.filter(order => order.finished_at !== null);
-  return [...newestFirst.filter(order => order.finished_at === null), ...finished.slice(0, DEFAULT_PAGE_LIMIT)];
+  const all = Object.values(orders);
+  const finished = all.filter(order => order.finished_at !== null).sort(latestFinishedFirst);
+  return [...all.filter(order => order.finished_at === null), ...finished.slice(0, DEFAULT_PAGE_LIMIT)];
 }
 
 /** The shop's lists: all unfinished orders, finished ones page by page, and the search among those. */
@@ -30,6 +31,8 @@ export class OrderBoardService implements LiveService {
   async start(): Promise<void> {
     const { live, cache } = this.parts;
     live.on('resync', () => void this.refresh());
+    live.on('resync', () => void this.refreshSearch());
+    followChanges(live, ['orders'], () => this.refreshSearch());
     cache.mirror('orders', this.store, worthCaching);
     const cached = await cache.read<Order[]>('orders');
     if (cached) this.store.setState(state => ({ orders: withOrders(state.orders, cached), load: 'cached' }));
@@ -64,11 +67,22 @@ export class OrderBoardService implements LiveService {
     if (search) await this.continueSearch(search);
   }
 
+  /** An order that has just finished is on the first page, so the later pages stay as they are. */
+  private async refreshSearch(): Promise<void> {
+    const query = this.store.getState().search?.query;
+    const page = query ? await this.finishedPage(null, query).catch(logIfUnexpected) : undefined;
+    const { search, orders } = this.store.getState();
+    if (!page || !search || search.query !== query) return;
+    const ids = [...new Set([...page.items.map(order => order.id), ...search.ids])];
+    const next = search.load === 'fresh' && search.ids.length > page.items.length ? search.next : page.next;
+    this.store.setState({ orders: withOrders(orders, page.items), search: { query, ids, next, load: 'fresh' } });
+  }
+
   private async continueSearch(search: OrderSearch): Promise<void> {
     const page = await this.finishedPage(search.next, search.query).catch(logIfUnexpected);
     if (this.store.getState().search !== search) return;
     if (!page) return this.store.setState({ search: { ...search, load: afterFailedLoad(search.load) } });
-    const ids = [...search.ids, ...page.items.map(order => order.id)];
+    const ids = [...new Set([...search.ids, ...page.items.map(order => order.id)])];
     this.store.setState(state => ({
       orders: withOrders(state.orders, page.items),
       search: { ...search, ids, next: page.next, load: 'fresh' },
@@ -76,7 +90,7 @@ export class OrderBoardService implements LiveService {
   }
 
   private finishedPage(cursor?: string | null, q?: string): Promise<Page<Order>> {
-    return this.parts.api.get('/orders', { finished: true, cursor, q });
+    return this.parts.api.get('/orders', { finished: true, sort: 'finished_at', cursor, q });
   }
 
   /** The fetched lists replace the old ones. Orders that are on screen, or that changed while the lists were loading, stay. */

@@ -11,7 +11,7 @@ export function nextPosition(): number {
 }
 
 /** Every cursor is a whole number. */
-function cursorOf({ cursor }: Pick<PageQuery, 'cursor'>): number | undefined {
+export function cursorOf({ cursor }: Pick<PageQuery, 'cursor'>): number | undefined {
   if (!cursor) return undefined;
   if (!/^\d{1,16}$/.test(cursor)) throw invalidField('cursor', 'invalid');
   return Number(cursor);

@@ -5,6 +5,7 @@ import { addCounterColumns } from './004-counter';
 import { ADD_RIDER_DETAILS } from './005-rider-details';
 import { ZONE_SORT } from './006-zone-sort';
 import { addNameKeys } from './007-customer-names';
+import { INDEX_FINISH_TIME } from './008-finish-order';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -17,4 +18,5 @@ export const MIGRATIONS: Migration[] = [
   ADD_RIDER_DETAILS,
   ZONE_SORT,
   addNameKeys,
+  INDEX_FINISH_TIME,
 ];

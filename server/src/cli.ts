@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { backup } from './cli/backup';
 import { printCustomerKey, printDiagnostics } from './cli/inspect';
+import { moveToPostgres } from './cli/move-to-postgres';
 import { demo, serve } from './cli/serve';
 import { placeTestOrder } from './cli/test-order';
 import type { Environment } from './settings';
@@ -11,6 +12,7 @@ const COMMANDS = new Map<string, (environment: Environment, argument?: string) =
   ['serve', serve],
   ['demo', demo],
   ['backup', backup],
+  ['move-to-postgres', moveToPostgres],
   ['test-order', placeTestOrder],
   ['customer-key', printCustomerKey],
   ['diagnostics', printDiagnostics],
@@ -21,6 +23,7 @@ const USAGE = `Usage: merchant-delivery COMMAND
   serve                     Run the server and the web app
   demo                      Run a seeded shop in memory; any e-mail signs in with 000000
   backup FILE               Copy the embedded database, also while the server runs
+  move-to-postgres          Copy the embedded database to the empty one at DATABASE_URL, and check the copy
   test-order [BUSINESS_ID]  Place a sample order on the running server, and print its link
   customer-key              Print the customer app's secret
   diagnostics [DAYS]        Print the apps' screen counts and errors

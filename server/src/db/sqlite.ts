@@ -110,7 +110,9 @@ function lockFolder(dataDir: string): Sqlite.Database {
   } catch (error) {
     lock.close();
     if (!(error instanceof Sqlite.SqliteError) || error.code !== 'SQLITE_BUSY') throw error;
-    throw new StartupError(`Another server is using DATA_DIR ${dataDir}. To run several, give them one PostgreSQL DATABASE_URL.`);
+    throw new StartupError(
+      `Another server is using DATA_DIR ${dataDir}. Stop it first. To run several, give them one PostgreSQL DATABASE_URL.`
+    );
   }
 }
 

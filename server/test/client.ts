@@ -88,7 +88,8 @@ export class Client {
         response.on('data', chunk => chunks.push(chunk)).on('error', reject);
         response.on('end', () => {
           const bytes = Buffer.concat(chunks);
-          const body = response.headers['content-type']?.includes('json') && bytes.length ? JSON.parse(bytes.toString()) : bytes;
+          const isJson = response.headers['content-type']?.includes('json') && !response.headers['content-encoding'];
+          const body = isJson && bytes.length ? JSON.parse(bytes.toString()) : bytes;
           const status = response.statusCode!;
           resolve({ status, headers: response.headers, body, outcome: [status, body?.error?.code].join(' ').trim() });
         });

@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '@merchant-delivery/domain/errors';
@@ -71,6 +72,8 @@ export async function mountRoutes(app: FastifyInstance, context: Context, authen
     done(body === '' ? null : new ApiError('invalid', { message: 'Send the body as application/json' }))
   );
 
+  // The quickest level of gzip gets most of the gain on JSON.
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 }, threshold: 4096, globalDecompression: false });
   await serveOpenApi(app);
   for (const route of routes.filter(({ hasEtag }) => !hasEtag)) mount(app, context, authenticator, route);
   await app.register(async scope => {

@@ -6,7 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { sqliteFileIn } from '../src/db/sqlite';
 import { uploadPhoto } from './pictures';
 import { freePort, queryPostgres } from './postgres';
-import { finishCommand, startProcess, stopProcesses } from './process';
+import { finishCommand, runCommand, startProcess, stopProcesses } from './process';
 import { foundBusiness, openShop, orderAt, say, say } from './shop';
 import { ENGINES, storageOn, tempFolder, times } from './suite';
 import { eventually } from './wait';
@@ -162,4 +162,12 @@ test('the demo prints its page first, ignores the stored data, and runs the exam
     reader.child.kill();
     await reader.catch(() => {});
   }
+});
+
+test("the demo does not read the real server's .env", async () => {
+  const folder = tempFolder();
+  writeFileSync(join(folder, '.env'), 'PUBLIC_URL=https://orders.example.com');
+  const demo = runCommand(['demo'], {}, {}, folder);
+  await eventually(() => demo.output().includes('Listening'));
+  expect(demo.output()).not.toContain('orders.example.com');
 });

@@ -1,12 +1,13 @@
 // A throwaway PostgreSQL cluster on loopback, from whatever binaries this machine has.
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { appendFileSync, chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
+import type { Certificate } from './certificate';
 
 const DEBIAN = '/usr/lib/postgresql';
 
@@ -33,7 +34,10 @@ export interface Cluster {
 }
 
 /** Tests leave fsync off: they kill processes, never the machine. Benchmarks ask for `durable`. */
-export async function startCluster({ durable = false } = {}): Promise<Cluster> {
+export async function startCluster({
+  durable = false,
+  certificate,
+}: { durable?: boolean; certificate?: Certificate } = {}): Promise<Cluster> {
   const binaries = findPostgres();
   if (!binaries) throw new Error('No PostgreSQL binaries were found');
   const folder = mkdtempSync(join(tmpdir(), 'merchant-delivery-pg-'));
@@ -49,6 +53,13 @@ export async function startCluster({ durable = false } = {}): Promise<Cluster> {
   const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', options);
   const stop = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
   await run('initdb', '--no-sync', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C');
+  if (certificate) {
+    for (const [name, content] of Object.entries({ 'server.crt': certificate.cert, 'server.key': certificate.key })) {
+      writeFileSync(join(folder, name), content, { mode: 0o600 });
+      if (user) chownSync(join(folder, name), user.uid, user.gid);
+    }
+    appendFileSync(join(folder, 'postgresql.conf'), 'ssl = on\n');
+  }
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

@@ -1,4 +1,5 @@
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -6,10 +7,11 @@ import { generateSW } from 'workbox-build';
 import { EXPO_ENV, runTool } from './tools.mjs';
 import { trimIcons } from './trim-icons.mjs';
 
+// app/.env names the phones' server. The web app calls the one that it came from.
 const expoExport = (folder, args, env) =>
   runTool('expo', ['export', '--output-dir', folder, ...args], {
     cwd: 'app',
-    env: { NODE_ENV: 'production', ...EXPO_ENV, ...env },
+    env: { NODE_ENV: 'production', ...EXPO_ENV, EXPO_NO_DOTENV: '1', ...env },
   });
 
 async function precompress(file) {
@@ -17,6 +19,20 @@ async function precompress(file) {
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+/**
+ * Moves the scripts to a folder that is named after their content. Expo's own file names leave out which other scripts a script loads,
+ * so a browser that keeps a script for good could be left asking for some that are gone.
+ */
+async function versionScripts(folder) {
+  const from = '_expo/static/js/web/';
+  const scripts = (await readdir(join(folder, from))).sort().map(name => join(folder, from, name));
+  const hash = createHash('sha256');
+  for (const script of scripts) hash.update(await readFile(script));
+  const to = `_expo/static/js/${hash.digest('hex').slice(0, 12)}/`;
+  for (const file of [join(folder, 'index.html'), ...scripts]) await writeFile(file, (await readFile(file, 'utf8')).replaceAll(from, to));
+  await rename(join(folder, from), join(folder, to));
 }
 
 /** Lets the web app start offline. */
@@ -29,7 +45,9 @@ const writeServiceWorker = folder =>
     globIgnores: [],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10_000_000,
-    navigateFallback: 'index.html',
+    // Pages come from app/public/worker.js, which asks the server first.
+    importScripts: ['worker.js'],
+    directoryIndex: null,
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     clientsClaim: true,
@@ -39,10 +57,14 @@ const writeServiceWorker = folder =>
 export async function exportWeb(folder) {
   await expoExport(folder, ['--platform', 'web'], { TRIMMED_ICONS: await trimIcons() });
   await rm(join(folder, 'metadata.json'), { force: true });
+  await versionScripts(folder);
   await writeServiceWorker(folder);
   const names = await readdir(folder, { recursive: true });
   await Promise.all(names.filter(name => /\.(js|css|html|svg|ttf|wav|ico)$/.test(name)).map(name => precompress(join(folder, name))));
 }
 
-/** Proves that every import resolves on the phones. Hermes' compiler is left out, as it does not run on every processor. */
-export const exportPhones = folder => expoExport(folder, ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify']);
+/** Proves that every import resolves on the phones. Hermes' compiler does not run on every processor, so a test of its own calls it. */
+export const exportPhones = folder =>
+  expoExport(folder, ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--no-minify'], {
+    EXPO_PUBLIC_API_URL: 'https://orders.example.com',
+  });

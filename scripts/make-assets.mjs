@@ -25,8 +25,6 @@ function drawIcon(name, size, { ground = '', scale = 1, accent = ORANGE }) {
   return sharp(Buffer.from(svg)).png({ palette: true }).toFile(asset(name));
 }
 
-const SAMPLE_RATE = 22_050;
-
 /** A struck bell: the note and two overtones, of which the higher die sooner. */
 function bell(hertz, age, decay) {
   if (age < 0) return 0;
@@ -35,15 +33,15 @@ function bell(hertz, age, decay) {
 }
 
 /** 16-bit mono PCM, which both phones accept as a notification sound. */
-function wavOf(samples) {
+function wavOf(samples, rate) {
   const file = Buffer.alloc(44 + samples.length * 2);
   file.write('RIFF____WAVEfmt ____________________data');
   file.writeUInt32LE(file.length - 8, 4);
   file.writeUInt32LE(16, 16);
   file.writeUInt16LE(1, 20);
   file.writeUInt16LE(1, 22);
-  file.writeUInt32LE(SAMPLE_RATE, 24);
-  file.writeUInt32LE(SAMPLE_RATE * 2, 28);
+  file.writeUInt32LE(rate, 24);
+  file.writeUInt32LE(rate * 2, 28);
   file.writeUInt16LE(2, 32);
   file.writeUInt16LE(16, 34);
   file.writeUInt32LE(samples.length * 2, 40);
@@ -51,21 +49,29 @@ function wavOf(samples) {
   return file;
 }
 
-function synthesise(name, { notes, gap, seconds, decay, volume }) {
-  const samples = Array.from({ length: Math.round(seconds * SAMPLE_RATE) }, (_, index) => {
-    const time = index / SAMPLE_RATE;
+function synthesise(name, { notes, gap, seconds, decay, volume, rate = 22_050, repeats = 1 }) {
+  const samples = Array.from({ length: Math.round(seconds * rate) }, (_, index) => {
+    const time = index / rate;
     const fadeOut = Math.min(1, (seconds - time) / 0.1);
     return fadeOut * notes.reduce((sum, hertz, place) => sum + bell(hertz, time - place * gap, decay), 0);
   });
   const peak = Math.max(...samples.map(Math.abs));
-  return writeFile(asset(`sounds/${name}`), wavOf(samples.map(sample => (sample * volume) / peak)));
+  const once = samples.map(sample => (sample * volume) / peak);
+  return writeFile(asset(`sounds/${name}`), wavOf(Array(repeats).fill(once).flat(), rate));
 }
 
+const BLUE_GROUND = `<rect width="100" height="100" fill="${BLUE}"/>`;
+const ORDER_BELL = { notes: [880, 1108.73, 1318.51], gap: 0.17, seconds: 1.2, decay: 3.5, volume: 0.95 };
+
 await Promise.all([
-  drawIcon('icon.png', 1024, { ground: `<rect width="100" height="100" fill="${BLUE}"/>`, scale: 0.95 }),
+  drawIcon('icon.png', 1024, { ground: BLUE_GROUND, scale: 0.95 }),
+  // For a home screen, which may cut them to a circle.
+  ...[192, 512].map(size => drawIcon(`../public/icon-${size}.png`, size, { ground: BLUE_GROUND, scale: 0.85 })),
   drawIcon('icon-foreground.png', 1024, { scale: 0.65 }),
   drawIcon('icon-notification.png', 96, { scale: 1.3, accent: WHITE }),
   drawIcon('favicon.png', 96, { ground: `<rect width="100" height="100" rx="22" fill="${BLUE}"/>`, scale: 1.1 }),
-  synthesise('order.wav', { notes: [880, 1108.73, 1318.51], gap: 0.17, seconds: 1.2, decay: 3.5, volume: 0.95 }),
+  synthesise('order.wav', ORDER_BELL),
+  // A notification plays its sound once, and iOS takes none of 30 seconds or more.
+  synthesise('ring.wav', { ...ORDER_BELL, rate: 11_025, repeats: 24 }),
   synthesise('message.wav', { notes: [587.33, 783.99], gap: 0.08, seconds: 0.45, decay: 10, volume: 0.4 }),
 ]);

@@ -8,6 +8,7 @@ import { viewerKey } from '../stores/sessionStore';
 import { logIfUnexpected } from '../utils/errors';
 import { forgetAddress, keepAppOnDevice } from '../utils/host';
 import { maySee, type ScreenName, type Viewer } from '../utils/screenAccess';
+import { OnDuty } from './OnDuty';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { ViewerStack } from './ViewerStack';
 
@@ -48,6 +49,7 @@ export function SessionGate(): ReactElement | null {
   if (!session || !membership) return <ViewerStack key={key} viewer={session ? 'newcomer' : 'visitor'} />;
   return (
     <WorkspaceProvider key={key} token={session.token} membership={membership}>
+      <OnDuty role={membership.role} />
       <ViewerStack viewer={membership.role} />
     </WorkspaceProvider>
   );

@@ -1,4 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type DocumentTitleOptions,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +13,7 @@ import { blockLastTouch } from '../components/taps/tapGuard';
 import { useDevice } from '../contexts/ServicesContext';
 import { usePalette } from '../hooks/display/usePalette';
 import { maySee, type Viewer } from '../utils/screenAccess';
+import { titleWithCount } from '../utils/tabTitle';
 import type { Palette } from '../utils/theme';
 import { firstScreenOf, linkingFor } from './linking';
 import { RoleTabs } from './RoleTabs';
@@ -15,6 +23,8 @@ import type { StackRoutes } from './types';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const STACK_NAMES = Object.keys(STACK_SCREENS) as StackScreenName[];
+const HOME_SCREENS = ['Orders', 'RiderHome'];
+const DOCUMENT_TITLE: DocumentTitleOptions = { formatter: (options, route) => titleWithCount(options?.title ?? route?.name ?? '') };
 
 function navigationThemeOf({ isDark, primary, background, surface, text, border, accent }: Palette): Theme {
   return { ...(isDark ? DarkTheme : DefaultTheme), colors: { primary, background, card: surface, text, border, notification: accent } };
@@ -23,7 +33,7 @@ function navigationThemeOf({ isDark, primary, background, surface, text, border,
 /** The screens that this viewer may see, and no others. */
 export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
   const { t } = useTranslation();
-  const { push, diagnostics } = useDevice();
+  const { push, diagnostics, updates } = useDevice();
   const palette = usePalette();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
@@ -39,6 +49,7 @@ export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
   function followScreen(): void {
     blockLastTouch();
     countScreen();
+    if (HOME_SCREENS.includes(navigation.getCurrentRoute()?.name ?? '')) void updates.reachHome();
   }
 
   useEffect(() => {
@@ -53,7 +64,14 @@ export function ViewerStack({ viewer }: { viewer: Viewer }): ReactElement {
   }, [push, navigation, viewer, isReady]);
 
   return (
-    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={start} onStateChange={followScreen}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      onReady={start}
+      onStateChange={followScreen}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Stack.Navigator
         initialRouteName={firstScreenOf(viewer)}
         screenOptions={{ header: props => screenHeader(props, maySee(viewer, 'Orders')) }}

@@ -7,12 +7,14 @@ import type { StorageLayout } from '../repositories/StorageLayout';
 import { logIfUnexpected } from '../utils/errors';
 import { serverUrl } from '../utils/host';
 import { AlertService } from './alerts/AlertService';
-import { watchSoundLock } from './alerts/soundLock';
 import { Speaker } from './alerts/Speaker';
 import { ToastService } from './alerts/ToastService';
 import { ApiClient } from './api/ApiClient';
 import { watchForeground } from './device/foreground';
 import { onNetworkChange } from './device/network';
+import { ScreenAwakeService } from './device/ScreenAwakeService';
+import { onTap } from './device/taps';
+import { takeWakeLock } from './device/wakeLock';
 import { DiagnosticsService } from './diagnostics/DiagnosticsService';
 import type { ChannelHost } from './live/Channel';
 import { openSocket } from './live/openSocket';
@@ -23,11 +25,15 @@ import { LocalPushService } from './push/LocalPushService';
 import type { PushService } from './push/PushService';
 import { AccountService } from './session/AccountService';
 import { SessionService } from './session/SessionService';
+import { watchBrowserTab } from './updates/browserTab';
+import { UpdateService } from './updates/UpdateService';
 
 /** The services that last as long as the app runs, whoever is signed in. */
 export interface Device extends ChannelHost {
   push: PushService;
   preferences: PreferenceService;
+  screenAwake: ScreenAwakeService;
+  updates: UpdateService;
   diagnostics: DiagnosticsService;
   session: SessionService;
   account: AccountService;
@@ -41,6 +47,9 @@ export function createDevice(): Device {
   const push = new LocalPushService();
   const preferences = new PreferenceService(deviceStorage);
   const alerts = new AlertService(push, new Speaker(), preferences);
+  const toasts = new ToastService();
+  const screenAwake = new ScreenAwakeService(takeWakeLock, foreground);
+  const updates = new UpdateService(watchBrowserTab(), alerts, toasts);
   const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
   const diagnostics = new DiagnosticsService(new ApiClient(serverUrl, null), platform);
   const session = new SessionService({
@@ -54,12 +63,14 @@ export function createDevice(): Device {
   storageLayout.dropOtherCacheVersions().catch(logIfUnexpected);
   speakLanguage(null);
   preferences.store.subscribe(({ language }) => speakLanguage(language));
-  watchSoundLock(isLocked => alerts.setSoundLocked(isLocked));
+  // WebKit gives the wake lock only at a tap.
+  onTap(() => screenAwake.retry());
   alerts.checkPermission().catch(logIfUnexpected);
   foreground.subscribe(({ isInFront }) => {
+    if (!isInFront) return diagnostics.flush();
     // The user may come back from the system's settings with another permission.
-    if (isInFront) alerts.checkPermission().catch(logIfUnexpected);
-    else diagnostics.flush();
+    alerts.checkPermission().catch(logIfUnexpected);
+    void updates.check();
   });
 
   return {
@@ -71,7 +82,11 @@ export function createDevice(): Device {
     push,
     preferences,
     alerts,
-    toasts: new ToastService(),
+    toasts,
+    screenAwake,
+    updates,
+    // A server that was upgraded has restarted, and so every socket has connected anew.
+    onResync: () => void updates.check(),
     diagnostics,
     session,
     account: new AccountService(session, Passkeys),

@@ -13,6 +13,9 @@ export const orderLinkToken: string | null = window.location.pathname === ORDER_
 // Another order's link differs in its fragment alone, for which a browser loads nothing anew.
 if (orderLinkToken !== null) window.addEventListener('hashchange', () => window.location.reload());
 
+// Put on a home screen, an order's page must open that order, and not the manifest's start page.
+if (orderLinkToken !== null) document.querySelector('link[rel="manifest"]')?.remove();
+
 export function forgetAddress(): void {
   window.history.replaceState(null, '', '/app/');
 }

@@ -6,7 +6,9 @@ export async function listenForAlerts(page: Page): Promise<void> {
     const heard = (window.heard = { sounds: [], notifications: [] });
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      return play.call(this).then(() => void heard.sounds.push(this));
+      // The app tries each sound too softly to be heard.
+      const isAudible = this.volume > 0.01;
+      return play.call(this).then(() => void (isAudible && heard.sounds.push(this)));
     };
     window.Notification = class extends Notification {
       constructor(title, options) {

@@ -26,10 +26,11 @@ export async function openDevice(browser: Browser, caller: Client, { path = '', 
     locale: 'en-US',
     timezoneId: 'Europe/Madrid',
     serviceWorkers: 'block',
-    permissions: ['notifications'],
     baseURL: `${origin}/app/`,
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
     ...options,
+    // Naming any permission denies all the others, and a real browser gives the wake lock unasked.
+    permissions: [...(options.permissions ?? ['notifications']), 'screen-wake-lock'],
   });
   const page = await context.newPage();
   await prepare?.(page);

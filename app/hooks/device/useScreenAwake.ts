@@ -1,11 +1,11 @@
-import { useEffect, useId } from 'react';
-import { keepAwake } from '../../services/device/keepAwake';
-import { useIsInFront } from './useConnection';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../../contexts/ServicesContext';
+import type { ScreenAwakeError } from '../../services/device/ScreenAwakeService';
 
-/** With no push vendor, an app that sleeps hears nothing. */
 export function useScreenAwake(isWanted: boolean): void {
-  const tag = useId();
-  // A browser drops the lock of a hidden page, so it is taken again on each return.
-  const isInFront = useIsInFront();
-  useEffect(() => (isWanted && isInFront ? keepAwake(tag) : undefined), [isWanted, isInFront, tag]);
+  const { screenAwake } = useDevice();
+  useEffect(() => (isWanted ? screenAwake.hold() : undefined), [isWanted, screenAwake]);
 }
+
+export const useScreenAwakeError = (): ScreenAwakeError | null => useStore(useDevice().screenAwake.store, state => state.error);

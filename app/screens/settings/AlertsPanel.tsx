@@ -5,14 +5,21 @@ import { SwitchRow } from '../../components/Switches';
 import { useAlerts } from '../../hooks/device/useAlerts';
 import { usePreferences } from '../../hooks/account/usePreferences';
 
+const HINTS = {
+  granted: 'settings.notificationsHint',
+  undetermined: 'settings.notificationsHint',
+  denied: 'settings.notificationsBlocked',
+  unsupported: 'settings.notificationsUnsupported',
+} as const;
+
 export function AlertsPanel(): ReactElement {
   const { t } = useTranslation();
   const { areNotificationsOn, isSoundOn, change } = usePreferences();
-  const { permission, askPermission, trySound } = useAlerts();
+  const { permission, allowNotifications, trySound } = useAlerts();
 
   function switchNotifications(isOn: boolean): void {
     change({ areNotificationsOn: isOn });
-    if (isOn) askPermission();
+    if (isOn) allowNotifications?.();
   }
 
   function switchSound(isOn: boolean): void {
@@ -25,8 +32,9 @@ export function AlertsPanel(): ReactElement {
       <SwitchRow
         icon="notifications"
         title={t('settings.notifications')}
-        detail={t(permission === 'denied' ? 'settings.notificationsBlocked' : 'settings.notificationsHint')}
+        detail={t(HINTS[permission ?? 'undetermined'])}
         isOn={areNotificationsOn && permission === 'granted'}
+        isDisabled={permission === 'unsupported'}
         onChange={switchNotifications}
       />
       <SwitchRow icon="volume-up" title={t('settings.sound')} isOn={isSoundOn} onChange={switchSound} />

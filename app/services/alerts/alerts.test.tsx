@@ -1,6 +1,8 @@
 // A phone's sound and notifications, against stand-ins for Expo's modules.
 import { Audio } from 'expo-av';
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import appConfig from '../../app.json';
 import { LocalPushService } from '../push/LocalPushService';
 import { Speaker } from './Speaker';
 
@@ -9,8 +11,11 @@ jest.mock('expo-notifications', () => {
   let lastTap = { notification: { request: { content: { data: { screen: 'RiderHome' } } } } };
   return {
     AndroidImportance: {},
-    setNotificationHandler: () => {},
-    setNotificationChannelAsync: async () => {},
+    AndroidAudioUsage: { ALARM: 4 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    dismissNotificationAsync: jest.fn(),
     dismissAllNotificationsAsync: async () => {},
     scheduleNotificationAsync: jest.fn(),
     addNotificationResponseReceivedListener: () => {},
@@ -19,8 +24,12 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+beforeEach(() => jest.clearAllMocks());
+
+const JOB = { title: 'Order #1', body: 'Calle Luna 7', target: { screen: 'RiderHome' } };
+
 test('a sound that failed to load is loaded again', async () => {
-  const sound = { replayAsync: jest.fn() };
+  const sound = { setVolumeAsync: jest.fn(), replayAsync: jest.fn() };
   Audio.Sound.createAsync.mockRejectedValueOnce(new Error('No network')).mockResolvedValue({ sound });
   const speaker = new Speaker();
   await expect(speaker.ring()).rejects.toThrow('No network');
@@ -35,8 +44,50 @@ test('the tap that started the app is followed, once', () => {
   expect(listener.mock.calls).toEqual([[{ screen: 'RiderHome' }]]);
 });
 
-test('a notification is silent when the sound is switched off', async () => {
-  const notification = { title: 'Order #1', body: 'Calle Luna 7', target: { screen: 'RiderHome' } };
-  for (const hasSound of [true, false]) await new LocalPushService().raise(notification, hasSound);
-  expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.sound)).toEqual(['order.wav', false]);
+test('a ring has the long sound as an alarm, a chime a short one, and with the sound off the channel has none', async () => {
+  for (const sound of ['ring', 'chime', null]) await new LocalPushService().raise(JOB, sound);
+  const channels = Object.fromEntries(Notifications.setNotificationChannelAsync.mock.calls);
+  const raised = Notifications.scheduleNotificationAsync.mock.calls.map(([{ content, trigger }]) => [
+    content.sound,
+    channels[trigger.channelId],
+  ]);
+  expect(raised).toMatchObject([
+    ['ring.wav', { sound: 'ring.wav', audioAttributes: { usage: 4 } }],
+    ['order.wav', { sound: 'order.wav' }],
+    [false, { sound: null }],
+  ]);
+  const [, { sounds }] = appConfig.expo.plugins.find(([name]) => name === 'expo-notifications');
+  for (const { sound } of Object.values(channels)) if (sound) expect(sounds).toContain(`./assets/sounds/${sound}`);
+});
+
+test('in front, only a ring on Android sounds through its notification', async () => {
+  const push = new LocalPushService();
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  const sounds = async sound => {
+    await push.raise(JOB, sound);
+    return (await handleNotification({ request: { identifier: 'RiderHome' } })).shouldPlaySound;
+  };
+  expect([await sounds('ring'), await sounds('chime')]).toEqual([Platform.OS === 'android', false]);
+});
+
+test('a withdrawal waits for its notification', async () => {
+  const push = new LocalPushService();
+  await Promise.all([push.raise(JOB, 'ring'), push.withdraw(JOB.target)]);
+  const orderOf = call => call.mock.invocationCallOrder[0];
+  expect(orderOf(Notifications.dismissNotificationAsync)).toBeGreaterThan(orderOf(Notifications.scheduleNotificationAsync));
+});
+
+test.each([
+  ['a fresh install on Android 13', { status: 'denied', canAskAgain: true }, 'undetermined'],
+  ['a refusal for good', { status: 'denied', canAskAgain: false }, 'denied'],
+  ['a grant', { status: 'granted', canAskAgain: true }, 'granted'],
+])('the permission after %s', async (_name, answer, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(answer);
+  expect(await new LocalPushService().permissionState()).toBe(permission);
+});
+
+test("a refused permission leads to the system's settings", async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await new LocalPushService().openSettings();
+  expect(openSettings).toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-/** Calls back with whether the platform holds sound back until the user taps something. Only a browser does. */
-export function watchSoundLock(listener: (isLocked: boolean) => void): void {
-  listener(false);
-}
+/** Whether the platform holds sound back until the user taps something. Only a browser does. */
+export const hasSoundLock: boolean = false;
+
+export const isSoundLockError = (_error: unknown): boolean => false;

@@ -23,6 +23,7 @@ export interface ChannelHost {
   clock: ServerClock;
   alerts: AlertService;
   toasts: ToastService;
+  onResync?: () => void;
 }
 
 /** What a service takes from its channel. */
@@ -45,6 +46,7 @@ export class Channel {
     const socketUrl = `${serverUrl.replace(/^http/, 'ws')}/ws${credentials.membershipId ? `?membership_id=${credentials.membershipId}` : ''}`;
     const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
     live.on('refused', onRefused);
+    live.on('resync', () => host.onResync?.());
     const api = new ApiClient(serverUrl, credentials, (requestError, isRead) => {
       if (failedWith(requestError, 'unauthenticated', 'forbidden')) onRefused();
       if (isRead && mayWorkLater(requestError)) live.resyncSoon();

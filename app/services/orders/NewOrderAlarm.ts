@@ -12,16 +12,23 @@ const CHECK_EVERY_MS = 5 * SECOND_MS;
 export class NewOrderAlarm implements LiveService {
   /** For each waiting order, the repeat that was last rung; 0 is its arrival. */
   private readonly rung = new Map<string, number>();
+  /** The orders that came over the socket before the list did. */
+  private readonly heardOf = new Set<string>();
   private timer?: ReturnType<typeof setInterval>;
   private unsubscribes: (() => void)[] = [];
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'alerts' | 'clock'>,
+    private readonly parts: Pick<ChannelParts, 'alerts' | 'clock' | 'live'>,
     private readonly orders: OrderService
   ) {}
 
   async start(): Promise<void> {
     const check = (): void => this.check();
+    this.parts.live.on('order.new', ({ id }) => {
+      if (this.orders.store.getState().load === 'fresh') return;
+      this.heardOf.add(id);
+      check();
+    });
     this.timer = setInterval(check, CHECK_EVERY_MS);
     this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.store.subscribe(check)];
   }
@@ -34,10 +41,10 @@ export class NewOrderAlarm implements LiveService {
 
   private check(): void {
     const { orders, load } = this.orders.store.getState();
-    // A cached order may long have been handled.
-    if (load === 'cached') return;
     for (const orderId of this.rung.keys()) if (orders[orderId]?.status !== 'new') this.dismiss(orderId);
-    for (const order of Object.values(orders)) if (order.status === 'new') this.ringIfDue(order);
+    // A cached order may long have been handled. One that the socket brought is news, whether or not the list has loaded.
+    const isConfirmed = ({ id }: Order): boolean => load !== 'cached' || this.heardOf.has(id);
+    for (const order of Object.values(orders)) if (order.status === 'new' && isConfirmed(order)) this.ringIfDue(order);
   }
 
   private ringIfDue(order: Order): void {

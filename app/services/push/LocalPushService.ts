@@ -1,19 +1,50 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
 import { log } from '../../utils/log';
-import { pushTag, type PushNotification, type PushPermission, type PushService, type PushTarget } from './PushService';
+import { pushTag, type PushNotification, type PushPermission, type PushService, type PushSound, type PushTarget } from './PushService';
 
-// Android takes a notification's sound from its channel; the files are listed in the app's config.
+const { MAX, HIGH } = Notifications.AndroidImportance;
+
+// Android takes a notification's sound from its channel, which cannot be changed once it exists. The files are listed in the app's config.
 const CHANNELS = {
-  orders: { sound: 'order.wav', importance: Notifications.AndroidImportance.MAX },
-  messages: { sound: 'message.wav', importance: Notifications.AndroidImportance.HIGH },
+  // As an alarm, so that it follows the alarm volume. The app's own sound follows the media volume, which is often down.
+  ring: {
+    name: 'alerts.ringChannel',
+    sound: 'ring.wav',
+    importance: MAX,
+    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+  },
+  orders: { name: 'screens.Orders', sound: 'order.wav', importance: MAX },
+  messages: { name: 'screens.Chats', sound: 'message.wav', importance: HIGH },
+  quiet: { name: 'alerts.quietChannel', sound: null, importance: HIGH },
 } as const;
 
+function channelFor(target: PushTarget, sound: PushSound | null): keyof typeof CHANNELS {
+  if (sound !== 'chime') return sound ?? 'quiet';
+  return target.screen === 'Thread' ? 'messages' : 'orders';
+}
+
+/** Android 13 calls a permission that was never asked for `denied`. */
+function permissionOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export class LocalPushService implements PushService {
+  /** The notifications that ring, by tag. */
+  private readonly ringing = new Set<string>();
+  private lastChange: Promise<unknown> = Promise.resolve();
+
   constructor() {
-    // In front, the app plays the sound itself. Android shows no banner for a notification that is silenced here.
+    // In front, the app plays the sound itself, and only Android's ring adds to it. Android shows no banner for what is silenced here.
     Notifications.setNotificationHandler({
-      handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+      handleNotification: async ({ request }) => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: Platform.OS === 'android' && this.ringing.has(request.identifier),
+        shouldSetBadge: false,
+      }),
     });
     // Nothing would withdraw those of an earlier run, and what still waits is announced afresh.
     Notifications.dismissAllNotificationsAsync().catch(log.warn);
@@ -22,11 +53,15 @@ export class LocalPushService implements PushService {
   async register(): Promise<PushPermission> {
     // Android 13 shows its permission prompt only once a channel exists.
     await this.createChannels();
-    return (await Notifications.requestPermissionsAsync()).status;
+    return permissionOf(await Notifications.requestPermissionsAsync());
   }
 
   async permissionState(): Promise<PushPermission> {
-    return (await Notifications.getPermissionsAsync()).status;
+    return permissionOf(await Notifications.getPermissionsAsync());
+  }
+
+  openSettings(): Promise<void> {
+    return Linking.openSettings();
   }
 
   onNotification(listener: (target: PushTarget) => void): () => void {
@@ -40,22 +75,35 @@ export class LocalPushService implements PushService {
     return () => subscription.remove();
   }
 
-  async raise({ title, body, target }: PushNotification, hasSound: boolean): Promise<void> {
-    const channelId = target.screen === 'Thread' ? 'messages' : 'orders';
-    await this.createChannels();
-    await Notifications.scheduleNotificationAsync({
-      identifier: pushTag(target),
-      content: { title, body, data: target, sound: hasSound && CHANNELS[channelId].sound },
-      trigger: { channelId },
+  raise({ title, body, target }: PushNotification, sound: PushSound | null): Promise<void> {
+    const identifier = pushTag(target);
+    const channelId = channelFor(target, sound);
+    return this.inTurn(async () => {
+      if (sound === 'ring') this.ringing.add(identifier);
+      else this.ringing.delete(identifier);
+      await this.createChannels();
+      const content = { title, body, data: target, sound: CHANNELS[channelId].sound ?? false };
+      await Notifications.scheduleNotificationAsync({ identifier, content, trigger: { channelId } });
     });
   }
 
   withdraw(target: PushTarget): Promise<void> {
-    return Notifications.dismissNotificationAsync(pushTag(target));
+    return this.inTurn(() => {
+      this.ringing.delete(pushTag(target));
+      return Notifications.dismissNotificationAsync(pushTag(target));
+    });
+  }
+
+  /** A withdrawal that overtook its notification would leave that ringing. */
+  private inTurn(change: () => Promise<void>): Promise<void> {
+    const result = this.lastChange.then(change, change);
+    this.lastChange = result;
+    return result;
   }
 
   private async createChannels(): Promise<void> {
-    await Notifications.setNotificationChannelAsync('orders', { name: t('screens.Orders'), ...CHANNELS.orders });
-    await Notifications.setNotificationChannelAsync('messages', { name: t('screens.Chats'), ...CHANNELS.messages });
+    for (const [id, channel] of Object.entries(CHANNELS)) {
+      await Notifications.setNotificationChannelAsync(id, { ...channel, name: t(channel.name) });
+    }
   }
 }

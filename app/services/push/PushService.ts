@@ -7,17 +7,22 @@ export interface PushNotification {
   target: PushTarget;
 }
 
-export type PushPermission = 'granted' | 'denied' | 'undetermined';
+/** `undetermined` can still be asked for, `denied` is changed only in the system's settings, and `unsupported` is a browser without any. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+export type PushSound = 'ring' | 'chime';
 
 /** Notifications without a vendor: the app raises them itself from socket events, and so only while it runs. */
 export interface PushService {
   /** Asks for permission. */
   register(): Promise<PushPermission>;
   permissionState(): Promise<PushPermission>;
+  /** Opens the system's settings for this app. A page cannot open a browser's. */
+  openSettings?(): Promise<void>;
   /** Calls back when the user taps a notification, and at once for a tap that started the app. */
   onNotification(listener: (target: PushTarget) => void): () => void;
-  /** Replaces any earlier notification with the same target. Its sound is for a phone's app in the background, which cannot play one. */
-  raise(notification: PushNotification, hasSound: boolean): Promise<void>;
+  /** Replaces any earlier notification with the same target. Its sound is for where the app's own would not be heard. */
+  raise(notification: PushNotification, sound: PushSound | null): Promise<void>;
   withdraw(target: PushTarget): Promise<void>;
 }
 

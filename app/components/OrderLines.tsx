@@ -1,5 +1,5 @@
-import { amountOf, centsOf, lineCents } from '@merchant-delivery/domain/money';
-import type { Order } from '@merchant-delivery/domain/orders';
+import { amountOf, centsOf, lineCents, type Amount } from '@merchant-delivery/domain/money';
+import type { Order, OrderItem, Quote } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,17 +9,56 @@ import { usePalette } from '../hooks/display/usePalette';
 import { space } from '../utils/theme';
 import { MutedText } from './MutedText';
 
-/** What was ordered, and how it adds up. */
-export function OrderLines({ order, currency }: { order: Order; currency?: string }): ReactElement {
+export function LineDetails({ line: { options, note } }: { line: Pick<OrderItem, 'options' | 'note'> }): ReactElement {
+  const noteColor = { color: usePalette().tones.accent.foreground };
+  return (
+    <>
+      {options.length > 0 && <MutedText>{options.join(' · ')}</MutedText>}
+      {note !== null && (
+        <Text variant="titleSmall" style={noteColor}>
+          {note}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function TotalLine({ total, currency }: { total: Amount; currency?: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.line}>
+      <Text variant="titleMedium" style={styles.grow}>
+        {t('orders.total')}
+      </Text>
+      <Text variant="titleMedium">{useFormats().money(total, currency)}</Text>
+    </View>
+  );
+}
+
+/** The amounts that make up the total. */
+export function OrderSums({ quote, currency }: { quote: Quote; currency?: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const noteColor = { color: usePalette().tones.accent.foreground };
   const sums = [
-    [t('orders.subtotal'), money(order.subtotal, currency)],
-    [t('orders.discount'), `${centsOf(order.discount) > 0 ? '−' : ''}${money(order.discount, currency)}`],
-    [t('orders.fee'), money(order.fee, currency)],
+    [t('orders.subtotal'), money(quote.subtotal, currency)],
+    [t('orders.discount'), `${centsOf(quote.discount) > 0 ? '−' : ''}${money(quote.discount, currency)}`],
+    [t('orders.fee'), money(quote.fee, currency)],
   ] as const;
+  return (
+    <>
+      {sums.map(([label, amount]) => (
+        <View key={label} style={styles.line}>
+          <MutedText style={styles.grow}>{label}</MutedText>
+          <MutedText>{amount}</MutedText>
+        </View>
+      ))}
+    </>
+  );
+}
 
+/** What was ordered, and how it adds up. */
+export function OrderLines({ order, currency }: { order: Order; currency?: string }): ReactElement {
+  const { money } = useFormats();
   return (
     <>
       {order.items.map(item => (
@@ -27,29 +66,14 @@ export function OrderLines({ order, currency }: { order: Order; currency?: strin
           <Text variant="titleMedium" style={styles.qty}>{`${item.qty}×`}</Text>
           <View style={styles.grow}>
             <Text variant="bodyLarge">{item.name_snapshot}</Text>
-            {item.options.length > 0 && <MutedText>{item.options.join(' · ')}</MutedText>}
-            {item.note !== null && (
-              <Text variant="titleSmall" style={noteColor}>
-                {item.note}
-              </Text>
-            )}
+            <LineDetails line={item} />
           </View>
           <Text variant="bodyLarge">{money(amountOf(lineCents(item)), currency)}</Text>
         </View>
       ))}
       <Divider />
-      {sums.map(([label, amount]) => (
-        <View key={label} style={styles.line}>
-          <MutedText style={styles.grow}>{label}</MutedText>
-          <MutedText>{amount}</MutedText>
-        </View>
-      ))}
-      <View style={styles.line}>
-        <Text variant="titleMedium" style={styles.grow}>
-          {t('orders.total')}
-        </Text>
-        <Text variant="titleMedium">{money(order.total, currency)}</Text>
-      </View>
+      <OrderSums quote={order} currency={currency} />
+      <TotalLine total={order.total} currency={currency} />
     </>
   );
 }

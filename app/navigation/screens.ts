@@ -1,8 +1,14 @@
 import type { IconName } from '../components/AppIcon';
-import { lazyScreen, type LazyScreen } from './lazyScreen';
+import { lazyScreen, type LazyScreen } from '../components/lazyScreen';
+import { LazyAssignRiderSheet, LazyOrderPane } from '../screens/order-detail/lazyParts';
 import type { ScreenProps, StackRoutes, TabRoutes } from './types';
 
 export type StackScreenName = Exclude<keyof StackRoutes, 'Tabs'>;
+
+async function loadOrderDetail(): Promise<typeof import('../screens/OrderDetailScreen')> {
+  const [screen] = await Promise.all([import('../screens/OrderDetailScreen'), LazyOrderPane.preload(), LazyAssignRiderSheet.preload()]);
+  return screen;
+}
 
 /** In the order of the tab bar. `path` is the screen's address in the web build. */
 export const TAB_SCREENS: Record<keyof TabRoutes, { path: string; icon: IconName; component: LazyScreen }> = {
@@ -19,7 +25,7 @@ export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; compone
   Welcome: { path: 'welcome', component: lazyScreen(() => import('../screens/WelcomeScreen')) },
   CreateBusiness: { path: 'new-business', component: lazyScreen(() => import('../screens/CreateBusinessScreen')) },
   Join: { path: 'join', component: lazyScreen(() => import('../screens/JoinScreen')) },
-  OrderDetail: { path: 'orders/:orderId', component: lazyScreen(() => import('../screens/OrderDetailScreen')) },
+  OrderDetail: { path: 'orders/:orderId', component: lazyScreen(loadOrderDetail) },
   LiveTracking: { path: 'orders/:orderId/tracking', component: lazyScreen(() => import('../screens/LiveTrackingScreen')) },
   Riders: { path: 'riders', component: lazyScreen(() => import('../screens/RidersScreen')) },
   ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },

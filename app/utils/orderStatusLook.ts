@@ -1,9 +1,8 @@
-import { isClosedUndelivered, type OrderState } from '@merchant-delivery/domain/order-flow';
-import type { Order, OrderStatus } from '@merchant-delivery/domain/orders';
+import { outcomeOf, type OrderOutcome, type OrderState } from '@merchant-delivery/domain/order-flow';
 import { t } from 'i18next';
 import type { Tone } from './theme';
 
-const TONES: Record<OrderStatus | 'not_delivered', Tone> = {
+const TONES: Record<OrderOutcome, Tone> = {
   new: 'accent',
   accepted: 'info',
   ready: 'success',
@@ -16,8 +15,9 @@ const TONES: Record<OrderStatus | 'not_delivered', Tone> = {
 
 /** How an order's state is shown, everywhere. */
 export function orderStatusLook(order: OrderState): { label: string; tone: Tone } {
-  const status = isClosedUndelivered(order) ? 'not_delivered' : order.status;
+  const status = outcomeOf(order);
   return { label: t(`status.${status}`), tone: TONES[status] };
 }
 
-export const itemCountOf = (order: Order): number => order.items.reduce((count, item) => count + item.qty, 0);
+export const itemCountOf = (order: { items: readonly { qty: number }[] }): number =>
+  order.items.reduce((count, item) => count + item.qty, 0);

@@ -87,6 +87,8 @@ export const size = {
   twoColumns: 1080,
   dialog: 440,
   wideFrom: 768,
+  /** From this width an order opens beside the board. */
+  besideFrom: 1024,
 } as const;
 export const cardShadow = '0 1px 2px rgba(0, 0, 0, 0.14)';
 

@@ -27,6 +27,9 @@ export function useOrder(id: string): WatchedOrder {
   return { order, error: order ? null : error, retry: () => setAttempt(attempt + 1) };
 }
 
+/** Of an order that is held already. */
+export const useOrderNumber = (id: string): number | undefined => useStore(useWorkspace().orders.store, state => state.orders[id]?.number);
+
 interface OrderMoves {
   transition: (transition: Transition) => Promise<void>;
   close: (reason: string) => Promise<void>;

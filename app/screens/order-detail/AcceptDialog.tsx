@@ -1,15 +1,12 @@
 import { acceptanceSchema, type Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '../../components/ChoiceChips';
-import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
 import { useDialogAction } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
-
-const USUAL_PREP_MINUTES = [10, 15, 20, 30, 45, 60];
+import { PrepMinutesField } from '../shared/PrepMinutesField';
 
 export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -25,20 +22,7 @@ export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => 
       onCancel={onClose}
       confirm={{ label: t('orders.acceptOrder'), isLoading: accept.isRunning, isDisabled: isOffline, onPress: submit }}
     >
-      <ChoiceChips
-        label={t('orders.usualPrepTimes')}
-        choices={USUAL_PREP_MINUTES.map(minutes => ({ value: minutes, label: t('time.minutes', { minutes }) }))}
-        selected={Number(form.watch('prep_minutes'))}
-        onSelect={minutes => form.setValue('prep_minutes', minutes, { shouldValidate: true })}
-      />
-      <FormField
-        control={form.control}
-        name="prep_minutes"
-        label={t('orders.prepMinutes')}
-        inputMode="numeric"
-        selectTextOnFocus
-        onSubmitEditing={() => submit()}
-      />
+      <PrepMinutesField control={form.control} name="prep_minutes" onSubmit={submit} />
     </PromptDialog>
   );
 }

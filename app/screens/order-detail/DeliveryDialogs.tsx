@@ -7,7 +7,7 @@ import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ReasonDialog } from '../shared/ReasonDialog';
-import { AssignRiderSheet } from './AssignRiderSheet';
+import { LazyAssignRiderSheet } from './lazyParts';
 
 const RELEASE_REASONS = ['riderUnreachable', 'breakdown', 'wrongRider'] as const;
 const CLOSE_REASONS = ['nobodyHome', 'addressNotFound', 'calledOff', 'noRider'] as const;
@@ -28,7 +28,7 @@ export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsPro
 
   switch (question) {
     case 'assign':
-      return <AssignRiderSheet order={order} onClose={onClose} />;
+      return <LazyAssignRiderSheet order={order} onClose={onClose} />;
     case 'confirm':
       return (
         <ConfirmDialog

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { Pending } from '../components/Pending';
 import { log } from '../utils/log';
+import { Pending } from './Pending';
 
 export type LazyScreen<Props = object> = ComponentType<Props> & { preload: () => Promise<unknown> };
 
 /**
- * A screen whose code loads on first use. `React.lazy` would keep a failed load for good, and would show
+ * A screen, or a part of one, whose code loads on first use. `React.lazy` would keep a failed load for good, and would show
  * its fallback for 300 ms even when the code is there already.
  */
 export function lazyScreen<Props extends object>(load: () => Promise<{ default: ComponentType<Props> }>): LazyScreen<Props> {

@@ -4,6 +4,7 @@ import { emailField, idField, timestampField } from './fields';
 import { membershipSchema } from './members';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_WRONG_TRIES = 5;
 
 export const signInStartSchema = z.object({ email: emailField });
 
@@ -26,3 +27,7 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const meSchema = accountSchema.extend({ now: timestampField });
 export type Me = z.infer<typeof meSchema>;
+
+/** The times are `null` where they are not known: 0.1.0 stored neither. */
+export const passkeySchema = z.object({ id: idField, created_at: timestampField.nullable(), last_used_at: timestampField.nullable() });
+export type Passkey = z.infer<typeof passkeySchema>;

@@ -27,6 +27,8 @@ export interface ServerEvents {
   'order.eta': { eta_at: string };
   'message.new': Message;
   'message.read': ReadReceipt;
+  /** One of this user's memberships, in any business, began, ended or got another role. */
+  'account.changed': Record<string, never>;
   'shop.changed': { topic: ShopTopic };
 }
 

@@ -51,9 +51,13 @@ export const inviteSchema = inviteDraftSchema.extend({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+const inviteCodeField = requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase());
+
+export const inviteCodeSchema = z.object({ code: inviteCodeField });
+
 export const inviteRedemptionSchema = z.object({
   id: draftIdField,
-  code: requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase()),
+  code: inviteCodeField,
   display_name: nameField,
 });
 export type InviteRedemption = z.infer<typeof inviteRedemptionSchema>;

@@ -23,6 +23,8 @@ export async function setScene(target: Target) {
     orders: delivery.id,
     assignments: delivery.assignment.id,
     threads: delivery.riderThreadId,
+    invites: (await shop.owner.post('/invites', { role: 'staff' })).code,
+    passkeys: randomUUID(),
     businesses: shop.business.id,
     uploads: (await uploadPhoto(shop.owner, 'product')).split('/')[2],
   };
@@ -80,7 +82,7 @@ export async function setScene(target: Target) {
   };
 
   function callFor({ method, url }: { method: string; url: string }) {
-    const path = url.replace(/(\w+)\/:id/, (_match, kind) => `${kind}/${ids[kind]}`);
+    const path = url.replace(/(\w+)\/:(?:id|code)/, (_match, kind) => `${kind}/${ids[kind]}`);
     return { method, path, query: queries[`${method} ${url}`] ?? {}, body: bodies[`${method} ${url}`] };
   }
   return { shop, delivery, frames, callFor };

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { meSchema, signedInSchema, userSchema } from '@merchant-delivery/domain/accounts';
+import { meSchema, passkeySchema, signedInSchema, userSchema } from '@merchant-delivery/domain/accounts';
 import { assignmentSchema } from '@merchant-delivery/domain/assignments';
 import { businessSchema } from '@merchant-delivery/domain/business';
 import { categorySchema, productSchema } from '@merchant-delivery/domain/catalog';
@@ -45,6 +45,7 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   Order: orderSchema,
   OrderItem: orderItemSchema,
   OrderWithAssignments: orderWithAssignmentsSchema,
+  Passkey: passkeySchema,
   Place: placeSchema,
   PlacedOrder: placedOrderSchema,
   Product: productSchema,

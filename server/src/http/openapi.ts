@@ -4,6 +4,7 @@ import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-pro
 import { z } from 'zod';
 import { errorBodySchema } from '@merchant-delivery/domain/errors';
 import { idField } from '@merchant-delivery/domain/fields';
+import { inviteCodeSchema } from '@merchant-delivery/domain/members';
 import { allowsMembers } from '../callers';
 import { NAMED_SCHEMAS } from './openapi-schemas';
 import type { Route } from './route';
@@ -41,6 +42,7 @@ export function documentationOf(route: Route): FastifySchema {
     security: securityOf(route),
     headers: z.object({ ...(allowsMembers(allow) && MEMBERSHIP_HEADER), ...(hasEtag && ETAG_HEADER) }),
     ...(url.includes(':id') && { params: z.object({ id: idField }) }),
+    ...(url.includes(':code') && { params: inviteCodeSchema }),
     ...(body && { body }),
     ...(form && { body: form, consumes: ['multipart/form-data'] }),
     ...(query && { querystring: query }),

@@ -22,6 +22,9 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => <AppIcon name={name as IconName} color={color} size={size} />,
 };
 
+/** Screens clear the top and bottom themselves. In a browser an edge that is left out counts as on, so all four are named. */
+const SIDE_EDGES = { left: 'additive', right: 'additive', top: 'off', bottom: 'off' } as const;
+
 export function App(): ReactElement {
   const [services] = useState(() => ({ device: createDevice() }));
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
@@ -33,7 +36,7 @@ export function App(): ReactElement {
         <PaperProvider theme={theme} settings={paperSettings}>
           <StatusBar style="auto" />
           <TapArea>
-            <SafeAreaView edges={['left', 'right']} style={[styles.app, { backgroundColor: theme.palette.background }]}>
+            <SafeAreaView edges={SIDE_EDGES} style={[styles.app, { backgroundColor: theme.palette.background }]}>
               <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
                 {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
                 {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}

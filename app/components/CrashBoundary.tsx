@@ -19,7 +19,7 @@ export class CrashBoundary extends Component<PropsWithChildren<{ onCrash: (error
     if (!this.state.hasCrashed) return this.props.children;
     const retry = { label: t('common.retry'), onPress: () => this.setState({ hasCrashed: false }) };
     return (
-      <SafeAreaView>
+      <SafeAreaView edges={{ top: 'additive', bottom: 'additive', left: 'off', right: 'off' }}>
         <EmptyNote icon="error-outline" title={t('errors.crashed')} hint={t('errors.crashedHint')} action={retry} />
       </SafeAreaView>
     );

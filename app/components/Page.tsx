@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../hooks/display/usePalette';
 import { size, space } from '../utils/theme';
-import { KeyboardScroll } from './keyboard/keyboardViews';
+import { KeyboardScroll, OnKeyboard } from './keyboard/keyboardViews';
 
 type PageProps = PropsWithChildren<{
   footer?: ReactNode;
@@ -29,21 +29,29 @@ export function PageFoot({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A screen's scrolling column. */
+/** A screen's scrolling column. Its footer stays above the keyboard. */
 export function Page({ footer, isBroad, children }: PageProps): ReactElement {
   const { background } = usePalette();
   const bottomPadding = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { bottom } = useSafeAreaInsets();
+  // The keyboard covers the tab bar or the home bar, so the footer rises by that much less.
+  const barHeight = useContext(BottomTabBarHeightContext) || bottom;
   return (
     <View style={[styles.page, { backgroundColor: background }]}>
       <KeyboardScroll
         tabIndex={0}
-        bottomOffset={space.xxl}
+        bottomOffset={space.xxl + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.content, isBroad && styles.broad, !footer && bottomPadding]}
       >
         {children}
       </KeyboardScroll>
-      {footer ? <PageFoot>{footer}</PageFoot> : null}
+      {footer ? (
+        <OnKeyboard offset={{ opened: barHeight }} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <PageFoot>{footer}</PageFoot>
+        </OnKeyboard>
+      ) : null}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import en from './en/common.json';
 import es from './es/common.json';
 import fr from './fr/common.json';
 import { LANGUAGE_NAMES, type Language } from './languages';
+import { setPageLanguage } from './pageLanguage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,6 +21,8 @@ const resources: Record<Language, { common: typeof en }> = {
   fr: { common: fr },
   de: { common: de },
 };
+
+i18next.on('languageChanged', setPageLanguage);
 
 void i18next.use(initReactI18next).init({
   resources,

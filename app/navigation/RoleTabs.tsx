@@ -67,5 +67,12 @@ const styles = StyleSheet.create({
   label: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontSize: fontSize.xs, lineHeight: fontSize.md },
   // Into the tab's padding, or "Commandes" is cut on a small phone.
   fullWidth: { maxWidth: '120%', marginHorizontal: -space.xs },
-  badge: { fontFamily: paperThemes.light.fonts.labelMedium.fontFamily, fontWeight: '700', end: -space.sm },
+  // Beside the icon, and growing away from it.
+  badge: {
+    fontFamily: paperThemes.light.fonts.labelMedium.fontFamily,
+    fontWeight: '700',
+    start: '50%',
+    end: 'auto',
+    marginStart: size.icon / 2,
+  },
 });

@@ -4,4 +4,5 @@ import { ScrollView, View } from 'react-native';
 
 export const KeyboardRoot = Fragment;
 export const AboveKeyboard = View;
+export const OnKeyboard = View;
 export const KeyboardScroll = ScrollView;

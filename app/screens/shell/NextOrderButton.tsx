@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../components/CountBadge';
 import { IconAction } from '../../components/IconAction';
 import { useWaitingOrders } from '../../hooks/orders/useWaitingOrders';
+import { size, space } from '../../utils/theme';
 
 /** Shows new orders on the screens that cover the tab bar and its badge. */
 export function NextOrderButton({ shownOrderId }: { shownOrderId?: string }): ReactElement | null {
@@ -16,7 +17,7 @@ export function NextOrderButton({ shownOrderId }: { shownOrderId?: string }): Re
   // From order to order, Back still leads to the board. Any other screen may hold unsaved input, and is kept.
   const open = shownOrderId === undefined ? StackActions.push : StackActions.replace;
   return (
-    <View>
+    <View style={styles.row}>
       <IconAction
         icon="notifications-active"
         label={t('orders.openNext', { waiting: waiting.length })}
@@ -30,5 +31,7 @@ export function NextOrderButton({ shownOrderId }: { shownOrderId?: string }): Re
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  // Over the button's padding, but not over its icon.
+  badge: { marginTop: space.xs, marginLeft: -(size.touch - size.icon) / 2, pointerEvents: 'none' },
 });

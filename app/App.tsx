@@ -30,6 +30,11 @@ export function App(): ReactElement {
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   useEffect(() => services.device.diagnostics.run(), [services]);
 
+  function noteCrash(error: Error): void {
+    services.device.diagnostics.countError(error.name);
+    void services.device.updates.checkAfterError();
+  }
+
   return (
     <ServicesContext value={services}>
       <KeyboardRoot>
@@ -37,7 +42,7 @@ export function App(): ReactElement {
           <StatusBar style="auto" />
           <TapArea>
             <SafeAreaView edges={SIDE_EDGES} style={[styles.app, { backgroundColor: theme.palette.background }]}>
-              <CrashBoundary onCrash={error => services.device.diagnostics.countError(error.name)}>
+              <CrashBoundary onCrash={noteCrash}>
                 {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
                 {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
               </CrashBoundary>

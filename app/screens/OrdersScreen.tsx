@@ -11,7 +11,6 @@ import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { SearchField } from '../components/SearchField';
 import { SegmentTabs } from '../components/SegmentTabs';
 import { useOrderBoard } from '../hooks/orders/useOrderBoard';
-import { useScreenAwake } from '../hooks/device/useScreenAwake';
 import { useNow } from '../hooks/device/useServerTime';
 import { space } from '../utils/theme';
 import { DraftsBanner } from './catalog/DraftsBanner';
@@ -32,7 +31,6 @@ export default function OrdersScreen(): ReactElement {
   const now = useNow(10 * SECOND_MS);
   const columns = Math.max(1, Math.floor(useWindowDimensions().width / TICKET_MIN_WIDTH));
   const isFocused = useIsFocused();
-  useScreenAwake(isFocused);
 
   const tabs = BOARD_TABS.map(value => ({
     value,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { Page } from '../components/Page';
+import { useReloadHold } from '../hooks/device/useReloadHold';
 import { size } from '../utils/theme';
 import { CodeStep } from './onboarding/CodeStep';
 import { EmailStep } from './onboarding/EmailStep';
@@ -11,6 +12,7 @@ export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [isCodeSent, setCodeSent] = useState(false);
+  useReloadHold(isCodeSent);
 
   function showCodeStep(sentTo: string): void {
     setEmail(sentTo);

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useReloadHold } from '../device/useReloadHold';
 
 export interface LeaveGuard {
   isAsking: boolean;
@@ -23,6 +24,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean, isSaving = false): Leave
     return () => void (hasLeft.current = true);
   }, []);
 
+  useReloadHold(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => (isFinished.current ? navigation.dispatch(action) : setHeldAction(action)));
 
   return {

@@ -6,6 +6,9 @@ import type { ComposerField } from './useComposerField';
 /** Safari ends an input method's composition just before the Enter that confirms it, and marks that key with this code. */
 const COMPOSING_KEY_CODE = 229;
 
+/** The draft outlives a reload, so it need not hold back a new version of the app. */
+const KEPT_ON_DEVICE = { dataSet: { kept: true } };
+
 const isComputer = (): boolean => window.matchMedia('(pointer: fine)').matches;
 
 function fitToText(area: HTMLTextAreaElement): void {
@@ -23,6 +26,7 @@ export function useComposerField(text: string, onSend: () => void): ComposerFiel
 
   return {
     ref,
+    ...KEPT_ON_DEVICE,
     numberOfLines: 1,
     // In a frame, as on the demo's page, it would take the focus from its neighbours.
     autoFocus: isComputer() && window.top === window,

@@ -3,6 +3,7 @@ import { MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { RequestError } from '../../utils/errors';
+import { holdReloadDuring } from '../../utils/reloadHolds';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -74,7 +75,8 @@ export class ApiClient {
     const isRead = config.method === 'GET';
     try {
       const headers = { ...this.headers, ...config.headers };
-      const { data } = await axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
+      const answer = axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
+      const { data } = await (isRead ? answer : holdReloadDuring(answer));
       this.onOutcome?.(null, isRead);
       return data;
     } catch (error) {

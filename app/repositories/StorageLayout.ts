@@ -37,6 +37,15 @@ export class StorageLayout {
     await this.members.remove(...(await this.members.keys()).filter(key => FIRST_RELEASE_CACHE_KEY.test(key)));
   }
 
+  /** How many drafts, messages and photos wait on this device. Each has a key of its own, in a folder for its kind. */
+  async countUnsent(): Promise<number> {
+    return (await this.members.keys()).filter(key => key.split('/').length > 2).length;
+  }
+
+  async forgetCaches(): Promise<void> {
+    await Promise.all([this.dropOtherCacheVersions(), this.caches.clear()]);
+  }
+
   async forgetMembersExcept(keptIds: readonly string[]): Promise<void> {
     await Promise.all([this.dropOtherCacheVersions(), this.caches.clear(keptIds), this.members.clear(keptIds)]);
   }

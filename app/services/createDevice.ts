@@ -58,6 +58,7 @@ export function createDevice(): Device {
     storage: deviceStorage,
     clock,
     forgetAllBut: membershipIds => Promise.all([storageLayout.forgetMembersExcept(membershipIds), forgetPhotosOfAllBut(membershipIds)]),
+    forgetCaches: () => storageLayout.forgetCaches(),
   });
 
   storageLayout.dropOtherCacheVersions().catch(logIfUnexpected);

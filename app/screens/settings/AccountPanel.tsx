@@ -8,10 +8,11 @@ import { useAction } from '../../hooks/forms/useAction';
 import { useSession } from '../../hooks/account/useSession';
 import { useToast } from '../../hooks/device/useToast';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
+import { SignOutDialog } from './SignOutDialog';
 
 export function AccountPanel(): ReactElement {
   const { t } = useTranslation();
-  const { account, signOut } = useAccount();
+  const { account } = useAccount();
   const toast = useToast();
   const [ending, setEnding] = useState<'signOut' | 'deleteAccount' | null>(null);
   const addPasskey = useAction(() => account.addPasskey().then(() => toast(t('settings.passkeyAdded'))));
@@ -22,12 +23,13 @@ export function AccountPanel(): ReactElement {
       <ActionButton icon="key" label={t('settings.addPasskey')} isLoading={addPasskey.isRunning} onPress={addPasskey.run} />
       <ActionButton icon="logout" label={t('settings.signOut')} onPress={() => setEnding('signOut')} />
       <ActionButton kind="plain" isDestructive label={t('settings.deleteAccount')} onPress={() => setEnding('deleteAccount')} />
-      {ending && (
+      {ending === 'signOut' && <SignOutDialog onClose={() => setEnding(null)} />}
+      {ending === 'deleteAccount' && (
         <ConfirmDialog
-          title={t(`settings.${ending}`)}
-          text={t(`settings.${ending}Warning`)}
-          confirm={{ label: t(`settings.${ending}`) }}
-          onConfirm={ending === 'signOut' ? signOut : () => account.deleteAccount()}
+          title={t('settings.deleteAccount')}
+          text={t('settings.deleteAccountWarning')}
+          confirm={{ label: t('settings.deleteAccount') }}
+          onConfirm={() => account.deleteAccount()}
           onClose={() => setEnding(null)}
         />
       )}

@@ -19,6 +19,8 @@ interface SessionParts {
   clock: ServerClock;
   /** Wipes what the device holds for any membership but these. */
   forgetAllBut: (membershipIds: string[]) => Promise<unknown>;
+  /** Wipes the copies of the server's data, and leaves unsent work. */
+  forgetCaches: () => Promise<unknown>;
 }
 
 /** Who is signed in, and which of their memberships is in use. A browser's tabs share one storage, and so one session. */
@@ -78,13 +80,9 @@ export class SessionService {
     await signingOut;
   }
 
-  async end(): Promise<void> {
-    if (!this.session) return;
-    const { token } = this.session;
-    this.show(null);
-    // A tab that slept may learn late that its session is over, when the storage is someone else's.
-    const stored = await this.parts.vault.read().catch(logIfUnexpected);
-    await (stored && stored !== token ? this.followVault() : Promise.all([this.parts.vault.clear(), this.wipe()]));
+  /** For a user who chose to leave: their unsent work goes too. Pass the `token` if the server may have refused it meanwhile. */
+  async end(token = this.session?.token): Promise<void> {
+    if (token) await this.close(token, () => this.parts.forgetAllBut([]));
   }
 
   private get session(): Session | null {
@@ -94,19 +92,27 @@ export class SessionService {
   private apiFor(token: string | undefined): ApiClient {
     return new ApiClient(this.parts.serverUrl, token ? { token } : null, requestError => {
       this.store.setState({ isUnreachable: failedWith(requestError, 'no_answer') });
-      if (token && token === this.session?.token && failedWith(requestError, 'unauthenticated')) this.end().catch(logIfUnexpected);
+      if (token && token === this.session?.token && failedWith(requestError, 'unauthenticated')) {
+        // Unsent work waits for this user's return. If someone else signs in, `confirm` wipes it.
+        this.close(token, this.parts.forgetCaches).catch(logIfUnexpected);
+      }
     });
+  }
+
+  private async close(token: string, forget: () => Promise<unknown>): Promise<void> {
+    const { vault, storage } = this.parts;
+    if (token === this.session?.token) this.show(null);
+    // A tab that slept may learn late that its session is over, when the storage is someone else's.
+    const stored = await vault.read().catch(logIfUnexpected);
+    await (stored && stored !== token ? this.followVault() : Promise.all([vault.clear(), storage.remove('session'), forget()]));
   }
 
   private async followVault(): Promise<void> {
     const token = await this.parts.vault.read();
     if (token === this.session?.token) return;
     this.show(null);
-    await (token ? this.loadAccount(token).catch(logIfUnexpected) : this.wipe());
-  }
-
-  private async wipe(): Promise<void> {
-    await Promise.all([this.parts.storage.remove('session'), this.parts.forgetAllBut([])]);
+    if (token) await this.loadAccount(token).catch(logIfUnexpected);
+    else await Promise.all([this.parts.storage.remove('session'), this.parts.forgetCaches()]);
   }
 
   private loadAccount(token: string): Promise<void> {

@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { startTestServer } from '../../../server/test/harness';
 import { foundBusiness, openShop } from '../../../server/test/shop';
+import { eventually } from '../../../server/test/wait';
 import { Disk } from '../../tests/Disk';
+import { loseWrites } from '../../tests/loseWrites';
+import { UnknownOutcomeError } from '../../utils/errors';
 import { ServerClock } from '../live/ServerClock';
+import { AccountService } from './AccountService';
 import { SessionService } from './SessionService';
 
 let server, shop, disk;
@@ -22,6 +27,7 @@ function openTab(serverUrl = server.url) {
     storage,
     clock: new ServerClock(),
     forgetAllBut: ids => storage.folder('members').clear(ids),
+    forgetCaches: () => storage.folder('cache').clear(),
   });
 }
 
@@ -77,4 +83,71 @@ test('a session whose record is damaged is fetched again, also on a full device'
   const tab = openTab();
   await tab.restore();
   expect(sessionOf(tab).membershipId).toBe(shop.staff.id);
+});
+
+describe('unsent work', () => {
+  const draftKey = () => `members/${shop.staff.id}/draft/1`;
+
+  async function expire() {
+    const tab = await tabOf(shop.staff);
+    disk.set(draftKey(), '"Half a sentence"').set('cache/1/orders', '[]');
+    const account = await shop.staff.get('/me');
+    await shop.staff.post('/auth/sign-out');
+    await tab.recheck();
+    await eventually(() => !disk.has('token') && !disk.has('cache/1/orders'));
+    return { tab, account };
+  }
+
+  test('outlasts an expired session, and is there when the same user returns', async () => {
+    const { tab, account } = await expire();
+    await tab.begin({ token: 'another', ...account });
+    expect(disk.has(draftKey())).toBe(true);
+  });
+
+  test('of an expired session is wiped when someone else signs in', async () => {
+    await expire();
+    await tabOf(shop.owner);
+    expect(disk.has(draftKey())).toBe(false);
+  });
+
+  test.each([null, 'reply'])('goes with the account, with this lost: %s', async lost => {
+    const { account } = await accountOf(shop.staff, lost);
+    disk.set(draftKey(), '"Half a sentence"');
+    await account.deleteAccount();
+    expect(disk.has(draftKey())).toBe(false);
+  });
+});
+
+async function accountOf(member, lost, options) {
+  const tab = await tabOf(member);
+  const { api } = tab;
+  Object.defineProperty(tab, 'api', { value: api });
+  return { tab, account: new AccountService(tab, {}), line: loseWrites(api, lost, options) };
+}
+
+const membershipOf = tab => sessionOf(tab).memberships.find(({ id }) => id === sessionOf(tab).membershipId);
+
+test('a Join whose reply is lost enters the business', async () => {
+  const { tab, account } = await accountOf(shop.staff, 'reply');
+  await account.join({ code: (await shop.owner.post('/invites', { role: 'rider' })).code, display_name: 'Sam' });
+  expect(membershipOf(tab).role).toBe('rider');
+});
+
+test('a Join that was not known is not answered with "wrong code" when it is repeated', async () => {
+  const { tab, account, line } = await accountOf(shop.staff, 'reply', { areReadsLost: true });
+  const redemption = { code: (await shop.owner.post('/invites', { role: 'rider' })).code, display_name: 'Sam' };
+  await expect(account.join(redemption)).rejects.toBeInstanceOf(UnknownOutcomeError);
+  Object.assign(line, { lost: null, areReadsLost: false });
+  await account.join(redemption);
+  expect(membershipOf(tab).role).toBe('rider');
+});
+
+test('a business whose reply was lost, edited and created again, is entered with its new details', async () => {
+  const { tab, account, line } = await accountOf(shop.staff, 'reply', { areReadsLost: true });
+  const { name, category, phone, email, address, lat, lng, timezone, currency } = shop.business;
+  const draft = { id: randomUUID(), name, category, phone, email, address, lat, lng, timezone, currency, display_name: 'Sam' };
+  await expect(account.createBusiness(draft)).rejects.toBeInstanceOf(UnknownOutcomeError);
+  Object.assign(line, { lost: null, areReadsLost: false });
+  await account.createBusiness({ ...draft, name: 'Horno Luna', display_name: 'Samuel' });
+  expect(membershipOf(tab)).toMatchObject({ business_id: draft.id, business_name: 'Horno Luna', display_name: 'Samuel' });
 });

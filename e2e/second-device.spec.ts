@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { placeOrder } from '../server/test/shop';
+import { button, field, offlineBanner, shown, tab, ticket } from './support/controls';
+import { test } from './support/fixtures';
+import { Line } from './support/line';
+import { dialogButton, expectText, fillIn } from './support/shop-screens';
+
+const cancel = ({ customer }) => customer.post('/customer/order/cancel');
+const tickets = page => button(page, /^Order #/);
+const searchField = page => page.getByRole('searchbox').or(page.getByRole('textbox')).filter({ visible: true });
+
+test('staff see the owner’s Closed switch and prices change', async ({ shop, open }) => {
+  await shop.owner.patch('/business', { is_closed: true });
+  const page = await open(shop.staff);
+  await expectText(page, /no orders can come in/);
+  await shop.owner.patch('/business', { is_closed: false });
+  await expect(shown(page, /no orders can come in/)).toBeHidden();
+
+  await tab(page, 'Catalog').click();
+  await expect(button(page, 'Pan dulce, €1.50')).toBeVisible();
+  await shop.owner.patch(`/products/${shop.product.id}`, { price: '1.80' });
+  await expect(button(page, 'Pan dulce, €1.80')).toBeVisible();
+});
+
+test('Done has the last order finished on top, and its search follows and works offline', async ({ shop, open }) => {
+  const line = new Line();
+  const [first, second, third] = [await placeOrder(shop), await placeOrder(shop), await placeOrder(shop)];
+  for (const order of [third, first]) await cancel(order);
+  const page = await open(shop.staff, { prepare: line.attach });
+  await tab(page, 'Done').click();
+  await expect(tickets(page)).toContainText(['#1', '#3']);
+
+  await searchField(page).fill('2');
+  await expect(tickets(page)).toHaveCount(0);
+  await cancel(second);
+  await expect(tickets(page)).toContainText(['#2']);
+
+  await line.cut();
+  await expect(offlineBanner(page)).toBeVisible();
+  await searchField(page).fill('#3');
+  await expectText(page, 'only the orders on this device');
+  await expect(ticket(page, 3)).toBeVisible();
+  await expect(tickets(page)).toHaveCount(1);
+});
+
+test('Hours asks before it replaces a change made elsewhere', async ({ shop, open }) => {
+  const monday = close => ({ items: [{ weekday: 1, open: '09:00', close }] });
+  await shop.owner.put('/hours', monday('12:00'));
+  const page = await open(shop.owner, { path: 'business/hours' });
+
+  async function clash(mine, theirs) {
+    await fillIn(page, { 'Monday, Closes': mine });
+    const refetched = page.waitForResponse('**/hours').then(response => response.finished());
+    await shop.owner.put('/hours', monday(theirs));
+    await refetched;
+    await button(page, 'Save').click();
+    await expectText(page, 'Changed on another device');
+  }
+
+  await clash('13:00', '14:00');
+  await dialogButton(page, 'Drop mine and show theirs').click();
+  await expect(field(page, 'Monday, Closes')).toHaveValue('14:00');
+
+  await clash('15:00', '16:00');
+  await dialogButton(page, 'Replace').click();
+  await expect.poll(async () => (await shop.owner.get('/hours')).items).toEqual(monday('15:00').items);
+});

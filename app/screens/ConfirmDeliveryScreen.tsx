@@ -15,6 +15,7 @@ import { DeliveredNote } from './delivery/DeliveredNote';
 import { JobStop } from './delivery/JobStop';
 import { ProofPanel } from './delivery/ProofPanel';
 import { StepButton } from './delivery/StepButton';
+import { PaymentLine } from './shared/PaymentLine';
 
 function ConfirmButton({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
       {isDelivered && <DeliveredNote job={job} />}
       <Panel title={t('orders.named', { number: order.number })}>
         <JobStop isNext={!isDelivered} icon="place" caption={order.customer_name} address={order.address} />
+        <PaymentLine order={order} />
         {!isDelivered && order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
       </Panel>
       {job.status !== 'assigned' && <ProofPanel job={job} />}

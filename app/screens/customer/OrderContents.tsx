@@ -2,6 +2,7 @@ import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { MutedText } from '../../components/MutedText';
 import { OrderLines } from '../../components/OrderLines';
 import { Panel } from '../../components/Panel';
 import { dial } from '../../utils/links';
@@ -13,6 +14,7 @@ export function OrderContents({ order }: { order: TrackedOrder }): ReactElement 
     <>
       <Panel title={t('orders.items')}>
         <OrderLines order={order} currency={currency} />
+        {order.payment !== null && <MutedText>{t('amend.payment', { payment: t(`payment.kinds.${order.payment}`) })}</MutedText>}
       </Panel>
       <Panel isFlush>
         <ListRow icon="place" title={order.address} detail={order.instructions ?? undefined} />

@@ -11,6 +11,7 @@ import { useNow } from '../../hooks/device/useServerTime';
 import { endOf, type Job } from '../../stores/riderStore';
 import { releaseReasonText } from '../../utils/deliveryWords';
 import { space } from '../../utils/theme';
+import { DayTotal } from './DayTotal';
 import { ProofPhoto } from './ProofPhoto';
 
 /** Each photo is a download that may not be cached, on the rider's own data plan. */
@@ -26,6 +27,7 @@ export function DayHistory({ jobs }: { jobs: Job[] }): ReactElement {
 
   return (
     <Panel isFlush title={t('rider.today', { count: jobs.filter(job => job.status === 'delivered').length })}>
+      <DayTotal jobs={jobs} />
       {shown.map(job => {
         const { number, address } = job.order;
         const time = moment(endOf(job), now);

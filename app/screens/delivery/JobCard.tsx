@@ -15,6 +15,7 @@ import { dial } from '../../utils/links';
 import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
+import { PaymentLine } from '../shared/PaymentLine';
 import { ReasonDialog } from '../shared/ReasonDialog';
 import { JobProgress } from './JobProgress';
 import { JobStop } from './JobStop';
@@ -45,6 +46,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <JobProgress job={job} />
         {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
         <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />
+        <PaymentLine order={order} />
         {pickup && order.status === 'out_for_delivery' && <InlineBanner icon="swap-horiz" text={t('rider.handOver')} />}
         {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
         <View style={styles.buttons}>

@@ -1,3 +1,4 @@
+import type { Order } from '@merchant-delivery/domain/orders';
 import { t } from 'i18next';
 import { openJobOf, type RiderState } from '../../stores/riderStore';
 import { releaseReasonText } from '../../utils/deliveryWords';
@@ -7,7 +8,11 @@ import type { RiderService } from './RiderService';
 
 const target: PushTarget = { screen: 'RiderHome' };
 
-/** Rings for a new assignment, however the app learnt of it, and chimes when its order is ready or it is taken away. */
+/** What a rider acts on: where to go, and what to collect. */
+const whereAndWhat = ({ address, lat, lng, instructions, payment, total }: Order): string =>
+  JSON.stringify([address, lat, lng, instructions, payment, total]);
+
+/** Rings for a new assignment, however the app learnt of it, and chimes when its order is ready, corrected or taken away. */
 export class RiderAlarm implements LiveService {
   private unsubscribe?: () => void;
 
@@ -41,6 +46,8 @@ export class RiderAlarm implements LiveService {
       this.alerts.ring({ title: t('rider.alertAssigned', { number: job.order.number }), body: job.order.address, target });
     } else if (isWaiting && job.order.status === 'ready' && jobBefore?.order.status === 'accepted') {
       this.alerts.chime({ title: t('rider.alertReady', { number: job.order.number }), body: job.order.address, target });
+    } else if (job && job.id === jobBefore?.id && whereAndWhat(job.order) !== whereAndWhat(jobBefore.order)) {
+      this.alerts.chime({ title: t('amend.alert', { number: job.order.number }), body: job.order.address, target });
     } else if (takenAway) {
       this.alerts.chime({ title: t('rider.takenAway', { number: takenAway.order.number }), body: releaseReasonText(takenAway), target });
     }

@@ -8,7 +8,7 @@ import { IconAction } from '../components/IconAction';
 import { PageFoot } from '../components/Page';
 import { SearchField } from '../components/SearchField';
 import { useCatalog } from '../hooks/shop/useCatalog';
-import { size, space } from '../utils/theme';
+import { space } from '../utils/theme';
 import { DraftsBanner } from './catalog/DraftsBanner';
 import { ProductList } from './catalog/ProductList';
 import { Loaded } from './shared/Loaded';
@@ -26,7 +26,7 @@ export default function CatalogScreen(): ReactElement {
 
   return (
     <>
-      <View style={styles.column}>
+      <View style={styles.grow}>
         <View style={styles.tools}>
           <View style={styles.grow}>
             <SearchField label={t('catalog.search')} value={query} onChange={setQuery} />
@@ -46,7 +46,6 @@ export default function CatalogScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, paddingBottom: space.sm },
   grow: { flex: 1 },
 });

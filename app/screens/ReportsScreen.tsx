@@ -1,17 +1,20 @@
-import { reportRangeSchema, type ReportRange } from '@merchant-delivery/domain/reports';
+import { reportRangeSchema, type Report, type ReportRange } from '@merchant-delivery/domain/reports';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
 import { FieldRow } from '../components/FieldRow';
 import { MutedText } from '../components/MutedText';
 import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { SegmentTabs } from '../components/SegmentTabs';
+import { useHasRoomBeside } from '../hooks/display/useIsWide';
 import { useBusiness } from '../hooks/shop/useBusiness';
 import { useFormats } from '../hooks/display/useFormats';
 import { useReport } from '../hooks/shop/useReport';
 import { translateFieldError } from '../hooks/forms/useSchemaForm';
 import { useNowUntil } from '../hooks/device/useServerTime';
+import { space } from '../utils/theme';
 import { noonOf, wallClockAt } from '../utils/wallClock';
 import { FigureCards } from './reports/FigureCards';
 import { OrdersChart } from './reports/OrdersChart';
@@ -22,6 +25,27 @@ import { Loaded } from './shared/Loaded';
 
 const PRESET_DAYS = { today: 1, week: 7, month: 30 };
 const CHOICES = ['today', 'week', 'month', 'custom'] as const;
+
+function Charts({ report }: { report: Report }): ReactElement {
+  const perDay = <OrdersChart days={report.per_day} />;
+  const products = <TopProducts products={report.top_products} />;
+  const hours = <PeakHours heatmap={report.heatmap} />;
+  return useHasRoomBeside() ? (
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        {perDay}
+        {hours}
+      </View>
+      <View style={styles.column}>{products}</View>
+    </View>
+  ) : (
+    <>
+      {perDay}
+      {products}
+      {hours}
+    </>
+  );
+}
 
 function ReportBody({ period }: { period: number | ReportRange }): ReactElement {
   const { t } = useTranslation();
@@ -40,9 +64,7 @@ function ReportBody({ period }: { period: number | ReportRange }): ReactElement 
           ) : (
             <>
               <FigureCards report={report} />
-              <OrdersChart days={report.per_day} />
-              <TopProducts products={report.top_products} />
-              <PeakHours heatmap={report.heatmap} />
+              <Charts report={report} />
             </>
           )}
         </>
@@ -62,7 +84,7 @@ export default function ReportsScreen(): ReactElement {
   return (
     <>
       <SegmentTabs tabs={CHOICES.map(value => ({ value, label: t(`reports.ranges.${value}`) }))} selected={choice} onSelect={setChoice} />
-      <Page>
+      <Page isBroad>
         {choice === 'custom' && (
           <FieldRow>
             <DateField label={t('reports.from')} date={custom.from} onPick={from => setPicked({ ...custom, from })} />
@@ -78,3 +100,8 @@ export default function ReportsScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.md },
+  column: { flex: 1, gap: space.md },
+});

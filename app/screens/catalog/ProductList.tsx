@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../../components/ReadingOrderCell';
@@ -12,6 +12,7 @@ import { space } from '../../utils/theme';
 import { DraftsPanel } from './DraftsPanel';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
+const COLUMN_MIN_WIDTH = 400;
 const NO_ANCHOR = { disabled: true };
 
 type Line = { key: string } & ({ heading: string } | { row: Omit<ProductRowProps, 'isDraft'> });
@@ -20,22 +21,27 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
   const { t, i18n } = useTranslation();
   const { drafts } = useWaitingDrafts();
   const isFocused = useIsFocused();
+  const columns = Math.max(1, Math.floor(useWindowDimensions().width / COLUMN_MIN_WIDTH));
   const lines = useMemo(
     () =>
       groupCatalog(catalog, query, i18n.language).flatMap(({ category, products }): Line[] => [
         { key: category?.id ?? 'none', heading: category?.name ?? t('catalog.noCategory') },
         ...products.map((product, index) => ({
           key: product.id,
-          row: { product, isFirst: index === 0, isLast: index === products.length - 1 },
+          // Side by side, each product is a card of its own.
+          row: { product, isFirst: columns > 1 || index === 0, isLast: columns > 1 || index === products.length - 1 },
         })),
       ]),
-    [catalog, query, i18n.language, t]
+    [catalog, query, i18n.language, t, columns]
   );
 
   return (
     <PausedWhileHidden isShown={isFocused}>
       <FlashList
+        key={columns}
         data={lines}
+        numColumns={columns}
+        overrideItemLayout={(layout, line) => (layout.span = 'heading' in line ? columns : 1)}
         keyExtractor={line => line.key}
         CellRendererComponent={ReadingOrderCell}
         getItemType={line => ('heading' in line ? 'heading' : 'row')}
@@ -45,7 +51,9 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
               {item.heading}
             </Text>
           ) : (
-            <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
+            <View style={columns > 1 && styles.cell}>
+              <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
+            </View>
           )
         }
         maintainVisibleContentPosition={NO_ANCHOR}
@@ -60,5 +68,6 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.md, paddingBottom: space.md },
+  cell: { padding: space.xs },
   heading: { padding: space.sm, paddingTop: space.md },
 });

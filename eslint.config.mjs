@@ -35,7 +35,7 @@ const FEATURES = [
   ['platform', 'customer-app'],
   ['accounts'],
   ['members'],
-  ['deliveries'],
+  ['deliveries', 'chat-search'],
   ['orders'],
   ['threads', 'catalog', 'promotions', 'uploads', 'business'],
 ];

@@ -15,7 +15,7 @@ export interface ReadReceipt {
   read_at: string;
 }
 
-export type ShopTopic = 'business' | 'hours' | 'zones' | 'catalog' | 'promotions' | 'members' | 'riders';
+export type ShopTopic = 'business' | 'hours' | 'zones' | 'catalog' | 'promotions' | 'members' | 'riders' | 'saved_replies';
 
 export interface ServerEvents {
   ready: { now: string };
@@ -29,6 +29,8 @@ export interface ServerEvents {
   'message.read': ReadReceipt;
   /** One of this user's memberships, in any business, began, ended or got another role. */
   'account.changed': Record<string, never>;
+  /** It was marked done, or its order finished after its rider was replaced. Fetch it again. */
+  'thread.changed': { thread_id: string };
   'shop.changed': { topic: ShopTopic };
 }
 

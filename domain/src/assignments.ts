@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { draftIdField, idField, MAX_INTEGER, optionalField, reasonField, timestampField } from './fields';
-import { uploadUrlField } from './photos';
+import { withFieldError } from './field-errors';
+import { blankableText, draftIdField, idField, MAX_INTEGER, optionalField, reasonField, textField, timestampField } from './fields';
+import { PHOTO_SOURCES, uploadUrlField } from './photos';
+import { fixSchema } from './riders';
 
 export const ASSIGNMENT_STATUSES = ['assigned', 'picked_up', 'delivered', 'released'] as const;
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
@@ -23,11 +25,24 @@ export const assignmentSchema = z.object({
   status: z.enum(ASSIGNMENT_STATUSES),
   proof_photo_url: z.string().nullable(),
   proof_attached_at: timestampField.nullable(),
+  /** This and `proof_taken_at` are the word of the rider's device. */
+  proof_source: z.enum(PHOTO_SOURCES).nullable(),
+  proof_taken_at: timestampField.nullable(),
+  proof_removed_at: timestampField.nullable(),
+  photo_pending: z.boolean(),
+  handover: z.enum(HANDOVERS).nullable(),
+  note: z.string().nullable(),
+  /** From the door, when it was delivered or released. */
+  distance_m: z.number().nullable(),
+  accuracy_m: z.number().nullable(),
+  pin_verified: z.boolean(),
   confirmed_by: idField.nullable(),
   confirmed_by_name: z.string().nullable(),
   release_reason: z.string().nullable(),
   assigned_at: timestampField,
+  seen_at: timestampField.nullable(),
   picked_up_at: timestampField.nullable(),
+  arrived_at: timestampField.nullable(),
   delivered_at: timestampField.nullable(),
   released_at: timestampField.nullable(),
 });
@@ -44,10 +59,41 @@ export const assignmentDraftSchema = z.object({
 });
 export type AssignmentDraft = z.infer<typeof assignmentDraftSchema>;
 
+export const handoverNoteField = blankableText(300);
+
+const evidenceShape = { fix: optionalField(fixSchema), proof_photo_url: optionalField(uploadUrlField) };
+
+const confirmationSchema = z.object({
+  ...evidenceShape,
+  handover: optionalField(z.enum(HANDOVERS)),
+  note: handoverNoteField.optional(),
+  delivery_pin: optionalField(textField(20).overwrite(pin => pin.replace(/\s/g, ''))),
+  photo_pending: optionalField(z.boolean()),
+});
+export type Confirmation = z.infer<typeof confirmationSchema>;
+
+const releaseSchema = z.object({ ...evidenceShape, release_reason: reasonField });
+export type Release = z.infer<typeof releaseSchema>;
+
+/** What a rider adds without changing the status. */
+const detailsSchema = z
+  .object({
+    status: z.null().optional(),
+    seen: optionalField(z.literal(true)),
+    arrived: optionalField(z.literal(true)),
+    proof_photo_url: optionalField(uploadUrlField),
+    replaces: optionalField(uploadUrlField),
+    photo_pending: optionalField(z.literal(false)),
+  })
+  .refine(step => step.seen || step.arrived || step.proof_photo_url || step.photo_pending === false, {
+    ...withFieldError('required'),
+    path: ['proof_photo_url'],
+  });
+
 export const assignmentStepSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('picked_up') }),
-  z.object({ status: z.literal('delivered'), proof_photo_url: uploadUrlField.nullish() }),
-  z.object({ status: z.literal('released'), release_reason: reasonField }),
-  z.object({ status: z.null().optional(), proof_photo_url: uploadUrlField }),
+  confirmationSchema.extend({ status: z.literal('delivered') }),
+  releaseSchema.extend({ status: z.literal('released') }),
+  detailsSchema,
 ]);
 export type AssignmentStep = z.infer<typeof assignmentStepSchema>;

@@ -13,6 +13,7 @@ const BUSINESS_FIELDS: AllowList<Business> = {
   timezone: EVERYONE,
   currency: EVERYONE,
   is_closed: EVERYONE,
+  require_pin: EVERYONE,
   created_at: EVERYONE,
 };
 

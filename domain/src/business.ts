@@ -35,7 +35,7 @@ const businessProfileSchema = businessContactSchema.extend({ ...pointShape, time
 export const businessDraftSchema = businessProfileSchema.extend({ id: draftIdField, display_name: optionalField(nameField) });
 export type BusinessDraft = z.infer<typeof businessDraftSchema>;
 
-export const businessChangeSchema = businessProfileSchema.extend({ is_closed: z.boolean() }).partial();
+export const businessChangeSchema = businessProfileSchema.extend({ is_closed: z.boolean(), require_pin: z.boolean() }).partial();
 export type BusinessChange = z.infer<typeof businessChangeSchema>;
 
 export const businessSchema = z.object({
@@ -49,6 +49,8 @@ export const businessSchema = z.object({
   timezone: z.string(),
   currency: z.string(),
   is_closed: z.boolean(),
+  /** For orders whose customer app does not say. */
+  require_pin: z.boolean(),
   created_at: timestampField,
 });
 export type Business = z.infer<typeof businessSchema>;

@@ -1,5 +1,14 @@
 import { ASSIGNMENT_STATUSES } from './assignments';
-import { isStepDone, assignError, deliverError, pickUpError, proofError, releaseError, riderError } from './delivery-flow';
+import {
+  isStepDone,
+  assignError,
+  deliverError,
+  markDeliveredError,
+  pickUpError,
+  proofError,
+  releaseError,
+  riderError,
+} from './delivery-flow';
 import { isFinalStatus } from './order-flow';
 import { ORDER_STATUSES } from './orders';
 import { etaMinutes, isAccurateEnough, isLocationStale, metresBetween } from './riders';
@@ -38,9 +47,38 @@ test.each([
 });
 
 test('in no state can an order be delivered without a pickup', () => {
-  const assignments = [null, ...ASSIGNMENT_STATUSES.filter(status => status !== 'picked_up').map(status => ({ status }))];
+  const assignments = ASSIGNMENT_STATUSES.filter(status => status !== 'picked_up').map(status => ({ status }));
   const errors = ORDER_STATUSES.flatMap(status => assignments.map(assignment => deliverError(orderIn(status), assignment)));
   expect(new Set(errors)).toEqual(new Set(['order_changed', 'pickup_required']));
+});
+
+test.each([
+  ['no rider', [], 'pickup_required'],
+  ['a rider who was released before the pickup', [['released', null]], 'pickup_required'],
+  ['a rider who was released after it', [['released', TIME]], null],
+  [
+    'a pickup, then a rider who was released without one',
+    [
+      ['released', TIME],
+      ['released', null],
+    ],
+    null,
+  ],
+  [
+    'a pickup, then a rider who has yet to take over',
+    [
+      ['released', TIME],
+      ['assigned', null],
+    ],
+    'pickup_required',
+  ],
+])("the shop's Mark Delivered after %s", (_title, assignments, error) => {
+  expect(
+    markDeliveredError(
+      orderIn('out_for_delivery'),
+      assignments.map(([status, picked_up_at]) => ({ status, picked_up_at }))
+    )
+  ).toBe(error);
 });
 
 test('a closed order takes no further step', () => {
@@ -67,7 +105,7 @@ test.each([
   ['24 h after delivery', {}, 24 * HOUR_MS, 'proof_closed'],
   ['where there is one', { proof_photo_url: '/uploads/first' }, 0, 'proof_closed'],
   ['before delivery', { status: 'picked_up', delivered_at: null }, 0, 'proof_closed'],
-  ['after a release', { status: 'released', delivered_at: null }, 0, 'order_changed'],
+  ['after a release before the pickup', { status: 'released', delivered_at: null }, 0, 'order_changed'],
 ])('attaching a photo %s', (_title, changes, wait, error) => {
   expect(proofError({ status: 'delivered', delivered_at: TIME, proof_photo_url: null, ...changes }, after(wait))).toBe(error);
 });

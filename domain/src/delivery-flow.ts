@@ -2,10 +2,12 @@ import { isOpenAssignment, type Assignment } from './assignments';
 import type { RuleError } from './errors';
 import { isUnderway, type OrderState } from './order-flow';
 import type { RiderDutyState } from './riders';
-import { HOUR_MS, MINUTE_MS } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export const RIDER_SEEN_WITHIN_MS = 5 * MINUTE_MS;
 export const PROOF_WINDOW_MS = 24 * HOUR_MS;
+/** For a photo that is known to wait on a phone without signal. */
+export const PENDING_PHOTO_WINDOW_MS = 7 * DAY_MS;
 
 type AssignmentState = Pick<Assignment, 'status'>;
 
@@ -37,18 +39,35 @@ export function pickUpError(order: OrderState, assignment: AssignmentState): Rul
   return order.status === 'accepted' ? 'order_not_ready' : null;
 }
 
-/** For the shop, which confirms an order rather than an assignment, pass the open assignment or `null`. */
-export function deliverError(order: OrderState, assignment: AssignmentState | null): RuleError {
-  if (!isUnderway(order) || (assignment && !isOpenAssignment(assignment))) return 'order_changed';
-  return assignment?.status === 'picked_up' ? null : 'pickup_required';
+/** Also the rule for arriving. */
+export function deliverError(order: OrderState, assignment: AssignmentState): RuleError {
+  if (!isUnderway(order) || !isOpenAssignment(assignment)) return 'order_changed';
+  return assignment.status === 'picked_up' ? null : 'pickup_required';
+}
+
+/** The rider who last had the goods. */
+export const lastPickupOf = (assignments: readonly Assignment[]): Assignment | undefined =>
+  assignments.filter(assignment => assignment.picked_up_at !== null).at(-1);
+
+/** The shop confirms the open assignment or, with none open, the last pickup: its rider may have lost the signal at the door. */
+export const assignmentToConfirm = (assignments: readonly Assignment[]): Assignment | undefined =>
+  assignments.find(isOpenAssignment) ?? lastPickupOf(assignments);
+
+export function markDeliveredError(order: OrderState, assignments: readonly Assignment[]): RuleError {
+  if (!isUnderway(order)) return 'order_changed';
+  return assignmentToConfirm(assignments)?.picked_up_at ? null : 'pickup_required';
 }
 
 export const releaseError = (assignment: AssignmentState): RuleError => (isOpenAssignment(assignment) ? null : 'order_changed');
 
-export function proofError(assignment: Pick<Assignment, 'status' | 'delivered_at' | 'proof_photo_url'>, now: number): RuleError {
-  if (assignment.status === 'released') return 'order_changed';
-  const isInTime = assignment.delivered_at !== null && now < Date.parse(assignment.delivered_at) + PROOF_WINDOW_MS;
-  return isInTime && assignment.proof_photo_url === null ? null : 'proof_closed';
+/** `replaces` names the photo that the rider means to replace, so that a late request cannot undo a newer one. */
+export function proofError(assignment: Assignment, now: number, replaces?: string | null): RuleError {
+  const { status, proof_photo_url, photo_pending } = assignment;
+  if (status === 'released' && !assignment.picked_up_at && !replaces) return 'order_changed';
+  const endedAt = assignment.delivered_at ?? assignment.released_at;
+  if (!endedAt || assignment.proof_removed_at || proof_photo_url !== (replaces ?? null)) return 'proof_closed';
+  const isAwaited = !replaces && (photo_pending || status === 'released');
+  return now < Date.parse(endedAt) + (isAwaited ? PENDING_PHOTO_WINDOW_MS : PROOF_WINDOW_MS) ? null : 'proof_closed';
 }
 
 /** A rider who repeats such a step is answered as the first time, so that a lost reply never looks like a failure. */

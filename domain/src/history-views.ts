@@ -62,17 +62,19 @@ export function historyForCustomer(entries: HistoryEntry[]): HistoryEntry[] {
   return entries.filter(entry => CUSTOMER_KINDS.includes(entry.kind) || isAboutProof(entry)).map(entry => entryFor('customer', entry));
 }
 
-/** A rider reads their own steps, what became of the order while they had it, and its closing unless another rider took over. */
+/** A rider reads their own steps, what became of the order while they had it, and its closing if they had it or its goods last. */
 export function historyForAssignment(entries: HistoryEntry[], assignmentId: string): HistoryEntry[] {
   const shown: HistoryEntry[] = [];
   let isLatest = false;
   let isOpen = false;
+  let hasGoods = false;
   for (const entry of entries) {
     const { kind } = entry;
     const isOwn = assignmentIdOf(entry) === assignmentId;
     if (kind === 'assigned') isLatest = isOpen = isOwn;
+    if (kind === 'picked_up') hasGoods = isOwn;
     if (isOwn && (kind === 'released' || kind === 'delivered')) isOpen = false;
-    if (isOwn || (isOpen && (kind === 'ready' || kind === 'amended')) || (isLatest && kind === 'closed')) shown.push(entry);
+    if (isOwn || (isOpen && (kind === 'ready' || kind === 'amended')) || ((isLatest || hasGoods) && kind === 'closed')) shown.push(entry);
   }
   return shown.map(entry => entryFor(isOpen ? 'rider' : 'past_rider', entry));
 }

@@ -29,6 +29,9 @@ const ORDER_FIELDS: AllowList<Order> = {
   prep_minutes: EVERYONE,
   reject_reason: EVERYONE,
   close_reason: EVERYONE,
+  require_pin: EVERYONE,
+  delivery_pin: ['customer'],
+  pin_locked: EVERYONE,
   assignment: EVERYONE,
   created_at: EVERYONE,
   accepted_at: EVERYONE,
@@ -57,21 +60,44 @@ const ASSIGNMENT_FIELDS: AllowList<Assignment> = {
   status: EVERYONE,
   proof_photo_url: EVERYONE,
   proof_attached_at: EVERYONE,
+  proof_source: EVERYONE,
+  proof_taken_at: EVERYONE,
+  proof_removed_at: MEMBERS,
+  photo_pending: EVERYONE,
+  handover: EVERYONE,
+  note: EVERYONE,
+  distance_m: MEMBERS,
+  accuracy_m: MEMBERS,
+  pin_verified: EVERYONE,
   confirmed_by: MEMBERS,
   confirmed_by_name: MEMBERS,
   release_reason: MEMBERS,
   assigned_at: EVERYONE,
+  seen_at: MEMBERS,
   picked_up_at: EVERYONE,
+  arrived_at: EVERYONE,
   delivered_at: EVERYONE,
   released_at: EVERYONE,
 };
 
+/** The photo of a failed attempt is not for the customer. */
+const UNDELIVERED_FIELDS: AllowList<Assignment> = {
+  ...ASSIGNMENT_FIELDS,
+  proof_photo_url: MEMBERS,
+  proof_attached_at: MEMBERS,
+  proof_source: MEMBERS,
+  proof_taken_at: MEMBERS,
+};
+
 export const assignmentFor = (audience: Audience, assignment: Assignment): Assignment =>
-  allowedFields(ASSIGNMENT_FIELDS, audience, assignment);
+  allowedFields(assignment.status === 'delivered' ? ASSIGNMENT_FIELDS : UNDELIVERED_FIELDS, audience, assignment);
 
-export const riderAudienceOf = (assignment: Assignment | null): Audience => (isOpenAssignment(assignment) ? 'rider' : 'past_rider');
+const riderAudienceOf = (assignment: Assignment | null): Audience => (isOpenAssignment(assignment) ? 'rider' : 'past_rider');
 
-export const currentAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignments'>): Assignment | null => assignments.at(-1) ?? null;
+export const assignmentForRider = (assignment: Assignment): Assignment => assignmentFor(riderAudienceOf(assignment), assignment);
+
+export const currentAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignments'>): Assignment | null =>
+  assignments.find(assignment => assignment.status === 'delivered') ?? assignments.at(-1) ?? null;
 
 function orderFor(audience: Audience, order: StoredOrder): Order {
   const current = currentAssignmentOf(order);

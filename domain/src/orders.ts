@@ -54,7 +54,12 @@ export const orderSchema = quoteSchema.extend({
   prep_minutes: z.int().nullable(),
   reject_reason: z.string().nullable(),
   close_reason: z.string().nullable(),
-  /** The latest one; for a rider, their own latest. */
+  require_pin: z.boolean(),
+  /** For the customer alone. */
+  delivery_pin: z.string().nullable(),
+  /** After too many wrong tries, only the shop can confirm. */
+  pin_locked: z.boolean(),
+  /** The one that delivered, or else the latest; a rider gets only their own. */
   assignment: assignmentSchema.nullable(),
   created_at: timestampField,
   accepted_at: timestampField.nullable(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { requiredText } from './fields';
+import { optionalField, requiredText, timestampField } from './fields';
 import { HOUR_MS } from './time';
 
 export const MAX_PHOTO_BYTES = 1_000_000;
@@ -10,8 +10,13 @@ export const UNATTACHED_UPLOAD_LIFETIME_MS = 48 * HOUR_MS;
 export const PHOTO_SOURCES = ['camera', 'gallery'] as const;
 export type PhotoSource = (typeof PHOTO_SOURCES)[number];
 
-export const uploadQuerySchema = z.object({ purpose: z.enum(['proof', 'product']) });
-export type UploadPurpose = z.infer<typeof uploadQuerySchema>['purpose'];
+export const uploadQuerySchema = z.object({
+  purpose: z.enum(['proof', 'product']),
+  source: optionalField(z.enum(PHOTO_SOURCES)),
+  taken_at: optionalField(timestampField),
+});
+export type UploadQuery = z.infer<typeof uploadQuerySchema>;
+export type UploadPurpose = UploadQuery['purpose'];
 
 /** The `url` of an upload. Whose upload it is, the server checks. */
 export const uploadUrlField = requiredText(200);

@@ -49,6 +49,7 @@ export const orderRequestSchema = quoteRequestSchema.extend({
   payment: optionalField(paymentField),
   expected_total: optionalField(amountField()),
   customer_ref: optionalField(blankableText(MAX_CUSTOMER_REF_LENGTH)),
+  require_pin: optionalField(z.boolean()),
 });
 export type OrderRequest = z.infer<typeof orderRequestSchema>;
 

@@ -12,7 +12,7 @@ import type { DeliveryQuestion } from '../../hooks/delivery/useDispatch';
 export function DeliveryPanel({ order, onAsk }: { order: Order; onAsk: (question: DeliveryQuestion) => void }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const ruleError = deliverError(order, order.assignment);
+  const ruleError = order.assignment && deliverError(order, order.assignment);
   const asking = (question: DeliveryQuestion) => ({ isDisabled: isOffline, onPress: () => onAsk(question) });
 
   return (

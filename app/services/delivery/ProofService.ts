@@ -45,7 +45,7 @@ export class ProofService implements LiveService {
   }
 
   async deliver(job: Job): Promise<void> {
-    const url = this.proofOf(job.id)?.url;
+    const url = this.proofOf(job.id)?.url ?? undefined;
     await this.rider.step(job, { status: 'delivered', proof_photo_url: url }).catch(error => {
       if (url && isUploadGone(error)) return this.rider.step(job, { status: 'delivered' });
       throw error;

@@ -1,5 +1,5 @@
 import type { Generated, JSONColumnType } from 'kysely';
-import type { AssignmentStatus } from '@merchant-delivery/domain/assignments';
+import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import type { HistoryKind } from '@merchant-delivery/domain/history';
@@ -8,7 +8,7 @@ import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Invite, Role } from '@merchant-delivery/domain/members';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
-import type { UploadPurpose } from '@merchant-delivery/domain/photos';
+import type { PhotoSource, UploadPurpose } from '@merchant-delivery/domain/photos';
 import type { Promotion } from '@merchant-delivery/domain/promotions';
 import type { TimedFix } from '@merchant-delivery/domain/riders';
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
@@ -36,7 +36,8 @@ export interface Tables {
   passkeys: { id: string; user_id: string; public_key: Buffer; counter: number };
   passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
 
-  businesses: Business & Listed & { last_order_number: number; deleted_at: string | null };
+  businesses: Omit<Business, 'require_pin'> &
+    Listed & { require_pin: Generated<boolean>; last_order_number: number; deleted_at: string | null };
   memberships: Listed & {
     id: string;
     user_id: string;
@@ -59,14 +60,17 @@ export interface Tables {
     purpose: UploadPurpose;
     /** The order that a proof photo was attached to. */
     order_id: string | null;
+    source: PhotoSource | null;
+    taken_at: string | null;
     created_at: string;
     jpeg: Buffer;
   };
 
-  orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment'> & {
+  orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment' | 'require_pin' | 'pin_locked'> & {
     /** The customer's name, folded for search. */
     name_key: string;
     phone_key: string;
+    wrong_pin_tries: Generated<number>;
     placed_by: StoredOrder['placed_by'];
     /** The promotion as it was when the order was placed. It stays when an amendment makes the promotion lapse. */
     promotion_terms: JSONColumnType<Pick<Promotion, 'id' | 'kind' | 'value' | 'min_order'> | null, string | null, string | null>;
@@ -109,22 +113,16 @@ export interface Tables {
     doubted_fix: JSONColumnType<TimedFix | null, string | null, string | null>;
   };
   rider_fixes: { rider_id: string; assignment_id: string; lat: number; lng: number; accuracy_m: number; recorded_at: string };
-  assignments: Listed & {
-    id: string;
-    order_id: string;
-    rider_id: string;
-    /** The version of the order that this assignment made. */
-    order_version: number;
-    status: AssignmentStatus;
-    proof_photo_url: string | null;
-    proof_attached_at: string | null;
-    confirmed_by: string | null;
-    release_reason: string | null;
-    assigned_at: string;
-    picked_up_at: string | null;
-    /** When it was delivered or released. */
-    ended_at: string | null;
-  };
+  assignments: Omit<Assignment, 'rider_name' | 'confirmed_by_name' | 'delivered_at' | 'released_at' | 'pin_verified' | 'photo_pending'> &
+    Listed & {
+      rider_id: string;
+      /** The version of the order that this assignment made. */
+      order_version: number;
+      pin_verified: Generated<boolean>;
+      photo_pending: Generated<boolean>;
+      /** When it was delivered or released. */
+      ended_at: string | null;
+    };
 
   /** The shop is one side; the guest, a customer or a rider, is the other. `position` moves with every message. */
   threads: Listed & {

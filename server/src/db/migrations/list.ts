@@ -6,6 +6,7 @@ import { ADD_RIDER_DETAILS } from './005-rider-details';
 import { ZONE_SORT } from './006-zone-sort';
 import { addNameKeys } from './007-customer-names';
 import { INDEX_FINISH_TIME } from './008-finish-order';
+import { DELIVERY_EVIDENCE } from './009-delivery-evidence';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -19,4 +20,5 @@ export const MIGRATIONS: Migration[] = [
   ZONE_SORT,
   addNameKeys,
   INDEX_FINISH_TIME,
+  DELIVERY_EVIDENCE,
 ];

@@ -11,8 +11,9 @@ import { announceChange } from '../business/changes';
 import { businessOf } from '../business/service';
 import type { StepActor } from '../orders/history';
 import { lockOrder } from '../orders/queries';
+import { saveOrder } from '../orders/save';
 import { forgetFixes } from './fixes';
-import { openAssignmentOf, release } from './steps';
+import { releaseOpen } from './steps';
 
 const STATUS_COLUMNS = ['rider_id', 'available', 'last_seen'] as const;
 
@@ -110,8 +111,8 @@ export async function withdrawRider(write: Write, businessId: string, riderId: s
     .executeTakeFirst();
   const order = open && (await lockOrder(tx, businessId, open.order_id));
   // The delivery may have ended while the lock was awaited.
-  const assignment = order && openAssignmentOf(order);
-  if (assignment && assignment.id === open?.id) await release(write, order, assignment, by, 'rider_removed');
+  const [released] = order ? await releaseOpen(write, order, by, 'rider_removed') : [];
+  if (order && released) await saveOrder(write, order, [released]);
   await tx.updateTable('riders').set({ available: false }).where('rider_id', '=', riderId).execute();
   await forgetFixes(tx, riderId);
 }

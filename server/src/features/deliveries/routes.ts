@@ -19,8 +19,10 @@ import { onEvent, route } from '../../http/route';
 import { assignmentHistory } from '../orders/history';
 import { trackOrder } from '../orders/service';
 import { etaOf, locationOf, recordFix } from './fixes';
+import { stepAssignment } from './patch-assignment';
+import { removeProof } from './proof';
 import { assignableRiders, rosterOf, setAvailable, statusOf } from './riders';
-import { assignRider, closeOrder, listAssignments, stepAssignment, transitionOrder } from './service';
+import { assignRider, closeOrder, listAssignments, transitionOrder } from './service';
 
 export const deliveryRoutes = [
   route(
@@ -108,12 +110,17 @@ export const deliveryRoutes = [
   route(
     'PATCH /assignments/:id',
     {
-      summary: 'Pick up, deliver, attach the proof or release; the shop may only release',
+      summary: 'See, pick up, arrive, deliver, attach the proof or release; the shop may only release',
       allow: ROLES,
       body: assignmentStepSchema,
       answer: assignmentSchema,
     },
     ({ context, caller, id, body }) => stepAssignment(context, caller, id, body)
+  ),
+  route(
+    'DELETE /assignments/:id/proof',
+    { summary: "Erase the assignment's photos for everyone", allow: SHOP_ROLES },
+    ({ context, caller, id }) => removeProof(context, caller, id)
   ),
 ];
 

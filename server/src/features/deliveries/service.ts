@@ -1,7 +1,7 @@
-import type { Assignment, AssignmentDraft, AssignmentStep } from '@merchant-delivery/domain/assignments';
-import { isStepDone, assignError, closeError, proofError } from '@merchant-delivery/domain/delivery-flow';
+import type { Assignment, AssignmentDraft } from '@merchant-delivery/domain/assignments';
+import { assignError, closeError } from '@merchant-delivery/domain/delivery-flow';
 import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
-import { assignmentFor, orderForRider, orderForShop, riderAudienceOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
+import { assignmentFor, assignmentForRider, orderForRider, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { AssignmentWithOrder, Order, Transition } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime } from '@merchant-delivery/domain/time';
@@ -10,7 +10,7 @@ import type { Context, Write } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/broadcasts';
-import { found, required } from '../../errors';
+import { required } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { todayAt } from '../business/service';
 import { completeOrders, lockOrder } from '../orders/queries';
@@ -18,21 +18,14 @@ import { saveOrder } from '../orders/save';
 import { moveOrder } from '../orders/service';
 import { countUse } from '../promotions/service';
 import { openThread } from '../threads/queries';
+import { assignmentIn } from './queries';
 import { chosenRiderError } from './riders';
-import { attachProof, deliver, openAssignmentOf, pickUp, release, releaseOpen } from './steps';
-
-const assignmentIn = (order: StoredOrder, id: string): Assignment =>
-  required(
-    order.assignments.find(assignment => assignment.id === id),
-    "order's assignment"
-  );
-
-const assignmentForRider = (assignment: Assignment): Assignment => assignmentFor(riderAudienceOf(assignment), assignment);
+import { markDelivered, releaseOpen } from './steps';
 
 export function transitionOrder(context: Context, member: ShopMember, id: string, move: Transition): Promise<Order> {
   return context.write(async write => {
     const order = await lockOrder(write.tx, member.businessId, id);
-    const moved = move.to === 'delivered' ? deliver(write, order, openAssignmentOf(order), member) : moveOrder(write, order, move, member);
+    const moved = move.to === 'delivered' ? markDelivered(write, order, member) : moveOrder(write, order, move, member);
     return orderForShop(await moved);
   });
 }
@@ -86,40 +79,6 @@ export function assignRider(context: Context, member: ShopMember, request: Assig
     const create = (id: string): Promise<Assignment> => assign(write, order, id, request, member);
     const find = async (id: string): Promise<Assignment> => assignmentFor('shop', assignmentIn(order, id));
     return createOnce(tx, { kind: 'assignment', senderId: membershipId, draft, create, find });
-  });
-}
-
-async function riderStep(
-  write: Write,
-  order: StoredOrder,
-  assignment: Assignment,
-  rider: Rider,
-  step: AssignmentStep
-): Promise<StoredOrder> {
-  if (!step.status) return attachProof(write, order, assignment, rider, step.proof_photo_url);
-  const url = step.status === 'delivered' && step.proof_photo_url;
-  if (isStepDone(assignment, step.status)) {
-    return url && !proofError(assignment, write.now) ? attachProof(write, order, assignment, rider, url) : order;
-  }
-  switch (step.status) {
-    case 'picked_up':
-      return pickUp(write, order, assignment, rider);
-    case 'delivered':
-      return deliver(write, order, assignment, rider, step.proof_photo_url);
-    case 'released':
-      return release(write, order, assignment, rider, step.release_reason);
-  }
-}
-
-export function stepAssignment(context: Context, member: ShopMember | Rider, id: string, step: AssignmentStep): Promise<Assignment> {
-  return context.write(async write => {
-    const row = await write.tx.selectFrom('assignments').select(['order_id', 'rider_id']).where('id', '=', id).executeTakeFirst();
-    const { order_id } = found(member.role === 'rider' && row?.rider_id !== member.membershipId ? undefined : row);
-    const order = await lockOrder(write.tx, member.businessId, order_id);
-    const assignment = assignmentIn(order, id);
-    if (member.role === 'rider') return assignmentForRider(assignmentIn(await riderStep(write, order, assignment, member, step), id));
-    if (step.status !== 'released') throw new ApiError('forbidden');
-    return assignmentFor('shop', assignmentIn(await release(write, order, assignment, member, step.release_reason), id));
   });
 }
 

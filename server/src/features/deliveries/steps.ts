@@ -1,91 +1,100 @@
 // The steps of a delivery, each on an order that is already locked.
-import type { Updateable } from 'kysely';
-import { isOpenAssignment, type Assignment, type AutomaticReleaseReason } from '@merchant-delivery/domain/assignments';
-import { deliverError, pickUpError, proofError, releaseError } from '@merchant-delivery/domain/delivery-flow';
-import { throwIfError } from '@merchant-delivery/domain/errors';
+import {
+  isOpenAssignment,
+  type Assignment,
+  type AutomaticReleaseReason,
+  type Confirmation,
+  type Release,
+} from '@merchant-delivery/domain/assignments';
+import { assignmentToConfirm, deliverError, markDeliveredError, pickUpError, releaseError } from '@merchant-delivery/domain/delivery-flow';
+import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
 import { currentAssignmentOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { isoTime } from '@merchant-delivery/domain/time';
-import type { Member, Rider } from '../../callers';
+import type { Member, Rider, ShopMember } from '../../callers';
 import type { Write } from '../../context';
 import { quarterOf } from '../../db/quarters';
-import type { Tables } from '../../db/schema';
 import { required } from '../../errors';
 import type { Step, StepActor } from '../orders/history';
-import { saveOrder } from '../orders/save';
-import { claimProof } from '../uploads/service';
+import { saveOrder, saveWithoutStep } from '../orders/save';
+import { measureDistance } from './door';
+import { storeProof } from './proof';
+import { updateAssignment } from './queries';
 
 export function openAssignmentOf(order: StoredOrder): Assignment | null {
   const current = currentAssignmentOf(order);
   return isOpenAssignment(current) ? current : null;
 }
 
-async function change({ tx }: Write, { id }: Assignment, fields: Updateable<Tables['assignments']>): Promise<void> {
-  await tx.updateTable('assignments').set(fields).where('id', '=', id).execute();
+export async function markSeen(write: Write, order: StoredOrder, assignment: Assignment): Promise<StoredOrder> {
+  if (assignment.seen_at) return order;
+  if (!isOpenAssignment(assignment)) throw new ApiError('order_changed');
+  await updateAssignment(write.tx, assignment, { seen_at: isoTime(write.now) });
+  return saveWithoutStep(write, order);
 }
 
 export async function pickUp(write: Write, order: StoredOrder, assignment: Assignment, by: Rider): Promise<StoredOrder> {
   throwIfError(pickUpError(order, assignment));
-  await change(write, assignment, { status: 'picked_up', picked_up_at: isoTime(write.now) });
+  await updateAssignment(write.tx, assignment, { status: 'picked_up', picked_up_at: isoTime(write.now) });
   return saveOrder(write, order, [{ kind: 'picked_up', by, assignmentId: assignment.id }], { status: 'out_for_delivery' });
 }
 
-async function storeProof(write: Write, assignment: Assignment, uploader: Member, url: string): Promise<void> {
-  await claimProof(write.tx, uploader, url, assignment.order_id);
-  await change(write, assignment, { proof_photo_url: url, proof_attached_at: isoTime(write.now) });
+export async function arrive(write: Write, order: StoredOrder, assignment: Assignment, by: Rider): Promise<StoredOrder> {
+  if (assignment.arrived_at) return order;
+  throwIfError(deliverError(order, assignment));
+  await updateAssignment(write.tx, assignment, { arrived_at: isoTime(write.now) });
+  return saveOrder(write, order, [{ kind: 'arrived', by, assignmentId: assignment.id }]);
 }
 
+/** The caller has checked the pickup and, for a rider, the PIN. */
 export async function deliver(
   write: Write,
   order: StoredOrder,
-  assignment: Assignment | null,
-  confirmer: Member,
-  proofUrl?: string | null
+  assignment: Assignment,
+  by: Member,
+  { handover, note, fix, photo_pending = false, proof_photo_url: url }: Confirmation
 ): Promise<StoredOrder> {
-  throwIfError(deliverError(order, assignment));
-  const carried = required(assignment, 'assignment that was picked up');
-  const at = isoTime(write.now);
-  await change(write, carried, { status: 'delivered', ended_at: at, confirmed_by: confirmer.membershipId });
-  if (proofUrl) await storeProof(write, carried, confirmer, proofUrl);
-  await write.tx
+  const { tx, now } = write;
+  const at = isoTime(now);
+  const pin_verified = order.require_pin && by.role === 'rider';
+  const evidence = { handover, note, pin_verified, ...(await measureDistance(write, order, assignment, fix)) };
+  const ending = { status: 'delivered', ended_at: at, confirmed_by: by.membershipId, release_reason: null } as const;
+  await updateAssignment(tx, assignment, { ...ending, ...evidence, photo_pending });
+  const photo = url ? await storeProof(write, assignment, by, url) : {};
+  await tx
     .updateTable('order_items')
     .set({ sold_quarter: quarterOf(Date.parse(order.created_at)) })
     .where('order_id', '=', order.id)
     .execute();
-  const step: Step = { kind: 'delivered', by: confirmer, assignmentId: carried.id, data: { proof_photo_url: proofUrl } };
+  const step: Step = { kind: 'delivered', by, assignmentId: assignment.id, data: { ...evidence, ...photo } };
   return saveOrder(write, order, [step], { status: 'delivered', delivered_at: at, finished_at: at });
 }
 
-export async function attachProof(
-  write: Write,
-  order: StoredOrder,
-  assignment: Assignment,
-  rider: Rider,
-  url: string
-): Promise<StoredOrder> {
-  if (assignment.proof_photo_url === url) return order;
-  throwIfError(proofError(assignment, write.now));
-  await storeProof(write, assignment, rider, url);
-  return saveOrder(write, order, [{ kind: 'proof_attached', by: rider, assignmentId: assignment.id, data: { proof_photo_url: url } }]);
+export function markDelivered(write: Write, order: StoredOrder, by: ShopMember): Promise<StoredOrder> {
+  throwIfError(markDeliveredError(order, order.assignments));
+  return deliver(write, order, required(assignmentToConfirm(order.assignments), 'pickup to confirm'), by, {});
 }
 
-async function endAssignment(write: Write, assignment: Assignment, by: StepActor, reason: string): Promise<Step> {
-  await change(write, assignment, { status: 'released', release_reason: reason, ended_at: isoTime(write.now) });
-  return { kind: 'released', by, assignmentId: assignment.id, data: { reason } };
-}
+const releasedAt = (now: number, reason: string) => ({ status: 'released', release_reason: reason, ended_at: isoTime(now) }) as const;
 
+/** A rider gives the order back, or the shop takes it away. */
 export async function release(
   write: Write,
   order: StoredOrder,
   assignment: Assignment,
-  by: StepActor,
-  reason: string
+  by: Member,
+  { release_reason: reason, fix, proof_photo_url: url }: Release
 ): Promise<StoredOrder> {
   throwIfError(releaseError(assignment));
-  return saveOrder(write, order, [await endAssignment(write, assignment, by, reason)]);
+  const distance = await measureDistance(write, order, assignment, fix);
+  await updateAssignment(write.tx, assignment, { ...releasedAt(write.now, reason), ...distance });
+  const photo = url ? await storeProof(write, assignment, by, url) : {};
+  return saveOrder(write, order, [{ kind: 'released', by, assignmentId: assignment.id, data: { reason, ...distance, ...photo } }]);
 }
 
-/** Frees the order's rider, if it has one, on the way to another step. The caller saves both steps. */
-export async function releaseOpen(write: Write, order: StoredOrder, by: StepActor, reason: AutomaticReleaseReason): Promise<Step[]> {
+/** Frees the order's rider, if it has one, as part of another change. The caller saves the step. */
+export async function releaseOpen(write: Write, order: StoredOrder, by: StepActor, reason: AutomaticReleaseReason): Promise<[] | [Step]> {
   const open = openAssignmentOf(order);
-  return open ? [await endAssignment(write, open, by, reason)] : [];
+  if (!open) return [];
+  await updateAssignment(write.tx, open, releasedAt(write.now, reason));
+  return [{ kind: 'released', by, assignmentId: open.id, data: { reason } }];
 }

@@ -21,10 +21,14 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
   // The orders go first: their locks keep a late proof from slipping in behind what follows.
   await tx
     .updateTable('orders')
-    .set({ ...nobody, ...nowhere, instructions: null, reject_reason: null, close_reason: null })
+    .set({ ...nobody, ...nowhere, instructions: null, delivery_pin: null, reject_reason: null, close_reason: null })
     .where('business_id', '=', businessId)
     .execute();
-  await tx.updateTable('assignments').set({ proof_photo_url: null, release_reason: null }).where('order_id', 'in', orders).execute();
+  await tx
+    .updateTable('assignments')
+    .set({ proof_photo_url: null, photo_pending: false, release_reason: null, note: null, distance_m: null, accuracy_m: null })
+    .where('order_id', 'in', orders)
+    .execute();
   await tx.updateTable('order_history').set({ data: '{}' }).where('order_id', 'in', orders).execute();
   await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
   // A fingerprint is a hash of the order as it was sent, name and phone included.

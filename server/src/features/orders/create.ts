@@ -1,4 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
+import { PIN_LENGTH } from '@merchant-delivery/domain/door';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { centsOf } from '@merchant-delivery/domain/money';
 import { orderForCustomer, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
@@ -20,6 +21,8 @@ import { priceBasket, type PricedBasket } from './pricing';
 import { loadOrder, lockOrder } from './queries';
 import { tellCustomerApp } from './save';
 import { phoneKeyOf } from './phone-search';
+
+const newPin = (): string => Array.from({ length: PIN_LENGTH }, () => randomInt(10)).join('');
 
 /** Call it with the business locked. */
 async function insertOrder(write: Write, request: OrderRequest, { quote, lines }: PricedBasket, by: StepActor): Promise<StoredOrder> {
@@ -45,6 +48,7 @@ async function insertOrder(write: Write, request: OrderRequest, { quote, lines }
       customer_ref: request.customer_ref,
       payment: request.payment,
       position: nextPosition(),
+      delivery_pin: request.require_pin ? newPin() : null,
       status: 'new',
       version: 1,
       name_key: foldText(customer_name),
@@ -76,7 +80,10 @@ export function placeOrder(context: Context, request: OrderRequest): Promise<Cre
     const { tx } = write;
     const business = await lockBusiness(tx, request.business_id);
     async function create(): Promise<StoredOrder> {
-      const order = await insertOrder(write, request, await priceBasket(tx, business, request, write.now), { role: 'customer' });
+      const require_pin = request.require_pin ?? business.require_pin;
+      const order = await insertOrder(write, { ...request, require_pin }, await priceBasket(tx, business, request, write.now), {
+        role: 'customer',
+      });
       write.emit(eventFor([business.id], 'order.new', orderForShop(order)));
       await tellCustomerApp(write, order);
       return order;

@@ -1,5 +1,6 @@
 import type { Expression } from 'kysely';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
+import { MAX_WRONG_PIN_TRIES } from '@merchant-delivery/domain/door';
 import { amountOf } from '@merchant-delivery/domain/money';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { OrderItem } from '@merchant-delivery/domain/orders';
@@ -36,8 +37,9 @@ function toAssignment({ ended_at, ...assignment }: AssignmentRow): Assignment {
 
 function toOrder(row: Row<'orders'>, items: Row<'order_items'>[], assignmentRows: AssignmentRow[]): StoredOrder {
   const { subtotal, discount, fee, total, ...order } = row;
+  const pin = { require_pin: row.delivery_pin !== null, pin_locked: row.wrong_pin_tries >= MAX_WRONG_PIN_TRIES };
   const amounts = { subtotal: amountOf(subtotal), discount: amountOf(discount), fee: amountOf(fee), total: amountOf(total) };
-  return { ...order, ...amounts, items: items.map(toItem), assignments: assignmentRows.map(toAssignment) };
+  return { ...order, ...amounts, ...pin, items: items.map(toItem), assignments: assignmentRows.map(toAssignment) };
 }
 
 function byOrder<Part extends { order_id: string }>(parts: Part[]): (orderId: string) => Part[] {

@@ -1,13 +1,8 @@
 // Every change to a stored order or its assignments ends here. `before` is the order as it was locked.
 import type { Updateable } from 'kysely';
-import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
-import {
-  currentAssignmentOf,
-  orderForCustomer,
-  orderForRider,
-  orderForShop,
-  type StoredOrder,
-} from '@merchant-delivery/domain/order-views';
+import { isOpenAssignment, type Assignment } from '@merchant-delivery/domain/assignments';
+import { lastPickupOf } from '@merchant-delivery/domain/delivery-flow';
+import { orderForCustomer, orderForRider, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Write } from '../../context';
 import { storeCustomerEvent } from '../../db/customer-events';
 import type { Tables } from '../../db/schema';
@@ -19,9 +14,15 @@ import { loadOrder } from './queries';
 
 type OrderChange = Updateable<Tables['orders']>;
 
-function riderOf(order: StoredOrder): string[] {
-  const assignment = currentAssignmentOf(order);
-  return assignment?.rider_id && assignment.status !== 'released' ? [assignment.rider_id] : [];
+/** Those who have or just had the order, and those whose assignment changed. Whoever holds the goods also hears of its end. */
+function ridersToTell(before: StoredOrder, order: StoredOrder, changedIds: (string | undefined)[]): Set<string> {
+  const isActive = (assignment: Assignment): boolean => assignment.status !== 'released';
+  const concerned = [
+    ...before.assignments.filter(isActive),
+    ...order.assignments.filter(assignment => isActive(assignment) || changedIds.includes(assignment.id)),
+    order.finished_at === before.finished_at ? undefined : lastPickupOf(order.assignments),
+  ];
+  return new Set(concerned.flatMap(assignment => assignment?.rider_id ?? []));
 }
 
 const busyRiderOf = ({ assignments }: StoredOrder): string | null | undefined => assignments.find(isOpenAssignment)?.rider_id;
@@ -30,7 +31,12 @@ export async function tellCustomerApp(write: Write, { id, business_id, placed_by
   if (placed_by === 'customer_app') await storeCustomerEvent(write, { type: 'order.updated', business_id, order_id: id });
 }
 
-async function storeAndTell(write: Write, before: StoredOrder, change: OrderChange): Promise<StoredOrder> {
+async function storeAndTell(
+  write: Write,
+  before: StoredOrder,
+  change: OrderChange,
+  changedIds: (string | undefined)[]
+): Promise<StoredOrder> {
   const { tx, emit } = write;
   const { id, business_id } = before;
   await tx
@@ -43,8 +49,7 @@ async function storeAndTell(write: Write, before: StoredOrder, change: OrderChan
 
   emit(eventFor([business_id], 'order.updated', orderForShop(order)));
   emit(eventFor([id], 'order.updated', orderForCustomer(order)));
-  // A rider whom the change released is told once more.
-  for (const riderId of new Set([...riderOf(before), ...riderOf(order)])) {
+  for (const riderId of ridersToTell(before, order, changedIds)) {
     emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
   }
   await tellCustomerApp(write, order);
@@ -60,5 +65,14 @@ export async function saveOrder(
   change: OrderChange = {}
 ): Promise<StoredOrder> {
   await appendHistory(write, before.id, steps);
-  return storeAndTell(write, before, change);
+  return storeAndTell(
+    write,
+    before,
+    change,
+    steps.map(step => step.assignmentId)
+  );
 }
+
+/** For news that the history has no kind for, such as an assignment that was seen. It cannot change the order's own fields. */
+export const saveWithoutStep = (write: Write, before: StoredOrder, changed?: Assignment): Promise<StoredOrder> =>
+  storeAndTell(write, before, {}, [changed?.id]);

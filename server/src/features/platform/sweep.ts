@@ -4,13 +4,13 @@ import { UNATTACHED_UPLOAD_LIFETIME_MS } from '@merchant-delivery/domain/photos'
 import { HOUR_MS, isoTime } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
 import { SESSION_IDLE_MS } from '../accounts/authenticate';
+import { endOverduePhotos } from '../deliveries/proof';
 import { UPLOAD_URL_PREFIX } from '../uploads/service';
 import { DIAGNOSTICS_KEPT_MS } from './diagnostics';
 
 const EXPIRING_TABLES = ['sign_in_codes', 'passkey_challenges', 'invites', 'attempts'] as const;
 
-/** Clears what has expired. No rule waits for this: each checks the time for itself. */
-export function sweep(context: Context): Promise<void> {
+function deleteExpired(context: Context): Promise<void> {
   return context.write(async ({ tx, emit, now }) => {
     const ago = (ms: number): string => isoTime(now - ms);
     for (const table of EXPIRING_TABLES) await tx.deleteFrom(table).where('expires_at', '<=', ago(0)).execute();
@@ -38,4 +38,10 @@ export function sweep(context: Context): Promise<void> {
       .where(eb => eb.not(eb.exists(productsShowingIt)))
       .execute();
   });
+}
+
+/** Clears what has expired. No rule waits for this: each checks the time for itself. */
+export async function sweep(context: Context): Promise<void> {
+  await deleteExpired(context);
+  await endOverduePhotos(context);
 }

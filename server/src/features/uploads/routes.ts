@@ -35,7 +35,7 @@ export const uploadRoutes = [
       answer: uploadSchema,
       creates: true,
     },
-    ({ context, caller, query, request }) => storeUpload(context, caller, query.purpose, () => fileOf(request))
+    ({ context, caller, query, request }) => storeUpload(context, caller, query, () => fileOf(request))
   ),
   route(
     'GET /uploads/:id',

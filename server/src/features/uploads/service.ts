@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@merchant-delivery/domain/errors';
-import type { Upload, UploadPurpose } from '@merchant-delivery/domain/photos';
+import type { Upload, UploadQuery } from '@merchant-delivery/domain/photos';
 import { isoTime } from '@merchant-delivery/domain/time';
-import type { Member, Participant } from '../../callers';
+import { isShop, type Member, type Participant } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { found, invalidField } from '../../errors';
@@ -14,12 +14,15 @@ export const UPLOAD_URL_PREFIX = '/uploads/';
 type UploadFacts = Omit<Row<'uploads'>, 'jpeg' | 'created_at'>;
 
 const selectFacts = (queries: Queries, id: string) =>
-  queries.selectFrom('uploads').select(['id', 'business_id', 'uploader_id', 'purpose', 'order_id']).where('id', '=', id);
+  queries
+    .selectFrom('uploads')
+    .select(['id', 'business_id', 'uploader_id', 'purpose', 'order_id', 'source', 'taken_at'])
+    .where('id', '=', id);
 
 export async function storeUpload(
   context: Context,
   member: Member,
-  purpose: UploadPurpose,
+  { purpose, source, taken_at }: UploadQuery,
   readFile: () => Promise<Buffer>
 ): Promise<Upload> {
   if ((purpose === 'proof') !== (member.role === 'rider')) throw new ApiError('forbidden');
@@ -31,17 +34,27 @@ export async function storeUpload(
   await context.write(async ({ tx, now }) => {
     // The business may have been deleted during the decoding, and its photos with it.
     await lockBusiness(tx, member.businessId);
+    const origin = { source, taken_at: taken_at && Date.parse(taken_at) <= now ? isoTime(Date.parse(taken_at)) : null };
     await tx
       .insertInto('uploads')
-      .values({ id, business_id: member.businessId, uploader_id: member.membershipId, purpose, created_at: isoTime(now), jpeg })
+      .values({ id, business_id: member.businessId, uploader_id: member.membershipId, purpose, ...origin, created_at: isoTime(now), jpeg })
       .execute();
   });
   return { url: UPLOAD_URL_PREFIX + id, bytes: jpeg.length, width, height };
 }
 
-function maySeeProof(viewer: Participant, proof: UploadFacts): boolean {
-  if (viewer.role === 'customer') return viewer.orderId === proof.order_id;
-  return viewer.role === 'rider' ? viewer.membershipId === proof.uploader_id : viewer.businessId === proof.business_id;
+/** The shop sees every proof. A replaced one is hidden from its rider, and the customer sees only the one of the delivery. */
+async function maySeeProof(queries: Queries, viewer: Participant, proof: UploadFacts): Promise<boolean> {
+  if (isShop(viewer)) return viewer.businessId === proof.business_id;
+  const isTheirs = viewer.role === 'customer' ? viewer.orderId === proof.order_id : viewer.membershipId === proof.uploader_id;
+  if (!isTheirs || proof.order_id === null) return isTheirs;
+  const shownOn = await queries
+    .selectFrom('assignments')
+    .select('status')
+    .where('order_id', '=', proof.order_id)
+    .where('proof_photo_url', '=', UPLOAD_URL_PREFIX + proof.id)
+    .executeTakeFirst();
+  return viewer.role === 'customer' ? shownOn?.status === 'delivered' : shownOn !== undefined;
 }
 
 /** A product photo is public, so the caller is asked for only when it is a proof. */
@@ -52,7 +65,7 @@ export async function readUpload(
 ): Promise<{ jpeg: Buffer; isPublic: boolean }> {
   const upload = found(await selectFacts(reader, id).executeTakeFirst());
   const isPublic = upload.purpose === 'product';
-  if (!isPublic && !maySeeProof(await identify(), upload)) throw new ApiError('not_found');
+  if (!isPublic && !(await maySeeProof(reader, await identify(), upload))) throw new ApiError('not_found');
   const { jpeg } = found(await reader.selectFrom('uploads').select('jpeg').where('id', '=', id).executeTakeFirst());
   return { jpeg, isPublic };
 }
@@ -67,8 +80,13 @@ export async function checkProductPhoto(tx: Queries, businessId: string, url: st
 }
 
 /** A proof serves one delivery, and only its uploader may attach it. */
-export async function claimProof(tx: Queries, member: Member, url: string, orderId: string): Promise<void> {
+export async function claimProof(tx: Queries, member: Member, url: string, orderId: string): Promise<UploadFacts> {
   const upload = await lockUpload(tx, member.businessId, url);
   if (upload?.uploader_id !== member.membershipId || upload.order_id !== null) throw invalidField('proof_photo_url', 'invalid');
   await tx.updateTable('uploads').set({ order_id: orderId }).where('id', '=', upload.id).execute();
+  return upload;
+}
+
+export async function deleteUploads(tx: Queries, urls: string[]): Promise<void> {
+  for (const url of urls) await tx.deleteFrom('uploads').where('id', '=', url.slice(UPLOAD_URL_PREFIX.length)).execute();
 }

@@ -1,0 +1,32 @@
+// What a rider shows at the door: how near they are, and the customer's PIN.
+import type { RuleError } from './errors';
+import { isAccurateEnough, metresBetween, type Fix } from './riders';
+import { MINUTE_MS } from './time';
+
+/** For a step that comes without a fix, the assignment's last one counts while it is younger than this. */
+export const LAST_FIX_COUNTS_MS = MINUTE_MS;
+const NEAR_THE_DOOR_M = 150;
+
+export interface DoorDistance {
+  distance_m: number | null;
+  accuracy_m: number | null;
+}
+
+export function distanceToDoor({ lat, lng }: { lat: number | null; lng: number | null }, fix: Fix | null | undefined): DoorDistance {
+  if (!fix || !isAccurateEnough(fix) || lat === null || lng === null) return { distance_m: null, accuracy_m: null };
+  return { distance_m: metresBetween(fix, { lat, lng }), accuracy_m: fix.accuracy_m };
+}
+
+/** Only when the fix's own error cannot explain the distance. */
+export const isFarFromDoor = ({ distance_m, accuracy_m }: DoorDistance): boolean =>
+  distance_m !== null && distance_m - (accuracy_m ?? 0) > NEAR_THE_DOOR_M;
+
+export const PIN_LENGTH = 4;
+export const MAX_WRONG_PIN_TRIES = 5;
+
+export function pinError(order: { delivery_pin: string | null; pin_locked: boolean }, typed: string | undefined): RuleError {
+  if (order.delivery_pin === null) return null;
+  if (order.pin_locked) return 'pin_locked';
+  if (!typed) return 'pin_required';
+  return typed === order.delivery_pin ? null : 'pin_wrong';
+}

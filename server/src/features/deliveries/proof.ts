@@ -1,0 +1,84 @@
+// The photo of a delivery, or of a failed attempt.
+import type { Assignment } from '@merchant-delivery/domain/assignments';
+import { PENDING_PHOTO_WINDOW_MS, proofError } from '@merchant-delivery/domain/delivery-flow';
+import { throwIfError } from '@merchant-delivery/domain/errors';
+import type { StoredOrder } from '@merchant-delivery/domain/order-views';
+import { isoTime } from '@merchant-delivery/domain/time';
+import type { Member, Rider, ShopMember } from '../../callers';
+import type { Context, Write } from '../../context';
+import { lockOrder } from '../orders/queries';
+import { saveOrder, saveWithoutStep } from '../orders/save';
+import { claimProof, deleteUploads } from '../uploads/service';
+import { assignmentIn, lockAssignment, updateAssignment } from './queries';
+
+type Photo = Pick<Assignment, 'proof_photo_url' | 'proof_source' | 'proof_taken_at'>;
+
+const NO_PHOTO: Photo = { proof_photo_url: null, proof_source: null, proof_taken_at: null };
+
+/** Makes an upload the assignment's photo. The caller puts the result into its step's history entry. */
+export async function storeProof({ tx, now }: Write, assignment: Assignment, uploader: Member, url: string): Promise<Photo> {
+  const { source, taken_at } = await claimProof(tx, uploader, url, assignment.order_id);
+  const photo = { proof_photo_url: url, proof_source: source, proof_taken_at: taken_at };
+  await updateAssignment(tx, assignment, { ...photo, proof_attached_at: isoTime(now), photo_pending: false });
+  return photo;
+}
+
+export async function attachProof(
+  write: Write,
+  order: StoredOrder,
+  assignment: Assignment,
+  by: Rider,
+  { url, replaces }: { url: string; replaces?: string }
+): Promise<StoredOrder> {
+  if (assignment.proof_photo_url === url) return order;
+  throwIfError(proofError(assignment, write.now, replaces));
+  const data = await storeProof(write, assignment, by, url);
+  return saveOrder(write, order, [{ kind: 'proof_attached', by, assignmentId: assignment.id, data }]);
+}
+
+export async function setPhotoPending(write: Write, order: StoredOrder, assignment: Assignment, isPending: boolean): Promise<StoredOrder> {
+  if (assignment.photo_pending === isPending) return order;
+  await updateAssignment(write.tx, assignment, { photo_pending: isPending });
+  return saveWithoutStep(write, order, assignment);
+}
+
+/** Erases the present photo and those that it replaced. Where there is none and none is on its way, nothing happens. */
+export function removeProof(context: Context, by: ShopMember, id: string): Promise<void> {
+  return context.write(async write => {
+    const { tx, now } = write;
+    const { order, assignment } = await lockAssignment(tx, by, id);
+    if (assignment.proof_photo_url === null && !assignment.photo_pending) return;
+
+    const entries = tx.selectFrom('order_history').select(['seq', 'data']).where('order_id', '=', order.id).where('assignment_id', '=', id);
+    const urls = [assignment.proof_photo_url];
+    for (const { seq, data } of await entries.execute()) {
+      if (typeof data.proof_photo_url !== 'string') continue;
+      urls.push(data.proof_photo_url);
+      const withoutPhoto = JSON.stringify({ ...data, ...NO_PHOTO });
+      await tx.updateTable('order_history').set({ data: withoutPhoto }).where('order_id', '=', order.id).where('seq', '=', seq).execute();
+    }
+    await deleteUploads(
+      tx,
+      urls.filter(url => url !== null)
+    );
+    await updateAssignment(tx, assignment, { ...NO_PHOTO, proof_attached_at: null, photo_pending: false, proof_removed_at: isoTime(now) });
+    await saveOrder(write, order, [{ kind: 'proof_removed', by, assignmentId: id }]);
+  });
+}
+
+/** Stops announcing the photos that did not come in time. Each order has a transaction of its own, so no two locks are held. */
+export async function endOverduePhotos(context: Context): Promise<void> {
+  const overdue = await context.reader
+    .selectFrom('assignments as a')
+    .innerJoin('orders as o', 'o.id', 'a.order_id')
+    .select(['a.id', 'a.order_id', 'o.business_id'])
+    .where(eb => eb.ref('a.photo_pending'))
+    .where('a.ended_at', '<=', isoTime(context.clock.now() - PENDING_PHOTO_WINDOW_MS))
+    .execute();
+  for (const { id, order_id, business_id } of overdue) {
+    await context.write(async write => {
+      const order = await lockOrder(write.tx, business_id, order_id);
+      await setPhotoPending(write, order, assignmentIn(order, id), false);
+    });
+  }
+}

@@ -1,0 +1,201 @@
+import { isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import { uploadPhoto } from './pictures';
+import { assign, openShop, orderAt, orderRequest, placeOrder } from './shop';
+import { ENGINES, NOON, serverOn, tally, times } from './suite';
+
+const step = ({ rider, assignment }, body) => rider.patch(`/assignments/${assignment.id}`, body);
+const outcome = ({ rider, assignment }, body, by = rider) => by.outcome('PATCH', `/assignments/${assignment.id}`, body);
+/** A hundredth of a degree northward is 1,112 m. */
+const fixNear = ({ order }, degrees, accuracy_m = 12) => ({ lat: order.lat + degrees, lng: order.lng, accuracy_m });
+const RELEASE = { status: 'released', release_reason: 'Nobody home' };
+
+describe.each(ENGINES)('at the door on %s', engine => {
+  const server = serverOn(engine);
+  let shop;
+  beforeEach(async () => void (shop = await openShop(server, { riders: 2 })));
+
+  const stored = ({ id }) => shop.owner.get(`/orders/${id}`);
+  const historyOf = async ({ id }) => (await shop.owner.get(`/orders/${id}/history`)).items;
+  const markDelivered = ({ id }) => shop.staff.outcome('POST', `/orders/${id}/transition`, { to: 'delivered' });
+
+  test('the shop hears that an open assignment was seen, which keeps its first time and is no step', async () => {
+    const delivery = await orderAt(shop, 'assigned');
+    const socket = await shop.staff.socket();
+    expect(await outcome(delivery, { seen: true }, shop.staff)).toBe('403 forbidden');
+    await step(delivery, { seen: true });
+    server.clock.advance(MINUTE_MS);
+    expect((await step(delivery, { seen: true })).seen_at).toBe(NOON);
+    expect((await socket.next('order.updated')).assignment.seen_at).toBe(NOON);
+    expect((await historyOf(delivery)).at(-1).kind).toBe('assigned');
+
+    const second = await assign(shop, delivery, shop.riders[1]);
+    await step(second, RELEASE);
+    expect(await outcome(second, { seen: true })).toBe('409 order_changed');
+  });
+
+  test('an arrival needs the pickup, is told to the shop and the customer, and is recorded once', async () => {
+    const delivery = await orderAt(shop, 'assigned');
+    expect(await outcome(delivery, { arrived: true })).toBe('409 pickup_required');
+    await step(delivery, { status: 'picked_up' });
+    const sockets = [await shop.staff.socket(), await delivery.customer.socket()];
+    await times(3, () => step(delivery, { arrived: true }));
+    for (const socket of sockets) await socket.next('order.updated', ({ assignment }) => assignment.arrived_at === NOON);
+    server.clock.advance(MINUTE_MS);
+    await step(delivery, { status: 'delivered' });
+    expect((await step(delivery, { arrived: true })).arrived_at).toBe(NOON);
+    expect((await historyOf(delivery)).slice(-3).map(entry => entry.kind)).toEqual(['picked_up', 'arrived', 'delivered']);
+  });
+
+  test('the customer sees the handover and the note, and never the distance', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    const said = { handover: 'left_at_door', note: '🌿'.repeat(300) };
+    for (const wrong of [{ handover: 'thrown' }, { note: `${said.note}!` }, { fix: { lat: 91, lng: 0, accuracy_m: 1 } }]) {
+      expect(await outcome(delivery, { status: 'delivered', ...wrong })).toBe('400 invalid');
+    }
+    const measured = { ...said, distance_m: 3336, accuracy_m: 12 };
+    expect(await step(delivery, { status: 'delivered', ...said, fix: fixNear(delivery, 0.03) })).toMatchObject(measured);
+    expect((await historyOf(delivery)).at(-1).data).toMatchObject(measured);
+    const hidden = { ...said, distance_m: null, accuracy_m: null };
+    expect((await delivery.customer.get('/customer/order')).assignment).toMatchObject(hidden);
+    expect((await delivery.customer.get('/customer/order/history')).items.at(-1).data).toMatchObject(hidden);
+  });
+
+  test('a bare confirmation claims nothing, and a body that asks for nothing is invalid', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    expect(await outcome(delivery, {})).toBe('400 invalid');
+    expect(await step(delivery, { status: 'delivered', handover: null, note: ' ', fix: null, photo_pending: null })).toMatchObject({
+      ...{ handover: null, note: null, distance_m: null, accuracy_m: null },
+      ...{ pin_verified: false, photo_pending: false },
+    });
+  });
+
+  test.each([
+    ['the last fix counts while it is under a minute old', 59 * SECOND_MS, undefined, 1112],
+    ['an older one does not', MINUTE_MS, undefined, null],
+    ['a fix sent along comes first', 0, 200, 0],
+    ['one that is over 200 m off gives no distance', 0, 201, null],
+  ])('%s', async (_title, wait, accuracy, distance_m) => {
+    const delivery = await orderAt(shop, 'picked_up');
+    await shop.rider.post('/rider/location', fixNear(delivery, 0.01));
+    server.clock.advance(wait);
+    expect(await step(delivery, { status: 'delivered', fix: accuracy && fixNear(delivery, 0, accuracy) })).toMatchObject({ distance_m });
+  });
+
+  test("a failed attempt keeps its arrival, distance and photo from the customer's eyes", async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    await step(delivery, { arrived: true });
+    server.clock.advance(7 * MINUTE_MS);
+    const proof_photo_url = await uploadPhoto(shop.rider, 'proof');
+    await times(2, () => step(delivery, { ...RELEASE, fix: fixNear(delivery, 0.0001), proof_photo_url }));
+    const evidence = { distance_m: 11, accuracy_m: 12, proof_photo_url };
+    expect((await stored(delivery)).assignment).toMatchObject({ ...evidence, arrived_at: NOON, released_at: isoTime(server.clock.now()) });
+    expect((await historyOf(delivery)).at(-1)).toMatchObject({ kind: 'released', data: evidence });
+    expect((await delivery.customer.get('/customer/order')).assignment).toMatchObject({ proof_photo_url: null, distance_m: null });
+    const viewers = [shop.staff, shop.rider, shop.riders[1], delivery.customer];
+    expect(await Promise.all(viewers.map(one => one.outcome('GET', proof_photo_url)))).toEqual([
+      '200',
+      '200',
+      '404 not_found',
+      '404 not_found',
+    ]);
+  });
+
+  test('the rider who still holds the goods hears why the order was closed', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    await step(delivery, RELEASE);
+    await assign(shop, delivery, shop.riders[1]);
+    const socket = await shop.rider.socket();
+    await shop.staff.post(`/orders/${delivery.id}/close`, { reason: 'Bring it back' });
+    expect(await socket.next('order.updated')).toMatchObject({ close_reason: 'Bring it back', assignment: { rider_id: shop.rider.id } });
+    expect((await shop.rider.get(`/assignments/${delivery.assignment.id}/history`)).items.at(-1).data).toEqual({ reason: 'Bring it back' });
+  });
+
+  test('with no rider on the order, the shop confirms the last pickup, whose photo becomes the proof', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    await outcome(delivery, RELEASE, shop.staff);
+    const proof_photo_url = await uploadPhoto(shop.rider, 'proof');
+    await step(delivery, { proof_photo_url });
+    const second = await assign(shop, delivery, shop.riders[1]);
+    expect(await markDelivered(delivery)).toBe('409 pickup_required');
+    await step(second, RELEASE);
+    const socket = await shop.rider.socket();
+    expect(await markDelivered(delivery)).toBe('200');
+
+    const assignment = { id: delivery.assignment.id, status: 'delivered', proof_photo_url, released_at: null, release_reason: null };
+    expect(await stored(delivery)).toMatchObject({ status: 'delivered', assignment: { ...assignment, confirmed_by: shop.staff.id } });
+    expect((await socket.next('order.updated')).assignment).toMatchObject(assignment);
+    expect((await delivery.customer.get('/customer/order')).assignment).toMatchObject(assignment);
+    expect(await delivery.customer.outcome('GET', proof_photo_url)).toBe('200');
+  });
+
+  describe('the PIN', () => {
+    async function withPin() {
+      const delivery = await orderAt(shop, 'picked_up', { require_pin: true });
+      const { delivery_pin: pin } = await delivery.customer.get('/customer/order');
+      return { ...delivery, pin, wrongPin: pin === '0000' ? '0001' : '0000' };
+    }
+    const confirm = (delivery, delivery_pin?) => outcome(delivery, { status: 'delivered', delivery_pin });
+
+    test("is asked for by the order, or else by the business's setting", async () => {
+      const asks = async require_pin => (await placeOrder(shop, { require_pin })).order.require_pin;
+      expect([await asks(undefined), await asks(true)]).toEqual([false, true]);
+      expect((await shop.owner.patch('/business', { require_pin: true })).require_pin).toBe(true);
+      expect([await asks(undefined), await asks(null), await asks(false)]).toEqual([true, true, false]);
+    });
+
+    test('stays as it is when the order is sent again', async () => {
+      const request = orderRequest(shop, { require_pin: true });
+      const [first, second] = await times(2, () => server.customerApp.post('/customer/orders', request));
+      expect(first.order.delivery_pin).toMatch(/^\d{4}$/);
+      expect(second.order.delivery_pin).toBe(first.order.delivery_pin);
+    });
+
+    test('reaches neither the shop nor the rider', async () => {
+      const sockets = [await shop.staff.socket(), await shop.rider.socket()];
+      const delivery = await withPin();
+      for (const socket of sockets) await socket.next('order.updated', ({ status }) => status === 'out_for_delivery');
+      const answers = [
+        stored(delivery),
+        shop.staff.get('/orders'),
+        shop.rider.get(`/orders/${delivery.id}`),
+        shop.rider.get('/assignments'),
+      ];
+      const seen = JSON.stringify([await Promise.all(answers), sockets.map(socket => socket.events)]);
+      expect(seen).toContain('"require_pin":true,"delivery_pin":null');
+      expect(seen).not.toContain(`"${delivery.pin}"`);
+    });
+
+    test('must be right, and a repeat needs none', async () => {
+      const delivery = await withPin();
+      expect([await confirm(delivery), await confirm(delivery, ' ')]).toEqual(Array(2).fill('409 pin_required'));
+      for (let tries = 0; tries < 4; tries++) expect(await confirm(delivery, delivery.wrongPin)).toBe('409 pin_wrong');
+      expect([await confirm(delivery, [...delivery.pin].join(' ')), await confirm(delivery)]).toEqual(['200', '200']);
+      expect((await stored(delivery)).assignment.pin_verified).toBe(true);
+    });
+
+    test('locks after five wrong tries for the order, however fast and by whom, and the shop confirms without it', async () => {
+      const delivery = await withPin();
+      const socket = await shop.staff.socket();
+      expect(tally(await times(8, () => confirm(delivery, delivery.wrongPin)))).toEqual({ '409 pin_wrong': 5, '409 pin_locked': 3 });
+      await socket.next('order.updated', order => order.pin_locked);
+      const second = await assign(shop, delivery, shop.riders[1]);
+      await step(second, { status: 'picked_up' });
+      expect(await confirm(second, delivery.pin)).toBe('409 pin_locked');
+      expect(await markDelivered(delivery)).toBe('200');
+      expect((await stored(delivery)).assignment).toMatchObject({ status: 'delivered', pin_verified: false });
+    });
+  });
+
+  test('deleting the business erases the note, the distance and the PIN', async () => {
+    const delivery = await orderAt(shop, 'picked_up', { require_pin: true });
+    const { delivery_pin } = await delivery.customer.get('/customer/order');
+    await step(delivery, { status: 'delivered', note: 'With Mrs Vega', fix: fixNear(delivery, 0.01), delivery_pin });
+    await shop.owner.delete('/business');
+    const left = server.context.reader
+      .selectFrom('assignments as a')
+      .innerJoin('orders as o', 'o.id', 'a.order_id')
+      .select(['a.note', 'a.distance_m', 'o.delivery_pin'])
+      .where('o.id', '=', delivery.id);
+    expect(await left.execute()).toEqual([{ note: null, distance_m: null, delivery_pin: null }]);
+  });
+});

@@ -69,6 +69,12 @@ describe('a noisy client', () => {
     expect(stored).toBe(12);
   });
 
+  test('a small file that would decode to 200 MB is refused with the cause', async () => {
+    const file = await plainPicture(5000, 5000).ensureAlpha().toColourspace('rgb16').png({ progressive: true }).toBuffer();
+    const { outcome, body } = await (await openShop(server)).owner.upload('product', file);
+    expect([outcome, body.error.message]).toEqual(['413 too_large', expect.stringContaining('8 bits a channel')]);
+  });
+
   test('an offer to upgrade to h2c is answered over HTTP/1.1, body and all', async () => {
     const shop = await openShop(server);
     const headers = { connection: 'Upgrade, HTTP2-Settings', upgrade: 'h2c', 'http2-settings': 'AAMAAABkAAQCAAAAAAIAAAAA' };

@@ -9,6 +9,9 @@ sharp.cache(false);
 /** JPEG, PNG and WebP, in hex. Checked first, so that no other format, SVG least of all, meets a decoder. */
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+/** An interlaced picture cannot be read a few lines at a time. This holds the largest one with 8 bits a channel. */
+const MAX_INTERLACED_BYTES = 4 * MAX_UPLOAD_PIXELS;
+
 /** The last step fits whatever the picture holds, pure noise included. */
 const STEPS = [
   { edge: MAX_PHOTO_EDGE_PX, quality: 80 },
@@ -44,7 +47,12 @@ async function rewrite(file: Buffer): Promise<Photo> {
 /** Decodes the whole picture and writes it afresh: upright, without metadata, and small enough. */
 export async function cleanPhoto(file: Buffer, businessId: string): Promise<Photo> {
   if (!SIGNATURES.test(file.toString('hex', 0, 12))) unsupported();
-  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
+  const { width, height, channels, depth, isProgressive } = await sharp(file, { limitInputPixels: false }).metadata().catch(unsupported);
   if (width * height > MAX_UPLOAD_PIXELS) throw new ApiError('too_large', { message: 'The picture has more than 25 megapixels' });
+  if (isProgressive && width * height * channels * (depth === 'ushort' ? 2 : 1) > MAX_INTERLACED_BYTES) {
+    throw new ApiError('too_large', {
+      message: 'The picture takes too much memory to decode. Save it with 8 bits a channel, or not interlaced',
+    });
+  }
   return decodeInTurn(businessId, width * height, () => rewrite(file));
 }

@@ -113,6 +113,21 @@ test('a photo is compressed, shown in the list and can be removed', async ({ sho
   expect((await storefront(shop)).products[0].photo_url).toBeNull();
 });
 
+test('a category may differ from another by an accent, and is told when its name is taken', async ({ shop, open }) => {
+  await shop.owner.post('/categories', { name: 'Pâtes' });
+  const page = await open(shop.staff, { path: 'catalog' });
+  await button(page, 'Categories').click();
+  await addCategory(page, 'Pâtés');
+  for (const action of ['New category', 'Rename Pâtes']) {
+    await button(page, action).click();
+    await field(page, 'Name').fill(' PÂTÉS');
+    await dialogButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText('Another category already has this name');
+    await dialogButton(page, 'Cancel').click();
+  }
+  expect((await storefront(shop)).categories).toMatchObject([{ name: 'Pâtes' }, { name: 'Pâtés' }]);
+});
+
 test('categories are added, moved, renamed and deleted', async ({ shop, open }) => {
   const { id } = await shop.owner.post('/categories', { name: 'Bread' });
   await shop.owner.patch(`/products/${shop.product.id}`, { category_id: id });
@@ -120,7 +135,6 @@ test('categories are added, moved, renamed and deleted', async ({ shop, open }) 
   const page = await open(shop.staff, { path: 'catalog' });
   await button(page, 'Categories').click();
   await addCategory(page, 'Cakes');
-  await addCategory(page, ' cakes');
   await button(page, 'Move Cakes up').click();
   await expect.poll(names).toEqual(['Cakes', 'Bread']);
 

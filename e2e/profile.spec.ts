@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { orderRequest } from '../server/test/shop';
 import { button, field } from './support/controls';
 import { test } from './support/fixtures';
-import { expectText, shownError, fillIn, save, storefront, tapMap, toggle } from './support/shop-screens';
+import { chooseCurrency, expectText, shownError, fillIn, save, storefront, tapMap, toggle } from './support/shop-screens';
 
 test('the Closed switch stops orders', async ({ shop, open }) => {
   const page = await open(shop.owner, { path: 'business' });
@@ -19,9 +19,10 @@ test('the owner edits contact details, the pin, time zone and currency', async (
   const page = await open(shop.owner, { path: 'business' });
   await button(page, 'Edit contact details').click();
   await tapMap(page, [[80, 40]]);
-  await fillIn(page, { 'Business name': 'Sol y Luna', Phone: '910 111 222', 'Time zone': 'Madrid', Currency: 'chf' });
+  await fillIn(page, { 'Business name': 'Sol y Luna', Phone: '910 111 222', 'Time zone': 'EST' });
+  await chooseCurrency(page, 'swiss', 'CHF');
   await button(page, 'Save').click();
-  await expect(shownError(page, 'Enter a time zone')).toBeVisible();
+  await expect(shownError(page, 'Enter the time zone of a place')).toBeVisible();
 
   await field(page, 'Time zone').fill('Europe/Zurich');
   await save(page);

@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { PROMOTION } from '../server/test/scene';
 import { orderRequest, placeOrder, type Shop } from '../server/test/shop';
 import { button, field, ticket } from './support/controls';
 import { test } from './support/fixtures';
@@ -66,4 +67,21 @@ test('free delivery is scheduled from the calendar, starts by itself and can be 
   await listed(page, 'Active', 'Weekend').click();
   await deleteRecord(page);
   await expectText(page, 'No promotions yet');
+});
+
+test("from another country, a promotion ends by the shop's clock, and what is unclear is pointed out", async ({ shop, open }) => {
+  await shop.owner.post('/promotions', { ...PROMOTION, code: 'AÑO' });
+  const page = await open(shop.owner, { path: 'promotions', timezoneId: 'Asia/Tokyo' });
+  await button(page, 'Add promotion').click();
+  await fillIn(page, { Title: 'Odd', Discount: '12,25', Code: 'ano', 'Most uses': '1,000' });
+  await expectText(page, '“Spring” has this code too');
+  await button(page, 'Save').click();
+  await expect(shownError(page, 'This is ambiguous')).toBeVisible();
+  await field(page, 'Most uses').fill('1 000');
+  await save(page);
+
+  await expect(listed(page, 'Active', 'Odd')).toContainText(/12\.25% off.*Jun 4, 2030 – Jun 11, 2030/s);
+  expect((await shop.owner.all('/promotions'))[0]).toMatchObject({ ends_at: '2030-06-11T21:59:00.000Z', max_uses: 1000 });
+  await listed(page, 'Active', 'Odd').click();
+  await expect(field(page, 'Ends, Time')).toHaveValue('23:59');
 });

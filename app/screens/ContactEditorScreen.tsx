@@ -9,12 +9,12 @@ import { useBusinessProfile } from '../hooks/shop/useBusiness';
 import { useEditor } from '../hooks/forms/useEditor';
 import { failedWith, TranslatedError } from '../utils/errors';
 import { ContactFields } from './onboarding/ContactFields';
+import { CurrencyField } from './onboarding/CurrencyField';
 import { PinPicker } from './onboarding/PinPicker';
 import { EditorPage } from './shared/EditorPage';
 import { Loaded } from './shared/Loaded';
 
 const contactSchema = businessDraftSchema.omit({ id: true, display_name: true });
-const CODE_INPUT = { autoCorrect: false, autoCapitalize: 'none' } as const;
 
 function ContactForm({ business, change }: { business: Business; change: (change: BusinessChange) => Promise<void> }): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +42,15 @@ function ContactForm({ business, change }: { business: Business; change: (change
         <PinPicker pin={{ lat, lng }} onMove={movePin} />
       </Panel>
       <Panel>
-        <FormField control={control} name="timezone" label={t('profile.timeZone')} hint={t('profile.timeZoneHint')} {...CODE_INPUT} />
-        <FormField control={control} name="currency" label={t('place.currency')} hint={t('profile.currencyHint')} {...CODE_INPUT} />
+        <FormField
+          control={control}
+          name="timezone"
+          label={t('profile.timeZone')}
+          hint={t('profile.timeZoneHint')}
+          autoCorrect={false}
+          autoCapitalize="none"
+        />
+        <CurrencyField control={control} name="currency" hint={t('profile.currencyHint')} />
       </Panel>
     </EditorPage>
   );

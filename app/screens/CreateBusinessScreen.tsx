@@ -14,8 +14,10 @@ import { useAction } from '../hooks/forms/useAction';
 import { useLeaveGuard } from '../hooks/forms/useLeaveGuard';
 import { useSchemaForm } from '../hooks/forms/useSchemaForm';
 import { useSession } from '../hooks/account/useSession';
+import { placeHints } from '../services/device/placeHints';
 import { ContactFields } from './onboarding/ContactFields';
 import { PinStep, type BusinessDetails } from './onboarding/PinStep';
+import { TownStep } from './onboarding/TownStep';
 
 const detailsSchema = businessContactSchema.extend({ display_name: nameField });
 
@@ -27,20 +29,21 @@ export default function CreateBusinessScreen(): ReactElement {
   const guard = useLeaveGuard(form.formState.isDirty);
   // One id for every try, so that a lost reply cannot make two businesses.
   const [id] = useState(() => uuid());
-  const [found, setFound] = useState<{ details: BusinessDetails; places: [Place, ...Place[]] } | null>(null);
+  const [found, setFound] = useState<{ details: BusinessDetails; places: Place[]; town?: Place } | null>(null);
 
   const locate = useAction(async (details: BusinessDetails) => {
-    const [best, ...others] = await account.findPlaces(details.address);
-    if (best) setFound({ details: { ...details, id }, places: [best, ...others] });
+    const places = await account.findPlaces(details.address, placeHints());
+    if (places.length > 0) setFound({ details: { ...details, id }, places, town: places.find(place => place.is_sure) });
     else form.setError('address', { message: t('place.notFound') }, { shouldFocus: true });
   });
   const submit = form.handleSubmit(details => locate.run(details));
+  const editDetails = (): void => setFound(null);
 
   return (
     <>
-      {found ? (
-        <PinStep {...found} onBack={() => setFound(null)} />
-      ) : (
+      {found?.town && <PinStep details={found.details} places={found.places} firstChoice={found.town} onBack={editDetails} />}
+      {found && !found.town && <TownStep places={found.places} onChoose={town => setFound({ ...found, town })} onBack={editDetails} />}
+      {!found && (
         <Page footer={<ActionButton kind="main" label={t('common.continue')} isLoading={locate.isRunning} onPress={submit} />}>
           <Panel>
             <ContactFields control={form.control} />

@@ -1,4 +1,5 @@
 import { productFieldsSchema, type Category } from '@merchant-delivery/domain/catalog';
+import { editableAmount, inCurrency } from '@merchant-delivery/domain/money';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { z } from 'zod';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
 import { SwitchRow } from '../components/Switches';
+import { useBusiness } from '../hooks/shop/useBusiness';
 import { useCatalog, useProductWrites } from '../hooks/shop/useCatalog';
 import { useEditor } from '../hooks/forms/useEditor';
 import { useOpenedRecord } from '../hooks/shop/useReplica';
@@ -24,7 +26,10 @@ const BLANK_PRODUCT = { name: '', description: '', price: '', category_id: null,
 function ProductForm({ product, categories }: { product: EditedProduct | null; categories: Category[] }): ReactElement {
   const { t } = useTranslation();
   const { save, remove } = useProductWrites(product);
-  const editor = useEditor(productFormSchema, { ...BLANK_PRODUCT, ...product }, save, 'onChange');
+  const currency = useBusiness()?.currency;
+  const schema = inCurrency(productFormSchema, currency, ({ price }) => ({ price }));
+  const stored = { ...BLANK_PRODUCT, ...(product && { ...product, price: editableAmount(product.price, currency) }) };
+  const editor = useEditor(schema, stored, save, 'onChange');
   const { control, formState } = editor.form;
   const { field: category } = useController({ control, name: 'category_id' });
   const { field: available } = useController({ control, name: 'available' });

@@ -1,5 +1,6 @@
+import type { Business } from '@merchant-delivery/domain/business';
 import { PROMOTION_KINDS, type Promotion } from '@merchant-delivery/domain/promotions';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../components/ChoiceChips';
@@ -7,21 +8,24 @@ import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
 import { SwitchRow } from '../components/Switches';
 import { useEditor } from '../hooks/forms/useEditor';
+import { useBusinessProfile } from '../hooks/shop/useBusiness';
 import { usePromotions, usePromotionWrites } from '../hooks/shop/usePromotions';
 import { useOpenedRecord } from '../hooks/shop/useReplica';
 import { useNowUntil } from '../hooks/device/useServerTime';
 import type { ScreenProps } from '../navigation/types';
+import { CodeWarning } from './promotions/CodeWarning';
 import { PeriodPanel } from './promotions/PeriodPanel';
 import { blankPromotionForm, promotionFormOf, promotionFormSchema } from './promotions/promotionForm';
 import { AmountField } from './shared/AmountField';
 import { EditorPage } from './shared/EditorPage';
 import { Loaded } from './shared/Loaded';
 
-function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactElement {
+function PromotionFields({ promotion, business }: { promotion: Promotion | null; business: Business }): ReactElement {
   const { t } = useTranslation();
   const [openedAt] = useState(useNowUntil(null));
-  const { save, remove } = usePromotionWrites(promotion);
-  const editor = useEditor(promotionFormSchema, promotion ? promotionFormOf(promotion) : blankPromotionForm(openedAt), save);
+  const { id, save, remove } = usePromotionWrites(promotion);
+  const schema = useMemo(() => promotionFormSchema(business), [business]);
+  const editor = useEditor(schema, promotion ? promotionFormOf(promotion, business) : blankPromotionForm(openedAt, business), save);
   const { control, formState } = editor.form;
   const { field: kind } = useController({ control, name: 'kind' });
   const { field: active } = useController({ control, name: 'active' });
@@ -45,7 +49,7 @@ function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactE
         )}
         <AmountField control={control} name="min_order" label={t('editor.minOrder')} hint={t('editor.minOrderHint')} />
       </Panel>
-      <PeriodPanel control={control} />
+      <PeriodPanel control={control} timeZone={business.timezone} />
       <Panel>
         <FormField
           control={control}
@@ -55,6 +59,7 @@ function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactE
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <CodeWarning control={control} promotionId={id} />
         <FormField
           control={control}
           name="max_uses"
@@ -73,6 +78,9 @@ function PromotionFields({ promotion }: { promotion: Promotion | null }): ReactE
 export default function PromotionEditorScreen({ route }: ScreenProps<'PromotionEditor'>): ReactElement {
   const promotionId = route.params?.promotionId;
   const opened = useOpenedRecord(usePromotions(), promotionId);
-  if (!promotionId) return <PromotionFields promotion={null} />;
-  return <Loaded data={opened}>{promotion => <PromotionFields promotion={promotion} />}</Loaded>;
+  const profile = useBusinessProfile();
+  const formOf = (promotion: Promotion | null): ReactElement => (
+    <Loaded data={profile}>{business => <PromotionFields promotion={promotion} business={business} />}</Loaded>
+  );
+  return promotionId ? <Loaded data={opened}>{formOf}</Loaded> : formOf(null);
 }

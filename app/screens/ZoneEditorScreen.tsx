@@ -1,3 +1,4 @@
+import { editableAmount, inCurrency } from '@merchant-delivery/domain/money';
 import { polygonOf, zoneFieldsSchema, type Zone } from '@merchant-delivery/domain/zones';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../components/FormField';
 import { Panel } from '../components/Panel';
 import { useEditor } from '../hooks/forms/useEditor';
+import { useBusiness } from '../hooks/shop/useBusiness';
 import { useOpenedRecord } from '../hooks/shop/useReplica';
 import { useZones, useZoneWrites } from '../hooks/shop/useZones';
 import type { ScreenProps } from '../navigation/types';
@@ -18,7 +20,10 @@ const BLANK_ZONE = { name: '', polygon: polygonOf([]), fee: '', min_order: '0' }
 function ZoneForm({ zone, zones }: { zone: Zone | null; zones: Zone[] | null }): ReactElement {
   const { t } = useTranslation();
   const { save, remove } = useZoneWrites(zone);
-  const editor = useEditor(zoneFieldsSchema, zone ?? BLANK_ZONE, save);
+  const currency = useBusiness()?.currency;
+  const schema = inCurrency(zoneFieldsSchema, currency, ({ fee, min_order }) => ({ fee, min_order }));
+  const stored = zone && { ...zone, fee: editableAmount(zone.fee, currency), min_order: editableAmount(zone.min_order, currency) };
+  const editor = useEditor(schema, stored ?? BLANK_ZONE, save);
   const { control } = editor.form;
   const { field: outline, fieldState } = useController({ control, name: 'polygon' });
   // The map may be scrolled out of sight, so its error is shown beside Save.

@@ -1,14 +1,18 @@
 import { cornersOf, type Zone } from '@merchant-delivery/domain/zones';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/ActionButton';
 import { EmptyNote } from '../components/EmptyNote';
+import { IconAction } from '../components/IconAction';
 import { ListRow } from '../components/ListRow';
 import { MutedText } from '../components/MutedText';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
+import { useIsOffline } from '../hooks/device/useConnection';
+import { useAction } from '../hooks/forms/useAction';
 import { useIsOwner, useMoney } from '../hooks/shop/useBusiness';
-import { useZones } from '../hooks/shop/useZones';
+import { useZoneMove, useZones } from '../hooks/shop/useZones';
 import type { ScreenProps } from '../navigation/types';
 import { Loaded } from './shared/Loaded';
 import { ZoneMap } from './zones/ZoneMap';
@@ -18,6 +22,8 @@ export default function ZonesScreen({ navigation }: ScreenProps<'Zones'>): React
   const money = useMoney();
   const zones = useZones();
   const isOwner = useIsOwner();
+  const isOffline = useIsOffline();
+  const move = useAction(useZoneMove());
 
   function listOf(all: Zone[]): ReactElement {
     if (all.length === 0) return <EmptyNote icon="map" title={t('zones.empty')} hint={t('zones.emptyHint')} />;
@@ -26,13 +32,24 @@ export default function ZonesScreen({ navigation }: ScreenProps<'Zones'>): React
       <>
         <ZoneMap areas={areas} focus={areas.flatMap(area => area.corners)} isInteractive={false} />
         <Panel isFlush>
-          {all.map(({ id, name, fee, min_order }) => (
-            <ListRow
-              key={id}
-              title={name}
-              detail={t('zones.terms', { fee: money(fee), minimum: money(min_order) })}
-              onPress={isOwner ? () => navigation.navigate('ZoneEditor', { zoneId: id }) : undefined}
-            />
+          {all.map((zone, index) => (
+            <View key={zone.id} style={styles.row}>
+              <View style={styles.grow}>
+                <ListRow
+                  title={zone.name}
+                  detail={t('zones.terms', { fee: money(zone.fee), minimum: money(zone.min_order) })}
+                  onPress={isOwner ? () => navigation.navigate('ZoneEditor', { zoneId: zone.id }) : undefined}
+                />
+              </View>
+              {isOwner && all.length > 1 && (
+                <IconAction
+                  icon="arrow-upward"
+                  label={t('zones.moveUp', { name: zone.name })}
+                  isDisabled={index === 0 || isOffline || move.isRunning}
+                  onPress={() => move.run(zone, all[index - 1] ?? zone)}
+                />
+              )}
+            </View>
           ))}
         </Panel>
         {all.length > 1 && <MutedText>{t('zones.overlap')}</MutedText>}
@@ -48,3 +65,8 @@ export default function ZonesScreen({ navigation }: ScreenProps<'Zones'>): React
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+});

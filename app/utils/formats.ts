@@ -1,4 +1,4 @@
-import type { Amount } from '@merchant-delivery/domain/money';
+import { decimalsOf, type Amount } from '@merchant-delivery/domain/money';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { TFunction } from 'i18next';
 
@@ -7,12 +7,15 @@ type Instant = string | number;
 export interface Formats {
   /** Without a currency, the bare figure. */
   money: (amount: Amount, currency?: string) => string;
-  percent: (share: number) => string;
+  /** In the plural: "Danish kroner". */
+  currencyName: (currency: string) => string;
+  percent: (share: number, decimals?: number) => string;
   distance: (metres: number) => string;
   /** Rounded down: "4 min", "1 h 20 min", "3 d". */
   duration: (ms: number) => string;
   time: (instant: Instant) => string;
-  date: (instant: Instant) => string;
+  /** On this device's calendar, unless a time zone is given. */
+  date: (instant: Instant, timeZone?: string) => string;
   month: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
   /** "Today", "Yesterday", "Tomorrow" or the date. */
@@ -49,11 +52,18 @@ export function formatsFor(locale: string, t: TFunction): Formats {
   const nearDays: Record<number, string> = { [-1]: t('time.yesterday'), 0: t('time.today'), 1: t('time.tomorrow') };
 
   const formats: Formats = {
-    money: (amount, currency) =>
-      numbers({ ...(currency && { style: 'currency', currency }), minimumFractionDigits: 2, maximumFractionDigits: 2 }).format(
-        Number(amount)
-      ),
-    percent: share => numbers({ style: 'percent', maximumFractionDigits: 1 }).format(share),
+    money: (amount, currency) => {
+      const decimals = decimalsOf(amount, currency);
+      const style = currency ? ({ style: 'currency', currency } as const) : {};
+      return numbers({ ...style, minimumFractionDigits: decimals, maximumFractionDigits: decimals }).format(Number(amount));
+    },
+    // Taken from a written amount, since Hermes has no `Intl.DisplayNames`.
+    currencyName: currency =>
+      numbers({ style: 'currency', currency, currencyDisplay: 'name' })
+        .format(2)
+        .replace(/2(?:[.,]0+)?/, '')
+        .trim(),
+    percent: (share, decimals = 1) => numbers({ style: 'percent', maximumFractionDigits: decimals }).format(share),
     distance: metres => (metres < 1000 ? `${Math.round(metres)} m` : `${numbers({ maximumFractionDigits: 1 }).format(metres / 1000)} km`),
     duration: ms => {
       const minutes = Math.max(0, Math.floor(ms / MINUTE_MS));
@@ -62,7 +72,7 @@ export function formatsFor(locale: string, t: TFunction): Formats {
       return t('time.days', { days: Math.floor(ms / DAY_MS) });
     },
     time: instant => dates(clockFace).format(new Date(instant)),
-    date: instant => dates({ ...dayOfYear, year: 'numeric' }).format(new Date(instant)),
+    date: (instant, timeZone) => dates({ ...dayOfYear, year: 'numeric', timeZone }).format(new Date(instant)),
     month: instant => dates({ month: 'long', year: 'numeric' }).format(new Date(instant)),
     dateTime: instant => dates({ ...dayOfYear, ...clockFace }).format(new Date(instant)),
     day: (instant, now) => nearDays[daysFrom(now, instant)] ?? formats.date(instant),

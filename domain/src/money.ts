@@ -24,7 +24,7 @@ const WHOLE_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XA
 /** The cents in the smallest amount that can be paid. */
 const smallestUnitOf = (currency?: string): number => (currency && WHOLE_CURRENCIES.includes(currency) ? 100 : 1);
 
-export const fitsCurrency = (amount: Amount, currency?: string): boolean => centsOf(amount) % smallestUnitOf(currency) === 0;
+const fitsCurrency = (amount: Amount, currency?: string): boolean => centsOf(amount) % smallestUnitOf(currency) === 0;
 
 /** Divides cents, and rounds half up to what can be paid. */
 export const divideCents = (cents: number, divisor: number, currency: string): number =>
@@ -62,3 +62,25 @@ export const amountField = (minCents = 0, maxCents = MAX_CENTS) =>
 export const amountOrZeroField = amountField()
   .nullable()
   .transform(amount => amount ?? amountOf(0));
+
+/** An amount as a form offers it for editing. */
+export const editableAmount = (amount: Amount, currency?: string): string =>
+  decimalsOf(amount, currency) === 0 ? amount.slice(0, -3) : amount;
+
+/** A record's amounts of money, by their fields' names. */
+export type Amounts = Record<string, Amount | undefined>;
+
+export const fieldsUnfitFor = (currency: string | undefined, amounts: Amounts): string[] =>
+  Object.entries(amounts).flatMap(([field, amount]) => (amount === undefined || fitsCurrency(amount, currency) ? [] : [field]));
+
+/** For a form: the schema, with the check of the amounts that the server makes once it knows the currency. */
+export function inCurrency<Schema extends z.ZodType>(
+  schema: Schema,
+  currency: string | undefined,
+  amountsOf: (fields: z.output<Schema>) => Amounts
+): Schema {
+  return schema.superRefine((fields, context) => {
+    for (const field of fieldsUnfitFor(currency, amountsOf(fields)))
+      context.addIssue({ code: 'custom', path: [field], ...withFieldError('not_whole_amount') });
+  });
+}

@@ -11,7 +11,7 @@ import {
   timestampField,
   wholeNumberField,
 } from './fields';
-import { amountOrZeroField, amountSchema, centsOf } from './money';
+import { amountOrZeroField, amountSchema, centsOf, type Amounts } from './money';
 import { unlessRepeated } from './repeats';
 import { foldText, isBlank } from './text';
 
@@ -66,6 +66,12 @@ export type PromotionDraft = z.infer<typeof promotionDraftSchema>;
 
 export const promotionChangeSchema = promotionFieldsSchema.partial();
 export type PromotionChange = z.infer<typeof promotionChangeSchema>;
+
+/** The value of a percentage is no amount of money. */
+export const amountsOfPromotion = ({ kind, value, min_order }: PromotionChange): Amounts => ({
+  min_order,
+  value: kind === 'fixed' ? value : undefined,
+});
 
 export const promotionSchema = z.object({
   id: idField,

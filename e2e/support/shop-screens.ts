@@ -58,3 +58,9 @@ export const storefront = ({ target, business }: Pick<Shop, 'target' | 'business
   target.customerApp.get(`/customer/businesses/${business.id}`);
 
 export const expectText = (page: Page, text: string | RegExp): Promise<void> => expect(shown(page, text)).toBeVisible();
+
+export async function chooseCurrency(page: Page, query: string, currency: string): Promise<void> {
+  await button(page, /^Currency, /).click();
+  await page.getByRole('searchbox', { name: 'Name or code' }).fill(query);
+  await page.getByRole('radio', { name: new RegExp(`^${currency} `) }).click();
+}

@@ -1,12 +1,12 @@
 import type { Category } from '@merchant-delivery/domain/catalog';
-import { nameKeyOf } from '@merchant-delivery/domain/text';
 import { useEffect, useMemo, useRef } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useStore } from 'zustand';
 import { useWorkspace } from '../../contexts/ServicesContext';
 import type { CatalogDraft, EditedProduct } from '../../services/catalog/catalogDrafts';
-import { catalogOf, type Catalog } from '../../services/catalog/catalogGroups';
+import { catalogOf, categoryNamed, type Catalog } from '../../services/catalog/catalogGroups';
 import type { KeptPhoto } from '../../services/photos/photoParts';
+import { RequestError } from '../../utils/errors';
 import { usePhoto } from '../photos/usePhoto';
 import { useRecordId, useReplica, type RecordWrites, type Watched } from './useReplica';
 
@@ -45,6 +45,7 @@ export function useProductWrites(product: EditedProduct | null): RecordWrites<Ed
   const { catalog } = useWorkspace().shop;
   const about = { list: 'products', id: useRecordId(product), name: product?.name ?? '' } as const;
   return {
+    id: about.id,
     async save(fields, changed) {
       const name = fields.name ?? about.name;
       if (!product) await catalog.save({ ...about, name, action: 'add', fields });
@@ -55,7 +56,7 @@ export function useProductWrites(product: EditedProduct | null): RecordWrites<Ed
 }
 
 interface CategoryWrites {
-  /** Gives the id of the new category, or of the one that has this name already. */
+  /** Gives the id of the new category. */
   add: (name: string) => Promise<string>;
   rename: (category: Category, name: string) => Promise<void>;
   moveUp: (category: Category) => Promise<unknown>;
@@ -67,14 +68,23 @@ export function useCategoryWrites(categories: Category[]): CategoryWrites {
   const save = (action: CatalogDraft['action'], { id, name }: Pick<Category, 'id' | 'name'>, fields: Partial<Category>): Promise<void> =>
     catalog.save({ list: 'categories', id, name, action, fields });
 
+  /** The server checks this too, but offline it could only tell once the draft is sent. */
+  function checkName(name: string, id: string): void {
+    const namesake = categoryNamed(categories, name);
+    if (namesake && namesake.id !== id) throw new RequestError('name_taken');
+  }
+
   return {
     async add(name) {
-      const namesake = categories.find(category => nameKeyOf(category.name) === nameKeyOf(name));
-      const id = namesake?.id ?? uuid();
-      if (!namesake) await save('add', { id, name }, { name, sort: (categories.at(-1)?.sort ?? -1) + 1 });
+      const id = uuid();
+      checkName(name, id);
+      await save('add', { id, name }, { name, sort: (categories.at(-1)?.sort ?? -1) + 1 });
       return id;
     },
-    rename: ({ id }, name) => save('change', { id, name }, { name }),
+    async rename({ id }, name) {
+      checkName(name, id);
+      await save('change', { id, name }, { name });
+    },
     moveUp(moved) {
       const reordered = categories.filter(category => category !== moved);
       reordered.splice(categories.indexOf(moved) - 1, 0, moved);

@@ -31,6 +31,7 @@ export function useRecordId(record: Identified | null): string {
 }
 
 export interface RecordWrites<Item> {
+  id: string;
   save: (fields: Partial<Item>, changed: Partial<Item>) => Promise<void>;
   remove: () => Promise<void>;
 }
@@ -38,5 +39,5 @@ export interface RecordWrites<Item> {
 /** Adds a record whole, or sends an existing one's changed fields alone. */
 export function useRecordWrites<Item extends Identified>(list: RecordList<Item>, record: Item | null): RecordWrites<Item> {
   const id = useRecordId(record);
-  return { save: (fields, changed) => (record ? list.change(id, changed) : list.add(id, fields)), remove: () => list.remove(id) };
+  return { id, save: (fields, changed) => (record ? list.change(id, changed) : list.add(id, fields)), remove: () => list.remove(id) };
 }

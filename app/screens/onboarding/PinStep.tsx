@@ -1,11 +1,10 @@
 import { businessDraftSchema, type BusinessDraft } from '@merchant-delivery/domain/business';
+import { CURRENCIES, currencyOfCountry } from '@merchant-delivery/domain/currencies';
 import type { Place } from '@merchant-delivery/domain/places';
-import countryToCurrency from 'country-to-currency';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceChips } from '../../components/ChoiceChips';
-import { FormField } from '../../components/FormField';
 import { MutedText } from '../../components/MutedText';
 import { InlineBanner } from '../../components/InlineBanner';
 import { Page } from '../../components/Page';
@@ -13,9 +12,8 @@ import { Panel } from '../../components/Panel';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useAction } from '../../hooks/forms/useAction';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { CurrencyField } from './CurrencyField';
 import { PinPicker } from './PinPicker';
-
-const CURRENCIES: Record<string, string> = countryToCurrency;
 
 const siteSchema = businessDraftSchema.pick({ lat: true, lng: true, timezone: true, currency: true });
 
@@ -25,23 +23,25 @@ const siteOf = ({ lat, lng, timezone, country }: Place): Omit<BusinessDraft, key
   lat,
   lng,
   timezone,
-  currency: CURRENCIES[country] ?? '',
+  currency: CURRENCIES.find(currency => currency === currencyOfCountry(country)) ?? '',
 });
 
 interface PinStepProps {
   details: BusinessDetails;
-  places: [Place, ...Place[]];
+  places: Place[];
+  firstChoice: Place;
   onBack: () => void;
 }
 
-export function PinStep({ details, places, onBack }: PinStepProps): ReactElement {
+export function PinStep({ details, places, firstChoice, onBack }: PinStepProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useAccount();
-  const [place, setPlace] = useState(places[0]);
+  const [place, setPlace] = useState(firstChoice);
   const form = useSchemaForm(siteSchema, siteOf(place));
   const create = useAction((draft: BusinessDraft) => account.createBusiness(draft), 'inline');
   const submit = form.handleSubmit(site => create.run({ ...details, ...site }));
   const [lat, lng] = form.watch(['lat', 'lng']);
+  const localCurrency = currencyOfCountry(place.country);
 
   function choosePlace(index: number): void {
     const chosen = places[index] ?? place;
@@ -61,14 +61,12 @@ export function PinStep({ details, places, onBack }: PinStepProps): ReactElement
       <Panel title={t('place.title')}>
         <InlineBanner text={t('place.townOnly', { town: place.label })} />
         <PinPicker key={places.indexOf(place)} pin={{ lat, lng }} onMove={pin => form.reset({ ...form.getValues(), ...pin })} />
-        <FormField
+        <CurrencyField
           control={form.control}
           name="currency"
-          label={t('place.currency')}
-          hint={t('place.timeZone', { zone: place.timezone })}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          hint={localCurrency && !CURRENCIES.includes(localCurrency) ? t('currency.tooFine', { currency: localCurrency }) : undefined}
         />
+        <MutedText variant="bodySmall">{t('place.timeZone', { zone: place.timezone })}</MutedText>
       </Panel>
       <Panel title={t('place.wrongTown')}>
         {places.length > 1 && (

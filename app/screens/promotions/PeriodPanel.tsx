@@ -10,7 +10,12 @@ import { Panel } from '../../components/Panel';
 import { DateField } from '../../components/DateField';
 import type { PromotionForm } from './promotionForm';
 
-export function PeriodPanel({ control }: { control: Control<PromotionForm, unknown, PromotionDraft> }): ReactElement {
+interface PeriodPanelProps {
+  control: Control<PromotionForm, unknown, PromotionDraft>;
+  timeZone: string;
+}
+
+export function PeriodPanel({ control, timeZone }: PeriodPanelProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Panel>
@@ -37,7 +42,7 @@ export function PeriodPanel({ control }: { control: Control<PromotionForm, unkno
           </FieldRow>
         );
       })}
-      <MutedText variant="bodySmall">{t('promotions.deviceClock')}</MutedText>
+      <MutedText variant="bodySmall">{t('promotions.shopClock', { zone: timeZone })}</MutedText>
     </Panel>
   );
 }

@@ -1,65 +1,71 @@
+import type { Business } from '@merchant-delivery/domain/business';
 import { timeOfDayField } from '@merchant-delivery/domain/hours';
-import { PROMOTION_KINDS, promotionDraftSchema, type Promotion } from '@merchant-delivery/domain/promotions';
+import { editableAmount, inCurrency } from '@merchant-delivery/domain/money';
+import { amountsOfPromotion, PROMOTION_KINDS, promotionDraftSchema, type Promotion } from '@merchant-delivery/domain/promotions';
 import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
+import { DateTime } from 'luxon';
 import { z } from 'zod';
-import { instantAt, wallClockAt } from '../../utils/wallClock';
 
 const USUAL_LENGTH_MS = 7 * DAY_MS;
 
-const momentField = z.object({ date: z.string(), time: timeOfDayField }).transform(moment => isoTime(instantAt(moment)));
+/** Dates and times are the shop's, wherever the device is. */
+type Shop = Pick<Business, 'timezone' | 'currency'>;
+
+function shopClockAt(instant: string | number, { timezone }: Shop): { date: string; time: string } {
+  const local = DateTime.fromJSDate(new Date(instant), { zone: timezone }).toISO() ?? '';
+  return { date: local.slice(0, 10), time: local.slice(11, 16) };
+}
 
 /** Turns what is typed into a promotion, and leaves the judging of it to the server's own schema. */
-export const promotionFormSchema = z
-  .object({
-    title: z.string(),
-    kind: z.enum(PROMOTION_KINDS),
-    value: z.string(),
-    min_order: z.string(),
-    code: z.string(),
-    starts_at: momentField,
-    ends_at: momentField,
-    max_uses: z.string(),
-    active: z.boolean(),
-  })
-  .transform((typed): z.input<typeof promotionDraftSchema> => ({
-    ...typed,
-    value: typed.kind === 'free_delivery' ? 0 : typed.value,
-    max_uses: typed.max_uses.trim() || null,
-  }))
-  .pipe(promotionDraftSchema);
+export function promotionFormSchema({ timezone, currency }: Shop) {
+  const momentField = z
+    .object({ date: z.string(), time: timeOfDayField })
+    .transform(({ date, time }) => isoTime(DateTime.fromISO(`${date}T${time}`, { zone: timezone }).toMillis()));
+  return z
+    .object({
+      title: z.string(),
+      kind: z.enum(PROMOTION_KINDS),
+      value: z.string(),
+      min_order: z.string(),
+      code: z.string(),
+      starts_at: momentField,
+      ends_at: momentField,
+      max_uses: z.string(),
+      active: z.boolean(),
+    })
+    .transform((typed): z.input<typeof promotionDraftSchema> => ({
+      ...typed,
+      value: typed.kind === 'free_delivery' ? 0 : typed.value,
+      max_uses: typed.max_uses.trim() || null,
+    }))
+    .pipe(inCurrency(promotionDraftSchema, currency, amountsOfPromotion));
+}
 
-export type PromotionForm = z.input<typeof promotionFormSchema>;
+export type PromotionForm = z.input<ReturnType<typeof promotionFormSchema>>;
 
-export const blankPromotionForm = (now: number): PromotionForm => ({
+export const blankPromotionForm = (now: number, shop: Shop): PromotionForm => ({
   title: '',
   kind: 'percent',
   value: '',
   min_order: '0',
   code: '',
-  starts_at: { ...wallClockAt(now), time: '00:00' },
-  ends_at: { ...wallClockAt(now + USUAL_LENGTH_MS), time: '23:59' },
+  starts_at: { ...shopClockAt(now, shop), time: '00:00' },
+  ends_at: { ...shopClockAt(now + USUAL_LENGTH_MS, shop), time: '23:59' },
   max_uses: '',
   active: true,
 });
 
-export const promotionFormOf = ({
-  title,
-  kind,
-  value,
-  min_order,
-  code,
-  starts_at,
-  ends_at,
-  max_uses,
-  active,
-}: Promotion): PromotionForm => ({
-  title,
-  kind,
-  value: { percent: String(Number(value)), fixed: value, free_delivery: '' }[kind],
-  min_order,
-  code: code ?? '',
-  starts_at: wallClockAt(starts_at),
-  ends_at: wallClockAt(ends_at),
-  max_uses: String(max_uses ?? ''),
-  active,
-});
+export function promotionFormOf(promotion: Promotion, shop: Shop): PromotionForm {
+  const { title, kind, value, min_order, code, starts_at, ends_at, max_uses, active } = promotion;
+  return {
+    title,
+    kind,
+    value: { percent: String(Number(value)), fixed: editableAmount(value, shop.currency), free_delivery: '' }[kind],
+    min_order: editableAmount(min_order, shop.currency),
+    code: code ?? '',
+    starts_at: shopClockAt(starts_at, shop),
+    ends_at: shopClockAt(ends_at, shop),
+    max_uses: String(max_uses ?? ''),
+    active,
+  };
+}

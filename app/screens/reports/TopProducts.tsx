@@ -36,12 +36,13 @@ export function TopProducts({ products }: { products: Report['top_products'] }):
         <MutedText>{t('reports.nothingDelivered')}</MutedText>
       ) : (
         <View role="table" aria-label={t('reports.topProducts')}>
-          <TableRow isHeader cells={[t('screens.ProductEditor'), t('reports.sold'), t('reports.revenue')]} />
+          <TableRow isHeader cells={[t('screens.ProductEditor'), t('reports.sold'), t('reports.productValue')]} />
           {products.map(({ product_id, name, qty, revenue }) => (
             <TableRow key={product_id} cells={[name, String(qty), money(revenue)]} />
           ))}
         </View>
       )}
+      {products.length > 0 && <MutedText variant="bodySmall">{t('reports.productValueHint')}</MutedText>}
     </Panel>
   );
 }

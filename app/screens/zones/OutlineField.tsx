@@ -1,4 +1,4 @@
-import type { Point } from '@merchant-delivery/domain/fields';
+import { addCorner, moveCorner, type Drawing } from '@merchant-delivery/domain/zone-drawing';
 import { cornersOf, MAX_ZONE_POINTS, MIN_ZONE_POINTS, polygonOf, type Polygon, type Zone } from '@merchant-delivery/domain/zones';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { IconAction } from '../../components/IconAction';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
+import { isSameData } from '../../stores/mergeResponse';
 import { useToast } from '../../hooks/device/useToast';
 import { ZoneMap } from './ZoneMap';
 
@@ -23,18 +24,26 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
   const toast = useToast();
   const corners = cornersOf(polygon);
   const [focus] = useState(corners);
-  const [earlier, setEarlier] = useState<Polygon[]>([]);
+  const [latest, setLatest] = useState<Drawing>({ corners });
+  const [earlier, setEarlier] = useState<Drawing[]>([]);
+  // The form can replace the outline, when a colleague has changed it.
+  const drawing = isSameData(latest.corners, corners) ? latest : { corners };
 
-  function draw(next: Point[]): void {
-    if (next.length > MAX_ZONE_POINTS) return toast(t('zones.tooManyPoints', { max: MAX_ZONE_POINTS }));
-    setEarlier([polygon, ...earlier]);
-    onChange(polygonOf(next));
+  function show(next: Drawing): void {
+    setLatest(next);
+    onChange(polygonOf(next.corners));
+  }
+
+  function draw(next: Drawing): void {
+    if (next.corners.length > MAX_ZONE_POINTS) return toast(t('zones.tooManyPoints', { max: MAX_ZONE_POINTS }));
+    setEarlier([drawing, ...earlier]);
+    show(next);
   }
 
   /** With nothing left to take back, it goes on through the points of a zone that was drawn before. */
   function undo(): void {
     setEarlier(earlier.slice(1));
-    onChange(earlier[0] ?? polygonOf(corners.slice(0, -1)));
+    show(earlier[0] ?? { corners: corners.slice(0, -1) });
   }
 
   return (
@@ -50,15 +59,15 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
           label: t('zones.point', { number: index + 1 }),
           isDraggable: true,
         }))}
-        onPress={point => draw([...corners, point])}
-        onMarkerDrag={(id, point) => draw(corners.map((corner, index) => (String(index) === id ? point : corner)))}
+        onPress={point => draw(addCorner(drawing, point))}
+        onMarkerDrag={(id, point) => draw(moveCorner(drawing, Number(id), point))}
       />
       <View style={styles.tools}>
         <Text variant="labelLarge" role="status" style={styles.count}>
           {t('zones.points', { count: corners.length })}
         </Text>
         <ActionButton kind="plain" icon="undo" label={t('zones.undo')} isDisabled={corners.length + earlier.length === 0} onPress={undo} />
-        <IconAction icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw([])} />
+        <IconAction icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw({ corners: [] })} />
       </View>
     </Panel>
   );

@@ -1,5 +1,5 @@
 import type { Category, Product } from '@merchant-delivery/domain/catalog';
-import { foldText, searchWordsOf } from '@merchant-delivery/domain/text';
+import { foldText, nameKeyOf, searchWordsOf } from '@merchant-delivery/domain/text';
 import { withDrafts, type CatalogDraft, type EditedProduct } from './catalogDrafts';
 
 export interface Catalog {
@@ -21,6 +21,9 @@ export function catalogOf(products: Product[], categories: Category[], drafts: r
   const placed = (product: EditedProduct): EditedProduct => (known.has(product.category_id) ? product : { ...product, category_id: null });
   return { categories: sorted, products: withDrafts(products, 'products', drafts).map(placed) };
 }
+
+export const categoryNamed = (categories: Category[], name: string): Category | undefined =>
+  categories.find(category => nameKeyOf(category.name) === nameKeyOf(name));
 
 /** The products whose name and category hold every word of the query, by category and then by name. */
 export function groupCatalog({ categories, products }: Catalog, query: string, locale: string): CatalogGroup[] {

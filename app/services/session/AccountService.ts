@@ -2,7 +2,7 @@ import type { Me, SignedIn } from '@merchant-delivery/domain/accounts';
 import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
 import type { InviteRedemption, Membership } from '@merchant-delivery/domain/members';
 import type { Page } from '@merchant-delivery/domain/paging';
-import type { Place } from '@merchant-delivery/domain/places';
+import type { Place, PlaceHints } from '@merchant-delivery/domain/places';
 import { t } from 'i18next';
 import type * as Passkeys from 'react-native-passkeys';
 import { failedWith, TranslatedError } from '../../utils/errors';
@@ -59,8 +59,8 @@ export class AccountService {
     await this.session.api.post('/auth/passkey/register', await fromAuthenticator(this.authenticator.create(options)));
   }
 
-  async findPlaces(address: string): Promise<Place[]> {
-    return (await this.session.api.post<Pick<Page<Place>, 'items'>>('/geocode', { address })).items;
+  async findPlaces(address: string, hints: PlaceHints): Promise<Place[]> {
+    return (await this.session.api.post<Pick<Page<Place>, 'items'>>('/geocode', { address, ...hints })).items;
   }
 
   /** Safe to repeat with the same `id`, even with other details. */

@@ -1,7 +1,7 @@
 import type { Business } from '@merchant-delivery/domain/business';
 import { CURRENCIES } from '@merchant-delivery/domain/currencies';
 import { ApiError } from '@merchant-delivery/domain/errors';
-import { fitsCurrency, type Amount } from '@merchant-delivery/domain/money';
+import { fieldsUnfitFor, type Amounts } from '@merchant-delivery/domain/money';
 import type { Queries } from '../../db/database';
 import { found, invalidField } from '../../errors';
 import { findBusiness } from './queries';
@@ -18,10 +18,7 @@ export async function checkCurrencyChange(tx: Queries, business: Business, curre
   if (await delivered.limit(1).executeTakeFirst()) throw new ApiError('currency_in_use');
 }
 
-/** Takes the amounts by their fields' names. */
-export async function checkAmounts(tx: Queries, businessId: string, amounts: Record<string, Amount | undefined>): Promise<void> {
-  const { currency } = found(await findBusiness(tx, businessId));
-  for (const [field, amount] of Object.entries(amounts)) {
-    if (amount !== undefined && !fitsCurrency(amount, currency)) throw invalidField(field, 'not_whole_amount');
-  }
+export async function checkAmounts(tx: Queries, businessId: string, amounts: Amounts): Promise<void> {
+  const [field] = fieldsUnfitFor(found(await findBusiness(tx, businessId)).currency, amounts);
+  if (field) throw invalidField(field, 'not_whole_amount');
 }

@@ -1,7 +1,13 @@
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
-import { promotionDraftSchema, type Promotion, type PromotionChange, type PromotionDraft } from '@merchant-delivery/domain/promotions';
+import {
+  amountsOfPromotion,
+  promotionDraftSchema,
+  type Promotion,
+  type PromotionChange,
+  type PromotionDraft,
+} from '@merchant-delivery/domain/promotions';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member } from '../../callers';
 import type { Context, Write } from '../../context';
@@ -20,9 +26,6 @@ function toPromotion({ position: _position, value, min_order, ...promotion }: Ro
 function columnsOf({ id: _id, value, min_order, ...fields }: PromotionDraft) {
   return { ...fields, value: centsOf(value), min_order: centsOf(min_order) };
 }
-
-/** The value of a percentage is no amount of money. */
-const amountsOf = ({ kind, value, min_order }: PromotionChange) => ({ min_order, value: kind === 'fixed' ? value : undefined });
 
 const selectUnended = prepared((queries, { businessId, now }: Slots<{ businessId: string; now: string }>) =>
   queries.selectFrom('promotions').selectAll().where('business_id', '=', businessId).where('ends_at', '>', now).orderBy('position')
@@ -67,7 +70,7 @@ export function createPromotion(context: Context, owner: Member<'owner'>, draft:
       draft,
       find: id => lockPromotion(write.tx, owner.businessId, id),
       async create(id) {
-        await checkAmounts(write.tx, owner.businessId, amountsOf(draft));
+        await checkAmounts(write.tx, owner.businessId, amountsOfPromotion(draft));
         const row = { ...columnsOf(draft), id, business_id: owner.businessId, uses: 0, position: nextPosition() };
         await announceChange(write, owner.businessId, 'promotions');
         return toPromotion(await write.tx.insertInto('promotions').values(row).returningAll().executeTakeFirstOrThrow());
@@ -85,7 +88,11 @@ export function changePromotion(
   return context.write(async write => {
     const { tx } = write;
     const promotion = { ...found(await lockPromotion(tx, businessId, id)), ...change };
-    await checkAmounts(tx, businessId, amountsOf({ ...change, kind: promotion.kind, ...(change.kind && { value: promotion.value }) }));
+    await checkAmounts(
+      tx,
+      businessId,
+      amountsOfPromotion({ ...change, kind: promotion.kind, ...(change.kind && { value: promotion.value }) })
+    );
     await tx
       .updateTable('promotions')
       .set(columnsOf(parse(promotionDraftSchema, promotion)))

@@ -12,8 +12,9 @@ const WHO_MAY = {
   anyone: `GET /health, GET /config, POST /diagnostics, POST /auth/start, POST /auth/verify, POST /auth/passkey, POST /auth/passkey/options,
     GET /.well-known/apple-app-site-association, GET /.well-known/assetlinks.json, GET /uploads/:id`,
   [USERS]: `GET /me, DELETE /me, POST /auth/sign-out, POST /auth/passkey/register, POST /auth/passkey/register/options, POST /businesses,
-    POST /invites/redeem, POST /geocode`,
-  owner: `PATCH /business, DELETE /business, POST /business/transfer, PATCH /members/:id, GET /invites, POST /invites, PUT /hours, POST /zones,
+    POST /invites/redeem, GET /auth/passkeys, DELETE /auth/passkeys/:id, POST /geocode`,
+  owner: `PATCH /business, DELETE /business, POST /business/transfer, PATCH /members/:id, GET /invites, POST /invites,
+    DELETE /invites/:code, PUT /hours, POST /zones,
     PATCH /zones/:id, DELETE /zones/:id, POST /promotions, PATCH /promotions/:id, DELETE /promotions/:id, GET /reports`,
   [SHOP]: `GET /business/checklist, GET /members, GET /hours, GET /zones, POST /zones/lookup, GET /promotions, GET /products, POST /products,
     PATCH /products/:id, DELETE /products/:id, GET /categories, POST /categories, PATCH /categories/:id, DELETE /categories/:id, GET /orders,
@@ -76,6 +77,11 @@ describe.each(ENGINES)('access on %s', engine => {
         const url = isOthersThread ? rule.url.replace(':id', scene.delivery.thread_id) : rule.url;
         const { body } = scene.callFor(rule);
         const outcome = await (isOthersThread ? cast[kind].outcome(rule.method, url, body) : send(cast[kind], scene, rule));
+        // The scene has no passkey, as only an authenticator can make one.
+        if (rule.url === '/auth/passkeys/:id') {
+          expect(outcome).toBe('404 not_found');
+          continue;
+        }
         const isRidersProductPhoto = kind === 'rider' && rule.url === '/uploads';
         expect(`${rule.endpoint} ${outcome}`).toMatch(isRidersProductPhoto ? / 403/ : / (20\d|400|409|422)/);
         if (endsTheScene.test(rule.endpoint) && rule.method !== 'GET') cast = await castOf((scene = await setScene(server)));
@@ -87,7 +93,7 @@ describe.each(ENGINES)('access on %s', engine => {
     const scene = await setScene(server);
     const outsiders = await castOf(await setScene(server));
     const namesAnId = ({ url, endpoint }) =>
-      url.includes(':id') || ['POST /assignments', 'POST /business/transfer', 'GET /threads'].includes(endpoint);
+      url.includes('/:') || ['POST /assignments', 'POST /business/transfer', 'GET /threads'].includes(endpoint);
     for (const rule of RULES.filter(namesAnId)) {
       for (const kind of rule.who.filter(kind => SIDES.split(' ').includes(kind))) {
         expect([rule.endpoint, kind, await send(outsiders[kind], scene, rule)]).toEqual([rule.endpoint, kind, '404 not_found']);

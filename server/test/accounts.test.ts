@@ -1,3 +1,4 @@
+import { ApiError } from '@merchant-delivery/domain/errors';
 import { DAY_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
 import { freshEmail, openShop, orderAt, say, signIn } from './shop';
 import { ENGINES, NOON, serverOn, tally, times } from './suite';
@@ -51,6 +52,22 @@ describe.each(ENGINES)('accounts on %s', engine => {
     expect(await verify(email, code)).toBe(outcome);
   });
 
+  test('the fifth wrong try says that the code is dead, and a new code works', async () => {
+    const { email, code, wrong } = await askForCode();
+    const fieldsFor = async code => (await server.anonymous.send('POST', '/auth/verify', { email, code })).body.error.fields;
+    expect(await times(4, () => fieldsFor(wrong))).toEqual(Array(4).fill(undefined));
+    for (const tried of [wrong, code]) expect(await fieldsFor(tried)).toEqual({ code: 'stopped working after 5 wrong tries' });
+    expect(await verify(email, (await askForCode(email)).code)).toBe('200');
+  });
+
+  test('a resend that the mail server refuses leaves the last code good', async () => {
+    const { email, code } = await askForCode();
+    jest.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new ApiError('unavailable'));
+    expect(await server.anonymous.outcome('POST', '/auth/start', { email })).toBe('503 unavailable');
+    expect(server.log.splice(0)).toHaveLength(1);
+    expect(await verify(email, code)).toBe('200');
+  });
+
   test('a session lasts while it is used, and ends after 30 idle days', async () => {
     const user = await signIn(server);
     for (const outcome of ['200', '200']) {
@@ -85,7 +102,10 @@ describe.each(ENGINES)('accounts on %s', engine => {
 
   test('an owner must transfer or delete the business before the account', async () => {
     const { owner, staff } = await openShop(server);
-    expect(await owner.outcome('DELETE', '/me')).toBe('409 owner_must_transfer');
+    expect((await owner.send('DELETE', '/me')).body.error).toEqual({
+      code: 'owner_must_transfer',
+      message: 'Transfer or delete Panadería Sol first',
+    });
     await owner.post('/business/transfer', { membership_id: staff.id });
     expect(await owner.outcome('DELETE', '/me')).toBe('204');
   });

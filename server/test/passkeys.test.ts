@@ -1,6 +1,6 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
-import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import { signIn } from './shop';
 import { ENGINES, serverOn } from './suite';
 
@@ -91,6 +91,21 @@ describe.each(ENGINES)('passkeys on %s', engine => {
   test("one user's challenge registers nothing for another", async () => {
     const attestation = authenticator().create(await user.post('/auth/passkey/register/options'), origin);
     expect(await (await signIn(server)).outcome('POST', '/auth/passkey/register', attestation)).toBe('400 invalid');
+  });
+
+  test('a passkey is listed with its last use, and once removed signs nobody in', async () => {
+    const [listed] = await user.all('/auth/passkeys');
+    expect(listed).toMatchObject({ created_at: isoTime(server.clock.now()), last_used_at: null });
+    server.clock.advance(MINUTE_MS);
+    await present(key.get(await options(), origin));
+    expect(await user.all('/auth/passkeys')).toEqual([{ ...listed, last_used_at: isoTime(server.clock.now()) }]);
+
+    const stranger = await signIn(server);
+    expect(await stranger.all('/auth/passkeys')).toEqual([]);
+    expect(await stranger.outcome('DELETE', `/auth/passkeys/${listed.id}`)).toBe('404 not_found');
+    expect(await user.outcome('DELETE', `/auth/passkeys/${listed.id}`)).toBe('204');
+    expect(await user.all('/auth/passkeys')).toEqual([]);
+    expect(await present(key.get(await options(), origin))).toBe('401 unauthenticated');
   });
 
   test('a passkey goes with its account', async () => {

@@ -33,7 +33,16 @@ export interface Tables {
   users: { id: string; email: string };
   sign_in_codes: { email: string; code_hash: string; wrong_tries: number; expires_at: string };
   sessions: { token_hash: string; user_id: string; last_used_at: string };
-  passkeys: { id: string; user_id: string; public_key: Buffer; counter: number };
+  /** `id` is the credential's, which can be too long for a URL. The API uses `record_id`. */
+  passkeys: Listed & {
+    id: string;
+    record_id: string;
+    user_id: string;
+    public_key: Buffer;
+    counter: number;
+    created_at: string | null;
+    last_used_at: string | null;
+  };
   passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
 
   businesses: Omit<Business, 'require_pin'> &
@@ -48,6 +57,7 @@ export interface Tables {
     active: boolean;
   };
   invites: Invite & Listed;
+  barred_invites: { key: string; expires_at: string };
   opening_hours: OpeningWindow & Listed & { business_id: string };
   zones: Omit<InCents<Zone, 'fee' | 'min_order'>, 'polygon'> & Listed & { polygon: JSONColumnType<Polygon> };
   categories: Category & Listed;

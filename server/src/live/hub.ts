@@ -57,7 +57,8 @@ export class Hub<Client extends Subscriber = Subscriber> implements BroadcastLis
       else if ('hasFeedGrown' in broadcast) this.feedReaders.wake();
       else {
         this.end(ended);
-        for (const audience of broadcast.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, broadcast.frame));
+        if ('toUser' in broadcast) this.clientsOf(broadcast.toUser).forEach(client => sendFrame(client, broadcast.frame));
+        else for (const audience of broadcast.to) this.audiences.get(audience)?.forEach(client => sendFrame(client, broadcast.frame));
       }
     }
     this.end(ended);
@@ -73,6 +74,10 @@ export class Hub<Client extends Subscriber = Subscriber> implements BroadcastLis
   resume(): void {
     this.isLive = true;
     this.feedReaders.wake();
+  }
+
+  private clientsOf(userId: string): Client[] {
+    return this.clients().filter(({ caller }) => 'userId' in caller && caller.userId === userId);
   }
 
   private end(ended: Set<string>): void {

@@ -7,6 +7,7 @@ import { ZONE_SORT } from './006-zone-sort';
 import { addNameKeys } from './007-customer-names';
 import { INDEX_FINISH_TIME } from './008-finish-order';
 import { DELIVERY_EVIDENCE } from './009-delivery-evidence';
+import { addAccessRecords } from './010-access';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -21,4 +22,5 @@ export const MIGRATIONS: Migration[] = [
   addNameKeys,
   INDEX_FINISH_TIME,
   DELIVERY_EVIDENCE,
+  addAccessRecords,
 ];

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
@@ -6,11 +7,14 @@ import {
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { z } from 'zod';
-import type { SignedIn } from '@merchant-delivery/domain/accounts';
+import type { Passkey, SignedIn } from '@merchant-delivery/domain/accounts';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { SignedInUser } from '../../callers';
 import type { Context } from '../../context';
+import { nextPosition, pageBy } from '../../db/paging';
+import { found } from '../../errors';
 import { accountOf, openSession } from './service';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
@@ -90,15 +94,40 @@ export async function registerPasskey(context: Context, { userId }: SignedInUser
   const verdict = await attempt(() => verifyRegistrationResponse({ response, expectedChallenge, ...expectationsOf(context) }));
   if (!verdict?.verified) throw apiError;
   const { id, publicKey, counter } = verdict.registrationInfo.credential;
-  const stored = await context.write(({ tx }) =>
+  const stored = await context.write(({ tx, now }) =>
     tx
       .insertInto('passkeys')
-      .values({ id, user_id: userId, public_key: Buffer.from(publicKey), counter })
+      .values({
+        id,
+        user_id: userId,
+        public_key: Buffer.from(publicKey),
+        counter,
+        record_id: randomUUID(),
+        position: nextPosition(),
+        created_at: isoTime(now),
+      })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst()
   );
   if (!stored) throw new ApiError('id_reused');
+}
+
+export function listPasskeys({ reader }: Context, { userId }: SignedInUser, page: PageQuery): Promise<Page<Passkey>> {
+  const own = reader.selectFrom('passkeys').select(['record_id', 'position', 'created_at', 'last_used_at']).where('user_id', '=', userId);
+  return pageBy(own, ['passkeys.position', 'asc'], page, ({ record_id, created_at, last_used_at }) => ({
+    id: record_id,
+    created_at,
+    last_used_at,
+  }));
+}
+
+export async function removePasskey(context: Context, { userId }: SignedInUser, id: string): Promise<void> {
+  found(
+    await context.write(({ tx }) =>
+      tx.deleteFrom('passkeys').where('user_id', '=', userId).where('record_id', '=', id).returning('id').executeTakeFirst()
+    )
+  );
 }
 
 /** Names no credentials, so it tells nobody which e-mails have an account. */
@@ -120,7 +149,12 @@ export async function signInWithPasskey(context: Context, body: z.infer<typeof a
   if (!verdict?.verified) throw apiError;
   return context.write(async write => {
     const { newCounter } = verdict.authenticationInfo;
-    const kept = await write.tx.updateTable('passkeys').set({ counter: newCounter }).where('id', '=', passkey.id).returning('id').execute();
+    const kept = await write.tx
+      .updateTable('passkeys')
+      .set({ counter: newCounter, last_used_at: isoTime(write.now) })
+      .where('id', '=', passkey.id)
+      .returning('id')
+      .execute();
     if (kept.length === 0) throw apiError;
     return openSession(write, passkey.user_id);
   });

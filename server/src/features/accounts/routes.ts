@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { meSchema, signedInSchema, signInStartSchema, signInVerifySchema } from '@merchant-delivery/domain/accounts';
+import { meSchema, passkeySchema, signedInSchema, signInStartSchema, signInVerifySchema } from '@merchant-delivery/domain/accounts';
+import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { route } from '../../http/route';
 import * as passkeys from './passkeys';
 import * as accounts from './service';
@@ -40,6 +41,14 @@ export const accountRoutes = [
     'POST /auth/passkey/register',
     { summary: 'Add a passkey', allow: ['user'], body: passkeys.attestationSchema },
     ({ context, caller, body }) => passkeys.registerPasskey(context, caller, body)
+  ),
+  route(
+    'GET /auth/passkeys',
+    { summary: "List the user's passkeys", allow: ['user'], query: pageQuerySchema, answer: pageOf(passkeySchema) },
+    ({ context, caller, query }) => passkeys.listPasskeys(context, caller, query)
+  ),
+  route('DELETE /auth/passkeys/:id', { summary: 'Remove a passkey', allow: ['user'] }, ({ context, caller, id }) =>
+    passkeys.removePasskey(context, caller, id)
   ),
   route(
     'GET /.well-known/apple-app-site-association',

@@ -15,9 +15,10 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import type { Quota } from '../../limits';
-import { required } from '../../errors';
+import { found, required } from '../../errors';
 import { announceChange } from '../business/changes';
 import { lockBusiness } from '../business/queries';
+import { isBarred } from './barred-invites';
 import { announceMember } from './changes';
 import { findMembership, insertMembership } from './queries';
 
@@ -57,6 +58,20 @@ export function openInvites({ reader, clock }: Context, { businessId }: Member<'
   return pageBy(open.where('business_id', '=', businessId), ['invites.position', 'desc'], page, toInvite);
 }
 
+export function cancelInvite(context: Context, { businessId }: Member<'owner'>, code: string): Promise<void> {
+  return context.write(async write => {
+    const cancelled = await write.tx
+      .deleteFrom('invites')
+      .where(eb => eb.and({ code, business_id: businessId }))
+      .where('used_by', 'is', null)
+      .where('expires_at', '>', isoTime(write.now))
+      .returning('code')
+      .executeTakeFirst();
+    found(cancelled);
+    await announceChange(write, businessId, 'members');
+  });
+}
+
 /** A user holds at most one shop role and one rider role in a business. This is the one that the invite is for. */
 async function heldFor(tx: Queries, { business_id, role }: Invite, userId: string): Promise<Membership | undefined> {
   const held = await tx
@@ -78,6 +93,8 @@ function join(write: Write, invite: Invite, userId: string, draft: InviteRedempt
     if (invite.used_by !== null) throw new ApiError('invite_invalid');
     const held = await find();
     if (held?.active) throw new ApiError('invite_invalid', { message: 'You already have this role in that business' });
+    // After the membership was read, so that a removal which commits in between is seen.
+    if (await isBarred(tx, code, userId)) throw new ApiError('invite_invalid');
     await tx.updateTable('invites').set({ used_by: userId }).where('code', '=', code).execute();
     if (held) await tx.updateTable('memberships').set({ active: true, display_name }).where('id', '=', held.id).execute();
     else await insertMembership(tx, { id, user_id: userId, business_id, role, display_name });

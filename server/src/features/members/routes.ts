@@ -1,5 +1,6 @@
 import { businessDraftSchema, foundedBusinessSchema } from '@merchant-delivery/domain/business';
 import {
+  inviteCodeSchema,
   inviteDraftSchema,
   inviteRedemptionSchema,
   inviteSchema,
@@ -11,8 +12,9 @@ import {
   SHOP_ROLES,
 } from '@merchant-delivery/domain/members';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
+import { found } from '../../errors';
 import { route } from '../../http/route';
-import { createInvite, openInvites, redeemInvite } from './invites';
+import { cancelInvite, createInvite, openInvites, redeemInvite } from './invites';
 import { membersOf } from './queries';
 import { changeMember, createBusiness, deleteBusiness, setOwnPhone, transferBusiness } from './service';
 
@@ -65,6 +67,9 @@ export const memberRoutes = [
     'POST /invites',
     { summary: 'Make an invite code', allow: ['owner'], body: inviteDraftSchema, answer: inviteSchema, creates: true },
     ({ context, caller, body }) => createInvite(context, caller, body.role)
+  ),
+  route('DELETE /invites/:code', { summary: 'Cancel an open invite', allow: ['owner'] }, ({ context, caller, request }) =>
+    cancelInvite(context, caller, found(inviteCodeSchema.safeParse(request.params).data).code)
   ),
   route(
     'POST /invites/redeem',

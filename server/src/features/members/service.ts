@@ -13,7 +13,8 @@ import { checkCurrency } from '../business/currency';
 import { placeTimeZone } from '../business/time-zones';
 import { withdrawRider } from '../deliveries/riders';
 import type { StepActor } from '../orders/history';
-import { announceMember } from './changes';
+import { barFromOpenInvites } from './barred-invites';
+import { announceAccount, announceMember } from './changes';
 import { eraseBusiness } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
 
@@ -48,12 +49,16 @@ async function lockAsOwner(tx: Queries, { businessId, membershipId }: Member): P
 
 export function deleteBusiness(context: Context, owner: Member<'owner'>): Promise<void> {
   const { businessId } = owner;
-  return context.write(async ({ tx, emit, now }) => {
+  return context.write(async write => {
+    const { tx, emit, now } = write;
     await lockAsOwner(tx, owner);
     const unfinished = tx.selectFrom('orders').select('id').where('business_id', '=', businessId).where('finished_at', 'is', null);
     if (await unfinished.limit(1).executeTakeFirst()) throw new ApiError('open_orders');
+    const members = tx.selectFrom('memberships').select('user_id').where('business_id', '=', businessId).where('active', '=', true);
+    const users = await members.distinct().execute();
     await eraseBusiness(tx, businessId, now);
     emit({ ended: 'businessId', id: businessId });
+    for (const { user_id } of users) announceAccount(write, user_id);
   });
 }
 
@@ -68,14 +73,15 @@ export function transferBusiness(context: Context, owner: Member<'owner'>, newOw
     await tx.updateTable('memberships').set({ role: 'owner' }).where('id', '=', newOwnerId).execute();
     // Both old roles end, which sends every open app to ask what holds now.
     for (const id of [owner.membershipId, newOwnerId]) emit({ ended: 'membershipId', id });
+    for (const userId of [owner.userId, newOwner.user_id]) announceAccount(write, userId);
     await announceMember(write, newOwner);
     return required(await findMembership(tx, owner.businessId, owner.membershipId), "former owner's membership");
   });
 }
 
 /** Call it with the business locked, so that no assignment is made meanwhile. */
-async function endAccess(write: Write, { id, role, business_id }: Membership, by: StepActor): Promise<void> {
-  if (role === 'owner') throw new ApiError('owner_must_transfer');
+async function endAccess(write: Write, { id, role, business_id, business_name }: Membership, by: StepActor): Promise<void> {
+  if (role === 'owner') throw new ApiError('owner_must_transfer', { message: `Transfer or delete ${business_name} first` });
   write.emit({ ended: 'membershipId', id });
   if (role === 'rider') await withdrawRider(write, business_id, id, by);
 }
@@ -87,6 +93,8 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     const member = found(await findMembership(tx, owner.businessId, id));
     const { active = member.active, display_name = member.display_name, phone = member.phone } = change;
     if (!active) await endAccess(write, member, owner);
+    if (!active && member.active) await barFromOpenInvites(tx, member);
+    if (active !== member.active) announceAccount(write, member.user_id);
     await tx.updateTable('memberships').set({ active, display_name, phone }).where('id', '=', id).execute();
     await announceMember(write, member);
     return { ...member, active, display_name, phone };

@@ -8,7 +8,7 @@ import { endOverduePhotos } from '../deliveries/proof';
 import { UPLOAD_URL_PREFIX } from '../uploads/service';
 import { DIAGNOSTICS_KEPT_MS } from './diagnostics';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'passkey_challenges', 'invites', 'attempts'] as const;
+const EXPIRING_TABLES = ['sign_in_codes', 'passkey_challenges', 'invites', 'barred_invites', 'attempts'] as const;
 
 function deleteExpired(context: Context): Promise<void> {
   return context.write(async ({ tx, emit, now }) => {

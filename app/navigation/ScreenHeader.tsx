@@ -3,11 +3,12 @@ import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TopBar } from '../components/TopBar';
+import { AccessBanners } from '../screens/shell/AccessBanners';
 import { NextOrderButton } from '../screens/shell/NextOrderButton';
 import { OfflineBanner } from '../screens/shell/OfflineBanner';
 import type { StackRoutes } from './types';
 
-/** Every screen's header, so that the offline banner is on all of them. */
+/** Every screen's header, so that its banners are on all of them. */
 export function screenHeader(props: NativeStackHeaderProps | BottomTabHeaderProps, takesOrders = false): ReactElement {
   const { title = '', headerTitle } = props.options;
   const canGoBack = 'back' in props && props.back !== undefined;
@@ -20,6 +21,7 @@ export function screenHeader(props: NativeStackHeaderProps | BottomTabHeaderProp
         trailing={takesOrders && <NextOrderButton shownOrderId={shown?.orderId} />}
       />
       <OfflineBanner />
+      <AccessBanners />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { businessContactSchema } from '@merchant-delivery/domain/business';
 import { nameField } from '@merchant-delivery/domain/fields';
 import type { Place } from '@merchant-delivery/domain/places';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
@@ -26,7 +27,6 @@ export default function CreateBusinessScreen(): ReactElement {
   const { account } = useAccount();
   const email = useSession()?.user.email ?? '';
   const form = useSchemaForm(detailsSchema, { name: '', category: '', phone: '', email, address: '', display_name: '' });
-  const guard = useLeaveGuard(form.formState.isDirty);
   // One id for every try, so that a lost reply cannot make two businesses.
   const [id] = useState(() => uuid());
   const [found, setFound] = useState<{ details: BusinessDetails; places: Place[]; town?: Place } | null>(null);
@@ -38,6 +38,10 @@ export default function CreateBusinessScreen(): ReactElement {
   });
   const submit = form.handleSubmit(details => locate.run(details));
   const editDetails = (): void => setFound(null);
+
+  // From the later steps, Back leads to the form.
+  usePreventRemove(found !== null, editDetails);
+  const guard = useLeaveGuard(form.formState.isDirty && found === null);
 
   return (
     <>

@@ -5,6 +5,7 @@ import { AccountPanel } from './settings/AccountPanel';
 import { AlertsPanel } from './settings/AlertsPanel';
 import { LanguagePanel } from './settings/LanguagePanel';
 import { MembershipsPanel } from './settings/MembershipsPanel';
+import { PasskeysPanel } from './settings/PasskeysPanel';
 import { OwnPhonePanel } from './shared/OwnPhonePanel';
 
 export default function SettingsScreen(): ReactElement {
@@ -15,6 +16,7 @@ export default function SettingsScreen(): ReactElement {
       {membership && <OwnPhonePanel membership={membership} />}
       <AlertsPanel />
       <LanguagePanel />
+      <PasskeysPanel />
       <AccountPanel />
     </Page>
   );

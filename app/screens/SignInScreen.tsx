@@ -12,6 +12,7 @@ export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [isCodeSent, setCodeSent] = useState(false);
+  const [resends, setResends] = useState(0);
   useReloadHold(isCodeSent);
 
   function showCodeStep(sentTo: string): void {
@@ -24,7 +25,8 @@ export default function SignInScreen(): ReactElement {
       <View style={styles.form}>
         <EmptyNote icon="delivery-dining" title={t('account.appName')} hint={t('account.tagline')} />
         {isCodeSent ? (
-          <CodeStep email={email} onChangeEmail={() => setCodeSent(false)} />
+          // A new code starts with an empty field and no error.
+          <CodeStep key={resends} email={email} onResent={() => setResends(resends + 1)} onChangeEmail={() => setCodeSent(false)} />
         ) : (
           <EmailStep email={email} onSent={showCodeStep} />
         )}

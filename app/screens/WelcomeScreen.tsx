@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { Panel } from '../components/Panel';
+import { useCheckForAccess } from '../hooks/account/useAccess';
 import { useSession } from '../hooks/account/useSession';
 import type { ScreenProps } from '../navigation/types';
 import { JoinChoices } from './onboarding/JoinChoices';
@@ -10,6 +11,7 @@ import { JoinChoices } from './onboarding/JoinChoices';
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
+  useCheckForAccess();
   return (
     <Page>
       <Panel isFlush title={t('welcome.question')}>

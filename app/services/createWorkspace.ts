@@ -34,6 +34,7 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const { parts } = channel;
   // The role may have changed while the socket was down.
   parts.live.on('resync', () => void session.recheck());
+  parts.live.on('account.changed', () => void session.recheck());
   // A membership carries its role and its business's name.
   followChanges(parts.live, ['business', 'members'], () => session.recheck());
 

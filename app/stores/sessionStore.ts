@@ -2,6 +2,7 @@ import type { Account } from '@merchant-delivery/domain/accounts';
 import type { Membership } from '@merchant-delivery/domain/members';
 import type { AppConfig } from '@merchant-delivery/domain/platform';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AccessChange } from './accessChanges';
 
 export interface Session extends Account {
   token: string;
@@ -14,10 +15,11 @@ interface SessionState {
   config: AppConfig | null;
   /** Whether the last call outside a membership went unanswered. Inside one, the socket tells. */
   isUnreachable: boolean;
+  accessChanges: AccessChange[];
 }
 
 export const createSessionStore = (): StoreApi<SessionState> =>
-  createStore<SessionState>(() => ({ isRestoring: true, session: null, config: null, isUnreachable: false }));
+  createStore<SessionState>(() => ({ isRestoring: true, session: null, config: null, isUnreachable: false, accessChanges: [] }));
 
 export const membershipInUse = ({ session }: SessionState): Membership | null =>
   session?.memberships.find(membership => membership.id === session.membershipId) ?? null;

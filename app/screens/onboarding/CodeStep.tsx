@@ -12,14 +12,24 @@ import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useIsDemo } from '../../hooks/account/useSession';
 import { useToast } from '../../hooks/device/useToast';
 
-export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  onResent: () => void;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onResent, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { account } = useAccount();
   const toast = useToast();
   const isDemo = useIsDemo();
   const form = useSchemaForm(signInVerifySchema, { email, code: '' });
   const verify = useAction((code: string) => account.signInWithCode(email, code), 'inline');
-  const resend = useAction(() => account.requestCode(email).then(() => toast(t('account.codeResent'))));
+  const resend = useAction(async () => {
+    await account.requestCode(email);
+    toast(t('account.codeResent'));
+    onResent();
+  });
   const submit = form.handleSubmit(({ code }) => verify.run(code));
 
   return (

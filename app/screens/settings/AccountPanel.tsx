@@ -4,23 +4,18 @@ import { ActionButton } from '../../components/ActionButton';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useAction } from '../../hooks/forms/useAction';
 import { useSession } from '../../hooks/account/useSession';
-import { useToast } from '../../hooks/device/useToast';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { SignOutDialog } from './SignOutDialog';
 
 export function AccountPanel(): ReactElement {
   const { t } = useTranslation();
   const { account } = useAccount();
-  const toast = useToast();
   const [ending, setEnding] = useState<'signOut' | 'deleteAccount' | null>(null);
-  const addPasskey = useAction(() => account.addPasskey().then(() => toast(t('settings.passkeyAdded'))));
 
   return (
     <Panel title={t('settings.account')}>
       <MutedText>{useSession()?.user.email}</MutedText>
-      <ActionButton icon="key" label={t('settings.addPasskey')} isLoading={addPasskey.isRunning} onPress={addPasskey.run} />
       <ActionButton icon="logout" label={t('settings.signOut')} onPress={() => setEnding('signOut')} />
       <ActionButton kind="plain" isDestructive label={t('settings.deleteAccount')} onPress={() => setEnding('deleteAccount')} />
       {ending === 'signOut' && <SignOutDialog onClose={() => setEnding(null)} />}

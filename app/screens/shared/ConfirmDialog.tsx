@@ -7,6 +7,7 @@ type ConfirmDialogProps = PropsWithChildren<{
   title: string;
   text: string;
   confirm: Pick<ActionButtonProps, 'label' | 'isDisabled' | 'isDestructive'>;
+  cancelLabel?: string;
   onConfirm: () => Promise<unknown> | void;
   onClose: () => void;
 }>;

@@ -1,7 +1,7 @@
 import { inviteDraftSchema, type Invite } from '@merchant-delivery/domain/members';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -15,6 +15,7 @@ import { useFormats } from '../../hooks/display/useFormats';
 import { useNow } from '../../hooks/device/useServerTime';
 import { useInvites, useTeam } from '../../hooks/shop/useTeam';
 import { useToast } from '../../hooks/device/useToast';
+import { ConfirmDialog } from '../shared/ConfirmDialog';
 
 export function InvitesPanel(): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function InvitesPanel(): ReactElement {
   const isOffline = useIsOffline();
   const open = (useInvites().value ?? []).filter(({ used_by, expires_at }) => used_by === null && Date.parse(expires_at) > now);
   const invite = useAction((role: Invite['role']) => team.invite(role));
+  const [toCancel, setToCancel] = useState<string | null>(null);
   const copy = useAction(async (code: string) => (await setStringAsync(code)) && toast(t('team.copied')));
 
   return (
@@ -48,8 +50,19 @@ export function InvitesPanel(): ReactElement {
             <MutedText>{t('team.validUntil', { role: t(`roles.${role}`), time: formats.dateTime(expires_at) })}</MutedText>
           </View>
           <IconAction icon="content-copy" label={t('team.copy', { code })} onPress={() => void copy.run(code)} />
+          <IconAction icon="close" label={t('team.cancelCode', { code })} isDisabled={isOffline} onPress={() => setToCancel(code)} />
         </View>
       ))}
+      {toCancel !== null && (
+        <ConfirmDialog
+          title={t('team.cancelQuestion', { code: toCancel })}
+          text={t('team.cancelWarning')}
+          confirm={{ label: t('team.cancelInvite') }}
+          cancelLabel={t('team.keepInvite')}
+          onConfirm={() => team.cancelInvite(toCancel)}
+          onClose={() => setToCancel(null)}
+        />
+      )}
     </Panel>
   );
 }

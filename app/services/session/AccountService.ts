@@ -1,37 +1,26 @@
-import type { Me, SignedIn } from '@merchant-delivery/domain/accounts';
+import { MAX_WRONG_TRIES, type Me, type SignedIn } from '@merchant-delivery/domain/accounts';
 import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
 import type { InviteRedemption, Membership } from '@merchant-delivery/domain/members';
 import type { Page } from '@merchant-delivery/domain/paging';
 import type { Place, PlaceHints } from '@merchant-delivery/domain/places';
 import { t } from 'i18next';
-import type * as Passkeys from 'react-native-passkeys';
 import { failedWith, TranslatedError } from '../../utils/errors';
 import { settleWrite } from '../api/settleWrite';
+import { PasskeyService, type Authenticator } from './PasskeyService';
 import type { SessionService } from './SessionService';
-
-type Authenticator = Pick<typeof Passkeys, 'create' | 'get'>;
-
-/** A refusal during sign-in is about the code or passkey, not about a session. */
-function translateSignInError(error: unknown, text: string): never {
-  throw failedWith(error, 'unauthenticated') ? new TranslatedError(text) : error;
-}
-
-/** Platforms do not say whether the user cancelled or has no passkey. */
-async function fromAuthenticator<Credential>(prompt: Promise<Credential | null>): Promise<Credential> {
-  const credential = await prompt.catch(() => null);
-  if (!credential) throw new TranslatedError(t('account.passkeyNotUsed'));
-  return credential;
-}
 
 /** What a user does with their account, outside any one membership. */
 export class AccountService {
+  readonly passkeys: PasskeyService;
   /** The memberships that the user had before a Join that may have worked without a reply. */
   private idsBeforeJoin: string[] | null = null;
 
   constructor(
     private readonly session: SessionService,
-    private readonly authenticator: Authenticator
-  ) {}
+    authenticator: Authenticator
+  ) {
+    this.passkeys = new PasskeyService(session, authenticator);
+  }
 
   requestCode(email: string): Promise<void> {
     return this.session.api.post('/auth/start', { email });
@@ -42,21 +31,10 @@ export class AccountService {
     const signedIn = await verifying.catch((error: unknown) => {
       // Without a token the server cannot be asked whether the code was used.
       if (failedWith(error, 'no_answer')) throw new TranslatedError(t('account.codeUnanswered'));
-      return translateSignInError(error, t('account.wrongCode'));
+      if (!failedWith(error, 'unauthenticated')) throw error;
+      throw new TranslatedError(error.fields.code ? t('account.deadCode', { tries: MAX_WRONG_TRIES }) : t('account.wrongCode'));
     });
     await this.session.begin(signedIn);
-  }
-
-  async signInWithPasskey(): Promise<void> {
-    const options = await this.session.api.post<Parameters<Authenticator['get']>[0]>('/auth/passkey/options');
-    const assertion = await fromAuthenticator(this.authenticator.get(options));
-    const verifying = this.session.api.post<SignedIn>('/auth/passkey', assertion);
-    await this.session.begin(await verifying.catch(error => translateSignInError(error, t('account.unknownPasskey'))));
-  }
-
-  async addPasskey(): Promise<void> {
-    const options = await this.session.api.post<Parameters<Authenticator['create']>[0]>('/auth/passkey/register/options');
-    await this.session.api.post('/auth/passkey/register', await fromAuthenticator(this.authenticator.create(options)));
   }
 
   async findPlaces(address: string, hints: PlaceHints): Promise<Place[]> {
@@ -97,12 +75,23 @@ export class AccountService {
     const { api, store } = this.session;
     const token = store.getState().session?.token;
     const end = (): Promise<void> => this.session.end(token);
-    await settleWrite(api.delete('/me').then(end), () =>
+    const write = api.delete('/me').then(end, async (error: unknown) => {
+      throw failedWith(error, 'owner_must_transfer') ? await this.ownershipError() : error;
+    });
+    await settleWrite(write, () =>
       api.get('/me').then(
         () => false,
         (error: unknown) => (failedWith(error, 'unauthenticated') ? end().then(() => true) : Promise.reject(error))
       )
     );
+  }
+
+  /** Names the businesses that keep the account from being deleted. */
+  private async ownershipError(): Promise<TranslatedError> {
+    await this.session.recheck();
+    const owned = this.session.store.getState().session?.memberships.filter(({ role }) => role === 'owner') ?? [];
+    const names = owned.map(({ business_name }) => business_name).join(', ');
+    return new TranslatedError(names ? t('account.ownsBusinesses', { count: owned.length, names }) : t('errors.owner_must_transfer'));
   }
 
   private async findMembership(isWanted: (membership: Membership) => boolean): Promise<Membership | undefined> {

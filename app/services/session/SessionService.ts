@@ -3,6 +3,7 @@ import type { Membership } from '@merchant-delivery/domain/members';
 import type { AppConfig } from '@merchant-delivery/domain/platform';
 import type { LocalRepository } from '../../repositories/LocalRepository';
 import type { TokenVault } from '../../repositories/TokenVault';
+import { withAccessChanges, withoutChangeOf } from '../../stores/accessChanges';
 import { LatestRequest } from '../../stores/mergeResponse';
 import { createSessionStore, type Session } from '../../stores/sessionStore';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
@@ -69,8 +70,13 @@ export class SessionService {
   async enter(membership: Membership): Promise<void> {
     if (!this.session) return;
     const { token, user, memberships } = this.session;
+    this.dismissAccessChange(membership.id);
     const isKnown = memberships.some(({ id }) => id === membership.id);
     await this.adopt(token, { user, memberships: isKnown ? memberships : [...memberships, membership] }, membership.id);
+  }
+
+  dismissAccessChange(membershipId: string): void {
+    this.store.setState(({ accessChanges }) => ({ accessChanges: withoutChangeOf(accessChanges, membershipId) }));
   }
 
   /** Works offline too: the device forgets the token, which then expires unused. */
@@ -125,6 +131,9 @@ export class SessionService {
   /** Uses the account that the server sent. Only then is a membership known to be gone: another tab may have just gained one. */
   private async confirm(token: string, account: Account): Promise<void> {
     const kept = account.memberships.filter(membership => membership.active);
+    this.store.setState(({ session, accessChanges }) => ({
+      accessChanges: session?.user.id === account.user.id ? withAccessChanges(accessChanges, session.memberships, kept) : [],
+    }));
     await Promise.all([
       this.adopt(token, { ...account, memberships: kept }),
       this.parts.forgetAllBut(kept.map(({ id }) => id)).catch(logIfUnexpected),
@@ -140,7 +149,7 @@ export class SessionService {
 
   private show(session: Session | null): void {
     this.accountRequest.cancel();
-    this.store.setState({ session });
+    this.store.setState(session ? { session } : { session, accessChanges: [] });
   }
 
   private async loadConfig(): Promise<void> {

@@ -33,6 +33,13 @@ export class TeamService implements LiveService {
     await this.invites.settle(write, invites => invites.some(invite => invite.role === role && !knownCodes.includes(invite.code)));
   }
 
+  async cancelInvite(code: string): Promise<void> {
+    const write = this.parts.api
+      .delete(`/invites/${code}`)
+      .then(() => this.invites.update(all => all.filter(invite => invite.code !== code)));
+    await this.invites.settle(write, invites => invites.every(invite => invite.code !== code));
+  }
+
   async rename(membershipId: string, name: string): Promise<void> {
     await this.members.change(membershipId, { display_name: name });
     await this.session.recheck();

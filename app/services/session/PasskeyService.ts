@@ -1,0 +1,55 @@
+import type { Passkey, SignedIn } from '@merchant-delivery/domain/accounts';
+import { t } from 'i18next';
+import type * as Passkeys from 'react-native-passkeys';
+import { failedWith, TranslatedError } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
+import type { SessionService } from './SessionService';
+
+export type Authenticator = Pick<typeof Passkeys, 'create' | 'get'>;
+
+/** Platforms do not say whether the user cancelled or has no passkey. A browser does say when it already holds one. */
+async function fromAuthenticator<Credential>(prompt: Promise<Credential | null>): Promise<Credential> {
+  const credential = await prompt.catch((error: Partial<Error> | undefined) => {
+    if (error?.name === 'InvalidStateError') throw new TranslatedError(t('passkeys.alreadyHere'));
+    return null;
+  });
+  if (!credential) throw new TranslatedError(t('account.passkeyNotUsed'));
+  return credential;
+}
+
+/** Signs in with a passkey, and lists, adds and removes the user's own. */
+export class PasskeyService {
+  constructor(
+    private readonly session: Pick<SessionService, 'api' | 'begin'>,
+    private readonly authenticator: Authenticator
+  ) {}
+
+  async signIn(): Promise<void> {
+    const { api } = this.session;
+    const options = await api.post<Parameters<Authenticator['get']>[0]>('/auth/passkey/options');
+    const assertion = await fromAuthenticator(this.authenticator.get(options));
+    const signedIn = await api.post<SignedIn>('/auth/passkey', assertion).catch((error: unknown) => {
+      throw failedWith(error, 'unauthenticated') ? new TranslatedError(t('account.unknownPasskey')) : error;
+    });
+    await this.session.begin(signedIn);
+  }
+
+  list(): Promise<Passkey[]> {
+    return this.session.api.getAll('/auth/passkeys');
+  }
+
+  async add(): Promise<void> {
+    const { api } = this.session;
+    const options = await api.post<Parameters<Authenticator['create']>[0]>('/auth/passkey/register/options');
+    const countBefore = options.excludeCredentials?.length ?? 0;
+    const credential = await fromAuthenticator(this.authenticator.create(options));
+    await settleWrite(api.post('/auth/passkey/register', credential), async () => (await this.list()).length > countBefore);
+  }
+
+  async remove(id: string): Promise<void> {
+    const write = this.session.api.delete(`/auth/passkeys/${id}`).catch((error: unknown) => {
+      if (!failedWith(error, 'not_found')) throw error;
+    });
+    await settleWrite(write, async () => (await this.list()).every(passkey => passkey.id !== id));
+  }
+}

@@ -5,6 +5,7 @@ import { EmptyNote } from '../components/EmptyNote';
 import { InlineBanner } from '../components/InlineBanner';
 import { Page } from '../components/Page';
 import { Pending } from '../components/Pending';
+import { useJobSeen } from '../hooks/delivery/useJobSeen';
 import { usePendingProofs } from '../hooks/delivery/useProof';
 import { useRiderDay } from '../hooks/delivery/useRider';
 import { useScreenAwake } from '../hooks/device/useScreenAwake';
@@ -22,6 +23,7 @@ export default function RiderHomeScreen(): ReactElement {
   const { openJob, history, takenAway, isAvailable, load, reload, acknowledgeRelease, answerRing } = useRiderDay();
   const waitingProofs = usePendingProofs().filter(proof => proof.assignmentId !== openJob?.id);
   useScreenAwake(isAvailable || openJob !== undefined);
+  useJobSeen(load === 'loading' || load === 'failed' ? undefined : openJob);
 
   if (load === 'loading' || load === 'failed') return <Pending error={load === 'failed'} onRetry={reload} />;
   return (

@@ -1,3 +1,4 @@
+import { UnseenJobAlerts } from '../services/delivery/UnseenJobAlerts';
 import { NewOrderAlarm } from '../services/orders/NewOrderAlarm';
 import { OrderBoardService } from '../services/orders/OrderBoardService';
 import { OrderService } from '../services/orders/OrderService';
@@ -14,6 +15,7 @@ export class CounterDevice extends TestDevice {
       new OrderBoardService(parts, this.orders),
       new NewOrderAlarm(parts, this.orders),
       new ReleaseAlerts(parts.alerts, this.orders),
+      new UnseenJobAlerts(parts, this.orders),
     ];
   }
 }

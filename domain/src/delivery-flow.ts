@@ -5,6 +5,7 @@ import type { RiderDutyState } from './riders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export const RIDER_SEEN_WITHIN_MS = 5 * MINUTE_MS;
+const JOB_SEEN_WITHIN_MS = MINUTE_MS;
 export const PROOF_WINDOW_MS = 24 * HOUR_MS;
 /** For a photo that is known to wait on a phone without signal. */
 export const PENDING_PHOTO_WINDOW_MS = 7 * DAY_MS;
@@ -28,6 +29,10 @@ export function riderError(rider: RiderFacts, now: number): RuleError {
   if (state === 'available') return null;
   return state === 'busy' ? 'rider_busy' : 'rider_unavailable';
 }
+
+/** A pickup shows that the rider has seen the job, also from an app that never says so. */
+export const isUnseenTooLong = (assignment: Pick<Assignment, 'status' | 'seen_at' | 'assigned_at'> | null, now: number): boolean =>
+  assignment?.status === 'assigned' && assignment.seen_at === null && now - Date.parse(assignment.assigned_at) >= JOB_SEEN_WITHIN_MS;
 
 export const assignError = (order: OrderState): RuleError => (isUnderway(order) ? null : 'order_changed');
 

@@ -17,6 +17,7 @@ import { dial } from '../../utils/links';
 import { orderStatusLook } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { OrderChatButtons } from '../chat/OrderChatButtons';
+import { UnseenJobBanner } from './UnseenJobBanner';
 
 /** What the counter must know before anything else: where the order stands, whose it is, and how to reach them. */
 export function StatusPanel({ order }: { order: Order }): ReactElement {
@@ -41,6 +42,7 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
         </MutedText>
       </View>
       {reason !== null && <InlineBanner tone="neutral" text={t('orders.reasonGiven', { reason })} />}
+      {rider?.seen_at === null && <UnseenJobBanner assignment={rider} />}
       {dropout && (
         <InlineBanner
           tone="warning"

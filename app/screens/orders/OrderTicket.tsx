@@ -1,4 +1,5 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
+import { isUnseenTooLong } from '@merchant-delivery/domain/delivery-flow';
 import { needsRider, repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
@@ -33,7 +34,17 @@ export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Or
   const whenColor = repeatAlertsDue(order, now) > 0 ? error : mutedText;
   const riderName = isOpenAssignment(order.assignment) ? order.assignment?.rider_name : null;
   const riderNeed = needsRider(order) ? t('orders.needsRider') : null;
-  const spoken = [t('orders.named', { number: order.number }), status.label, order.customer_name, when, items, total, riderName, riderNeed];
+  const unseen = isUnseenTooLong(order.assignment, now) ? t('delivery.unseen') : null;
+  const spoken = [
+    t('orders.named', { number: order.number }),
+    status.label,
+    order.customer_name,
+    when,
+    items,
+    total,
+    riderName,
+    riderNeed ?? unseen,
+  ];
   if (unread > 0) spoken.push(t('orders.unread', { count: unread }));
 
   return (
@@ -55,6 +66,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now }: { order: Or
         <View style={[styles.row, styles.pills]}>
           <StatusPill {...status} />
           {riderNeed !== null && <StatusPill tone="warning" label={riderNeed} />}
+          {unseen !== null && <StatusPill tone="danger" label={unseen} />}
           {riderName ? (
             <MutedText numberOfLines={1} style={styles.shrink}>
               {riderName}

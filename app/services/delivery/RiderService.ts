@@ -70,6 +70,11 @@ export class RiderService implements LiveService {
     );
   }
 
+  /** The order's event brings `seen_at` back. */
+  async markSeen(assignmentId: string): Promise<void> {
+    await this.parts.api.patch(`/assignments/${assignmentId}`, { seen: true });
+  }
+
   pickUp(job: Job): Promise<void> {
     return this.step(job, { status: 'picked_up' });
   }

@@ -18,6 +18,7 @@ import { RiderAlarm } from './RiderAlarm';
 import { RiderService } from './RiderService';
 import { RosterService } from './RosterService';
 import { TrackingService } from './TrackingService';
+import { UnseenJobAlerts } from './UnseenJobAlerts';
 
 export interface DeliveryServices {
   photos: PhotoService;
@@ -63,6 +64,6 @@ export function createDeliveryServices(
     proofs,
     location,
     alarm,
-    running: isRider ? [photos, rider, proofs, location, alarm] : [photos, roster],
+    running: isRider ? [photos, rider, proofs, location, alarm] : [photos, roster, new UnseenJobAlerts(parts, orders)],
   };
 }

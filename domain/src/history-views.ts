@@ -23,7 +23,17 @@ const DATA_FIELDS: { [Kind in HistoryKind]: AllowList<HistoryData<Kind>> } = {
   proof_attached: { ...ASSIGNMENT, ...PHOTO },
   proof_removed: ASSIGNMENT,
   closed: { reason: EVERYONE },
-  amended: { fields: EVERYONE },
+  amended: {
+    fields: EVERYONE,
+    ready_at: EVERYONE,
+    address: EVERYONE,
+    address_before: EVERYONE,
+    payment: EVERYONE,
+    lines: EVERYONE,
+    total: EVERYONE,
+    total_before: EVERYONE,
+    currency: EVERYONE,
+  },
 };
 
 function entryFor(audience: Audience, { kind, at, actor, data }: HistoryEntry): HistoryEntry {

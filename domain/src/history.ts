@@ -2,6 +2,8 @@
 import { z } from 'zod';
 import { HANDOVERS } from './assignments';
 import { idField, timestampField } from './fields';
+import { amountSchema } from './money';
+import { paymentField } from './orders';
 import { PHOTO_SOURCES } from './photos';
 import { SIDES } from './threads';
 
@@ -18,6 +20,23 @@ const photo = {
   proof_photo_url: z.string().nullable(),
   proof_source: z.enum(PHOTO_SOURCES).nullable(),
   proof_taken_at: timestampField.nullable(),
+};
+
+/** A `qty_before` of 0 is a line that was added, and a `qty` of 0 one that was removed. With both alike, its note or options changed. */
+const lineChangeSchema = z.object({ name: z.string(), qty_before: z.int(), qty: z.int() });
+export type LineChange = z.infer<typeof lineChangeSchema>;
+
+/** `fields` names all that changed. The others are `null` unless they did. */
+const amendment = {
+  fields: z.array(z.string()).nullable(),
+  ready_at: timestampField.nullable(),
+  address: z.string().nullable(),
+  address_before: z.string().nullable(),
+  payment: paymentField.nullable(),
+  lines: z.array(lineChangeSchema).nullable(),
+  total: amountSchema.nullable(),
+  total_before: amountSchema.nullable(),
+  currency: z.string().nullable(),
 };
 
 const entry = <Kind extends string, Data extends z.ZodRawShape>(kind: Kind, data: Data) =>
@@ -38,7 +57,7 @@ export const historyEntrySchema = z.discriminatedUnion('kind', [
   entry('proof_attached', { ...assignment, ...photo }),
   entry('proof_removed', assignment),
   entry('closed', reason),
-  entry('amended', { fields: z.array(z.string()).nullable() }),
+  entry('amended', amendment),
 ]);
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export type HistoryKind = HistoryEntry['kind'];

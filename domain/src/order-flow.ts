@@ -36,6 +36,14 @@ export function dueAt(order: OrderState & Pick<Order, 'assignment' | 'ready_at'>
   return isUnderway(order) && order.assignment?.status !== 'picked_up' ? order.ready_at : null;
 }
 
+/** What the shop does next with an order. */
+export function nextStepOf(order: OrderState & Pick<Order, 'assignment'>): 'accept' | 'ready' | 'assign' | 'track' | null {
+  if (order.finished_at !== null) return null;
+  if (!moveError(order, 'accepted', 'shop')) return 'accept';
+  if (!moveError(order, 'ready', 'shop')) return 'ready';
+  return isOpenAssignment(order.assignment) ? 'track' : 'assign';
+}
+
 export const BOARD_TABS = ['new', 'active', 'done'] as const;
 export type BoardTab = (typeof BOARD_TABS)[number];
 
@@ -43,6 +51,9 @@ export function boardTabOf(order: OrderState): BoardTab {
   if (order.finished_at !== null) return 'done';
   return order.status === 'new' ? 'new' : 'active';
 }
+
+/** What a form offers first. */
+export const USUAL_PREP_MINUTES = 15;
 
 export const REPEAT_ALERT_MS = 10 * MINUTE_MS;
 

@@ -42,6 +42,8 @@ const csvLanguageField = z
 export const csvQuerySchema = reportRangeSchema.safeExtend({ lang: csvLanguageField.default('en') });
 export type CsvQuery = z.infer<typeof csvQuerySchema>;
 
+export const csvFileName = ({ from, to }: ReportRange): string => `orders-${from}-${to}.csv`;
+
 /** Without a date, the business's today. */
 export const riderTotalsQuerySchema = z.object({ date: z.iso.date().optional() });
 

@@ -132,6 +132,18 @@ export async function placeOrder(shop: Pick<Shop, 'target' | 'business' | 'produ
   return { ...placed, id: placed.order.id, customer: shop.target.anonymous.with({ token: placed.token }) };
 }
 
+/** The same order as a caller gives it, with a zone and no point. */
+export function counterRequest(shop: Shop, overrides = {}) {
+  const { business_id: _id, lat: _lat, lng: _lng, ...request } = orderRequest(shop);
+  return { ...request, zone_id: shop.zone.id, prep_minutes: 20, ...overrides };
+}
+
+export async function takeOrder(shop: Shop, overrides = {}): Promise<TestOrder> {
+  const taken = await shop.staff.post('/orders', counterRequest(shop, overrides));
+  const token = taken.link.split('#')[1];
+  return { ...taken, token, id: taken.order.id, customer: shop.target.anonymous.with({ token }) };
+}
+
 export async function assign(shop: Shop, order: TestOrder, rider = shop.rider): Promise<Delivery> {
   // Also marks the rider as seen, in case the clock has moved.
   await rider.put('/rider/status', { available: true });
@@ -143,10 +155,10 @@ export async function assign(shop: Shop, order: TestOrder, rider = shop.rider): 
 const STAGES = ['new', 'accepted', 'ready', 'assigned', 'picked_up', 'delivered'] as const;
 export type Stage = (typeof STAGES)[number];
 
-/** Takes a new order through every stage up to this one. From `assigned` on, the answer is a whole `Delivery`. */
+/** Takes a new or accepted order through every stage up to this one. From `assigned` on, the answer is a whole `Delivery`. */
 export async function takeTo(shop: Shop, order: TestOrder, stage: Stage, rider = shop.rider): Promise<Delivery> {
   let result = order as Delivery;
-  for (const step of STAGES.slice(1, STAGES.indexOf(stage) + 1)) {
+  for (const step of STAGES.slice(order.order.status === 'accepted' ? 2 : 1, STAGES.indexOf(stage) + 1)) {
     if (step === 'accepted' || step === 'ready') await shop.owner.post(`/orders/${order.id}/transition`, { to: step, prep_minutes: 20 });
     else if (step === 'assigned') result = await assign(shop, order, rider);
     else result.assignment = await rider.patch(`/assignments/${result.assignment.id}`, { status: step });

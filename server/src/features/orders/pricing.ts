@@ -1,13 +1,15 @@
 import type { Business } from '@merchant-delivery/domain/business';
 import { ApiError } from '@merchant-delivery/domain/errors';
-import { payableAmount } from '@merchant-delivery/domain/money';
+import { amountOf, centsOf, payableAmount, type Amount } from '@merchant-delivery/domain/money';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
-import type { OrderItem, Quote } from '@merchant-delivery/domain/orders';
-import { priceOrder } from '@merchant-delivery/domain/pricing';
+import type { StoredOrder } from '@merchant-delivery/domain/order-views';
+import { pointOf, type Order, type OrderItem, type Quote } from '@merchant-delivery/domain/orders';
+import { priceOrder, type PromotionTerms } from '@merchant-delivery/domain/pricing';
 import type { QuoteRequest } from '@merchant-delivery/domain/storefront';
-import { zoneAt } from '@merchant-delivery/domain/zones';
+import { zoneAt, type Zone } from '@merchant-delivery/domain/zones';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
+import { found } from '../../errors';
 import { hoursOf } from '../business/queries';
 import { businessOf } from '../business/service';
 import { zonesOf } from '../business/zones';
@@ -15,28 +17,79 @@ import { availableProducts } from '../catalog/products';
 import { unendedPromotions } from '../promotions/service';
 
 type Line = Omit<OrderItem, 'id' | 'order_id'>;
+type BasketLine = QuoteRequest['items'][number];
+type Place = Partial<Pick<Order, 'lat' | 'lng' | 'zone_id'>>;
 
 export interface PricedBasket {
   quote: Quote;
   lines: Line[];
+  zone: Zone;
+  promotion: PromotionTerms | null;
 }
 
-/** A quote is refused for just the reasons that the order would be. */
-export async function priceBasket(queries: Queries, business: Business, request: QuoteRequest, now: number): Promise<PricedBasket> {
-  if (!isOpenAt(business, await hoursOf(queries, business.id), now)) throw new ApiError('business_closed');
-  const { currency } = business;
-  const products = await availableProducts(queries, business.id, [...new Set(request.items.map(item => item.product_id))]);
-  const lines = request.items.map((item, index): Line => {
-    const product = products.find(({ id }) => id === item.product_id);
+/** Reads the products of these lines. The function that it gives sells one line at today's price; `index` names it in an error. */
+export async function linePricer(
+  queries: Queries,
+  { id, currency }: Business,
+  lines: readonly Partial<BasketLine>[]
+): Promise<(line: BasketLine, index: number) => Line> {
+  const productIds = [...new Set(lines.flatMap(line => line.product_id ?? []))];
+  const products = productIds.length > 0 ? await availableProducts(queries, id, productIds) : [];
+  return (line, index) => {
+    const product = products.find(({ id }) => id === line.product_id);
     if (!product) throw new ApiError('product_unavailable', { fields: { [`items.${index}.product_id`]: 'is not available' } });
-    return { ...item, name_snapshot: product.name, unit_price: payableAmount(product.price, currency) };
-  });
-  const zone = zoneAt(await zonesOf(queries, business.id), request);
-  const promotions = await unendedPromotions(queries, business.id, now);
-  return { lines, quote: priceOrder({ lines, currency, zone, promotions, code: request.promotion_code, now }) };
+    return { ...line, name_snapshot: product.name, unit_price: payableAmount(product.price, currency) };
+  };
 }
+
+/** A point decides its zone. `zone_id` counts only without one. */
+export async function zoneFor(queries: Queries, businessId: string, place: Place): Promise<Zone> {
+  const zones = await zonesOf(queries, businessId);
+  const point = pointOf(place);
+  const zone = point
+    ? zoneAt(zones, point)
+    : found(
+        zones.find(({ id }) => id === place.zone_id),
+        'zone_id'
+      );
+  if (!zone) throw new ApiError('outside_coverage');
+  return zone;
+}
+
+/** A quote is refused for just the reasons that the order would be. The counter may go below the zone's minimum. */
+export async function priceBasket(
+  queries: Queries,
+  business: Business,
+  basket: Place & Pick<QuoteRequest, 'items' | 'promotion_code'>,
+  now: number,
+  placedBy: StoredOrder['placed_by']
+): Promise<PricedBasket> {
+  if (!isOpenAt(business, await hoursOf(queries, business.id), now)) throw new ApiError('business_closed');
+  const lines = basket.items.map(await linePricer(queries, business, basket.items));
+  const zone = await zoneFor(queries, business.id, basket);
+  const promotions = await unendedPromotions(queries, business.id, now);
+  const zoneTerms = placedBy === 'counter' ? { ...zone, min_order: amountOf(0) } : zone;
+  const quote = priceOrder({ lines, currency: business.currency, zone: zoneTerms, promotions, code: basket.promotion_code, now });
+  const applied = promotions.find(({ id }) => id === quote.promotion_id);
+  const promotion = applied ? { id: applied.id, kind: applied.kind, value: applied.value, min_order: applied.min_order } : null;
+  return { lines, quote, zone, promotion };
+}
+
+export function checkTotal({ total }: Quote, expected: Amount | undefined): void {
+  if (expected !== undefined && expected !== total) throw new ApiError('price_changed', { fields: { expected_total: `is now ${total}` } });
+}
+
+/** `fullFee` is the zone's, before any free delivery. */
+export const priceColumns = ({ subtotal, discount, fee, total, promotion_id }: Quote, fullFee: Amount) => ({
+  subtotal: centsOf(subtotal),
+  discount: centsOf(discount),
+  fee: centsOf(fee),
+  waived_fee: centsOf(fee) === 0 ? centsOf(fullFee) : 0,
+  total: centsOf(total),
+  promotion_id,
+});
 
 export async function quoteOrder(context: Context, request: QuoteRequest): Promise<Quote> {
   const business = await businessOf(context, { businessId: request.business_id });
-  return (await priceBasket(context.reader, business, request, context.clock.now())).quote;
+  return (await priceBasket(context.reader, business, request, context.clock.now(), 'customer_app')).quote;
 }

@@ -1,4 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
+import type { Business } from '@merchant-delivery/domain/business';
 import { amountOf, divideCents } from '@merchant-delivery/domain/money';
 import type { OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Report, ReportRange } from '@merchant-delivery/domain/reports';
@@ -7,19 +8,26 @@ import type { Member } from '../../callers';
 import type { Context } from '../../context';
 import { quarterOf } from '../../db/quarters';
 import { businessOf } from '../business/service';
-import { productNames } from './queries';
+import { productNames, type Span } from './queries';
 import { ordersOver, salesOver } from './tallies';
 
 const TOP_PRODUCTS = 10;
 
-export async function reportOn(context: Context, owner: Member<'owner'>, range: ReportRange): Promise<Report> {
-  const { reader } = context;
-  const { id: businessId, timezone, currency } = await businessOf(context, owner);
+/** The quarters of an hour that these dates cover at the business. */
+export function spanOf({ id, timezone }: Business, { from, to }: ReportRange): Span {
   const zone = IANAZone.create(timezone);
-  const [firstDay, afterLastDay] = [Date.parse(range.from), Date.parse(range.to) + DAY_MS];
   const startOf = (day: number): number =>
     quarterOf(DateTime.fromMillis(day, { zone: 'utc' }).setZone(zone, { keepLocalTime: true }).toMillis());
-  const span = { businessId, from: startOf(firstDay), to: startOf(afterLastDay) };
+  return { businessId: id, from: startOf(Date.parse(from)), to: startOf(Date.parse(to) + DAY_MS) };
+}
+
+export async function reportOn(context: Context, owner: Member<'owner'>, range: ReportRange): Promise<Report> {
+  const { reader } = context;
+  const business = await businessOf(context, owner);
+  const { id: businessId, timezone, currency } = business;
+  const zone = IANAZone.create(timezone);
+  const [firstDay, afterLastDay] = [Date.parse(range.from), Date.parse(range.to) + DAY_MS];
+  const span = spanOf(business, range);
   const [{ byStatus, byHour, revenue }, sales] = await Promise.all([ordersOver(reader, span, zone), salesOver(reader, span)]);
 
   const per_day = Array.from({ length: (afterLastDay - firstDay) / DAY_MS }, (_, index) => ({

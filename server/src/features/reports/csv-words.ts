@@ -1,0 +1,115 @@
+import type { Payment } from '@merchant-delivery/domain/orders';
+import type { OrderOutcome } from '@merchant-delivery/domain/order-flow';
+import type { CsvLanguage } from '@merchant-delivery/domain/reports';
+
+/** A spreadsheet takes its separator and decimal mark from the language of the computer that opens it. */
+export interface CsvWords {
+  separator: string;
+  decimalMark: string;
+  headings: string[];
+  outcomes: Record<OrderOutcome, string>;
+  payments: Record<Payment, string>;
+}
+
+export const CSV_WORDS: Record<CsvLanguage, CsvWords> = {
+  en: {
+    separator: ',',
+    decimalMark: '.',
+    headings: ['Number', 'Placed', 'Accepted', 'Finished', 'Outcome', 'Subtotal', 'Discount', 'Delivery fee', 'Total', 'Payment', 'Rider'],
+    outcomes: {
+      new: 'New',
+      accepted: 'Accepted',
+      ready: 'Ready',
+      out_for_delivery: 'Out for delivery',
+      delivered: 'Delivered',
+      rejected: 'Rejected',
+      cancelled: 'Cancelled',
+      not_delivered: 'Not delivered',
+    },
+    payments: { paid: 'Paid', cash: 'Cash', card: 'Card' },
+  },
+  es: {
+    separator: ';',
+    decimalMark: ',',
+    headings: [
+      'Número',
+      'Realizado',
+      'Aceptado',
+      'Finalizado',
+      'Resultado',
+      'Subtotal',
+      'Descuento',
+      'Gastos de envío',
+      'Total',
+      'Pago',
+      'Repartidor',
+    ],
+    outcomes: {
+      new: 'Nuevo',
+      accepted: 'Aceptado',
+      ready: 'Listo',
+      out_for_delivery: 'En reparto',
+      delivered: 'Entregado',
+      rejected: 'Rechazado',
+      cancelled: 'Cancelado',
+      not_delivered: 'No entregado',
+    },
+    payments: { paid: 'Pagado', cash: 'Efectivo', card: 'Tarjeta' },
+  },
+  fr: {
+    separator: ';',
+    decimalMark: ',',
+    headings: [
+      'Numéro',
+      'Passée',
+      'Acceptée',
+      'Terminée',
+      'Résultat',
+      'Sous-total',
+      'Remise',
+      'Frais de livraison',
+      'Total',
+      'Paiement',
+      'Livreur',
+    ],
+    outcomes: {
+      new: 'Nouvelle',
+      accepted: 'Acceptée',
+      ready: 'Prête',
+      out_for_delivery: 'En livraison',
+      delivered: 'Livrée',
+      rejected: 'Refusée',
+      cancelled: 'Annulée',
+      not_delivered: 'Non livrée',
+    },
+    payments: { paid: 'Payée', cash: 'Espèces', card: 'Carte' },
+  },
+  de: {
+    separator: ';',
+    decimalMark: ',',
+    headings: [
+      'Nummer',
+      'Bestellt',
+      'Angenommen',
+      'Abgeschlossen',
+      'Ergebnis',
+      'Zwischensumme',
+      'Rabatt',
+      'Liefergebühr',
+      'Gesamt',
+      'Zahlung',
+      'Kurier',
+    ],
+    outcomes: {
+      new: 'Neu',
+      accepted: 'Angenommen',
+      ready: 'Fertig',
+      out_for_delivery: 'Unterwegs',
+      delivered: 'Zugestellt',
+      rejected: 'Abgelehnt',
+      cancelled: 'Storniert',
+      not_delivered: 'Nicht zugestellt',
+    },
+    payments: { paid: 'Bezahlt', cash: 'Bar', card: 'Karte' },
+  },
+};

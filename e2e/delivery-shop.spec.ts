@@ -94,7 +94,7 @@ test('a lost reply to the shop’s assignment or confirmation is no failure', as
 
   await shop.rider.patch(`/assignments/${(await storedOrder(shop, order)).assignment.id}`, { status: 'picked_up' });
   await button(counter, /^Mark Delivered/).click();
-  await Promise.all([counter.waitForResponse(`**/orders/${order.id}`), button(counter, 'Confirm delivery').click()]);
+  await Promise.all([counter.waitForEvent('requestfailed'), button(counter, 'Confirm delivery').click()]);
   await expect(milestones(counter).last()).toContainText('Confirmed by the shop, Olga');
   await expect(counter.getByRole('alert')).toHaveCount(0);
 });

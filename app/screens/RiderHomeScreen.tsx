@@ -9,7 +9,7 @@ import { useJobSeen } from '../hooks/delivery/useJobSeen';
 import { usePendingProofs } from '../hooks/delivery/useProof';
 import { useRiderDay } from '../hooks/delivery/useRider';
 import { useScreenAwake } from '../hooks/device/useScreenAwake';
-import { releaseReasonText } from '../utils/deliveryWords';
+import { whyJobEnded } from '../utils/deliveryWords';
 import { AvailabilityPanel } from './delivery/AvailabilityPanel';
 import { DayHistory } from './delivery/DayHistory';
 import { JobCard } from './delivery/JobCard';
@@ -36,7 +36,7 @@ export default function RiderHomeScreen(): ReactElement {
           <InlineBanner
             tone="warning"
             icon="undo"
-            text={`${t('rider.takenAway', { number: takenAway.order.number })}\n${releaseReasonText(takenAway)}`}
+            text={`${t('rider.takenAway', { number: takenAway.order.number })}\n${whyJobEnded(takenAway)}`}
             action={{ label: t('rider.gotIt'), onPress: acknowledgeRelease }}
           />
         )}

@@ -1,3 +1,5 @@
+import type { Assignment } from '@merchant-delivery/domain/assignments';
+import type { UploadQuery } from '@merchant-delivery/domain/photos';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** What the device remembers of a photo that the server has not yet attached to its assignment. */
@@ -6,12 +8,16 @@ export interface KeptProof {
   orderId: string;
   orderNumber: number;
   photo: { id: string; bytes: number };
+  /** Missing where it is not known how and when the photo was taken. */
+  origin?: Omit<UploadQuery, 'purpose'>;
+  /** Picked after the job had ended, so the rider checks it before it is sent. */
+  isLate?: boolean;
   /** Set once it is uploaded. */
   url: string | null;
 }
 
 export interface PendingProof extends KeptProof {
-  /** An `uploaded` photo waits for its delivery, and an `unsent` one for Retry. */
+  /** An `uploaded` photo is on the server, but not yet on its assignment. */
   stage: 'sending' | 'uploaded' | 'unsent';
   /** Why it is unsent, where that is more than a bad line or a restart. */
   error?: string;
@@ -20,6 +26,11 @@ export interface PendingProof extends KeptProof {
 interface ProofState {
   /** By assignment. */
   proofs: Record<string, PendingProof>;
+  /** The assignments whose next photo is still in the camera, or being compressed. */
+  preparing: string[];
 }
 
-export const createProofStore = (): StoreApi<ProofState> => createStore<ProofState>(() => ({ proofs: {} }));
+export const createProofStore = (): StoreApi<ProofState> => createStore<ProofState>(() => ({ proofs: {}, preparing: [] }));
+
+/** A photo that was part of an accepted confirmation. Any other waits for the rider's tap. */
+export const goesByItself = (proof: PendingProof, job: Assignment | undefined): boolean => job?.photo_pending === true && !proof.isLate;

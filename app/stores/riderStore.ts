@@ -19,7 +19,8 @@ export interface RiderState {
 export const createRiderStore = (): StoreApi<RiderState> =>
   createStore<RiderState>(() => ({ jobs: {}, isAvailable: false, takenAwayId: null, load: 'loading' }));
 
-const STAGES: Record<AssignmentStatus, number> = { assigned: 0, picked_up: 1, delivered: 2, released: 2 };
+/** The shop can still confirm a job that was released. */
+const STAGES: Record<AssignmentStatus, number> = { assigned: 0, picked_up: 1, released: 2, delivered: 3 };
 
 /**
  * Every change to an assignment raises its order's `version`. But the response to a step has no order and is stored with the

@@ -16,9 +16,9 @@ export const fileOf = buffer => ({
   discard: jest.fn(),
 });
 
-export const doorPhoto = async () =>
+export const doorPhoto = async (width = 64) =>
   fileOf(
-    await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+    await sharp({ create: { width, height: 48, channels: 3, background: 'teal' } })
       .jpeg()
       .toBuffer()
   );
@@ -37,7 +37,7 @@ async function decode(file) {
 
 export class RiderDevice extends TestDevice {
   storage = new Disk();
-  picker = { mayUseCamera: jest.fn(async () => true), pick: jest.fn(doorPhoto), recover: jest.fn(async () => null) };
+  picker = { mayUseCamera: jest.fn(async () => true), pick: jest.fn(() => doorPhoto()), recover: jest.fn(async () => null) };
 
   createServices(parts) {
     const { storage, picker } = this;

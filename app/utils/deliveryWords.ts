@@ -1,4 +1,5 @@
 import { AUTOMATIC_RELEASE_REASONS, type Assignment } from '@merchant-delivery/domain/assignments';
+import type { AssignmentWithOrder } from '@merchant-delivery/domain/orders';
 import { t } from 'i18next';
 
 /** A deleted account leaves no name behind. */
@@ -12,3 +13,10 @@ export function releaseReasonText({ release_reason }: Pick<Assignment, 'release_
 export function confirmerText({ confirmed_by, confirmed_by_name, rider_id }: Assignment): string {
   return t(confirmed_by === rider_id ? 'delivery.confirmedByRider' : 'delivery.confirmedByShop', { name: memberNameOf(confirmed_by_name) });
 }
+
+/** For the rider of a released job. The reason for closing its order says the most, as it tells what to do with the goods. */
+export const whyJobEnded = (job: AssignmentWithOrder): string =>
+  job.order.close_reason === null ? releaseReasonText(job) : t('door.closed', { reason: job.order.close_reason });
+
+export const handoverLines = ({ handover, note }: Pick<Assignment, 'handover' | 'note'>): string[] =>
+  [handover && t(`door.handover.${handover}`), note && t('door.noted', { note })].filter(line => line !== null);

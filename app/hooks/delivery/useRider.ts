@@ -55,11 +55,15 @@ export function useJob(assignmentId: string): RiderLoad & { job: Job | undefined
 
 interface JobSteps {
   pickUp: () => Promise<void>;
-  deliver: () => Promise<void>;
+  arrive: () => Promise<void>;
   giveBack: (reason: string) => Promise<void>;
 }
 
 export function useJobSteps(job: Job): JobSteps {
-  const { rider, proofs } = useWorkspace().delivery;
-  return { pickUp: () => rider.pickUp(job), deliver: () => proofs.deliver(job), giveBack: reason => rider.giveBack(job, reason) };
+  const { rider, proofs, location } = useWorkspace().delivery;
+  return {
+    pickUp: () => rider.pickUp(job),
+    arrive: () => rider.step(job, { arrived: true }),
+    giveBack: reason => proofs.giveBack(job, { release_reason: reason, fix: location.currentFix() ?? undefined }),
+  };
 }

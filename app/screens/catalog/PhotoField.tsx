@@ -1,3 +1,4 @@
+import type { PhotoSource } from '@merchant-delivery/domain/photos';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useAction } from '../../hooks/forms/useAction';
 import { useUnsavedPhotos } from '../../hooks/shop/useCatalog';
 import { usePhoto } from '../../hooks/photos/usePhoto';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
-import type { KeptPhoto, PhotoSource } from '../../services/photos/photoParts';
+import type { KeptPhoto } from '../../services/photos/photoParts';
 import { size, space } from '../../utils/theme';
 import { ProductPicture } from './ProductPicture';
 

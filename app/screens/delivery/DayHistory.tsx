@@ -9,7 +9,7 @@ import { Panel } from '../../components/Panel';
 import { useFormats } from '../../hooks/display/useFormats';
 import { useNow } from '../../hooks/device/useServerTime';
 import { endOf, type Job } from '../../stores/riderStore';
-import { releaseReasonText } from '../../utils/deliveryWords';
+import { whyJobEnded } from '../../utils/deliveryWords';
 import { space } from '../../utils/theme';
 import { DayTotal } from './DayTotal';
 import { ProofPhoto } from './ProofPhoto';
@@ -38,9 +38,9 @@ export function DayHistory({ jobs }: { jobs: Job[] }): ReactElement {
               <ListRow
                 icon={isDelivered ? 'check-circle' : 'undo'}
                 title={t(isDelivered ? 'rider.deliveredRow' : 'rider.releasedRow', { number, time })}
-                detail={isDelivered ? address : releaseReasonText(job)}
+                detail={isDelivered ? address : whyJobEnded(job)}
                 trailing={job.proof_photo_url === null ? undefined : false}
-                onPress={isDelivered ? () => navigate('ConfirmDelivery', { assignmentId: job.id }) : undefined}
+                onPress={job.picked_up_at ? () => navigate('ConfirmDelivery', { assignmentId: job.id }) : undefined}
               />
             </View>
             {job.proof_photo_url !== null && (

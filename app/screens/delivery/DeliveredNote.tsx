@@ -8,7 +8,7 @@ import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useNow } from '../../hooks/device/useServerTime';
 import { endOf, type Job } from '../../stores/riderStore';
-import { confirmerText } from '../../utils/deliveryWords';
+import { confirmerText, handoverLines } from '../../utils/deliveryWords';
 import { radius, space } from '../../utils/theme';
 
 /** The time that the server recorded. */
@@ -22,9 +22,11 @@ export function DeliveredNote({ job }: { job: Job }): ReactElement {
       <Text variant="headlineSmall" style={[styles.centred, { color: foreground }]}>
         {t('delivery.deliveredAt', { time })}
       </Text>
-      <Text variant="bodyMedium" style={[styles.centred, { color: foreground }]}>
-        {confirmerText(job)}
-      </Text>
+      {[confirmerText(job), ...handoverLines(job)].map(line => (
+        <Text key={line} variant="bodyMedium" style={[styles.centred, { color: foreground }]}>
+          {line}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -8,7 +8,6 @@ import { OrderLines } from '../../components/OrderLines';
 import { Panel } from '../../components/Panel';
 import { useBusiness, useMoney } from '../../hooks/shop/useBusiness';
 import { useIsOffline } from '../../hooks/device/useConnection';
-import { useJobSteps } from '../../hooks/delivery/useRider';
 import type { Job } from '../../stores/riderStore';
 import { openDirections } from '../../utils/directions';
 import { dial } from '../../utils/links';
@@ -16,11 +15,10 @@ import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
 import { PaymentLine } from '../shared/PaymentLine';
-import { ReasonDialog } from '../shared/ReasonDialog';
+import { Arrival } from './Arrival';
+import { GiveBackDialog } from './GiveBackDialog';
 import { JobProgress } from './JobProgress';
 import { JobStop } from './JobStop';
-
-const GIVE_BACK_REASONS = ['nobodyHome', 'addressNotFound', 'refused', 'breakdown'] as const;
 
 /** All that a rider needs for the open assignment, with the next stop on top. */
 export function JobCard({ job }: { job: Job }): ReactElement {
@@ -28,7 +26,6 @@ export function JobCard({ job }: { job: Job }): ReactElement {
   const store = useBusiness();
   const money = useMoney();
   const isOffline = useIsOffline();
-  const { giveBack } = useJobSteps(job);
   const [isGivingBack, setIsGivingBack] = useState(false);
   const { order } = job;
   const phone = order.customer_phone;
@@ -49,6 +46,8 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <PaymentLine order={order} />
         {pickup && order.status === 'out_for_delivery' && <InlineBanner icon="swap-horiz" text={t('rider.handOver')} />}
         {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
+        {order.require_pin && <InlineBanner icon="pin" text={t('pin.needed')} />}
+        {job.status === 'picked_up' && <Arrival job={job} />}
         <View style={styles.buttons}>
           <ActionButton
             icon="navigation"
@@ -73,16 +72,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <OrderLines order={order} currency={store?.currency} />
       </Panel>
       <ActionButton isDestructive label={t('rider.cantDeliver')} isDisabled={isOffline} onPress={() => setIsGivingBack(true)} />
-      {isGivingBack && (
-        <ReasonDialog
-          title={t('rider.cantDeliverQuestion')}
-          text={t('rider.cantDeliverHint')}
-          confirmLabel={t('rider.giveBack')}
-          readyMadeReasons={GIVE_BACK_REASONS.map(reason => t(`delivery.reasons.${reason}`))}
-          onConfirm={giveBack}
-          onClose={() => setIsGivingBack(false)}
-        />
-      )}
+      {isGivingBack && <GiveBackDialog job={job} onClose={() => setIsGivingBack(false)} />}
     </>
   );
 }

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { useJobSteps } from '../../hooks/delivery/useRider';
+import { useAction } from '../../hooks/forms/useAction';
 import type { Job } from '../../stores/riderStore';
 import { StepButton } from './StepButton';
 
 export function NextStepButton({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { pickUp } = useJobSteps(job);
+  const pickUp = useAction(useJobSteps(job).pickUp, 'inline');
 
   if (job.status === 'assigned') {
     return <StepButton icon="shopping-bag" label={t('rider.pickedUp')} ruleError={pickUpError(job.order, job)} step={pickUp} />;

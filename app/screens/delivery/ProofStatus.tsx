@@ -1,3 +1,4 @@
+import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,26 +10,44 @@ import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { usePhoto } from '../../hooks/photos/usePhoto';
 import { useProofSending } from '../../hooks/delivery/useProof';
-import type { PendingProof } from '../../stores/proofStore';
+import { goesByItself, type PendingProof } from '../../stores/proofStore';
 import { radius, space } from '../../utils/theme';
 
-/** A pending photo's size, and how far it has got. */
+/** A pending photo's size and how far it has got, or the offer to send it. */
 export function ProofStatus({ proof }: { proof: PendingProof }): ReactElement {
   const { t } = useTranslation();
   const { percent } = useFormats();
   const { brand, border } = usePalette();
   const { progress = proof.url === null ? 0 : 1 } = usePhoto(proof.photo);
-  const { retry } = useProofSending(proof.assignmentId);
+  const { job, send } = useProofSending(proof);
   const isOffline = useIsOffline();
   const size = t('photo.size', { kilobytes: Math.ceil(proof.photo.bytes / 1000) });
   const hundredths = Math.floor(progress * 100);
   const label = proof.url === null ? t('photo.uploading', { percent: percent(hundredths / 100) }) : t('photo.uploaded');
 
+  if (proof.stage !== 'sending' && !isOpenAssignment(job) && !goesByItself(proof, job)) {
+    return (
+      <>
+        <InlineBanner tone={proof.error ? 'warning' : 'accent'} icon="photo" text={proof.error ?? t('photo.offered')} />
+        <ActionButton
+          kind="filled"
+          icon="send"
+          label={t(job?.proof_photo_url ? 'photo.sendInstead' : 'photo.send')}
+          isDisabled={isOffline}
+          onPress={send}
+        />
+      </>
+    );
+  }
   if (proof.stage === 'unsent') {
     return (
       <>
-        <InlineBanner tone="warning" icon="cloud-off" text={proof.error ?? t('photo.unsent', { size })} />
-        <ActionButton icon="refresh" label={t('common.retry')} isDisabled={isOffline} onPress={retry} />
+        <InlineBanner
+          tone="warning"
+          icon="cloud-off"
+          text={proof.error ?? t(isOpenAssignment(job) ? 'photo.unsent' : 'photo.resumes', { size })}
+        />
+        <ActionButton icon="refresh" label={t('common.retry')} isDisabled={isOffline} onPress={send} />
       </>
     );
   }

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import type { IconName } from '../../components/AppIcon';
 import { InlineBanner } from '../../components/InlineBanner';
-import { useAction } from '../../hooks/forms/useAction';
+import type { Action } from '../../hooks/forms/useAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 
 interface StepButtonProps {
   icon: IconName;
   label: string;
   ruleError: RuleError;
-  step: () => Promise<void>;
+  step: Action<[]>;
 }
 
 /** The large button of a step that the server records. Whatever blocks it, or made it fail, stands right above it. */
 export function StepButton({ icon, label, ruleError, step }: StepButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { run, isRunning, error } = useAction(step, 'inline');
+  const { run, isRunning, error } = step;
   const isOffline = useIsOffline();
 
   return (

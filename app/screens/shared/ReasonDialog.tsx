@@ -1,5 +1,5 @@
 import { closingSchema } from '@merchant-delivery/domain/orders';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
@@ -15,10 +15,20 @@ interface ReasonDialogProps {
   readyMadeReasons: string[];
   onConfirm: (reason: string) => Promise<unknown>;
   onClose: () => void;
+  /** Shown below the reason. */
+  children?: ReactNode;
 }
 
 /** Asks why an order is turned down or given up: one tap for the usual reasons, or any text. */
-export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onConfirm, onClose }: ReasonDialogProps): ReactElement {
+export function ReasonDialog({
+  title,
+  text,
+  confirmLabel,
+  readyMadeReasons,
+  onConfirm,
+  onClose,
+  children,
+}: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(closingSchema, { reason: '' });
   const action = useDialogAction(onConfirm, onClose);
@@ -40,6 +50,7 @@ export function ReasonDialog({ title, text, confirmLabel, readyMadeReasons, onCo
         onSelect={reason => form.setValue('reason', reason, { shouldValidate: true })}
       />
       <FormField control={form.control} name="reason" label={t('orders.reason')} onSubmitEditing={() => void submit()} />
+      {children}
     </PromptDialog>
   );
 }

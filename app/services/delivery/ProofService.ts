@@ -1,31 +1,40 @@
-import { createProofStore, type KeptProof, type PendingProof } from '../../stores/proofStore';
+import { isOpenAssignment, type Confirmation, type Release } from '@merchant-delivery/domain/assignments';
+import type { PhotoSource } from '@merchant-delivery/domain/photos';
+import { isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
+import { createProofStore, goesByItself, type KeptProof, type PendingProof } from '../../stores/proofStore';
 import type { Job } from '../../stores/riderStore';
-import { failedWith, errorText, logIfUnexpected } from '../../utils/errors';
+import { errorText, failedWith, logIfUnexpected, mayWorkLater } from '../../utils/errors';
 import { log } from '../../utils/log';
 import type { ChannelParts, LiveService } from '../live/Channel';
-import type { PhotoSource } from '../photos/photoParts';
 import type { PhotoService } from '../photos/PhotoService';
 import type { RiderService } from './RiderService';
 
 /** The assignment that the camera was opened for. */
-type PhotoRequest = Omit<KeptProof, 'photo' | 'url'>;
+type PhotoRequest = Omit<KeptProof, 'photo' | 'origin' | 'url'>;
 
 const PROOFS = 'proofs/';
 const REQUEST = 'photo-request';
+const FIRST_RETRY_MS = 5 * SECOND_MS;
+const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 /** The server removes an upload that stays unattached. */
-const isUploadGone = (error: unknown): boolean => failedWith(error, 'invalid', 'not_found');
+const isUploadGone = (error: unknown): boolean => failedWith(error, 'invalid') && 'proof_photo_url' in error.fields;
 
 /**
- * Confirms deliveries, and carries their photos. The two travel apart, so that a photo never holds up a confirmation,
+ * Ends jobs, and carries their photos. The two travel apart, so that a photo never holds up a confirmation,
  * and the photo is attached when both have arrived.
  */
 export class ProofService implements LiveService {
   readonly store = createProofStore();
+  /** The photos that the rider has tapped to send, until they arrive or fail. */
+  private readonly tapped = new Set<string>();
+  /** While it runs, no photo goes by itself. */
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private retryAfterMs = FIRST_RETRY_MS;
   private unsubscribe?: () => void;
 
   constructor(
-    private readonly parts: Pick<ChannelParts, 'live' | 'unsent' | 'toasts'>,
+    private readonly parts: Pick<ChannelParts, 'live' | 'unsent' | 'toasts' | 'clock'>,
     private readonly rider: RiderService,
     private readonly photos: PhotoService
   ) {}
@@ -33,65 +42,56 @@ export class ProofService implements LiveService {
   async start(): Promise<void> {
     const { live, unsent, toasts } = this.parts;
     for (const kept of await unsent.readAll<KeptProof>(PROOFS)) this.show({ ...kept, stage: kept.url ? 'uploaded' : 'unsent' });
-    this.unsubscribe = this.rider.store.subscribe(() => this.pending.forEach(proof => this.advance(proof.assignmentId)));
-    // A photo may have outlived its day's list.
-    live.on('resync', () => this.pending.forEach(proof => void this.rider.lookUp(proof.orderId).catch(logIfUnexpected)));
     const request = await unsent.read<PhotoRequest>(REQUEST);
-    if (request) this.keepPhoto(request, () => this.photos.recover()).catch(error => toasts.show(errorText(error)));
+    if (request) this.prepare(request).catch(error => toasts.show(errorText(error)));
+    this.unsubscribe = this.rider.store.subscribe(() => this.advanceAll());
+    live.on('resync', () => {
+      // A photo may have outlived its day's list.
+      for (const proof of this.pending) this.rider.lookUp(proof.orderId).catch(logIfUnexpected);
+      this.resume();
+    });
   }
 
   stop(): void {
     this.unsubscribe?.();
+    this.unsubscribe = undefined;
+    clearTimeout(this.retryTimer);
   }
 
-  async deliver(job: Job): Promise<void> {
-    const url = this.proofOf(job.id)?.url ?? undefined;
-    await this.rider.step(job, { status: 'delivered', proof_photo_url: url }).catch(error => {
-      if (url && isUploadGone(error)) return this.rider.step(job, { status: 'delivered' });
-      throw error;
-    });
-    // The line works, so a photo that was taken while it did not gets its turn.
-    if (this.proofOf(job.id)?.stage === 'unsent') void this.send(job.id);
+  /** A photo that is not uploaded yet is announced, and follows by itself. */
+  async deliver(job: Job, confirmation: Confirmation = {}): Promise<void> {
+    const hadPhoto = this.hasPhoto(job.id);
+    await this.withUploadedPhoto(job, url =>
+      this.rider.step(job, { status: 'delivered', ...confirmation, proof_photo_url: url, photo_pending: !url && hadPhoto })
+    );
+    this.resume();
+    // The rider may have backed out of the camera while the confirmation was on its way.
+    if (hadPhoto && !this.hasPhoto(job.id)) this.withdrawAnnouncement(job.id).catch(logIfUnexpected);
   }
 
-  /** Resolves once the photo is kept. It replaces an earlier one, and starts to upload. */
+  async giveBack(job: Job, release: Release): Promise<void> {
+    await this.withUploadedPhoto(job, url => this.rider.giveBack(job, { ...release, proof_photo_url: url }));
+    if (this.hasPhoto(job.id)) this.send(job.id);
+  }
+
+  /** Resolves once the photo is kept. It replaces an earlier one. While the job is open, it starts to upload. */
   async take(job: Job, source: PhotoSource): Promise<void> {
-    const request = { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number };
-    // Android may kill the app while the camera is open.
-    await this.parts.unsent.write(REQUEST, request).catch(log.warn);
-    await this.keepPhoto(request, () => this.photos.take(source));
+    await this.prepare(
+      { assignmentId: job.id, orderId: job.order_id, orderNumber: job.order.number, isLate: !isOpenAssignment(job) },
+      source
+    );
   }
 
-  /** Never rejects: a failure is kept with the photo. */
-  async send(assignmentId: string): Promise<void> {
-    const proof = this.proofOf(assignmentId);
-    if (!proof || proof.stage === 'sending') return;
-    const isHeld = (): boolean => this.proofOf(assignmentId)?.photo.id === proof.photo.id;
-    let { url } = proof;
-    this.show({ ...proof, stage: 'sending', error: undefined });
-    try {
-      url ??= (await this.photos.upload(proof.photo, 'proof')).url;
-      if (!isHeld()) return;
-      await this.save({ ...proof, url, stage: 'sending', error: undefined });
-      if (!this.jobOf(assignmentId)) await this.rider.lookUp(proof.orderId);
-      const job = this.jobOf(assignmentId);
-      if (!isHeld()) return;
-      if (job?.status === 'delivered') await this.rider.step(job, { proof_photo_url: url });
-      else this.show({ ...proof, url, stage: 'uploaded', error: undefined });
-      this.advance(assignmentId);
-    } catch (error) {
-      if (!isHeld()) return;
-      const reason = failedWith(error, 'no_answer') ? undefined : errorText(error);
-      await this.save({ ...proof, url: isUploadGone(error) ? null : url, stage: 'unsent', error: reason });
-    }
+  /** Uploads the photo and, if its job has ended, attaches it. An error is kept with the photo. */
+  send(assignmentId: string): void {
+    if (isOpenAssignment(this.jobOf(assignmentId))) return void this.carry(assignmentId);
+    this.tapped.add(assignmentId);
+    this.advance(assignmentId);
   }
 
   async discard(assignmentId: string): Promise<void> {
-    const proof = this.proofOf(assignmentId);
-    if (!proof) return;
-    this.store.setState(({ proofs: { [assignmentId]: _discarded, ...proofs } }) => ({ proofs }));
-    await this.parts.unsent.remove(PROOFS + assignmentId);
-    await this.photos.discard(proof.photo);
+    await this.withdrawAnnouncement(assignmentId);
+    await this.forget(assignmentId);
   }
 
   private get pending(): PendingProof[] {
@@ -106,22 +106,137 @@ export class ProofService implements LiveService {
     return this.rider.store.getState().jobs[assignmentId];
   }
 
-  private async keepPhoto(request: PhotoRequest, fetchPhoto: PhotoService['recover']): Promise<void> {
-    const photo = await fetchPhoto().finally(() => this.parts.unsent.remove(REQUEST));
-    if (!photo) return;
-    const replaced = this.proofOf(request.assignmentId);
-    const saving = this.save({ ...request, photo, url: null, stage: 'unsent' });
-    void this.send(request.assignmentId);
-    await saving;
-    if (replaced) await this.photos.discard(replaced.photo);
+  private isPreparing(assignmentId: string): boolean {
+    return this.store.getState().preparing.includes(assignmentId);
   }
 
-  /** Follows the assignment: a photo is attached once that is delivered, and dropped once it has arrived or can never be. */
+  private hasPhoto(assignmentId: string): boolean {
+    return this.isPreparing(assignmentId) || this.proofOf(assignmentId) !== undefined;
+  }
+
+  /** During a retake, the photo that is held is the one that the rider has turned down. */
+  private isToBeAttached(proof: PendingProof): boolean {
+    const { assignmentId } = proof;
+    const job = this.jobOf(assignmentId);
+    return !isOpenAssignment(job) && !this.isPreparing(assignmentId) && (this.tapped.has(assignmentId) || goesByItself(proof, job));
+  }
+
+  private async withUploadedPhoto(job: Job, step: (url?: string) => Promise<void>): Promise<void> {
+    const proof = this.isPreparing(job.id) ? undefined : this.proofOf(job.id);
+    try {
+      await step(proof?.url ?? undefined);
+    } catch (error) {
+      if (!proof || !isUploadGone(error)) throw error;
+      if (this.isHeld(proof)) await this.save({ ...proof, url: null, stage: 'unsent' });
+      await step();
+    }
+  }
+
+  private async withdrawAnnouncement(assignmentId: string): Promise<void> {
+    const job = this.jobOf(assignmentId);
+    if (job?.photo_pending) await this.rider.step(job, { photo_pending: false });
+  }
+
+  /** Without a `source`, it collects the photo that was being taken when the system killed the app. */
+  private async prepare(request: PhotoRequest, source?: PhotoSource): Promise<void> {
+    const { unsent, clock } = this.parts;
+    const { assignmentId } = request;
+    this.store.setState(({ preparing }) => ({ preparing: [...preparing, assignmentId] }));
+    try {
+      // Android may kill the app while the camera is open.
+      await unsent.write(REQUEST, request).catch(log.warn);
+      const photo = await (source ? this.photos.take(source) : this.photos.recover()).finally(() => unsent.remove(REQUEST));
+      if (!photo) return;
+      const origin = source && {
+        source: this.photos.store.getState().isCameraRefused ? 'gallery' : source,
+        taken_at: isoTime(clock.now()),
+      };
+      const replaced = this.proofOf(assignmentId);
+      const saving = this.save({ ...request, photo, origin, url: null, stage: 'unsent' });
+      if (request.isLate) this.tapped.delete(assignmentId);
+      else void this.carry(assignmentId);
+      await saving;
+      if (replaced) await this.photos.discard(replaced.photo);
+    } finally {
+      this.store.setState(({ preparing }) => ({ preparing: preparing.filter(id => id !== assignmentId) }));
+      if (this.hasPhoto(assignmentId)) this.advance(assignmentId);
+      else if (!request.isLate) this.withdrawAnnouncement(assignmentId).catch(logIfUnexpected);
+    }
+  }
+
+  /** Never rejects. */
+  private async carry(assignmentId: string): Promise<void> {
+    const proof = this.proofOf(assignmentId);
+    if (!proof || proof.stage === 'sending') return;
+    const sending: PendingProof = { ...proof, stage: 'sending', error: undefined };
+    let { url } = proof;
+    this.show(sending);
+    try {
+      url ??= (await this.photos.upload(proof.photo, 'proof', proof.origin)).url;
+      if (this.isHeld(proof)) await this.save({ ...sending, url });
+      if (!this.jobOf(assignmentId)) await this.rider.lookUp(proof.orderId);
+      const job = this.jobOf(assignmentId);
+      if (this.isHeld(proof) && job && this.isToBeAttached(proof)) {
+        // Only a photo that the rider has seen next to the present one may replace it.
+        const replaces = (this.tapped.has(assignmentId) && job.proof_photo_url) || undefined;
+        await this.rider.step(job, { proof_photo_url: url, replaces });
+        if (this.isHeld(proof)) await this.forget(assignmentId);
+      }
+      if (this.isHeld(proof)) this.show({ ...sending, url, stage: 'uploaded' });
+      if (!job) this.tapped.delete(assignmentId);
+    } catch (error) {
+      if (this.isHeld(proof)) await this.keepUnsent(proof, url, error);
+    }
+    this.advance(assignmentId);
+  }
+
+  private keepUnsent(proof: PendingProof, url: string | null, error: unknown): Promise<void> {
+    // An upload from an earlier try is simply made again.
+    if (proof.url !== null && isUploadGone(error)) return this.save({ ...proof, url: null, stage: 'unsent', error: undefined });
+    const job = this.jobOf(proof.assignmentId);
+    const willGoLater = mayWorkLater(error) && (isOpenAssignment(job) || goesByItself(proof, job));
+    this.tapped.delete(proof.assignmentId);
+    if (willGoLater) this.retryLater();
+    return this.save({ ...proof, url, stage: 'unsent', error: willGoLater ? undefined : errorText(error) });
+  }
+
+  /** Follows the assignment: a photo is sent when its turn has come, and dropped once it has arrived. */
   private advance(assignmentId: string): void {
-    const [proof, job] = [this.proofOf(assignmentId), this.jobOf(assignmentId)];
-    if (!proof || !job) return;
-    if (job.status === 'released' || (proof.url && job.proof_photo_url === proof.url)) this.discard(assignmentId).catch(logIfUnexpected);
-    else if (job.status === 'delivered' && proof.stage === 'uploaded') void this.send(assignmentId);
+    const proof = this.proofOf(assignmentId);
+    if (!proof || !this.unsubscribe) return;
+    if (proof.url && this.jobOf(assignmentId)?.proof_photo_url === proof.url) return void this.forget(assignmentId).catch(logIfUnexpected);
+    const isPaused = !this.tapped.has(assignmentId) && (this.retryTimer !== undefined || proof.error !== undefined);
+    if (!isPaused && this.isToBeAttached(proof)) void this.carry(assignmentId);
+  }
+
+  private advanceAll(): void {
+    for (const proof of this.pending) this.advance(proof.assignmentId);
+  }
+
+  /** For an upload that breaks while the socket stays up, so that no reconnect would start it again. */
+  private retryLater(): void {
+    if (this.retryTimer !== undefined || !this.unsubscribe) return;
+    this.retryTimer = setTimeout(() => this.resume(Math.min(2 * this.retryAfterMs, LONGEST_RETRY_MS)), this.retryAfterMs);
+  }
+
+  private resume(nextRetryAfterMs = FIRST_RETRY_MS): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.retryAfterMs = nextRetryAfterMs;
+    this.advanceAll();
+  }
+
+  private isHeld({ assignmentId, photo }: PendingProof): boolean {
+    return this.proofOf(assignmentId)?.photo.id === photo.id;
+  }
+
+  private async forget(assignmentId: string): Promise<void> {
+    const proof = this.proofOf(assignmentId);
+    if (!proof) return;
+    this.tapped.delete(assignmentId);
+    this.store.setState(({ proofs: { [assignmentId]: _forgotten, ...proofs } }) => ({ proofs }));
+    await this.parts.unsent.remove(PROOFS + assignmentId);
+    await this.photos.discard(proof.photo);
   }
 
   /** On a full device the photo is still sent, though it would not outlast a restart. */

@@ -1,7 +1,7 @@
 import type { Order } from '@merchant-delivery/domain/orders';
 import { t } from 'i18next';
 import { openJobOf, type RiderState } from '../../stores/riderStore';
-import { releaseReasonText } from '../../utils/deliveryWords';
+import { whyJobEnded } from '../../utils/deliveryWords';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import type { PushTarget } from '../push/PushService';
 import type { RiderService } from './RiderService';
@@ -49,7 +49,7 @@ export class RiderAlarm implements LiveService {
     } else if (job && job.id === jobBefore?.id && whereAndWhat(job.order) !== whereAndWhat(jobBefore.order)) {
       this.alerts.chime({ title: t('amend.alert', { number: job.order.number }), body: job.order.address, target });
     } else if (takenAway) {
-      this.alerts.chime({ title: t('rider.takenAway', { number: takenAway.order.number }), body: releaseReasonText(takenAway), target });
+      this.alerts.chime({ title: t('rider.takenAway', { number: takenAway.order.number }), body: whyJobEnded(takenAway), target });
     }
   }
 }

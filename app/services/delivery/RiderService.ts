@@ -1,4 +1,4 @@
-import { isOpenAssignment, type Assignment, type AssignmentStep } from '@merchant-delivery/domain/assignments';
+import { isOpenAssignment, type Assignment, type AssignmentStep, type Release } from '@merchant-delivery/domain/assignments';
 import { isStepDone } from '@merchant-delivery/domain/delivery-flow';
 import type { OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import type { RiderStatus } from '@merchant-delivery/domain/riders';
@@ -9,8 +9,16 @@ import { RequestError, failedWith, logIfUnexpected, mayWorkLater } from '../../u
 import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
-const isStepShown = (assignment: Assignment, step: AssignmentStep): boolean =>
-  step.status ? isStepDone(assignment, step.status) : assignment.proof_photo_url === step.proof_photo_url;
+function isStepShown(assignment: Assignment, step: AssignmentStep): boolean {
+  if (step.status) return isStepDone(assignment, step.status);
+  if (step.seen) return assignment.seen_at !== null;
+  if (step.arrived) return assignment.arrived_at !== null;
+  return step.proof_photo_url ? assignment.proof_photo_url === step.proof_photo_url : !assignment.photo_pending;
+}
+
+/** The rider gave the order back, and may still hold its goods. */
+const isClosedSinceRelease = (job: Job, held: Job | undefined): boolean =>
+  held?.status === 'released' && job.picked_up_at !== null && held.order.close_reason === null && job.order.close_reason !== null;
 
 /** A server restored from a backup may never have heard of the order. */
 function ignoreNotFound(error: unknown): void {
@@ -79,9 +87,9 @@ export class RiderService implements LiveService {
     return this.step(job, { status: 'picked_up' });
   }
 
-  giveBack(job: Job, reason: string): Promise<void> {
+  giveBack(job: Job, release: Release): Promise<void> {
     this.givingBack.add(job.id);
-    return this.step(job, { status: 'released', release_reason: reason }).finally(() => this.givingBack.delete(job.id));
+    return this.step(job, { status: 'released', ...release }).finally(() => this.givingBack.delete(job.id));
   }
 
   async step(job: Job, step: AssignmentStep): Promise<void> {
@@ -120,7 +128,7 @@ export class RiderService implements LiveService {
     // The socket may have told already, and then nobody waits for a second call on a bad connection.
     if (!isStepShown(this.latest(job), step)) await this.lookUp(job.order_id);
     const isSaved = isStepShown(this.latest(job), step);
-    if (!isSaved && this.latest(job).status === 'released') throw new RequestError('order_changed');
+    if (!isSaved && isOpenAssignment(job) && this.latest(job).status === 'released') throw new RequestError('order_changed');
     return isSaved;
   }
 
@@ -130,9 +138,14 @@ export class RiderService implements LiveService {
 
   private merge(incoming: readonly Job[], before?: Jobs): void {
     this.store.setState(({ jobs, takenAwayId }) => {
-      const takenAway = incoming.find(({ id, status }) => status === 'released' && isOpenAssignment(jobs[id]) && !this.givingBack.has(id));
+      const isTakenAway = ({ id, status }: Job): boolean => status === 'released' && isOpenAssignment(jobs[id]) && !this.givingBack.has(id);
+      const takenAway = incoming.find(job => isTakenAway(job) || isClosedSinceRelease(job, jobs[job.id]));
+      const isConfirmedAfterAll = incoming.some(({ id, status }) => status === 'delivered' && id === takenAwayId);
       const isWorkingAgain = incoming.some(({ id, status }) => status === 'picked_up' && jobs[id]?.status === 'assigned');
-      return { jobs: withJobs(jobs, incoming, before), takenAwayId: takenAway?.id ?? (isWorkingAgain ? null : takenAwayId) };
+      return {
+        jobs: withJobs(jobs, incoming, before),
+        takenAwayId: takenAway?.id ?? (isWorkingAgain || isConfirmedAfterAll ? null : takenAwayId),
+      };
     });
   }
 }

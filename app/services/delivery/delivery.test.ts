@@ -1,5 +1,6 @@
-import { DAY_MS, HOUR_MS } from '@merchant-delivery/domain/time';
+import { DAY_MS } from '@merchant-delivery/domain/time';
 import i18next from 'i18next';
+import sharp from 'sharp';
 import { startTestServer } from '../../../server/test/harness';
 import { openShop, orderAt } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
@@ -33,11 +34,26 @@ async function restartAfter(meanwhile) {
   await device.start().ready();
 }
 
+const send = () => device.proofs.send(delivery.assignment.id);
+const attached = () => eventually(async () => (await stored()).proof_photo_url);
+const widthOf = async url => (await sharp(await shop.owner.get(url)).metadata()).width;
+const breakUploads = () => jest.spyOn(device.photos, 'upload').mockRejectedValue(new RequestError('no_answer'));
+
+/** The next photo stays in the camera until the returned function is called, with its width or with `null` to back out. */
+function holdCamera() {
+  let shoot;
+  device.picker.pick.mockReturnValueOnce(new Promise(resolve => (shoot = resolve)));
+  return width => shoot(width && doorPhoto(width));
+}
+
 async function deliverWithUnsentPhoto() {
-  await deliver();
-  jest.spyOn(device.api, 'request').mockRejectedValueOnce(new RequestError('no_answer'));
+  const upload = breakUploads();
   await take();
   await reach('unsent');
+  await deliver();
+  await eventually(() => upload.mock.calls.length === 2);
+  await reach('unsent');
+  return upload;
 }
 
 describe('a proof photo', () => {
@@ -47,34 +63,49 @@ describe('a proof photo', () => {
     expect(device.picker.pick.mock.calls).toEqual([['gallery']]);
     expect(device.photos.store.getState().isCameraRefused).toBe(true);
     await reach('uploaded');
+    await deliver();
+    expect((await stored()).proof_source).toBe('gallery');
   });
 
   test('finds its assignment when the app was killed behind the camera', async () => {
     device.picker.pick.mockReturnValue(new Promise(() => {}));
     void take();
     await eventually(() => device.picker.pick.mock.calls.length === 1);
-    await restartAfter(() => device.picker.recover.mockImplementation(doorPhoto));
+    await restartAfter(() => device.picker.recover.mockImplementation(() => doorPhoto()));
     await reach('uploaded');
     await deliver();
     expect((await stored()).proof_photo_url).not.toBeNull();
     await leavesNothingBehind();
   });
 
-  test('that is still in the camera when Delivered is tapped follows it', async () => {
-    let shoot;
-    device.picker.pick.mockReturnValue(new Promise(resolve => (shoot = resolve)));
+  test('that is retaken while Confirm is tapped is the proof, and says when it was taken', async () => {
+    await take();
+    await reach('uploaded');
+    const shoot = holdCamera();
     void take();
     await deliver();
-    shoot(doorPhoto());
-    await eventually(async () => (await stored()).proof_photo_url);
+    expect(await stored()).toMatchObject({ proof_photo_url: null, photo_pending: true });
+    shoot(80);
+    expect(await widthOf(await attached())).toBe(80);
+    expect(await stored()).toMatchObject({ proof_source: 'camera', proof_taken_at: expect.any(String), photo_pending: false });
     await leavesNothingBehind();
   });
 
-  test('is attached when the shop confirmed while the phone was dead', async () => {
+  test('that was announced, and then not taken, is no longer announced', async () => {
+    const shoot = holdCamera();
+    void take();
+    await deliver();
+    shoot(null);
+    await eventually(async () => !(await stored()).photo_pending);
+  });
+
+  test('is offered, not sent, when the shop confirmed while the phone was dead', async () => {
     await take();
     await reach('uploaded');
     await restartAfter(() => shop.owner.post(`/orders/${delivery.id}/transition`, { to: 'delivered' }));
-    await eventually(async () => (await stored()).proof_photo_url);
+    expect([device.proofOf(delivery).stage, (await stored()).proof_photo_url]).toEqual(['uploaded', null]);
+    send();
+    await attached();
   });
 
   test('whose upload the server no longer has neither blocks Delivered nor is lost', async () => {
@@ -84,27 +115,60 @@ describe('a proof photo', () => {
     await restartAfter(() => device.disk.set(key, device.disk.get(key).replace(/uploads\/[\w-]+/, `uploads/${delivery.id}`)));
     await deliver();
     expect((await stored()).status).toBe('delivered');
-    await reach('unsent');
-    await device.proofs.send(delivery.assignment.id);
-    expect((await stored()).proof_photo_url).not.toBeNull();
+    await attached();
   });
 
-  test('can be sent the next morning, when its delivery has left the day’s list', async () => {
-    server.clock.set(new Date(Date.now() + DAY_MS).setUTCHours(20));
-    await deliverWithUnsentPhoto();
-    await restartAfter(() => server.clock.advance(12 * HOUR_MS));
-    await device.proofs.send(delivery.assignment.id);
-    expect((await stored()).proof_photo_url).not.toBeNull();
+  test('whose upload failed is announced, and goes by itself when the line returns', async () => {
+    const upload = await deliverWithUnsentPhoto();
+    expect((await stored()).photo_pending).toBe(true);
+    device.cutOff();
+    upload.mockRestore();
+    await eventually(() => !device.live.isOnline);
+    device.reconnect();
+    await attached();
     await leavesNothingBehind();
   });
 
-  test('says why it is too late after 24 hours, and stays until it is discarded', async () => {
+  test('whose upload failed is tried again though the socket never dropped', async () => {
+    const timers = jest.spyOn(globalThis, 'setTimeout');
+    (await deliverWithUnsentPhoto()).mockRestore();
+    const [retry] = timers.mock.calls.findLast(([, delay]) => delay === 5000);
+    timers.mockRestore();
+    retry();
+    await attached();
+  });
+
+  test('goes by itself days later, when its delivery has left the day’s list', async () => {
     await deliverWithUnsentPhoto();
-    server.clock.advance(DAY_MS);
-    await device.proofs.send(delivery.assignment.id);
-    expect(device.proofOf(delivery)).toMatchObject({ stage: 'unsent', error: 'errors.proof_closed' });
+    await restartAfter(() => server.clock.advance(6 * DAY_MS));
+    await attached();
+    await leavesNothingBehind();
+  });
+
+  test('says why it is too late after 7 days, and stays until it is discarded', async () => {
+    await deliverWithUnsentPhoto();
+    await restartAfter(() => server.clock.advance(7 * DAY_MS));
+    await eventually(() => device.proofOf(delivery).error === 'errors.proof_closed');
     await device.proofs.discard(delivery.assignment.id);
+    expect((await stored()).photo_pending).toBe(false);
     await leavesNothingBehind();
+  });
+
+  test('that is picked after confirming stays on the device until it is sent, and can then be replaced', async () => {
+    await deliver();
+    const upload = jest.spyOn(device.photos, 'upload');
+    await take();
+    expect(upload).not.toHaveBeenCalled();
+    send();
+    const first = await attached();
+    await leavesNothingBehind();
+
+    holdCamera()(80);
+    await take();
+    expect((await stored()).proof_photo_url).toBe(first);
+    send();
+    await leavesNothingBehind();
+    expect(await widthOf((await stored()).proof_photo_url)).toBe(80);
   });
 
   test('is sent from a device that is full', async () => {
@@ -121,11 +185,34 @@ describe('a proof photo', () => {
     expect(device.storage.size).toBe(0);
   });
 
-  test('goes with an assignment that is released', async () => {
+  test('of a rider who was released without signal is offered, and is the proof once the shop confirms', async () => {
+    breakUploads();
     await take();
-    await shop.owner.post(`/orders/${delivery.id}/close`, { reason: 'Called off' });
+    await restartAfter(() => shop.staff.patch(`/assignments/${delivery.assignment.id}`, { status: 'released', release_reason: 'Silent' }));
+    expect(device.proofOf(delivery).stage).toBe('unsent');
+    send();
+    const proof_photo_url = await attached();
+    await shop.staff.post(`/orders/${delivery.id}/transition`, { to: 'delivered' });
+    expect((await delivery.customer.get('/customer/order')).assignment).toMatchObject({ status: 'delivered', proof_photo_url });
+    await eventually(() => device.jobOf(delivery).status === 'delivered');
+    expect(device.state.takenAwayId).toBeNull();
+  });
+
+  test('follows a Can’t deliver that did not wait for it', async () => {
+    const shoot = holdCamera();
+    void take();
+    await device.proofs.giveBack(device.jobOf(delivery), { release_reason: 'Nobody home' });
+    shoot(80);
+    expect(await widthOf(await attached())).toBe(80);
     await leavesNothingBehind();
   });
+});
+
+test('a rider who gave the order back after the pickup is told why it was closed', async () => {
+  await device.proofs.giveBack(device.jobOf(delivery), { release_reason: 'Nobody home' });
+  await shop.owner.post(`/orders/${delivery.id}/close`, { reason: 'Bring it back' });
+  await eventually(() => device.state.takenAwayId === delivery.assignment.id);
+  expect(device.alerts.chime).toHaveBeenCalledWith(expect.objectContaining({ body: 'door.closed' }));
 });
 
 describe('after a restart', () => {

@@ -18,7 +18,7 @@ afterEach(async () => {
   await server.close();
 });
 
-const giveBack = () => device.rider.giveBack(device.jobOf(delivery), 'Flat tyre');
+const giveBack = () => device.rider.giveBack(device.jobOf(delivery), { release_reason: 'Flat tyre' });
 
 test('an order that the rider gives back is no news', async () => {
   await giveBack();

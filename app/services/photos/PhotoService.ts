@@ -1,4 +1,4 @@
-import type { Upload, UploadPurpose } from '@merchant-delivery/domain/photos';
+import type { PhotoSource, Upload, UploadPurpose, UploadQuery } from '@merchant-delivery/domain/photos';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { v4 as uuid } from 'uuid';
@@ -8,7 +8,7 @@ import { log } from '../../utils/log';
 import type { ApiClient } from '../api/ApiClient';
 import type { LiveService } from '../live/Channel';
 import { compressPhoto } from './compressPhoto';
-import type { KeptPhoto, PhotoDecoder, PhotoFile, PhotoPicker, PhotoStorage, PhotoSource } from './photoParts';
+import type { KeptPhoto, PhotoDecoder, PhotoFile, PhotoPicker, PhotoStorage } from './photoParts';
 
 /** A slow upload may take as long as it likes; one that stops moving is given up. */
 const STALLED_AFTER_MS = 30 * SECOND_MS;
@@ -54,7 +54,7 @@ export class PhotoService implements LiveService {
     if (file && this.opened.has(id)) this.store.setState(state => withShown(state, id, { uri: file.uri }));
   }
 
-  async upload({ id }: Pick<KeptPhoto, 'id'>, purpose: UploadPurpose): Promise<Upload> {
+  async upload({ id }: Pick<KeptPhoto, 'id'>, purpose: UploadPurpose, origin?: Omit<UploadQuery, 'purpose'>): Promise<Upload> {
     const file = await this.open(id);
     if (!file) throw new TranslatedError(t('photo.gone'));
     const data = new FormData();
@@ -75,7 +75,7 @@ export class PhotoService implements LiveService {
       return await this.api.request<Upload>({
         method: 'POST',
         url: '/uploads',
-        params: { purpose },
+        params: { purpose, ...origin },
         data,
         // Android refuses a form under axios's default type; every platform adds the boundary itself.
         headers: { 'Content-Type': 'multipart/form-data' },

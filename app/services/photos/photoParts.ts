@@ -1,6 +1,5 @@
 // What the photo service needs of a platform. Each part has an adapter for phones and a twin for browsers.
-
-export type PhotoSource = 'camera' | 'gallery';
+import type { PhotoSource } from '@merchant-delivery/domain/photos';
 
 export interface PixelSize {
   width: number;

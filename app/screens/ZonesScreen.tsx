@@ -14,6 +14,7 @@ import { useAction } from '../hooks/forms/useAction';
 import { useIsOwner, useMoney } from '../hooks/shop/useBusiness';
 import { useZoneMove, useZones } from '../hooks/shop/useZones';
 import type { ScreenProps } from '../navigation/types';
+import { space } from '../utils/theme';
 import { Loaded } from './shared/Loaded';
 import { ZoneMap } from './zones/ZoneMap';
 
@@ -67,6 +68,6 @@ export default function ZonesScreen({ navigation }: ScreenProps<'Zones'>): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   grow: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { withFieldError } from './field-errors';
 import { emailField, idField, timestampField } from './fields';
+import { plainDigits } from './text';
 import { membershipSchema } from './members';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -12,7 +13,7 @@ export const signInVerifySchema = z.object({
   email: emailField,
   code: z
     .string()
-    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .overwrite(code => plainDigits(code).replace(/[\s-]/g, ''))
     .refine(code => code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code), withFieldError('not_sign_in_code')),
 });
 

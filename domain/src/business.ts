@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { withFieldError } from './field-errors';
 import {
   addressField,
   draftIdField,
@@ -14,13 +13,6 @@ import {
 } from './fields';
 import { membershipSchema } from './members';
 
-// ISO 4217 currencies with three or four decimals; every amount here has two.
-const FINER_CURRENCIES = ['BHD', 'CLF', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND', 'UYW'];
-
-const currencyField = requiredText(10)
-  .toUpperCase()
-  .refine(code => /^[A-Z]{3}$/.test(code) && !FINER_CURRENCIES.includes(code), withFieldError('not_currency'));
-
 export const businessContactSchema = z.object({
   name: nameField,
   category: nameField,
@@ -29,8 +21,12 @@ export const businessContactSchema = z.object({
   address: addressField,
 });
 
-// Whether a time zone exists is for the server to say: see `isTimeZone` in opening.ts.
-const businessProfileSchema = businessContactSchema.extend({ ...pointShape, timezone: requiredText(64), currency: currencyField });
+// The server checks the time zone and the currency, and only when they change: a stored one may be outside today's lists.
+const businessProfileSchema = businessContactSchema.extend({
+  ...pointShape,
+  timezone: requiredText(64),
+  currency: requiredText(10).toUpperCase(),
+});
 
 export const businessDraftSchema = businessProfileSchema.extend({ id: draftIdField, display_name: optionalField(nameField) });
 export type BusinessDraft = z.infer<typeof businessDraftSchema>;

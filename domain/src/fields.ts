@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { withFieldError } from './field-errors';
 import { cleanPhone, phoneDigits, readPhone } from './phones';
 import { unlessRepeated } from './repeats';
-import { isBlank, plainDigits } from './text';
+import { isBlank, plainDigits, withoutInvisible } from './text';
 import { isoTime } from './time';
 
 export const idField = z.guid().toLowerCase();
@@ -73,6 +73,7 @@ export const reasonField = requiredText(300);
 const ACCENTED_LETTERS = /[ß-öø-ɏ]/g;
 
 export const emailField = requiredText(254)
+  .overwrite(value => withoutInvisible(value).trim())
   .toLowerCase()
   .normalize()
   .refine(value => z.regexes.html5Email.test(value.replace(ACCENTED_LETTERS, 'a')) && /@.+\../.test(value), withFieldError('not_email'));

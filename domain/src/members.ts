@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { draftIdField, idField, nameField, optionalField, phoneField, requiredText, timestampField } from './fields';
+import { plainDigits } from './text';
 import { HOUR_MS } from './time';
 
 export const ROLES = ['owner', 'staff', 'rider'] as const;
@@ -51,7 +52,7 @@ export const inviteSchema = inviteDraftSchema.extend({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-const inviteCodeField = requiredText(40).overwrite(code => code.replace(/[\s-]/g, '').toUpperCase());
+const inviteCodeField = requiredText(40).overwrite(code => plainDigits(code).replace(/[\s-]/g, '').toUpperCase());
 
 export const inviteCodeSchema = z.object({ code: inviteCodeField });
 

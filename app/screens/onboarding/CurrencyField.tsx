@@ -70,9 +70,8 @@ export function CurrencyField<Values extends FieldValues, Output>({
 }: CurrencyFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const titleOf = useCurrencyTitle();
-  const { field, fieldState } = useController(controlled);
+  const { field } = useController(controlled);
   const [isOpen, setOpen] = useState(false);
-  const note = fieldState.error ? t('currency.choose') : hint;
 
   function pick(currency: string): void {
     field.onChange(currency);
@@ -89,11 +88,7 @@ export function CurrencyField<Values extends FieldValues, Output>({
           onPress={() => setOpen(true)}
         />
       </View>
-      {note !== undefined && (
-        <HelperText type={fieldState.error ? 'error' : 'info'} role={fieldState.error ? 'alert' : undefined}>
-          {note}
-        </HelperText>
-      )}
+      {hint !== undefined && <HelperText type="info">{hint}</HelperText>}
       {isOpen && <CurrencyDialog selected={field.value} onPick={pick} onClose={() => setOpen(false)} />}
     </View>
   );

@@ -42,6 +42,8 @@ export function PinStep({ details, places, firstChoice, onBack }: PinStepProps):
   const submit = form.handleSubmit(site => create.run({ ...details, ...site }));
   const [lat, lng] = form.watch(['lat', 'lng']);
   const localCurrency = currencyOfCountry(place.country);
+  // The field may be scrolled out of sight, so its error is shown beside the button.
+  const error = form.formState.errors.currency ? t('currency.choose') : create.error;
 
   function choosePlace(index: number): void {
     const chosen = places[index] ?? place;
@@ -53,7 +55,7 @@ export function PinStep({ details, places, firstChoice, onBack }: PinStepProps):
     <Page
       footer={
         <>
-          {create.error !== null && <InlineBanner tone="danger" text={create.error} />}
+          {error !== null && <InlineBanner tone="danger" text={error} />}
           <ActionButton kind="main" label={t('place.confirm')} isLoading={create.isRunning} onPress={submit} />
         </>
       }

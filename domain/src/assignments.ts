@@ -80,6 +80,8 @@ const detailsSchema = z
   .object({
     status: z.null().optional(),
     seen: optionalField(z.literal(true)),
+    /** With `seen`: the last of the order's notes that was on screen. */
+    note_id: optionalField(idField),
     arrived: optionalField(z.literal(true)),
     proof_photo_url: optionalField(uploadUrlField),
     replaces: optionalField(uploadUrlField),

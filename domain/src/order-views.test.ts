@@ -17,6 +17,7 @@ const orderWith = assignments => ({
   customer_phone: '600 123 456',
   instructions: 'Door code 1234',
   items: [],
+  notes: [],
   assignments,
   assignment: assignments.at(-1) ?? null,
 });

@@ -1,6 +1,7 @@
 // Each audience has one view of an order, for HTTP and the socket alike.
 import { isOpenAssignment, type Assignment } from './assignments';
 import { allowedFields, EVERYONE, MEMBERS, type AllowList, type Audience } from './audiences';
+import type { Note } from './notes';
 import type { Order, OrderItem, OrderWithAssignments } from './orders';
 
 /** All that the server knows of an order. It has no `assignment`, so it cannot be sent as an `Order` without a view. */
@@ -19,6 +20,7 @@ const ORDER_FIELDS: AllowList<Order> = {
   zone_id: ['shop'],
   payment: EVERYONE,
   instructions: ['shop', 'rider', 'customer'],
+  notes: ['shop', 'rider'],
   items: EVERYONE,
   subtotal: EVERYONE,
   discount: EVERYONE,
@@ -51,6 +53,8 @@ const ITEM_FIELDS: AllowList<OrderItem> = {
   note: EVERYONE,
   options: EVERYONE,
 };
+
+const NOTE_FIELDS: AllowList<Note> = { id: EVERYONE, body: EVERYONE, created_at: EVERYONE, seen_at: EVERYONE };
 
 const ASSIGNMENT_FIELDS: AllowList<Assignment> = {
   id: EVERYONE,
@@ -89,6 +93,8 @@ const UNDELIVERED_FIELDS: AllowList<Assignment> = {
   proof_taken_at: MEMBERS,
 };
 
+export const noteFor = (audience: Audience, note: Note): Note => allowedFields(NOTE_FIELDS, audience, note);
+
 export const assignmentFor = (audience: Audience, assignment: Assignment): Assignment =>
   allowedFields(assignment.status === 'delivered' ? ASSIGNMENT_FIELDS : UNDELIVERED_FIELDS, audience, assignment);
 
@@ -102,7 +108,8 @@ export const currentAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignme
 function orderFor(audience: Audience, order: StoredOrder): Order {
   const current = currentAssignmentOf(order);
   const items = order.items.map(item => allowedFields(ITEM_FIELDS, audience, item));
-  return allowedFields(ORDER_FIELDS, audience, { ...order, items, assignment: current && assignmentFor(audience, current) });
+  const notes = order.notes.map(note => noteFor(audience, note));
+  return allowedFields(ORDER_FIELDS, audience, { ...order, items, notes, assignment: current && assignmentFor(audience, current) });
 }
 
 function withAssignments(audience: Audience, order: StoredOrder): OrderWithAssignments {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { assignmentSchema } from './assignments';
 import { idField, reasonField, textField, timestampField, wholeNumberField, type Point } from './fields';
 import { amountSchema } from './money';
+import { noteSchema } from './notes';
 import { pageQuerySchema } from './paging';
 
 export const ORDER_STATUSES = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered', 'rejected', 'cancelled'] as const;
@@ -49,6 +50,8 @@ export const orderSchema = quoteSchema.extend({
   zone_id: idField.nullable(),
   payment: paymentField.nullable(),
   instructions: z.string().nullable(),
+  /** The shop's notes for the rider, oldest first. */
+  notes: z.array(noteSchema),
   items: z.array(orderItemSchema),
   status: z.enum(ORDER_STATUSES),
   prep_minutes: z.int().nullable(),

@@ -3,10 +3,12 @@ import { idField, MAX_INTEGER, nonEmptyText, textField, timestampField, wholeNum
 import { isBlank } from './text';
 import type { Role } from './members';
 import { pageQuerySchema } from './paging';
-import { HOUR_MS, isoTime } from './time';
+import { DAY_MS, HOUR_MS, isoTime } from './time';
 
 export const MAX_MESSAGE_LENGTH = 1000;
-const WRITABLE_AFTER_FINISH_MS = 24 * HOUR_MS;
+export const WRITABLE_AFTER_FINISH_MS = 24 * HOUR_MS;
+/** A search looks at the messages of this many days. */
+export const SEARCHED_MESSAGES_MS = 30 * DAY_MS;
 
 export const SIDES = ['merchant', 'customer', 'rider'] as const;
 export type Side = (typeof SIDES)[number];
@@ -45,14 +47,29 @@ export const threadSchema = z.object({
   read_seq: z.int(),
   peer_read_seq: z.int(),
   unread: z.int(),
+  /** For the shop: the last message that it answered or marked done. */
+  answered_seq: z.int().nullable(),
+  /** For the shop: when the first message after that one was sent. */
+  waiting_since: timestampField.nullable(),
   read_only: z.boolean(),
   read_only_at: timestampField.nullable(),
+  /** Its rider was deactivated or deleted, which makes it read-only too. */
+  rider_left: z.boolean(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 
+/** In a search, `match` is the message that holds the words, or `null` where the number, name or phone was found. */
+export const listedThreadSchema = threadSchema.extend({ match: messageSchema.nullable().optional() });
+export type ListedThread = z.infer<typeof listedThreadSchema>;
+
 export const unreadCountSchema = z.object({ unread: z.int() });
 
-export const threadQuerySchema = pageQuerySchema.extend({ order_id: idField.optional(), unread: z.stringbool().optional() });
+export const threadQuerySchema = pageQuerySchema.extend({
+  order_id: idField.optional(),
+  unread: z.stringbool().optional(),
+  waiting: z.stringbool().optional(),
+  q: textField(100).optional(),
+});
 export type ThreadQuery = z.infer<typeof threadQuerySchema>;
 
 export const messageQuerySchema = pageQuerySchema.extend({ after: wholeNumberField(0, MAX_INTEGER).optional() });
@@ -77,3 +94,9 @@ export const readOnlyAt = (finishedAt: string | null): string | null =>
   finishedAt === null ? null : isoTime(Date.parse(finishedAt) + WRITABLE_AFTER_FINISH_MS);
 
 export const isReadOnly = (closesAt: string | null, now: number): boolean => closesAt !== null && now >= Date.parse(closesAt);
+
+export const isThreadClosed = (thread: Pick<Thread, 'read_only_at' | 'rider_left'>, now: number): boolean =>
+  thread.rider_left || isReadOnly(thread.read_only_at, now);
+
+/** Someone waits for the shop's answer, and the shop can still give it. */
+export const isWaiting = (thread: Thread, now: number): boolean => thread.waiting_since !== null && !isThreadClosed(thread, now);

@@ -9,6 +9,8 @@ import { customerAppKey } from './features/accounts/customer-app-key';
 import { accountRoutes } from './features/accounts/routes';
 import { businessRoutes } from './features/business/routes';
 import { catalogRoutes } from './features/catalog/routes';
+import { chatSearchRoutes } from './features/chat-search/routes';
+import { indexAllShops } from './features/chat-search/word-index';
 import { customerAppRoutes } from './features/customer-app/routes';
 import { deliveryEvents, deliveryRoutes } from './features/deliveries/routes';
 import { geocoderRoutes } from './features/geocoder/routes';
@@ -64,6 +66,7 @@ const FEATURE_ROUTES = [
   orderRoutes,
   deliveryRoutes,
   uploadRoutes,
+  chatSearchRoutes,
   threadRoutes,
 ].flat();
 
@@ -109,19 +112,28 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
 
   const sweepNow = (): Promise<unknown> => sweep(context).catch(error => reportError(error, app.log, 'sweep'));
   await sweepNow();
-  const sweeper = setInterval(sweepNow, HOUR_MS).unref();
+  const closing = new AbortController();
+  let indexing: Promise<unknown> = Promise.resolve();
+  // In the background: after an upgrade there may be years of threads to index.
+  function indexNow(): void {
+    indexing = indexing.then(() => indexAllShops(context, closing.signal)).catch(error => reportError(error, app.log, 'index'));
+  }
+  const sweeper = setInterval(() => sweepNow().then(indexNow), HOUR_MS).unref();
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
+    closing.abort();
     hub.feedReaders.close();
     // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
     const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
     await app.close();
     clearInterval(idleCloser);
+    await indexing;
     await database.close();
   }
 
   await demo?.seed(context);
+  indexNow();
   await app.ready();
   await app.listen({ host: settings.HOST, port }).catch(async (error: Error) => {
     await close();

@@ -25,6 +25,7 @@ export async function setScene(target: Target) {
     threads: delivery.riderThreadId,
     invites: (await shop.owner.post('/invites', { role: 'staff' })).code,
     passkeys: randomUUID(),
+    replies: (await shop.owner.post('/saved-replies', { body: 'We close at nine' })).id,
     businesses: shop.business.id,
     uploads: (await uploadPhoto(shop.owner, 'product')).split('/')[2],
   };
@@ -57,6 +58,7 @@ export async function setScene(target: Target) {
     'POST /customer/quotes': orderRequest(shop),
     'POST /customer/orders': orderRequest(shop, { items: [{ product_id: shop.product.id, qty: 1, note: 'Warm', options: ['Sliced'] }] }),
     'POST /orders/:id/transition': { to: 'accepted', prep_minutes: 20 },
+    'POST /orders/:id/notes': { id: randomUUID(), body: 'The door code is 1942' },
     'POST /orders/:id/close': { reason: 'Nobody home' },
     'PUT /rider/status': { available: true },
     'POST /rider/location': fix,
@@ -64,6 +66,9 @@ export async function setScene(target: Target) {
     'PATCH /assignments/:id': { status: 'released', release_reason: 'Flat tyre' },
     'POST /threads/:id/messages': { id: randomUUID(), body: 'Hello' },
     'POST /threads/:id/read': { seq: 1 },
+    'POST /threads/:id/done': { seq: 1 },
+    'POST /saved-replies': { body: 'We take cards' },
+    'PATCH /saved-replies/:id': { body: 'We close at ten' },
   };
   const queries = {
     'GET /reports': { from: '2027-03-01', to: '2027-03-10' },

@@ -76,7 +76,10 @@ export interface Tables {
     jpeg: Buffer;
   };
 
-  orders: Omit<InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>, 'items' | 'assignment' | 'require_pin' | 'pin_locked'> & {
+  orders: Omit<
+    InCents<Order, 'subtotal' | 'discount' | 'fee' | 'total'>,
+    'items' | 'notes' | 'assignment' | 'require_pin' | 'pin_locked'
+  > & {
     /** The customer's name, folded for search. */
     name_key: string;
     phone_key: string;
@@ -112,6 +115,16 @@ export interface Tables {
   };
   /** An event names what changed, and its data is looked up when it is read. `subject` is a message's id or a topic. */
   customer_events: Listed & Pick<CustomerEvent, 'type' | 'at' | 'business_id' | 'order_id'> & { subject: string | null };
+  order_notes: {
+    id: string;
+    order_id: string;
+    seq: number;
+    body: string;
+    created_at: string;
+    /** The assignment during which it was last seen. For any later one it is unseen. */
+    seen_in: string | null;
+    seen_at: string | null;
+  };
   order_tokens: { token_hash: string; order_id: string; expires_at: string | null };
 
   riders: {
@@ -147,7 +160,23 @@ export interface Tables {
     shop_unread: number;
     guest_read_seq: number;
     guest_unread: number;
+    /** The last message that the shop sent or marked done. Someone is waiting while there are later ones. */
+    answered_seq: Generated<number>;
+    /** Whether its row in `thread_words` is up to date. */
+    is_indexed: Generated<boolean>;
   };
+  /** What a search reads of a thread that holds a message. `name` is the customer's, and `words` includes it; both are folded. */
+  thread_words: Listed & {
+    business_id: string;
+    thread_id: string;
+    guest_id: string;
+    order_number: number;
+    name: string;
+    /** Empty if no message was recent enough to be searched. */
+    last_sent_at: string;
+    words: string;
+  };
+  saved_replies: Listed & { id: string; business_id: string; body: string };
   messages: {
     id: string;
     thread_id: string;

@@ -8,6 +8,7 @@ import { errorBodySchema } from '@merchant-delivery/domain/errors';
 import { actorSchema, historyEntrySchema } from '@merchant-delivery/domain/history';
 import { openingWindowSchema } from '@merchant-delivery/domain/hours';
 import { inviteSchema, membershipSchema } from '@merchant-delivery/domain/members';
+import { noteSchema } from '@merchant-delivery/domain/notes';
 import {
   assignmentWithOrderSchema,
   orderItemSchema,
@@ -20,8 +21,9 @@ import { placeSchema } from '@merchant-delivery/domain/places';
 import { promotionSchema } from '@merchant-delivery/domain/promotions';
 import { reportSchema } from '@merchant-delivery/domain/reports';
 import { assignableRiderSchema, riderLocationSchema, riderStatusSchema, rosterRiderSchema } from '@merchant-delivery/domain/riders';
+import { savedReplySchema } from '@merchant-delivery/domain/saved-replies';
 import { listedBusinessSchema, placedOrderSchema, storefrontSchema, trackedOrderSchema } from '@merchant-delivery/domain/storefront';
-import { messageSchema, threadSchema } from '@merchant-delivery/domain/threads';
+import { listedThreadSchema, messageSchema, threadSchema } from '@merchant-delivery/domain/threads';
 import { zoneSchema } from '@merchant-delivery/domain/zones';
 
 /** The answers that the OpenAPI document names, and so the types of a generated client. A released name stays. */
@@ -38,9 +40,11 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   HistoryEntry: historyEntrySchema,
   Invite: inviteSchema,
   ListedBusiness: listedBusinessSchema,
+  ListedThread: listedThreadSchema,
   Me: meSchema,
   Membership: membershipSchema,
   Message: messageSchema,
+  Note: noteSchema,
   OpeningWindow: openingWindowSchema,
   Order: orderSchema,
   OrderItem: orderItemSchema,
@@ -55,6 +59,7 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   RiderLocation: riderLocationSchema,
   RiderStatus: riderStatusSchema,
   RosterRider: rosterRiderSchema,
+  SavedReply: savedReplySchema,
   SignedIn: signedInSchema,
   Storefront: storefrontSchema,
   Thread: threadSchema,

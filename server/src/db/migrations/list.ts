@@ -8,6 +8,7 @@ import { addNameKeys } from './007-customer-names';
 import { INDEX_FINISH_TIME } from './008-finish-order';
 import { DELIVERY_EVIDENCE } from './009-delivery-evidence';
 import { addAccessRecords } from './010-access';
+import { addMessaging } from './011-messaging';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -23,4 +24,5 @@ export const MIGRATIONS: Migration[] = [
   INDEX_FINISH_TIME,
   DELIVERY_EVIDENCE,
   addAccessRecords,
+  addMessaging,
 ];

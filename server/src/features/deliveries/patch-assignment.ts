@@ -14,9 +14,9 @@ type StatusStep = Extract<AssignmentStep, { status: string }>;
 type DetailStep = Exclude<AssignmentStep, StatusStep>;
 
 async function addDetails(write: Write, before: StoredOrder, id: string, rider: Rider, step: DetailStep): Promise<StoredOrder> {
-  const { seen, arrived, proof_photo_url: url, replaces, photo_pending } = step;
+  const { seen, note_id, arrived, proof_photo_url: url, replaces, photo_pending } = step;
   let order = before;
-  if (seen) order = await markSeen(write, order, assignmentIn(order, id));
+  if (seen) order = await markSeen(write, order, assignmentIn(order, id), note_id);
   if (arrived) order = await arrive(write, order, assignmentIn(order, id), rider);
   if (url) order = await attachProof(write, order, assignmentIn(order, id), rider, { url, replaces });
   if (photo_pending === false) order = await setPhotoPending(write, order, assignmentIn(order, id), false);

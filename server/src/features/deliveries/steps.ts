@@ -15,6 +15,7 @@ import type { Write } from '../../context';
 import { quarterOf } from '../../db/quarters';
 import { required } from '../../errors';
 import type { Step, StepActor } from '../orders/history';
+import { markNotesSeen } from '../orders/notes';
 import { saveOrder, saveWithoutStep } from '../orders/save';
 import { measureDistance } from './door';
 import { storeProof } from './proof';
@@ -25,11 +26,12 @@ export function openAssignmentOf(order: StoredOrder): Assignment | null {
   return isOpenAssignment(current) ? current : null;
 }
 
-export async function markSeen(write: Write, order: StoredOrder, assignment: Assignment): Promise<StoredOrder> {
-  if (assignment.seen_at) return order;
+export async function markSeen(write: Write, order: StoredOrder, assignment: Assignment, noteId?: string): Promise<StoredOrder> {
+  if (assignment.seen_at && !noteId) return order;
   if (!isOpenAssignment(assignment)) throw new ApiError('order_changed');
-  await updateAssignment(write.tx, assignment, { seen_at: isoTime(write.now) });
-  return saveWithoutStep(write, order);
+  const hasSeenNewNotes = noteId !== undefined && (await markNotesSeen(write, order, assignment, noteId));
+  if (!assignment.seen_at) await updateAssignment(write.tx, assignment, { seen_at: isoTime(write.now) });
+  return hasSeenNewNotes || !assignment.seen_at ? saveWithoutStep(write, order) : order;
 }
 
 export async function pickUp(write: Write, order: StoredOrder, assignment: Assignment, by: Rider): Promise<StoredOrder> {

@@ -7,6 +7,7 @@ const OWNED_TABLES = [
   'products',
   'categories',
   'promotions',
+  'saved_replies',
   'zones',
   'opening_hours',
   'invites',
@@ -33,12 +34,15 @@ export async function eraseBusiness(tx: Queries, businessId: string, now: number
   await tx.updateTable('order_items').set({ note: null, options: '[]' }).where('order_id', 'in', orders).execute();
   // A fingerprint is a hash of the order as it was sent, name and phone included.
   await tx.updateTable('claimed_ids').set({ fingerprint: '' }).where('id', 'in', orders).execute();
+  const replies = tx.selectFrom('saved_replies').select('id').where('business_id', '=', businessId);
+  await tx.updateTable('claimed_ids').set({ fingerprint: '' }).where('id', 'in', replies).execute();
 
   // Locked first, so that no message can slip in behind the deletion of the others.
   const threads = tx.selectFrom('threads').select('id').where('order_id', 'in', orders);
   await threads.forUpdate().execute();
   await tx.deleteFrom('messages').where('thread_id', 'in', threads).execute();
-  for (const table of ['threads', 'order_tokens'] as const) await tx.deleteFrom(table).where('order_id', 'in', orders).execute();
+  for (const table of ['threads', 'order_notes', 'order_tokens'] as const)
+    await tx.deleteFrom(table).where('order_id', 'in', orders).execute();
   for (const table of OWNED_TABLES) await tx.deleteFrom(table).where('business_id', '=', businessId).execute();
 
   await tx

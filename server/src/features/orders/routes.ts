@@ -1,9 +1,11 @@
 import { historyEntrySchema } from '@merchant-delivery/domain/history';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
+import { noteDraftSchema, noteSchema } from '@merchant-delivery/domain/notes';
 import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { route } from '../../http/route';
 import { customerHistory, shopHistory } from './history';
+import { addNote } from './notes';
 import { listOrders } from './search';
 import { cancelOrder, linkToOrder, readOrder } from './service';
 
@@ -26,6 +28,11 @@ export const orderRoutes = [
     'GET /orders/:id/history',
     { summary: "An order's history, oldest first", allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(historyEntrySchema) },
     ({ context, caller, id, query }) => shopHistory(context, caller, id, query)
+  ),
+  route(
+    'POST /orders/:id/notes',
+    { summary: "Pin a note to the job of the order's rider", allow: SHOP_ROLES, body: noteDraftSchema, answer: noteSchema, creates: true },
+    ({ context, caller, id, body }) => addNote(context, caller, id, body)
   ),
   route(
     'POST /orders/:id/link',

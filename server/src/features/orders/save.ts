@@ -8,6 +8,7 @@ import { storeCustomerEvent } from '../../db/customer-events';
 import type { Tables } from '../../db/schema';
 import { eventFor } from '../../live/broadcasts';
 import { announceChange } from '../business/changes';
+import { tellRidersOfClosing } from '../threads/service';
 import { appendHistory, type Step } from './history';
 import { startLinkExpiry } from './links';
 import { loadOrder } from './queries';
@@ -49,8 +50,11 @@ async function storeAndTell(
 
   emit(eventFor([business_id], 'order.updated', orderForShop(order)));
   emit(eventFor([id], 'order.updated', orderForCustomer(order)));
-  for (const riderId of ridersToTell(before, order, changedIds)) {
-    emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
+  const toldRiders = ridersToTell(before, order, changedIds);
+  for (const riderId of toldRiders) emit(eventFor([riderId], 'order.updated', orderForRider(order, riderId)));
+  if (change.finished_at) {
+    const replacedRiders = order.assignments.flatMap(({ rider_id }) => (rider_id && !toldRiders.has(rider_id) ? [rider_id] : []));
+    await tellRidersOfClosing(write, id, replacedRiders);
   }
   await tellCustomerApp(write, order);
   if (busyRiderOf(before) !== busyRiderOf(order)) await announceChange(write, business_id, 'riders');

@@ -28,6 +28,10 @@ export const selectThreads = (queries: Queries) =>
     .leftJoin('memberships as rider', 'rider.id', 't.guest_id')
     .leftJoin('messages as m', join => join.onRef('m.thread_id', '=', 't.id').onRef('m.seq', '=', 't.last_seq'))
     .leftJoin('memberships as sender', 'sender.id', 'm.sender_id')
+    .leftJoin('messages as unanswered', join =>
+      join.onRef('unanswered.thread_id', '=', 't.id').on('unanswered.seq', '=', sql<number>`t.answered_seq + 1`)
+    )
+    .select(['t.answered_seq', 'unanswered.sent_at as waiting_since', 'rider.active as is_rider_active'])
     .select(['t.position', 't.order_id', 't.shop_read_seq', 't.shop_unread', 't.guest_read_seq', 't.guest_unread'])
     .select(['o.number as order_number', 'rider.display_name as rider_name', 'sender.display_name as member_name'])
     .select(['m.id as message_id', 'm.sender_id', 'm.sender_side', 'm.body', 'm.sent_at', 'm.read_at']);
@@ -38,8 +42,8 @@ export const selectThread = prepared((queries, { id }: Slots<{ id: string }>) =>
 
 const lockedThread = (queries: Queries, id: Expression<string>) => threadsWithNames(queries).where('t.id', '=', id).forNoKeyUpdate('t');
 
-export const lockThreadToRead = prepared((queries, { id }: Slots<{ id: string }>) =>
-  lockedThread(queries, id).select(['t.shop_read_seq', 't.guest_read_seq'])
+export const lockThreadToMark = prepared((queries, { id }: Slots<{ id: string }>) =>
+  lockedThread(queries, id).select(['t.shop_read_seq', 't.guest_read_seq', 't.answered_seq'])
 );
 
 /** Reads in the same statement all that a send needs to know. */
@@ -47,6 +51,13 @@ export const lockThreadToSend = prepared(
   (queries, { id, senderId, messageId }: Slots<{ id: string; senderId: string; messageId: string }>) =>
     lockedThread(queries, id).select(eb => [
       'o.placed_by',
+      't.is_indexed',
+      eb
+        .selectFrom('memberships')
+        .select('active')
+        .where('t.kind', '=', 'rider')
+        .whereRef('memberships.id', '=', 't.guest_id')
+        .as('is_rider_active'),
       eb.selectFrom('memberships').select('display_name').where('memberships.id', '=', senderId).as('member_name'),
       eb.selectFrom('messages').select('messages.id').where('messages.id', '=', messageId).as('stored_id'),
     ])
@@ -69,10 +80,15 @@ export const noteMessageFor = forEachEnd(end =>
   prepared((queries, { id, seq, position }: Slots<{ id: string; seq: number; position: number }>) =>
     queries
       .updateTable('threads')
-      .set({ last_seq: seq, position })
+      .set({ last_seq: seq, position, ...(end === 'guest' && { answered_seq: seq }) })
       .set(`${end}_unread`, eb => eb(`${end}_unread`, '+', 1))
       .where('id', '=', id)
   )
+);
+
+/** A statement of its own, as a thread is rarely indexed while people write in it, and naming the column costs every send an index update. */
+export const markNotIndexed = prepared((queries, { id }: Slots<{ id: string }>) =>
+  queries.updateTable('threads').set({ is_indexed: false }).where('id', '=', id)
 );
 
 export const markMessagesRead = prepared(

@@ -1,18 +1,9 @@
 import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Page } from '@merchant-delivery/domain/paging';
-import {
-  isReadOnly,
-  readOnlyAt,
-  sideOf,
-  type Message,
-  type MessageDraft,
-  type MessageQuery,
-  type Thread,
-  type ThreadQuery,
-} from '@merchant-delivery/domain/threads';
+import { isThreadClosed, sideOf, type Message, type MessageDraft, type MessageQuery, type Thread } from '@merchant-delivery/domain/threads';
 import { isBlank } from '@merchant-delivery/domain/text';
 import { isoTime } from '@merchant-delivery/domain/time';
-import { audienceOf, isShop, participantId, type Participant } from '../../callers';
+import { audienceOf, isShop, participantId, type Participant, type ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import { Repeat, type Creation } from '../../db/claimed-ids';
 import { storeCustomerEvent } from '../../db/customer-events';
@@ -21,34 +12,12 @@ import { nextPosition, pageBy } from '../../db/paging';
 import { eventFor } from '../../live/broadcasts';
 import { found, invalidField } from '../../errors';
 import * as queries from './queries';
-import { endOf, isAboveZero, isThreadOf, type ThreadRow } from './queries';
-import { messageAs, threadAs, type MessageRow } from './views';
+import { endOf, type ThreadRow } from './queries';
+import { closingOf, messageAs, threadAs, type MessageRow } from './views';
 
 function ownThread<Found extends Pick<ThreadRow, 'business_id' | 'guest_id'>>(caller: Participant, [thread]: Found[]): Found {
   const endId = isShop(caller) ? thread?.business_id : thread?.guest_id;
   return found(endId === audienceOf(caller) ? thread : undefined);
-}
-
-export async function listThreads({ reader, clock }: Context, caller: Participant, query: ThreadQuery): Promise<Page<Thread>> {
-  let threads = queries.selectThreads(reader).where(isThreadOf(caller));
-  if (query.order_id) threads = threads.where('t.order_id', '=', query.order_id);
-  if (query.unread) threads = threads.where(isAboveZero(`${endOf(caller)}_unread`));
-  else if (!query.order_id) threads = threads.where(isAboveZero('last_seq'));
-  const page = await pageBy(threads, ['t.position', 'desc'], query, row => threadAs(caller, row, clock.now()));
-  // Whoever has a part in an order has a thread in it.
-  if (query.order_id && !query.unread && !query.cursor) found(page.items[0]);
-  return page;
-}
-
-export async function countUnread({ reader }: Context, caller: Participant): Promise<{ unread: number }> {
-  const column = `${endOf(caller)}_unread` as const;
-  const { unread } = await reader
-    .selectFrom('threads as t')
-    .select(eb => eb.fn.sum<number | null>(column).as('unread'))
-    .where(isThreadOf(caller))
-    .where(isAboveZero(column))
-    .executeTakeFirstOrThrow();
-  return { unread: unread ?? 0 };
 }
 
 export async function readThread({ reader, clock }: Context, caller: Participant, id: string): Promise<Thread> {
@@ -102,10 +71,11 @@ export function sendMessage(
     // First, so that a repeat is refused neither as too late nor for its rate.
     if (thread.stored_id) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
     if (isBlank(body)) throw invalidField('body', 'blank');
-    if (isReadOnly(readOnlyAt(thread.finished_at), now)) throw new ApiError('thread_read_only');
+    if (isThreadClosed(closingOf(thread), now)) throw new ApiError('thread_read_only');
     context.limits.takeLocally(['messages', senderId], now);
     await queries.insertMessage(tx, row);
     await queries.noteMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
+    if (thread.is_indexed) await queries.markNotIndexed(tx, { id: threadId });
 
     const whole = messageAs({ role: 'owner' }, row, thread);
     if (thread.kind === 'customer' && caller.role !== 'customer') {
@@ -124,7 +94,7 @@ export function sendMessage(
 export function markRead(context: Context, caller: Participant, id: string, seq: number): Promise<Thread> {
   const [end, side] = [endOf(caller), sideOf(caller.role)];
   const mark = async ({ tx, emit, now }: Write): Promise<Thread> => {
-    const thread = ownThread(caller, await queries.lockThreadToRead(tx, { id }));
+    const thread = ownThread(caller, await queries.lockThreadToMark(tx, { id }));
     const [after, upTo] = [thread[`${end}_read_seq`], Math.min(seq, thread.last_seq)];
     if (upTo > after) {
       const at = isoTime(now);
@@ -135,4 +105,24 @@ export function markRead(context: Context, caller: Participant, id: string, seq:
     return threadAs(caller, ownThread(caller, await queries.selectThread(tx, { id })), now);
   };
   return context.write(mark, { locksOnly: id });
+}
+
+/** Like the read marker, it only moves forward, and never past the last message. */
+export function markDone(context: Context, member: ShopMember, id: string, seq: number): Promise<Thread> {
+  return context.write(async ({ tx, emit, now }) => {
+    const thread = ownThread(member, await queries.lockThreadToMark(tx, { id }));
+    const answered_seq = Math.min(seq, thread.last_seq);
+    if (answered_seq > thread.answered_seq) {
+      await tx.updateTable('threads').set({ answered_seq }).where('id', '=', id).execute();
+      emit(eventFor([thread.business_id], 'thread.changed', { thread_id: id }));
+    }
+    return threadAs(member, ownThread(member, await queries.selectThread(tx, { id })), now);
+  });
+}
+
+/** A rider who no longer has the order hears nothing of it, but must learn when their thread closes. */
+export async function tellRidersOfClosing({ tx, emit }: Write, orderId: string, riderIds: string[]): Promise<void> {
+  if (riderIds.length === 0) return;
+  const threads = tx.selectFrom('threads').select(['id', 'guest_id']).where('order_id', '=', orderId).where('guest_id', 'in', riderIds);
+  for (const { id, guest_id } of await threads.execute()) emit(eventFor([guest_id], 'thread.changed', { thread_id: id }));
 }

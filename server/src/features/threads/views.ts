@@ -1,4 +1,4 @@
-import { isReadOnly, messageForCustomer, readOnlyAt, type Message, type Thread } from '@merchant-delivery/domain/threads';
+import { isThreadClosed, messageForCustomer, readOnlyAt, type Message, type Thread } from '@merchant-delivery/domain/threads';
 import type { Participant } from '../../callers';
 import type { Queries, Row } from '../../db/database';
 import { endOf, selectMessages, type ThreadRow } from './queries';
@@ -27,11 +27,15 @@ export async function messagesForCustomers(queries: Queries, ids: string[]): Pro
   return rows.map(row => messageAs({ role: 'customer' }, row, row));
 }
 
+export function closingOf(row: Pick<ThreadRow, 'kind' | 'finished_at' | 'is_rider_active'>): Pick<Thread, 'read_only_at' | 'rider_left'> {
+  return { read_only_at: readOnlyAt(row.finished_at), rider_left: row.kind === 'rider' && !row.is_rider_active };
+}
+
 export function threadAs(viewer: Participant, row: ThreadRow, now: number): Thread {
   const { id, order_id, order_number, kind, last_seq } = row;
   const end = endOf(viewer);
   const guestName = kind === 'customer' ? row.customer_name : (row.rider_name ?? '');
-  const read_only_at = readOnlyAt(row.finished_at);
+  const closing = closingOf(row);
   return {
     id,
     order_id,
@@ -45,7 +49,9 @@ export function threadAs(viewer: Participant, row: ThreadRow, now: number): Thre
     read_seq: row[`${end}_read_seq`],
     peer_read_seq: end === 'shop' ? row.guest_read_seq : row.shop_read_seq,
     unread: row[`${end}_unread`],
-    read_only: isReadOnly(read_only_at, now),
-    read_only_at,
+    answered_seq: end === 'shop' ? row.answered_seq : null,
+    waiting_since: end === 'shop' ? row.waiting_since : null,
+    read_only: isThreadClosed(closing, now),
+    ...closing,
   };
 }

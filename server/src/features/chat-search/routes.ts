@@ -1,0 +1,19 @@
+import { pageOf } from '@merchant-delivery/domain/paging';
+import { listedThreadSchema, threadQuerySchema } from '@merchant-delivery/domain/threads';
+import { PARTICIPANTS } from '../../callers';
+import { route } from '../../http/route';
+import { listThreads } from '../threads/lists';
+import { searchThreads } from './search';
+
+export const chatSearchRoutes = [
+  route(
+    'GET /threads',
+    {
+      summary: "List or search the threads that hold a message, or all of one order's; latest first, or longest waiting first",
+      allow: PARTICIPANTS,
+      query: threadQuerySchema,
+      answer: pageOf(listedThreadSchema),
+    },
+    ({ context, caller, query }) => (query.q ? searchThreads(context, caller, query, query.q) : listThreads(context, caller, query))
+  ),
+];

@@ -1,6 +1,7 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { build } from './build.mjs';
+import { compileForHermes } from './hermes.mjs';
 import { inProject } from './paths.mjs';
 import { runTool } from './tools.mjs';
 
@@ -44,6 +45,11 @@ async function checkTypes() {
     await runTool('typescript', ['--project', project], { command: 'tsc' });
 }
 
+async function checkPhones() {
+  await build(['phones']);
+  writeFileSync(reportOf('phones'), JSON.stringify(await compileForHermes(inProject('.cache/phones'))));
+}
+
 const countJest = report => ({ passed: report.numPassedTests, failed: report.numFailedTests, skipped: report.numPendingTests });
 const countPlaywright = ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped });
 
@@ -55,7 +61,7 @@ const STEPS = {
   types: { run: checkTypes },
   browser: { run: runPlaywright, count: countPlaywright },
   jest: { run: runJest, count: countJest },
-  phones: { run: () => build(['phones']) },
+  phones: { run: checkPhones, count: report => report },
   quick: { run: runQuickTests, count: countJest },
 };
 

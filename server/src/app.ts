@@ -16,6 +16,7 @@ import { deliveryEvents, deliveryRoutes } from './features/deliveries/routes';
 import { geocoderRoutes } from './features/geocoder/routes';
 import { memberRoutes } from './features/members/routes';
 import { orderRoutes } from './features/orders/routes';
+import { watchWaitingOrders } from './features/orders/waiting-mail';
 import { platformRoutes } from './features/platform/routes';
 import { sweep } from './features/platform/sweep';
 import { promotionRoutes } from './features/promotions/routes';
@@ -119,6 +120,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
     indexing = indexing.then(() => indexAllShops(context, closing.signal)).catch(error => reportError(error, app.log, 'index'));
   }
   const sweeper = setInterval(() => sweepNow().then(indexNow), HOUR_MS).unref();
+  const stopMailing = watchWaitingOrders(context, error => reportError(error, app.log, 'mail about waiting orders'));
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
@@ -126,7 +128,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
     hub.feedReaders.close();
     // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
     const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
-    await app.close();
+    await Promise.all([app.close(), stopMailing()]);
     clearInterval(idleCloser);
     await indexing;
     await database.close();

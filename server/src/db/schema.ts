@@ -46,7 +46,7 @@ export interface Tables {
   passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
 
   businesses: Omit<Business, 'require_pin'> &
-    Listed & { require_pin: Generated<boolean>; last_order_number: number; deleted_at: string | null };
+    Listed & { require_pin: Generated<boolean>; last_order_number: number; next_waiting_mail_at: string | null; deleted_at: string | null };
   memberships: Listed & {
     id: string;
     user_id: string;

@@ -9,6 +9,7 @@ import { INDEX_FINISH_TIME } from './008-finish-order';
 import { DELIVERY_EVIDENCE } from './009-delivery-evidence';
 import { addAccessRecords } from './010-access';
 import { addMessaging } from './011-messaging';
+import { WAITING_MAIL } from './012-waiting-mail';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -25,4 +26,5 @@ export const MIGRATIONS: Migration[] = [
   DELIVERY_EVIDENCE,
   addAccessRecords,
   addMessaging,
+  WAITING_MAIL,
 ];

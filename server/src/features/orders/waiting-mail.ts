@@ -1,0 +1,122 @@
+// With no push vendor, a counter whose device sleeps hears nothing. A mail still reaches the owner.
+import { sql } from 'kysely';
+import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
+import type { Context } from '../../context';
+import type { Queries } from '../../db/database';
+import type { Mail } from '../../mail/mailer';
+
+const MAIL_AFTER_MS = 5 * MINUTE_MS;
+/** So that an order which nobody ever answers does not fill the owner's inbox. */
+const GIVE_UP_AFTER_MS = 60 * MINUTE_MS;
+const BETWEEN_MAILS_MS = 15 * MINUTE_MS;
+const RETRY_AFTER_MS = 2 * MINUTE_MS;
+const MAILS_AT_ONCE = 5;
+const MOST_ORDERS_LISTED = 10;
+
+const overdueOrders = (queries: Queries, now: number) =>
+  queries
+    .selectFrom('orders')
+    // A literal, so that the partial index serves.
+    .where('status', '=', sql.lit('new'))
+    .where('orders.created_at', '<=', isoTime(now - MAIL_AFTER_MS))
+    .where('orders.created_at', '>', isoTime(now - GIVE_UP_AFTER_MS));
+
+const isMailDue = (now: number) =>
+  sql<boolean>`mail_waiting_orders and deleted_at is null and coalesce(next_waiting_mail_at, '') <= ${isoTime(now)}`;
+
+function textOf(shop: string, orders: { number: number; created_at: string }[], now: number, url: string): Omit<Mail, 'to'> {
+  const minutesOf = (time: string): number => Math.floor((now - Date.parse(time)) / MINUTE_MS);
+  const lines = orders
+    .slice(0, MOST_ORDERS_LISTED)
+    .map(order => `  Order #${order.number}, placed ${minutesOf(order.created_at)} minutes ago`);
+  if (orders.length > lines.length) lines.push(`  and ${orders.length - lines.length} more`);
+  const isOne = orders.length === 1;
+  return {
+    subject: `${isOne ? `Order #${orders[0]?.number} is` : `${orders.length} orders are`} waiting at ${shop}`,
+    text: [
+      `Nobody at ${shop} has answered ${isOne ? 'this order' : 'these orders'} yet:`,
+      lines.join('\n'),
+      `Accept or reject ${isOne ? 'it' : 'them'} here:\n${url}/app/orders`,
+      'If the counter did not ring, check that the app is open there, with its sound on.',
+      'You get this mail as the owner, at most once in 15 minutes. You can switch it off in the app, under More > Business Profile.',
+    ].join('\n\n'),
+  };
+}
+
+/** Takes the shop's turn for a mail, and gives the mail. Of several processes that try at once, one gets it. */
+function claimMail(context: Context, businessId: string): Promise<Mail | undefined> {
+  return context.write(async ({ tx, now }) => {
+    const orders = await overdueOrders(tx, now)
+      .select(['number', 'created_at'])
+      .where('business_id', '=', businessId)
+      .orderBy('number')
+      .execute();
+    if (orders.length === 0) return undefined;
+    const business = await tx
+      .updateTable('businesses')
+      .set({ next_waiting_mail_at: isoTime(now + BETWEEN_MAILS_MS) })
+      .where('id', '=', businessId)
+      .where(isMailDue(now))
+      .returning('name')
+      .executeTakeFirst();
+    if (!business) return undefined;
+    const { email } = await tx
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'user_id')
+      .select('email')
+      .where(eb => eb.and({ business_id: businessId, role: 'owner' }))
+      .executeTakeFirstOrThrow();
+    return { to: email, ...textOf(business.name, orders, now, context.publicUrl()) };
+  });
+}
+
+async function mailOwner(context: Context, businessId: string): Promise<void> {
+  const mail = await claimMail(context, businessId);
+  if (!mail) return;
+  try {
+    await context.mailer.send(mail);
+  } catch (error) {
+    await context.write(({ tx, now }) =>
+      tx
+        .updateTable('businesses')
+        .set({ next_waiting_mail_at: isoTime(now + RETRY_AFTER_MS) })
+        .where('id', '=', businessId)
+        .execute()
+    );
+    throw error;
+  }
+}
+
+/** Mails each owner who has an order that stayed new too long. An error for one shop goes to `onError`, and stops no other. */
+export async function mailWaitingOrders(context: Context, onError: (error: unknown) => void, stop?: AbortSignal): Promise<void> {
+  const now = context.clock.now();
+  const shops = await context.reader
+    .selectFrom('businesses')
+    .select('id')
+    .where('id', 'in', overdueOrders(context.reader, now).select('business_id'))
+    .where(isMailDue(now))
+    .execute();
+  const queue = shops.values();
+  const mailInTurn = async (): Promise<void> => {
+    for (const { id } of queue) if (!stop?.aborted) await mailOwner(context, id).catch(onError);
+  };
+  await Promise.all(Array.from({ length: MAILS_AT_ONCE }, mailInTurn));
+}
+
+const CHECK_EVERY_MS = MINUTE_MS / 2;
+
+/** Checks until the returned function is called, which waits for the mails in hand. */
+export function watchWaitingOrders(context: Context, onError: (error: unknown) => void): () => Promise<void> {
+  const stop = new AbortController();
+  let checking: Promise<void> | undefined;
+  const check = (): Promise<void> =>
+    (checking ??= mailWaitingOrders(context, onError, stop.signal)
+      .catch(onError)
+      .finally(() => (checking = undefined)));
+  const timer = setInterval(check, CHECK_EVERY_MS).unref();
+  return async () => {
+    clearInterval(timer);
+    stop.abort();
+    await checking;
+  };
+}

@@ -129,6 +129,15 @@ test('a card that slides into the place of another ignores the tap meant for tha
   await expect(tab(page, 'New')).toBeVisible();
 });
 
+test('a double tap on Move up does not move the row that took its place', async ({ shop, open }) => {
+  for (const name of ['Bread', 'Cakes', 'Drinks']) await shop.owner.post('/categories', { name });
+  const page = await open(shop.staff, { path: 'categories', prepare: withClock });
+  await doubleTap(page, await pointOn(button(page, 'Move Drinks up')), button(page, 'Move Cakes up'));
+
+  await expectReady(button(page, 'Move Cakes up'));
+  await expect.poll(async () => (await shop.owner.all('/categories')).map(({ name }) => name)).toEqual(['Bread', 'Drinks', 'Cakes']);
+});
+
 test('what the user opens takes a tap elsewhere at once, and so does the same control again', async ({ shop, open }) => {
   const page = await open(shop.staff, { ...detailOf(await placeOrder(shop)), prepare: withClock });
   await button(page, 'Accept').click();

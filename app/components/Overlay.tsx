@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useLayoutEffect, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/display/usePalette';
+import { PlaceContext } from './taps/places';
 import { TapArea } from './taps/TapArea';
 import { blockLastTouch } from './taps/tapGuard';
 
@@ -40,7 +41,10 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<{ label:
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <TapArea style={{ backgroundColor: scrim }}>{children}</TapArea>
+      <TapArea style={{ backgroundColor: scrim }}>
+        {/* A modal stays where it is, whatever moves behind it. */}
+        <PlaceContext value="">{children}</PlaceContext>
+      </TapArea>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card, Text } from 'react-native-paper';
 import { radius, space } from '../utils/theme';
+import { Places } from './taps/places';
 import { Tappable } from './taps/Tappable';
 
 type PanelProps = PropsWithChildren<{
@@ -22,7 +23,7 @@ export function Panel({ title, isFlush, press, style, children }: PanelProps): R
           {title}
         </Text>
       )}
-      {children}
+      <Places>{children}</Places>
     </View>
   );
   return (

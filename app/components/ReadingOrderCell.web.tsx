@@ -1,6 +1,6 @@
 import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { RowIndexContext } from './taps/useTapGuard';
+import { Place } from './taps/places';
 
 const indexes = new WeakMap<Element, number>();
 const unsorted = new Set<Element>();
@@ -35,8 +35,8 @@ export function ReadingOrderCell({ index, ref, ...props }: ViewProps & { index: 
     queueMicrotask(() => sortCells(list));
   }, [ref, index]);
   return (
-    <RowIndexContext value={index}>
+    <Place index={index}>
       <View ref={ref} {...props} />
-    </RowIndexContext>
+    </Place>
   );
 }

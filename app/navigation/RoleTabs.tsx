@@ -19,6 +19,9 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const TAB_NAMES = Object.keys(TAB_SCREENS) as (keyof TabRoutes)[];
 
+/** Without a width of its own, a badge is cut to the width of its icon. */
+const badgeWidth = (text = ''): number => (text.length + 1) * 10;
+
 export function RoleTabs({ role }: { role: Role }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -38,13 +41,13 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
         tabBarActiveBackgroundColor: isWide ? palette.tones.info.background : undefined,
         tabBarStyle: !isWide && { height: size.mainAction + space.xs + bottom },
         tabBarLabelStyle: [styles.label, !isWide && styles.fullWidth],
-        tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.accent, color: palette.onAccent }],
       }}
     >
       {TAB_NAMES.filter(name => maySee(role, name)).map(name => {
         const { icon, component } = TAB_SCREENS[name];
         const title = t(`screens.${name}`);
         const count = counts[name];
+        const badge = count ? badgeText(count) : undefined;
         return (
           <Tabs.Screen
             key={name}
@@ -53,7 +56,8 @@ export function RoleTabs({ role }: { role: Role }): ReactElement {
             options={{
               title,
               tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
-              tabBarBadge: count ? badgeText(count) : undefined,
+              tabBarBadge: badge,
+              tabBarBadgeStyle: [styles.badge, { backgroundColor: palette.accent, color: palette.onAccent, minWidth: badgeWidth(badge) }],
               tabBarAccessibilityLabel: count ? `${title}, ${count}` : title,
             }}
           />

@@ -10,7 +10,6 @@ import { ListRow } from '../../components/ListRow';
 import { InlineBanner } from '../../components/InlineBanner';
 import { Pending } from '../../components/Pending';
 import { Sheet } from '../../components/Sheet';
-import { RowIndexContext } from '../../components/taps/useTapGuard';
 import { useDialogAction } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useRiderMoves } from '../../hooks/delivery/useDispatch';
@@ -47,21 +46,19 @@ export function AssignRiderSheet({ order, onClose }: { order: Order; onClose: ()
       {assign.error !== null && <InlineBanner isFullWidth tone="danger" text={assign.error} />}
       {riders === null && <Pending error={load === 'failed'} />}
       {riders?.length === 0 && <EmptyNote icon="delivery-dining" title={t('delivery.noRiders')} hint={t('delivery.noRidersHint')} />}
-      {riders?.map((rider, index) => (
-        <RowIndexContext key={rider.rider_id} value={index}>
-          <ListRow
-            icon="delivery-dining"
-            title={rider.display_name}
-            detail={whereabouts(rider)}
-            isDisabled={isOffline || assign.isRunning}
-            onPress={() => void assign.run(rider.rider_id)}
-          />
-        </RowIndexContext>
+      {riders?.map(rider => (
+        <ListRow
+          key={rider.rider_id}
+          icon="delivery-dining"
+          title={rider.display_name}
+          detail={whereabouts(rider)}
+          isDisabled={isOffline || assign.isRunning}
+          onPress={() => void assign.run(rider.rider_id)}
+        />
       ))}
       <Divider />
-      <RowIndexContext value={riders?.length ?? 0}>
-        <ListRow icon="groups" title={t('roster.all')} detail={t('roster.allHint')} onPress={() => navigate('Riders')} />
-      </RowIndexContext>
+
+      <ListRow icon="groups" title={t('roster.all')} detail={t('roster.allHint')} onPress={() => navigate('Riders')} />
     </Sheet>
   );
 }

@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { uploadPhoto } from './pictures';
-import { BUSINESS_DRAFT, freshEmail, INSIDE_ZONE, openShop, orderAt, orderRequest, squareAround, STORE, type Target } from './shop';
+import {
+  BUSINESS_DRAFT,
+  counterRequest,
+  freshEmail,
+  INSIDE_ZONE,
+  openShop,
+  orderAt,
+  orderRequest,
+  squareAround,
+  STORE,
+  type Target,
+} from './shop';
 
 export const PROMOTION = {
   title: 'Spring',
@@ -31,6 +42,15 @@ export async function setScene(target: Target) {
   };
   const fix = { ...INSIDE_ZONE, accuracy_m: 5 };
   const credential = { id: 'abcd', rawId: 'abcd', type: 'public-key' };
+  const items = [{ id: delivery.order.items[0].id, qty: 2 }];
+  const amendment = {
+    version: delivery.order.version,
+    address: 'Calle Sol 1',
+    ...STORE,
+    ready_at: PROMOTION.ends_at,
+    payment: 'card',
+    items,
+  };
   const bodies = {
     'POST /auth/start': { email: freshEmail() },
     'POST /auth/verify': { email: freshEmail(), code: '123456' },
@@ -59,6 +79,10 @@ export async function setScene(target: Target) {
     'POST /customer/orders': orderRequest(shop, { items: [{ product_id: shop.product.id, qty: 1, note: 'Warm', options: ['Sliced'] }] }),
     'POST /orders/:id/transition': { to: 'accepted', prep_minutes: 20 },
     'POST /orders/:id/notes': { id: randomUUID(), body: 'The door code is 1942' },
+    'POST /quotes': counterRequest(shop),
+    'POST /orders': counterRequest(shop, { ...INSIDE_ZONE, payment: 'cash' }),
+    'POST /orders/:id/quote': amendment,
+    'PATCH /orders/:id': amendment,
     'POST /orders/:id/close': { reason: 'Nobody home' },
     'PUT /rider/status': { available: true },
     'POST /rider/location': fix,
@@ -72,6 +96,9 @@ export async function setScene(target: Target) {
   };
   const queries = {
     'GET /reports': { from: '2027-03-01', to: '2027-03-10' },
+    'GET /reports/orders.csv': { from: '2027-03-01', to: '2027-03-10', lang: 'es' },
+    'GET /reports/cash': { date: '2027-03-10' },
+    'GET /callers': { phone: '600123456' },
     'POST /uploads': { purpose: 'product' },
     'GET /orders': { status: 'new,ready', finished: 'false', q: '600123456' },
     'GET /customer/orders': { customer_ref: 'ana' },

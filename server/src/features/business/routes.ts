@@ -2,8 +2,9 @@ import { businessChangeSchema, businessSchema, checklistSchema } from '@merchant
 import { businessFor } from '@merchant-delivery/domain/business-views';
 import { openingWindowSchema, weeklyHoursSchema } from '@merchant-delivery/domain/hours';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
+import { isOpenAt } from '@merchant-delivery/domain/opening';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
-import { businessDaySchema } from '@merchant-delivery/domain/reports';
+import { businessDaySchema, openNowSchema } from '@merchant-delivery/domain/reports';
 import { zoneChangeSchema, zoneDraftSchema, zoneLookupSchema, zoneSchema, zoneTermsSchema } from '@merchant-delivery/domain/zones';
 import { route } from '../../http/route';
 import { hoursOf } from './queries';
@@ -29,6 +30,13 @@ export const businessRoutes = [
     { summary: "Today's date at the business", allow: ROLES, answer: businessDaySchema },
     async ({ context, caller }) => ({
       today: (await todayAt(context, caller)).toISODate(),
+    })
+  ),
+  route(
+    'GET /business/open',
+    { summary: 'Whether the business takes orders now', allow: SHOP_ROLES, answer: openNowSchema },
+    async ({ context, caller }) => ({
+      open_now: isOpenAt(await businessOf(context, caller), await hoursOf(context.reader, caller.businessId), context.clock.now()),
     })
   ),
   route(

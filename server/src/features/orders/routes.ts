@@ -4,12 +4,14 @@ import { noteDraftSchema, noteSchema } from '@merchant-delivery/domain/notes';
 import { orderLinkSchema, orderQuerySchema, orderSchema, orderWithAssignmentsSchema } from '@merchant-delivery/domain/orders';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { route } from '../../http/route';
+import { counterRoutes } from './counter-routes';
 import { customerHistory, shopHistory } from './history';
 import { addNote } from './notes';
 import { listOrders } from './search';
 import { cancelOrder, linkToOrder, readOrder } from './service';
 
 export const orderRoutes = [
+  ...counterRoutes,
   route(
     'GET /orders',
     { summary: 'List or search the orders, newest first', allow: SHOP_ROLES, query: orderQuerySchema, answer: pageOf(orderSchema) },

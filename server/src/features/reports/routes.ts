@@ -1,5 +1,17 @@
-import { reportRangeSchema, reportSchema } from '@merchant-delivery/domain/reports';
+import { Readable } from 'node:stream';
+import { SHOP_ROLES } from '@merchant-delivery/domain/members';
+import { pageOf } from '@merchant-delivery/domain/paging';
+import {
+  csvFileName,
+  csvQuerySchema,
+  reportRangeSchema,
+  reportSchema,
+  riderTotalSchema,
+  riderTotalsQuerySchema,
+} from '@merchant-delivery/domain/reports';
 import { route } from '../../http/route';
+import { riderTotals } from './cash';
+import { ordersCsv } from './orders-csv';
 import { reportOn } from './service';
 
 export const reportRoutes = [
@@ -12,5 +24,29 @@ export const reportRoutes = [
       answer: reportSchema,
     },
     ({ context, caller, query }) => reportOn(context, caller, query)
+  ),
+  route(
+    'GET /reports/cash',
+    {
+      summary: "Each rider's deliveries, cash and card on one of the business's dates",
+      allow: SHOP_ROLES,
+      query: riderTotalsQuerySchema,
+      answer: pageOf(riderTotalSchema),
+    },
+    async ({ context, caller, query }) => ({ items: await riderTotals(context, caller, query.date), next: null })
+  ),
+  route(
+    'GET /reports/orders.csv',
+    {
+      summary: 'A row for each order that was placed between two dates, for a spreadsheet',
+      allow: ['owner'],
+      query: csvQuerySchema,
+      file: 'text/csv; charset=utf-8',
+    },
+    async ({ context, caller, query, reply }) => {
+      const rows = await ordersCsv(context, caller, query);
+      reply.header('content-disposition', `attachment; filename="${csvFileName(query)}"`);
+      return Readable.from(rows, { objectMode: false });
+    }
   ),
 ];

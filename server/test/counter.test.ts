@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { PROMOTION } from './scene';
+import { counterRequest, INSIDE_ZONE, openShop, OUTSIDE_ZONE, placeOrder, squareAround, takeOrder } from './shop';
+import { ENGINES, NOON, serverOn, tally, times } from './suite';
+
+describe.each(ENGINES)('an order taken at the counter on %s', engine => {
+  const server = serverOn(engine);
+
+  test('is accepted at once, rings nowhere, and has a link that opens it', async () => {
+    const shop = await openShop(server);
+    const socket = await shop.owner.socket();
+    const { status, body } = await shop.staff.send('POST', '/orders', counterRequest(shop, { payment: 'cash' }));
+    expect([status, Object.keys(body)]).toEqual([201, ['order', 'thread_id', 'link']]);
+    expect(body.order).toMatchObject({ status: 'accepted', accepted_at: NOON, ready_at: '2027-03-10T11:20:00.000Z', payment: 'cash' });
+    expect(body.order).toMatchObject({ total: '5.00', lat: null, lng: null, zone_id: shop.zone.id });
+    expect(await socket.next('order.updated')).toEqual(body.order);
+    expect(socket.heard('order.new')).toEqual([]);
+
+    const customer = server.anonymous.with({ token: body.link.split('#')[1] });
+    expect(await customer.get('/customer/order')).toMatchObject({ id: body.order.id, thread_id: body.thread_id, zone_id: null });
+    const { items } = await shop.owner.get(`/orders/${body.order.id}/history`);
+    expect(items.map(({ kind, actor }) => `${kind} ${actor.name}`)).toEqual(['placed Sam', 'accepted Sam']);
+    expect(await server.customerApp.outcome('GET', `/customer/orders/${body.order.id}`)).toBe('404 not_found');
+  });
+
+  test('is made once, however often it is sent', async () => {
+    const shop = await openShop(server);
+    const request = counterRequest(shop);
+    expect(tally(await times(4, () => shop.staff.outcome('POST', '/orders', request)))).toEqual({ 201: 1, 200: 3 });
+    expect(await shop.staff.outcome('POST', '/orders', { ...request, prep_minutes: 30 })).toBe('409 id_reused');
+    expect((await shop.owner.get('/orders')).items).toHaveLength(1);
+  });
+
+  test('takes its fee from its point, and from `zone_id` only without one', async () => {
+    const shop = await openShop(server);
+    const far = await shop.owner.post('/zones', { name: 'Far', polygon: squareAround({ lat: 10, lng: 10 }), fee: '6.00' });
+    expect((await takeOrder(shop, { zone_id: far.id, lat: null, lng: null })).order.fee).toBe('6.00');
+    expect((await takeOrder(shop, { zone_id: far.id, ...INSIDE_ZONE })).order).toMatchObject({ fee: '2.00', zone_id: shop.zone.id });
+
+    const outcomeOf = overrides => shop.staff.outcome('POST', '/orders', counterRequest(shop, overrides));
+    expect(await outcomeOf(OUTSIDE_ZONE)).toBe('422 outside_coverage');
+    expect(await outcomeOf({ zone_id: null })).toBe('400 invalid');
+    expect(await outcomeOf({ lat: 40.4 })).toBe('400 invalid');
+    expect(await outcomeOf({ zone_id: (await openShop(server)).zone.id })).toBe('404 not_found');
+  });
+
+  test("obeys the hours, the catalog and the promotions, but not the zone's minimum", async () => {
+    const shop = await openShop(server);
+    await shop.owner.patch(`/zones/${shop.zone.id}`, { min_order: '10.00' });
+    const promotion = await shop.owner.post('/promotions', PROMOTION);
+    const price = { subtotal: '3.00', discount: '0.30', fee: '2.00', total: '4.70', promotion_id: promotion.id };
+    expect(await shop.staff.post('/quotes', counterRequest(shop))).toEqual({ ...price, min_order: '10.00' });
+    expect((await takeOrder(shop)).order).toMatchObject(price);
+
+    const outcomeOf = overrides => shop.staff.outcome('POST', '/orders', counterRequest(shop, overrides));
+    expect(await outcomeOf({ expected_total: '5.00' })).toBe('409 price_changed');
+    expect(await outcomeOf({ items: [{ product_id: randomUUID(), qty: 1 }] })).toBe('422 product_unavailable');
+    await shop.owner.patch('/business', { is_closed: true });
+    expect(await outcomeOf({})).toBe('422 business_closed');
+  });
+
+  test('has a PIN only when asked for, whatever the business says', async () => {
+    const shop = await openShop(server);
+    await shop.owner.patch('/business', { require_pin: true });
+    expect((await takeOrder(shop)).order.require_pin).toBe(false);
+    const { order, customer } = await takeOrder(shop, { require_pin: true });
+    expect(order).toMatchObject({ require_pin: true, delivery_pin: null });
+    expect((await customer.get('/customer/order')).delivery_pin).toMatch(/^\d{4}$/);
+  });
+
+  test("a returning caller is found by their whole number in any form, and only in this shop's orders", async () => {
+    const shop = await openShop(server);
+    const callerAt = async (phone: string, at = shop) => (await at.staff.get(`/callers?${new URLSearchParams({ phone })}`)).caller;
+    await placeOrder(shop, { customer_phone: '600 123 456', address: 'Old street 1' });
+    await takeOrder(shop, { customer_phone: '+34 600 123 456', address: 'New street 2', ...INSIDE_ZONE });
+
+    const latest = { customer_name: 'Carmen Díaz', address: 'New street 2', ...INSIDE_ZONE, zone_id: shop.zone.id };
+    for (const phone of ['600123456', '+34600123456', '0034 600 12 34 56']) expect(await callerAt(phone)).toEqual(latest);
+    for (const phone of ['123456', '0123456', '+33 600 123 457']) expect(await callerAt(phone)).toBeNull();
+    expect(await callerAt('600123456', await openShop(server))).toBeNull();
+  });
+});

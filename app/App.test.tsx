@@ -54,6 +54,8 @@ const TOURS = {
     ['Reports', 'Orders per day'],
     ['More', 'Olga · Owner'],
     ['OrderDetail', 'Picked up by Rita', ({ order }) => ({ orderId: order.id })],
+    ['OrderEditor', /^The rider has picked the order up/, ({ order }) => ({ orderId: order.id })],
+    ['RiderTotals', 'No deliveries on this day'],
     ['LiveTracking', /^Rita is taking order #1/, ({ order }) => ({ orderId: order.id })],
     ['Riders', 'Busy'],
     ['Thread', 'Is it on its way?', ({ order }) => ({ threadId: order.thread_id })],

@@ -26,6 +26,8 @@ export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; compone
   CreateBusiness: { path: 'new-business', component: lazyScreen(() => import('../screens/CreateBusinessScreen')) },
   Join: { path: 'join', component: lazyScreen(() => import('../screens/JoinScreen')) },
   OrderDetail: { path: 'orders/:orderId', component: lazyScreen(loadOrderDetail) },
+  OrderEditor: { path: 'order-form/:orderId?', component: lazyScreen(() => import('../screens/OrderEditorScreen')) },
+  RiderTotals: { path: 'rider-totals', component: lazyScreen(() => import('../screens/RiderTotalsScreen')) },
   LiveTracking: { path: 'orders/:orderId/tracking', component: lazyScreen(() => import('../screens/LiveTrackingScreen')) },
   Riders: { path: 'riders', component: lazyScreen(() => import('../screens/RidersScreen')) },
   ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },

@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
-  Orders: undefined;
+  /** The order that is open beside the board, where there is room. */
+  Orders: { orderId?: string } | undefined;
   RiderHome: undefined;
   Chats: undefined;
   Catalog: undefined;
@@ -17,6 +18,8 @@ export type StackRoutes = {
   CreateBusiness: undefined;
   Join: undefined;
   OrderDetail: { orderId: string };
+  OrderEditor: { orderId?: string } | undefined;
+  RiderTotals: undefined;
   LiveTracking: { orderId: string };
   Riders: undefined;
   ConfirmDelivery: { assignmentId: string };

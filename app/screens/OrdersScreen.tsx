@@ -1,8 +1,9 @@
-import { BOARD_TABS, type BoardTab } from '@merchant-delivery/domain/order-flow';
+import { BOARD_TABS } from '@merchant-delivery/domain/order-flow';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
-import { useIsFocused } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MutedText } from '../components/MutedText';
@@ -10,12 +11,20 @@ import { PausedWhileHidden } from '../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../components/ReadingOrderCell';
 import { SearchField } from '../components/SearchField';
 import { SegmentTabs } from '../components/SegmentTabs';
-import { useOrderBoard } from '../hooks/orders/useOrderBoard';
 import { useNow } from '../hooks/device/useServerTime';
-import { space } from '../utils/theme';
+import { useHasRoomBeside } from '../hooks/display/useIsWide';
+import { useBoardQuestion } from '../hooks/orders/useBoardQuestion';
+import { useBoardTab, useOrderBoard } from '../hooks/orders/useOrderBoard';
+import type { TabRoutes } from '../navigation/types';
+import { size, space } from '../utils/theme';
 import { DraftsBanner } from './catalog/DraftsBanner';
+import { AcceptDialog } from './order-detail/AcceptDialog';
+import { LazyAssignRiderSheet } from './order-detail/lazyParts';
+import { BoardFoot } from './orders/BoardFoot';
+import { BoardHeading } from './orders/BoardHeading';
 import { ClosedBanner } from './orders/ClosedBanner';
 import { EmptyBoard } from './orders/EmptyBoard';
+import { OrderBeside } from './orders/OrderBeside';
 import { OrderTicket } from './orders/OrderTicket';
 import { SetupChecklist } from './orders/SetupChecklist';
 import { AlertBanners } from './shell/AlertBanners';
@@ -25,12 +34,25 @@ const NO_ANCHOR = { disabled: true };
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<BoardTab>('new');
+  const { navigate } = useNavigation();
+  const { setOptions, setParams } = useNavigation<BottomTabNavigationProp<TabRoutes, 'Orders'>>();
+  const hasRoom = useHasRoomBeside();
+  const chosenId = useRoute<RouteProp<TabRoutes, 'Orders'>>().params?.orderId;
+  const openId = hasRoom ? chosenId : undefined;
+  const [tab, setTab] = useBoardTab(openId);
   const [query, setQuery] = useState('');
   const board = useOrderBoard(tab, query);
+  const [question, ask] = useBoardQuestion();
   const now = useNow(10 * SECOND_MS);
-  const columns = Math.max(1, Math.floor(useWindowDimensions().width / TICKET_MIN_WIDTH));
+  const isSplit = hasRoom && board.hasAnyOrder;
+  const columns = Math.max(1, Math.floor((useWindowDimensions().width - (isSplit ? size.dialog : 0)) / TICKET_MIN_WIDTH));
   const isFocused = useIsFocused();
+
+  useLayoutEffect(() => setOptions({ headerTitle: () => <BoardHeading /> }), [setOptions]);
+  const open = useCallback(
+    (orderId: string) => (hasRoom ? setParams({ orderId }) : navigate('OrderDetail', { orderId })),
+    [hasRoom, setParams, navigate]
+  );
 
   const tabs = BOARD_TABS.map(value => ({
     value,
@@ -41,38 +63,45 @@ export default function OrdersScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <SegmentTabs tabs={tabs} selected={tab} onSelect={setTab} />
-      <ClosedBanner />
-      <AlertBanners />
-      {tab === 'done' && (
-        <View style={styles.search}>
-          <SearchField label={t('orders.search')} value={query} onChange={setQuery} />
-          {board.isSearchLocal && <MutedText>{t('orders.searchedOffline')}</MutedText>}
-        </View>
-      )}
-      <PausedWhileHidden isShown={isFocused}>
-        <FlashList
-          key={`${tab} ${columns}`}
-          data={board.orders}
-          numColumns={columns}
-          keyExtractor={order => order.id}
-          CellRendererComponent={ReadingOrderCell}
-          renderItem={({ item }) => <OrderTicket order={item} now={now} />}
-          onEndReached={board.loadMore}
-          maintainVisibleContentPosition={NO_ANCHOR}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
-          ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}
-          ListFooterComponent={tab === 'new' ? SetupChecklist : null}
-        />
-      </PausedWhileHidden>
-      <DraftsBanner isFullWidth />
+      <View style={styles.grow}>
+        <SegmentTabs tabs={tabs} selected={tab} onSelect={setTab} />
+        <ClosedBanner />
+        <AlertBanners />
+        {tab === 'done' && (
+          <View style={styles.search}>
+            <SearchField label={t('orders.search')} value={query} onChange={setQuery} />
+            {board.isSearchLocal && <MutedText>{t('orders.searchedOffline')}</MutedText>}
+          </View>
+        )}
+        <PausedWhileHidden isShown={isFocused}>
+          <FlashList
+            key={`${tab} ${columns}`}
+            data={board.orders}
+            numColumns={columns}
+            keyExtractor={order => order.id}
+            CellRendererComponent={ReadingOrderCell}
+            renderItem={({ item }) => <OrderTicket order={item} now={now} isOpen={item.id === openId} onOpen={open} onAsk={ask} />}
+            onEndReached={board.loadMore}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}
+            ListFooterComponent={tab === 'new' && board.load !== 'loading' ? <SetupChecklist hasOrder={board.hasAnyOrder} /> : null}
+          />
+        </PausedWhileHidden>
+        <DraftsBanner isFullWidth />
+        <BoardFoot hasTotals={tab === 'done'} />
+      </View>
+      {isSplit && <OrderBeside orderId={openId} />}
+      {question?.step === 'accept' && <AcceptDialog order={question.order} onClose={() => ask(null)} />}
+      {question?.step === 'assign' && <LazyAssignRiderSheet order={question.order} onClose={() => ask(null)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, flexDirection: 'row' },
+  grow: { flex: 1 },
   search: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.md },
   list: { padding: space.sm },
 });

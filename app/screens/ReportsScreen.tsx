@@ -16,6 +16,7 @@ import { translateFieldError } from '../hooks/forms/useSchemaForm';
 import { useNowUntil } from '../hooks/device/useServerTime';
 import { space } from '../utils/theme';
 import { noonOf, wallClockAt } from '../utils/wallClock';
+import { ExportButton } from './reports/ExportButton';
 import { FigureCards } from './reports/FigureCards';
 import { OrdersChart } from './reports/OrdersChart';
 import { PeakHours } from './reports/PeakHours';
@@ -65,6 +66,7 @@ function ReportBody({ period }: { period: number | ReportRange }): ReactElement 
             <>
               <FigureCards report={report} />
               <Charts report={report} />
+              <ExportButton range={range} />
             </>
           )}
         </>

@@ -3,6 +3,7 @@ import { sideOf } from '@merchant-delivery/domain/threads';
 import { BusinessService } from './business/BusinessService';
 import { MidnightService } from './business/MidnightService';
 import { createChatServices, type ChatServices } from './chat/createChatServices';
+import { CounterService } from './counter/CounterService';
 import type { Device } from './createDevice';
 import { createDeliveryServices, type DeliveryServices } from './delivery/createDeliveryServices';
 import { Channel, type ChannelParts } from './live/Channel';
@@ -20,6 +21,7 @@ export interface Workspace extends ChannelParts {
   business: BusinessService;
   orders: OrderService;
   board: OrderBoardService;
+  counter: CounterService;
   history: OrderHistoryService;
   chat: ChatServices;
   delivery: DeliveryServices;
@@ -41,11 +43,13 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const business = new BusinessService(parts, session);
   const orders = new OrderService(parts);
   const board = new OrderBoardService(parts, orders);
+  const counter = new CounterService(parts, orders);
   const history = new OrderHistoryService(parts, sideOf(membership.role));
   const chat = createChatServices(parts, membership);
   const delivery = createDeliveryServices(parts, membership, orders, business);
   const shop = createShopServices(parts, membership, session, delivery.photos);
-  const forCounter = membership.role === 'rider' ? [] : [board, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
+  const forCounter =
+    membership.role === 'rider' ? [] : [board, counter, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
 
   const run = (): (() => void) =>
     channel.run([
@@ -58,5 +62,5 @@ export function createWorkspace(device: Device, token: string, membership: Works
       ...delivery.running,
       ...shop.running,
     ]);
-  return { ...parts, membership, business, orders, board, history, chat, delivery, shop, run };
+  return { ...parts, membership, business, orders, board, counter, history, chat, delivery, shop, run };
 }

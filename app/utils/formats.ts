@@ -1,6 +1,6 @@
 import { decimalsOf, type Amount } from '@merchant-delivery/domain/money';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
-import type { TFunction } from 'i18next';
+import i18next, { type TFunction } from 'i18next';
 
 type Instant = string | number;
 
@@ -81,3 +81,8 @@ export function formatsFor(locale: string, t: TFunction): Formats {
   };
   return formats;
 }
+
+const formatsOf = cached((locale: string) => formatsFor(locale, i18next.getFixedT(locale)));
+
+/** In the app's present language. A component takes them from `useFormats`, which also redraws it when that changes. */
+export const currentFormats = (): Formats => formatsOf(i18next.language);

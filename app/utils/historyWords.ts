@@ -1,6 +1,7 @@
 import type { Actor, HistoryData, HistoryEntry, HistoryKind } from '@merchant-delivery/domain/history';
 import type { Side } from '@merchant-delivery/domain/threads';
 import { t } from 'i18next';
+import { amendmentDetails } from './amendmentWords';
 import { memberNameOf, releaseReasonText } from './deliveryWords';
 import type { Tone } from './theme';
 
@@ -60,6 +61,8 @@ function detailsOf(entry: HistoryEntry): (string | null)[] {
       return [entry.data.reason && releaseReasonText({ release_reason: entry.data.reason })];
     case 'delivered':
       return [name && t(entry.actor?.side === 'rider' ? 'delivery.confirmedByRider' : 'delivery.confirmedByShop', { name })];
+    case 'amended':
+      return amendmentDetails(entry.data);
     default:
       return [];
   }

@@ -24,6 +24,8 @@ const VIEWERS: Record<ScreenName, readonly Viewer[]> = {
   ConfirmDelivery: RIDER,
   Orders: SHOP_ROLES,
   OrderDetail: SHOP_ROLES,
+  OrderEditor: SHOP_ROLES,
+  RiderTotals: SHOP_ROLES,
   LiveTracking: SHOP_ROLES,
   Riders: SHOP_ROLES,
   Catalog: SHOP_ROLES,

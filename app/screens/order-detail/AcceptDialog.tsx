@@ -1,3 +1,4 @@
+import { USUAL_PREP_MINUTES } from '@merchant-delivery/domain/order-flow';
 import { acceptanceSchema, type Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { PrepMinutesField } from '../shared/PrepMinutesField';
 
 export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(acceptanceSchema, { prep_minutes: 15 });
+  const form = useSchemaForm(acceptanceSchema, { prep_minutes: USUAL_PREP_MINUTES });
   const accept = useDialogAction(useOrderMoves(order.id).transition, onClose);
   const isOffline = useIsOffline();
   const submit = form.handleSubmit(acceptance => accept.run({ to: 'accepted', ...acceptance }));

@@ -12,6 +12,7 @@ import { useStopRinging, useOrder } from '../../hooks/orders/useOrder';
 import { space } from '../../utils/theme';
 import { PaymentLine } from '../shared/PaymentLine';
 import { AddressPanel } from './AddressPanel';
+import { CounterButtons, SoldOutBanner } from './CounterButtons';
 import { DeliveryDialogs } from './DeliveryDialogs';
 import { DeliveryPanel } from './DeliveryPanel';
 import { OrderActions } from './OrderActions';
@@ -39,8 +40,10 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
   const timeline = <TimelinePanel order={order} />;
   const items = (
     <Panel title={t('orders.items')}>
+      <SoldOutBanner order={order} />
       <OrderLines order={order} currency={currency} />
       <PaymentLine order={order} />
+      <CounterButtons order={order} />
     </Panel>
   );
   const address = <AddressPanel order={order} />;

@@ -12,11 +12,10 @@ export function EmptyBoard({ tab, board }: { tab: BoardTab; board: OrderBoard })
   if (board.load === 'loading' || board.load === 'failed')
     return <Pending error={board.load === 'failed' || isOffline} onRetry={board.reload} />;
   if (board.isSearching) return <EmptyNote icon="search-off" title={t('orders.noMatch')} hint={t('orders.noMatchHint')} />;
-  const hasAnyOrder = Object.values(board.counts).some(count => count > 0);
   return (
     <EmptyNote
       icon="receipt-long"
-      title={t(hasAnyOrder ? `orders.empty.${tab}` : 'orders.empty.all')}
+      title={t(board.hasAnyOrder ? `orders.empty.${tab}` : 'orders.empty.all')}
       hint={t(`orders.emptyHint.${tab}`)}
     />
   );

@@ -12,13 +12,15 @@ const STEPS = [
   { step: 'has_product', screen: 'ProductEditor' },
   { step: 'has_hours', screen: 'Hours' },
   { step: 'has_zone', screen: 'ZoneEditor' },
+  { step: 'has_order', screen: 'OrderEditor' },
 ] as const;
 
-/** What a new owner must do before the shop can take an order. It goes once all is done. */
-export function SetupChecklist(): ReactElement | null {
+/** A new owner's way to the first order. It goes once all is done. */
+export function SetupChecklist({ hasOrder }: { hasOrder: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const checklist = useChecklist();
+  const setup = useChecklist();
+  const checklist = setup && { ...setup, has_order: hasOrder };
   const isOwner = useMembership()?.role === 'owner';
   if (!isOwner || !checklist || STEPS.every(({ step }) => checklist[step])) return null;
 

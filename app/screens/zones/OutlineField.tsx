@@ -1,3 +1,4 @@
+import type { Point } from '@merchant-delivery/domain/fields';
 import { addCorner, moveCorner, type Drawing } from '@merchant-delivery/domain/zone-drawing';
 import { cornersOf, MAX_ZONE_POINTS, MIN_ZONE_POINTS, polygonOf, type Polygon, type Zone } from '@merchant-delivery/domain/zones';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
 import { isSameData } from '../../stores/mergeResponse';
 import { useToast } from '../../hooks/device/useToast';
+import { RadiusField } from './RadiusField';
 import { ZoneMap } from './ZoneMap';
 
 interface OutlineFieldProps {
@@ -23,7 +25,7 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
   const { t } = useTranslation();
   const toast = useToast();
   const corners = cornersOf(polygon);
-  const [focus] = useState(corners);
+  const [focus, setFocus] = useState(corners);
   const [latest, setLatest] = useState<Drawing>({ corners });
   const [earlier, setEarlier] = useState<Drawing[]>([]);
   // The form can replace the outline, when a colleague has changed it.
@@ -38,6 +40,11 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
     if (next.corners.length > MAX_ZONE_POINTS) return toast(t('zones.tooManyPoints', { max: MAX_ZONE_POINTS }));
     setEarlier([drawing, ...earlier]);
     show(next);
+  }
+
+  function drawCircle(round: Point[]): void {
+    setFocus(round);
+    draw({ corners: round });
   }
 
   /** With nothing left to take back, it goes on through the points of a zone that was drawn before. */
@@ -69,6 +76,7 @@ export function OutlineField({ polygon, otherZones, onChange }: OutlineFieldProp
         <ActionButton kind="plain" icon="undo" label={t('zones.undo')} isDisabled={corners.length + earlier.length === 0} onPress={undo} />
         <IconAction icon="layers-clear" label={t('zones.clear')} isDisabled={corners.length === 0} onPress={() => draw({ corners: [] })} />
       </View>
+      <RadiusField onDraw={drawCircle} />
     </Panel>
   );
 }

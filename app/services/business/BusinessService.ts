@@ -12,6 +12,8 @@ export class BusinessService implements LiveService {
   readonly profile: Replica<Business>;
   readonly hours: Replica<WeeklyHours>;
   readonly checklist: Replica<Checklist>;
+  /** Not kept on the device, as it is true only for a moment. */
+  readonly openNow: Replica<{ open_now: boolean }>;
 
   constructor(
     private readonly parts: ReplicaParts,
@@ -20,6 +22,7 @@ export class BusinessService implements LiveService {
     const { api } = parts;
     this.profile = new Replica(parts, { key: 'business', topics: ['business'], fetch: () => api.get('/business'), isKeptFresh: true });
     this.hours = new Replica(parts, { key: 'hours', topics: ['hours'], fetch: () => api.get('/hours') });
+    this.openNow = new Replica(parts, { key: 'open', topics: ['business', 'hours'], fetch: () => api.get('/business/open') });
     this.checklist = new Replica(parts, {
       key: 'checklist',
       topics: ['catalog', 'hours', 'zones'],

@@ -15,6 +15,8 @@ export class OrderService implements LiveService {
   private readonly watched: string[] = [];
   /** By order: the write that is running, or whose outcome is not known. */
   private readonly writes = new Map<string, IsSaved>();
+  /** The links that came with the orders which this device placed. */
+  private readonly links = new Map<string, string>();
 
   constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live'>) {}
 
@@ -107,7 +109,11 @@ export class OrderService implements LiveService {
 
   /** To the order page, for the customer. */
   async createLink(id: string): Promise<string> {
-    return (await this.parts.api.post<{ link: string }>(`/orders/${id}/link`)).link;
+    return this.links.get(id) ?? (await this.parts.api.post<{ link: string }>(`/orders/${id}/link`)).link;
+  }
+
+  keepLink(id: string, link: string): void {
+    this.links.set(id, link);
   }
 
   private find(id: string): Order | undefined {

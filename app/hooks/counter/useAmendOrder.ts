@@ -1,0 +1,37 @@
+import { amendmentFieldsSchema, requirePlace, type Amendment } from '@merchant-delivery/domain/counter';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { useMemo } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { useWorkspace } from '../../contexts/ServicesContext';
+import { fieldsOf, type OrderFields } from '../../services/counter/orderDraft';
+import { isSameData } from '../../stores/mergeResponse';
+import { useEditor, type Editor } from '../forms/useEditor';
+import { usePricing, type ShownPrice } from './usePricing';
+
+type Change = Omit<Amendment, 'version'>;
+
+/** The form has more fields than the request, and the schema drops them. */
+const formSchema = amendmentFieldsSchema.superRefine(requirePlace) as z.ZodType as z.ZodType<Change, OrderFields>;
+const pricedSchema = amendmentFieldsSchema.pick({ items: true, lat: true, lng: true, zone_id: true }).superRefine(requirePlace);
+
+/** Those of the user's edits that bear on the price. A place goes whole or not at all. */
+function pricedEdits(opened: unknown, typed: unknown): Change | null {
+  const [before, after] = [pricedSchema.safeParse(opened).data, pricedSchema.safeParse(typed).data];
+  if (!before || !after) return null;
+  const [{ items: itemsBefore, ...placeBefore }, { items, ...place }] = [before, after];
+  return { ...(!isSameData(items, itemsBefore) && { items }), ...(!isSameData(place, placeBefore) && place) };
+}
+
+/** The form that corrects an order. It sends only what was edited, with the total that the user was shown. */
+export function useAmendOrder(order: Order): Editor & { form: UseFormReturn<OrderFields, unknown, Change>; price: ShownPrice } {
+  const { counter } = useWorkspace();
+  const editor = useEditor(
+    formSchema,
+    useMemo(() => fieldsOf(order), [order]),
+    (_fields, changed) => price.withTotal(expected_total => counter.amend(order, { ...changed, ...edits, expected_total }))
+  );
+  const edits: Change | null = pricedEdits(editor.form.formState.defaultValues, editor.form.watch());
+  const price: ShownPrice = usePricing(edits && { ...edits, version: order.version }, order.id);
+  return { ...editor, price };
+}

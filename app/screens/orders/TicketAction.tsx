@@ -1,0 +1,51 @@
+import { nextStepOf } from '@merchant-delivery/domain/order-flow';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { ActionButton } from '../../components/ActionButton';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useAction } from '../../hooks/forms/useAction';
+import type { BoardQuestion } from '../../hooks/orders/useBoardQuestion';
+import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { OrderButtonsArea } from '../shared/OrderButtonsArea';
+
+const LOOKS = {
+  accept: { icon: 'check', label: 'orders.accept' },
+  ready: { icon: 'done-all', label: 'orders.markReady' },
+  assign: { icon: 'delivery-dining', label: 'delivery.assignRider' },
+  track: { icon: 'my-location', label: 'screens.LiveTracking' },
+} as const;
+
+/** The foot of a card. Give it the order's id as its `key`: a list reuses a card for another order. */
+export function TicketAction({ order, onAsk }: { order: Order; onAsk: (question: BoardQuestion) => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const isOffline = useIsOffline();
+  const move = useAction(useOrderMoves(order.id).transition);
+  const step = nextStepOf(order);
+  if (step === null) return null;
+
+  function take(): void {
+    if (step === 'ready') void move.run({ to: 'ready' });
+    else if (step === 'track') navigate('LiveTracking', { orderId: order.id });
+    else if (step) onAsk({ orderId: order.id, step });
+  }
+
+  const label = t(LOOKS[step].label);
+  return (
+    <OrderButtonsArea orderId={order.id}>
+      <Divider />
+      <ActionButton
+        kind="plain"
+        icon={LOOKS[step].icon}
+        label={label}
+        accessibilityLabel={t('board.actionFor', { action: label, number: order.number })}
+        isDisabled={isOffline && step !== 'track'}
+        isLoading={move.isRunning}
+        onPress={take}
+      />
+    </OrderButtonsArea>
+  );
+}

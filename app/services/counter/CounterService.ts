@@ -1,0 +1,91 @@
+import type { Amendment, Caller, CounterOrder, CounterQuote, TakenOrder } from '@merchant-delivery/domain/counter';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { createStore } from 'zustand/vanilla';
+import { failedWith, mayWorkLater, RequestError } from '../../utils/errors';
+import { log } from '../../utils/log';
+import { settleWrite } from '../api/settleWrite';
+import type { ChannelParts, LiveService } from '../live/Channel';
+import type { OrderService } from '../orders/OrderService';
+import { Replica } from '../shop/Replica';
+import { hasContent, showsChange, type OrderDraft } from './orderDraft';
+
+const DRAFT_PREFIX = 'order-draft/';
+
+interface CounterState {
+  /** The order that was being typed. */
+  draft: OrderDraft | null;
+  isRestored: boolean;
+}
+
+/** A price, or the reason why the server would refuse the order. Only a new order's has the zone's minimum. */
+export type Pricing = (Omit<CounterQuote, 'min_order'> & Partial<CounterQuote>) | RequestError;
+
+/** Takes orders by phone, and corrects orders. */
+export class CounterService implements LiveService {
+  readonly store = createStore<CounterState>(() => ({ draft: null, isRestored: false }));
+
+  constructor(
+    private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'unsent'>,
+    private readonly orders: OrderService
+  ) {}
+
+  async start(): Promise<void> {
+    const [draft = null] = await this.parts.unsent.readAll<OrderDraft>(DRAFT_PREFIX).catch(() => []);
+    this.store.setState({ draft, isRestored: true });
+  }
+
+  keepDraft(draft: OrderDraft): void {
+    if (!hasContent(draft)) return this.dropDraft(draft.id);
+    this.store.setState({ draft });
+    this.parts.unsent.write(DRAFT_PREFIX + draft.id, draft).catch(log.warn);
+  }
+
+  dropDraft(id: string): void {
+    if (this.store.getState().draft?.id === id) this.store.setState({ draft: null });
+    this.parts.unsent.remove(DRAFT_PREFIX + id).catch(log.warn);
+  }
+
+  async findCaller(phone: string): Promise<Caller | null> {
+    return (await this.parts.api.get<{ caller: Caller | null }>('/callers', { phone })).caller;
+  }
+
+  /** Prices a new order's basket or, with `orderId`, an amendment. It follows all that a price depends on. */
+  pricingOf(request: object, orderId?: string): Replica<Pricing> {
+    const fetch = (): Promise<Pricing> =>
+      this.parts.api.post<Pricing>(orderId ? `/orders/${orderId}/quote` : '/quotes', request).catch((error: unknown) => {
+        if (error instanceof RequestError && !mayWorkLater(error)) return error;
+        throw error;
+      });
+    return new Replica(this.parts, { key: 'pricing', topics: ['business', 'hours', 'zones', 'catalog', 'promotions'], fetch });
+  }
+
+  /** When it is done, the order is in the store. That may be the work of an earlier try, whose reply was lost. */
+  place(request: CounterOrder): Promise<void> {
+    const write = this.parts.api.post<TakenOrder>('/orders', request).then(
+      ({ order, link }) => {
+        this.orders.keepLink(order.id, link);
+        this.orders.merge([order]);
+      },
+      async (error: unknown) => {
+        if (!failedWith(error, 'id_reused')) throw error;
+        await this.orders.load(request.id);
+      }
+    );
+    return settleWrite(write, () => this.exists(request.id));
+  }
+
+  amend({ id, version }: Order, change: Omit<Amendment, 'version'>): Promise<void> {
+    const send = async (): Promise<void> => this.orders.merge([await this.parts.api.patch<Order>(`/orders/${id}`, { ...change, version })]);
+    return this.orders.write(id, send, order => showsChange(order, change));
+  }
+
+  private async exists(id: string): Promise<boolean> {
+    try {
+      if (!this.orders.store.getState().orders[id]) await this.orders.load(id);
+      return true;
+    } catch (error) {
+      if (failedWith(error, 'not_found')) return false;
+      throw error;
+    }
+  }
+}

@@ -91,6 +91,7 @@ export const orderQuerySchema = pageQuerySchema.extend({
     .pipe(z.array(z.enum(ORDER_STATUSES)).max(ORDER_STATUSES.length))
     .optional(),
   finished: z.stringbool().optional(),
+  sort: z.enum(['finished_at']).optional().describe('Lists only finished orders, with the last one finished first'),
   q: textField(40).optional(),
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;

@@ -10,6 +10,7 @@ import type { Context } from '../../context';
 import { containsWords } from '../../db/contains-words';
 import type { Queries } from '../../db/database';
 import { pageBy, pageQuery } from '../../db/paging';
+import { pageByFinishTime } from './finish-order';
 import { keysOfSamePhone, phoneKeyOf } from './phone-search';
 import { completeOrders } from './queries';
 
@@ -49,12 +50,14 @@ const numbersByName = (queries: Queries, businessId: string, q: string) =>
     .where(containsWords('name_key', searchWordsOf(q)));
 
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
-  const { status, finished, q } = query;
+  const { status, finished, q, sort } = query;
   let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
   if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
   if (q && isName(q)) orders = orders.where('number', 'in', numbersByName(reader, businessId, q));
   else if (q) orders = orders.where('number', 'in', (await searchFor(reader, businessId, q)).numbers);
-  if (status) {
+  if (status && sort) {
+    orders = orders.where('status', 'in', status);
+  } else if (status) {
     const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
     // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.
     const pageOf = (one: OrderStatus) =>
@@ -63,6 +66,8 @@ export async function listOrders({ reader }: Context, { businessId }: ShopMember
     if (!first) return { items: [], next: null };
     orders = reader.selectFrom(others.reduce((all, page) => all.unionAll(page), first).as('orders')).selectAll();
   }
-  const { items, next } = await pageBy(orders, NEWEST_FIRST, query, row => row);
+  const { items, next } = await (sort
+    ? pageByFinishTime(reader, businessId, orders, query)
+    : pageBy(orders, NEWEST_FIRST, query, row => row));
   return { items: (await completeOrders(reader, items)).map(orderForShop), next };
 }

@@ -1,0 +1,33 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import type { Queries, Row } from '../../db/database';
+import { cursorOf } from '../../db/paging';
+import type { Tables } from '../../db/schema';
+
+/** A page of one business's finished orders, with the last one finished first. The cursor is the number of the order before the page. */
+export async function pageByFinishTime(
+  queries: Queries,
+  businessId: string,
+  orders: SelectQueryBuilder<Tables, 'orders', Row<'orders'>>,
+  page: PageQuery
+): Promise<Page<Row<'orders'>>> {
+  const cursor = cursorOf(page);
+  let rest = orders.where('finished_at', 'is not', null);
+  if (cursor !== undefined) {
+    const last = await queries
+      .selectFrom('orders')
+      .select(['finished_at', 'number'])
+      .where('business_id', '=', businessId)
+      .where('number', '=', sql<number>`cast(${cursor} as bigint)`)
+      .executeTakeFirst();
+    if (!last) return { items: [], next: null };
+    rest = rest.where(sql<boolean>`(finished_at, number) < (${last.finished_at}, ${last.number})`);
+  }
+  const rows = await rest
+    .orderBy('finished_at', 'desc')
+    .orderBy('number', 'desc')
+    .limit(page.limit + 1)
+    .execute();
+  const items = rows.slice(0, page.limit);
+  return { items, next: rows.length > page.limit ? String(items.at(-1)?.number) : null };
+}

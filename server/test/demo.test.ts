@@ -28,6 +28,11 @@ test('the bakery is open, with a month of finished orders, a free rider and a tr
   expect(Math.abs(server.clock.now() - Date.now())).toBeLessThan(1000);
 });
 
+test('its latest chats each end in another sentence', async () => {
+  const past = (await owner.all('/threads')).filter(thread => thread.read_only).slice(0, 8);
+  expect(new Set(past.map(thread => thread.last_message.body)).size).toBe(8);
+});
+
 test('a sample order fits any shop that can take one, and says what is missing otherwise', async () => {
   const shop = await openShop(server);
   await shop.owner.patch(`/zones/${shop.zone.id}`, { min_order: 80 });

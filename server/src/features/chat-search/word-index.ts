@@ -61,7 +61,7 @@ export async function indexShop(context: Context, businessId: string): Promise<v
 }
 
 /** Keeps the work that is left for a search small. */
-export async function indexAllShops(context: Context, signal: AbortSignal): Promise<void> {
+export async function indexAllShops(context: Pick<Context, 'reader' | 'write'>, signal: AbortSignal): Promise<void> {
   for (const { business_id } of await selectNotIndexed(context.reader).select('t.business_id').distinct().execute()) {
     for (let hasMore = true; hasMore && !signal.aborted;) hasMore = await context.write(write => indexBatch(write, business_id));
   }

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES, type Language } from '@merchant-delivery/domain/languages';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -5,7 +6,6 @@ import de from './de/common.json';
 import en from './en/common.json';
 import es from './es/common.json';
 import fr from './fr/common.json';
-import { LANGUAGE_NAMES, type Language } from './languages';
 import { setPageLanguage } from './pageLanguage';
 
 declare module 'i18next' {

@@ -21,6 +21,7 @@ export const ERRORS = {
   id_reused: { status: 409, message: 'That id belongs to another record' },
   price_changed: { status: 409, message: 'The total is not the expected one' },
   owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },
+  limit_reached: { status: 409, message: 'There are as many of those as there may be' },
   open_orders: { status: 409, message: 'The business has unfinished orders' },
   cursor_expired: { status: 410, message: 'The events after that cursor are no longer kept' },
   name_taken: { status: 409, message: 'Another category has that name' },

@@ -13,6 +13,7 @@ const FIELD_ERROR_TEXT = {
   ambiguous_number: 'is ambiguous: write it without a point or comma',
   not_text: 'holds a character that cannot be stored',
   not_email: 'must be an e-mail address',
+  not_deliverable: 'was refused by the mail server',
   not_phone: 'must be a phone number',
   not_sign_in_code: 'must be six digits',
   not_amount: 'must be an amount such as 12.50',

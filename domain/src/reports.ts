@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { withFieldError } from './field-errors';
 import { idField } from './fields';
+import { LANGUAGES } from './languages';
 import { amountSchema } from './money';
 import { DAY_MS } from './time';
 
@@ -30,14 +31,11 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
-export const CSV_LANGUAGES = ['en', 'es', 'fr', 'de'] as const;
-export type CsvLanguage = (typeof CSV_LANGUAGES)[number];
-
 /** `de-AT` and `DE` are German too. */
 const csvLanguageField = z
   .string()
   .transform(tag => tag.trim().toLowerCase().split(/[-_]/)[0])
-  .pipe(z.enum(CSV_LANGUAGES));
+  .pipe(z.enum(LANGUAGES));
 
 export const csvQuerySchema = reportRangeSchema.safeExtend({ lang: csvLanguageField.default('en') });
 export type CsvQuery = z.infer<typeof csvQuerySchema>;

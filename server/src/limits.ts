@@ -10,6 +10,8 @@ const RATES = {
   anonymousWrites: [120, MINUTE_MS],
   uploads: [60, HOUR_MS],
   codesSent: [5, 10 * MINUTE_MS],
+  anyCodesAskedByAddress: [100, HOUR_MS],
+  anyWrongCodesFromAddress: [100, HOUR_MS],
   wrongCodesFromAddress: [20, DAY_MS],
   wrongCodes: [100, DAY_MS],
   wrongInvitesOfUser: [10, HOUR_MS],

@@ -38,6 +38,13 @@ const settingsSchema = z
       .string()
       .regex(/^[!-~]+$/, 'must be printable ASCII without spaces')
       .optional(),
+    BUSINESS_CREATORS: listOf(
+      z
+        .string()
+        .toLowerCase()
+        .normalize()
+        .regex(/^[^@]*@[^@]+\.[^@]+$/, 'must list e-mail addresses, or domains such as @example.com')
+    ),
     MAPBOX_TOKEN: z.string().startsWith('pk.', 'must be a public token, which starts with pk., since every app is given it').optional(),
     TRUST_PROXY: listOf(z.string().refine(isProxy, 'must list the addresses or ranges of proxies, such as 127.0.0.1,10.0.0.0/8')),
     CORS_ORIGINS: listOf(originField),

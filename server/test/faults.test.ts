@@ -114,7 +114,7 @@ test('a dead mail server gives a clear error; once it is back, mail flows and th
     MAIL_FROM: 'Sol <orders@example.com>',
   });
   const refused = await server.anonymous.send('POST', '/auth/start', { email: freshEmail() });
-  expect([refused.outcome, refused.body.error.message]).toEqual(['503 unavailable', 'The mail server did not take the sign-in code']);
+  expect([refused.outcome, refused.body.error.message]).toEqual(['503 unavailable', 'The mail server did not take the mail']);
 
   const mails = [];
   const onData = (stream, _session, done) => simpleParser(stream).then(mail => done(void mails.push(mail)));
@@ -132,7 +132,7 @@ test('a dead mail server gives a clear error; once it is back, mail flows and th
   await shop.owner.get('/orders?q=600987654');
   await shop.owner.send('GET', '/nowhere/%zz?q=600987654');
   await server.stop();
-  expect(server.output()).toMatch(/SMTP_URL failed with E/);
+  expect(server.output()).toMatch(/SMTP_URL failed with E.*ECONNREFUSED/);
   for (const secret of [token, shop.owner.token, shop.owner.email, '600987654', 'swordfish']) expect(server.output()).not.toContain(secret);
   expect(server.output()).not.toMatch(new RegExp(`\\b(${mails.map(codeOf).join('|')})\\b`));
 });

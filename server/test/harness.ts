@@ -10,7 +10,7 @@ import type { Route } from '../src/http/route';
 import { mailerFor, type Mail } from '../src/mail/mailer';
 import { readSettings, type Environment } from '../src/settings';
 import { Client, type Reply } from './client';
-import { CUSTOMER_APP_KEY, type Target } from './shop';
+import { TEST_SETTINGS, type Target } from './shop';
 
 export interface TestServerOptions {
   /** Any settings. With neither DATA_DIR nor DATABASE_URL the database is in memory; without SMTP_URL mail is only captured. */
@@ -39,7 +39,7 @@ function checkAnswer(routes: Route[], method: string, path: string, { status, bo
 }
 
 export async function startTestServer({ env = {}, webDir, demo, clock = new MovableClock() }: TestServerOptions = {}): Promise<TestServer> {
-  const settings = readSettings({ PORT: '0', CUSTOMER_APP_KEY, ...env });
+  const settings = readSettings({ ...TEST_SETTINGS, ...env });
   const mails: Mail[] = [];
   const log: string[] = [];
   const smtp = settings.SMTP_URL ? mailerFor(settings) : undefined;

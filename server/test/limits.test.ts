@@ -3,14 +3,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
 import { diagnosticsSince } from '../src/features/platform/diagnostics';
 import { startTestServer } from './harness';
 import { plainPicture } from './pictures';
-import { foundBusiness, freshEmail, openShop, placeOrder, signIn } from './shop';
+import { BUSINESS_DRAFT, foundBusiness, freshEmail, hire, openShop, placeOrder, signIn } from './shop';
 import { ENGINES, serverOn, tally, times } from './suite';
 
 const LIMITED = '429 rate_limited';
 const from = (client, address) => client.with({ headers: { 'x-forwarded-for': `192.0.2.${address}` } });
 
 describe.each(ENGINES)('limits on %s', engine => {
-  const server = serverOn(engine, { env: { TRUST_PROXY: '127.0.0.1' } });
+  const server = serverOn(engine);
 
   test('a sender has 60 messages a minute, over HTTP and the socket together; a repeat and other senders are not held up', async () => {
     const shop = await openShop(server);
@@ -53,6 +53,24 @@ describe.each(ENGINES)('limits on %s', engine => {
     expect(await verify(1, await freshCode())).toBe('200');
   });
 
+  test('one address asks for 100 codes an hour and tries 100 wrong ones, whatever the e-mails', async () => {
+    const ask = address => from(server.anonymous, address).outcome('POST', '/auth/start', { email: freshEmail() });
+    const guess = address => from(server.anonymous, address).outcome('POST', '/auth/verify', { email: freshEmail(), code: '123456' });
+    expect(tally(await times(102, () => ask(60)))).toEqual({ 204: 100, [LIMITED]: 2 });
+    expect(tally(await times(102, () => guess(60)))).toEqual({ '401 unauthenticated': 100, [LIMITED]: 2 });
+    expect([await ask(61), await guess(61)]).toEqual(['204', '401 unauthenticated']);
+    server.clock.advance(HOUR_MS);
+    expect(await ask(60)).toBe('204');
+  });
+
+  test('a user owns 20 businesses, and a repeat of one of them is no 21st', async () => {
+    const user = await signIn(server);
+    const first = { ...BUSINESS_DRAFT, id: randomUUID() };
+    await user.post('/businesses', first);
+    expect(tally(await times(21, () => user.outcome('POST', '/businesses', BUSINESS_DRAFT)))).toEqual({ 201: 19, '409 limit_reached': 2 });
+    expect(await user.outcome('POST', '/businesses', first)).toBe('200');
+  });
+
   test('wrong invite codes stop at 10 an hour for a user, and 50 for an address', async () => {
     const { code } = await (await foundBusiness(server)).owner.post('/invites', { role: 'staff' });
     const users = await times(6, () => signIn(server));
@@ -90,20 +108,34 @@ describe.each(ENGINES)('limits on %s', engine => {
     expect(tally(rows.map(({ count }) => count))).toEqual({ 1: 950, 2: 50 });
   });
 
-  test('a member has 60 uploads an hour', async () => {
+  test('a user has 60 uploads an hour, in all their businesses together', async () => {
     const { rider } = await openShop(server);
     const photo = await plainPicture(8, 8).jpeg().toBuffer();
     const upload = async () => (await rider.upload('proof', photo)).outcome;
     expect(tally(await times(61, upload))).toEqual({ 201: 60, [LIMITED]: 1 });
+    const { owner } = await foundBusiness(server, {}, rider);
+    expect((await owner.upload('product', photo)).outcome).toBe(LIMITED);
     server.clock.advance(HOUR_MS);
     expect(await upload()).toBe('201');
   });
 });
 
 test('RATE_LIMIT_FACTOR multiplies a limit, and X-Forwarded-For counts only from a trusted proxy', async () => {
-  const server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '2' } });
+  const server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '2', TRUST_PROXY: '' } });
   const body = { email: freshEmail() };
   const outcomes = await times(11, index => from(server.anonymous, index).outcome('POST', '/auth/start', body));
   await server.close();
   expect(tally(outcomes)).toEqual({ 204: 10, [LIMITED]: 1 });
+});
+
+test('BUSINESS_CREATORS names who may create a business, and anyone may still join one', async () => {
+  const server = await startTestServer({ env: { BUSINESS_CREATORS: 'Marta@example.com, @bakers.example' } });
+  const create = async email => (await signIn(server, email)).outcome('POST', '/businesses', BUSINESS_DRAFT);
+  const outcomes = [];
+  for (const email of ['marta@example.com', 'jo@bakers.example', 'xmarta@example.com', 'jo@fakebakers.example'])
+    outcomes.push(await create(email));
+  const { owner } = await foundBusiness(server, {}, await signIn(server, 'marta@example.com'));
+  const { id } = await hire({ target: server, owner }, 'staff', 'Sam');
+  await server.close();
+  expect([...outcomes, id]).toEqual(['201', '201', '403 forbidden', '403 forbidden', expect.any(String)]);
 });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { builtFile } from '../src/built-files';
 import type { Environment } from '../src/settings';
 import { Client } from './client';
-import { CUSTOMER_APP_KEY, type Target } from './shop';
+import { CUSTOMER_APP_KEY, TEST_SETTINGS, type Target } from './shop';
 import { eventually } from './wait';
 
 export interface Command {
@@ -30,7 +30,7 @@ const running = new Set<Command>();
 export function runCommand(args: string[], env: Environment = {}, { fileKb, heapMb }: Caps = {}, cwd = tmpdir()): Command {
   const node = [process.execPath, ...(heapMb ? [`--max-old-space-size=${heapMb}`] : []), builtFile('server/cli.js'), ...args];
   const [program, ...rest] = fileKb ? ['sh', '-c', `ulimit -f ${fileKb * 2} && exec "$@"`, 'sh', ...node] : node;
-  const child = spawn(program, rest, { cwd, env: { PATH: process.env.PATH, PORT: '0', CUSTOMER_APP_KEY, ...env } });
+  const child = spawn(program, rest, { cwd, env: { PATH: process.env.PATH, ...TEST_SETTINGS, ...env } });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', text => (output += text));
   const exited = new Promise<number | string>(resolve => child.on('close', (code, signal) => resolve(code ?? signal!)));

@@ -1,5 +1,5 @@
 // Builders that work through the API alone, and so on any running server.
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { Product } from '@merchant-delivery/domain/catalog';
@@ -8,6 +8,9 @@ import { polygonOf, type Zone } from '@merchant-delivery/domain/zones';
 import type { Client } from './client';
 
 export const CUSTOMER_APP_KEY = 'the-customer-apps-test-key';
+
+/** A test stands in for the proxy, so that its many users need not share the limits of one address. */
+export const TEST_SETTINGS = { PORT: '0', CUSTOMER_APP_KEY, TRUST_PROXY: '127.0.0.1' };
 
 export interface Target {
   url: string;
@@ -74,8 +77,9 @@ export const squareAround = ({ lat, lng }: typeof STORE, half = 0.05) =>
 export const freshEmail = (): string => `${randomUUID().slice(0, 13)}@example.com`;
 
 export async function signIn(target: Target, email = freshEmail()): Promise<User> {
-  await target.anonymous.post('/auth/start', { email });
-  const { token } = await target.anonymous.post('/auth/verify', { email, code: await target.codeFor(email) });
+  const elsewhere = target.anonymous.with({ headers: { 'x-forwarded-for': `198.51.100.${randomInt(256)}` } });
+  await elsewhere.post('/auth/start', { email });
+  const { token } = await elsewhere.post('/auth/verify', { email, code: await target.codeFor(email) });
   return Object.assign(target.anonymous.with({ token }), { email });
 }
 

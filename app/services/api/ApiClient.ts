@@ -2,6 +2,7 @@ import { ERRORS, type ErrorBody } from '@merchant-delivery/domain/errors';
 import { MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import i18next from 'i18next';
 import { RequestError } from '../../utils/errors';
 import { holdReloadDuring } from '../../utils/reloadHolds';
 
@@ -74,7 +75,8 @@ export class ApiClient {
   async request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
     const isRead = config.method === 'GET';
     try {
-      const headers = { ...this.headers, ...config.headers };
+      // The server writes its mail in this language.
+      const headers = { 'Accept-Language': i18next.language, ...this.headers, ...config.headers };
       const answer = axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
       const { data } = await (isRead ? answer : holdReloadDuring(answer));
       this.onOutcome?.(null, isRead);

@@ -1,5 +1,5 @@
+import type { Language } from '@merchant-delivery/domain/languages';
 import { createStore } from 'zustand/vanilla';
-import type { Language } from '../../locales/languages';
 import type { LocalRepository } from '../../repositories/LocalRepository';
 
 export interface Preferences {

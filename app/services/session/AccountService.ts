@@ -22,8 +22,10 @@ export class AccountService {
     this.passkeys = new PasskeyService(session, authenticator);
   }
 
-  requestCode(email: string): Promise<void> {
-    return this.session.api.post('/auth/start', { email });
+  async requestCode(email: string): Promise<void> {
+    await this.session.api.post('/auth/start', { email }).catch((error: unknown) => {
+      throw failedWith(error, 'invalid') && error.fields.email ? new TranslatedError(t('fieldErrors.not_deliverable')) : error;
+    });
   }
 
   async signInWithCode(email: string, code: string): Promise<void> {
@@ -46,6 +48,7 @@ export class AccountService {
     const write = this.session.api.post<FoundedBusiness>('/businesses', draft).then(
       ({ membership }) => this.session.enter(membership),
       async (error: unknown) => {
+        if (failedWith(error, 'forbidden')) throw new TranslatedError(t('account.mayNotCreate'));
         if (!failedWith(error, 'id_reused') || !(await this.enterFounded(draft))) throw error;
       }
     );

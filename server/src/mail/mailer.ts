@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { invalidField } from '../errors';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -14,23 +15,49 @@ export interface Mailer {
 
 const TIMEOUT_MS = 8000;
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** Given a URL, nodemailer takes its options from that URL alone. */
+export function transportUrlOf(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    if (!url.searchParams.has(option)) url.searchParams.set(option, String(TIMEOUT_MS));
+  }
+  // Otherwise a server that offers no STARTTLS, or someone who hides the offer, would get the password in clear.
+  if (url.username && !LOOPBACK.test(url.hostname)) {
+    for (const option of ['ignoreTLS', 'opportunisticTLS']) url.searchParams.delete(option);
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
+function toApiError({ code, command, message, response, responseCode = 0 }: SmtpError): ApiError {
+  // A server that will not relay, or wants a sign-in, also says so at this step. That is for the operator to mend.
+  const isBadAddress = [501, 550, 551, 553].includes(responseCode) && !/\b5\.7\.\d|relay/i.test(response ?? '');
+  if (command === 'RCPT TO' && isBadAddress) return invalidField('email', 'not_deliverable');
+
+  // Once the mail is on its way, the server's words may quote it, so only its codes reach the log.
+  const mayQuoteMail = code === 'EENVELOPE' || code === 'EMESSAGE';
+  const cause = new Error(`SMTP_URL failed with ${code}: ${mayQuoteMail ? `${responseCode} to ${command}` : message}`);
+  return Object.assign(new ApiError('unavailable', { message: 'The mail server did not take the mail' }), { cause });
+}
+
 /** Without a mail server, the subject, which holds the code, goes to the console. */
 export function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
   if (!SMTP_URL) return { send: async ({ to, subject }) => void process.stdout.write(`Mail to ${to}: ${subject}\n`) };
 
-  // Given a URL, nodemailer takes its options from that URL alone.
-  const url = new URL(SMTP_URL);
-  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, String(TIMEOUT_MS));
-  }
-  const transport = createTransport(url.href, { from: MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}` });
+  const from = MAIL_FROM ?? `no-reply@${PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost'}`;
+  const transport = createTransport(transportUrlOf(SMTP_URL), { from });
   return {
     async send(mail) {
-      await transport.sendMail(mail).catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
-        // The mail server's own words may quote the mail, so only its codes reach the log.
-        const cause = new Error(`SMTP_URL failed with ${[code, responseCode].join(' ').trim()}`);
-        throw Object.assign(new ApiError('unavailable', { message: 'The mail server did not take the sign-in code' }), { cause });
-      });
+      await transport.sendMail(mail).catch((error: SmtpError) => Promise.reject(toApiError(error)));
     },
   };
 }

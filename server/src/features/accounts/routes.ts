@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { meSchema, passkeySchema, signedInSchema, signInStartSchema, signInVerifySchema } from '@merchant-delivery/domain/accounts';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
+import { languageOf } from '../../http/language';
 import { route } from '../../http/route';
 import * as passkeys from './passkeys';
 import * as accounts from './service';
 
 export const accountRoutes = [
   route('POST /auth/start', { summary: 'Mail a sign-in code', allow: ['anyone'], body: signInStartSchema }, ({ context, body, request }) =>
-    accounts.sendSignInCode(context, body.email, request.ip)
+    accounts.sendSignInCode(context, body.email, request.ip, languageOf(request))
   ),
   route(
     'POST /auth/verify',

@@ -15,6 +15,7 @@ import { withdrawRider } from '../deliveries/riders';
 import type { StepActor } from '../orders/history';
 import { barFromOpenInvites } from './barred-invites';
 import { announceAccount, announceMember } from './changes';
+import { checkMayCreateBusiness } from './creators';
 import { eraseBusiness } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
 
@@ -27,6 +28,7 @@ export function createBusiness(context: Context, { userId }: SignedInUser, draft
     }
 
     async function create(id: string): Promise<FoundedBusiness> {
+      await checkMayCreateBusiness(tx, context.settings, userId);
       checkCurrency(draft.currency);
       const { display_name = draft.name, ...profile } = { ...draft, timezone: placeTimeZone(draft.timezone) };
       await tx

@@ -1,6 +1,6 @@
 import type { Payment } from '@merchant-delivery/domain/orders';
 import type { OrderOutcome } from '@merchant-delivery/domain/order-flow';
-import type { CsvLanguage } from '@merchant-delivery/domain/reports';
+import type { Language } from '@merchant-delivery/domain/languages';
 
 /** A spreadsheet takes its separator and decimal mark from the language of the computer that opens it. */
 export interface CsvWords {
@@ -11,7 +11,7 @@ export interface CsvWords {
   payments: Record<Payment, string>;
 }
 
-export const CSV_WORDS: Record<CsvLanguage, CsvWords> = {
+export const CSV_WORDS: Record<Language, CsvWords> = {
   en: {
     separator: ',',
     decimalMark: '.',

@@ -52,9 +52,11 @@ const numbersByName = (queries: Queries, businessId: string, q: string) =>
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
   const { status, finished, q, sort } = query;
   let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
-  if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
   if (q && isName(q)) orders = orders.where('number', 'in', numbersByName(reader, businessId, q));
   else if (q) orders = orders.where('number', 'in', (await searchFor(reader, businessId, q)).numbers);
+  // A number or phone finds few orders. The limit makes SQLite find those first, and not walk all finished ones in order.
+  if (sort && q && !isName(q)) orders = reader.selectFrom(orders.limit(MAX_INTEGER).as('orders')).selectAll();
+  if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
   if (status && sort) {
     orders = orders.where('status', 'in', status);
   } else if (status) {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { PROMOTION } from '../server/test/scene';
 import { orderAt, placeOrder, signIn } from '../server/test/shop';
+import { faultsOn } from './support/audit';
 import { button, field, ticket } from './support/controls';
 import { test } from './support/fixtures';
 import { chooseCurrency, expectText, fillIn, save, shownError } from './support/shop-screens';
@@ -19,6 +20,7 @@ test("a new shop's town follows the device, and is asked for where that does not
   const abroad = await open(user, { path: 'new-business', locale: 'en-GB', timezoneId: 'Europe/London' });
   await enterAddress(abroad, 'Calle Real 3, Valencia');
   await expectText(abroad, 'Which town is your shop in?');
+  expect(await faultsOn(abroad)).toEqual([]);
   await button(abroad, /^Valencia,.*España/).click();
   await button(abroad, 'Confirm pin').click();
   await expectText(abroad, 'No orders yet');
@@ -32,6 +34,11 @@ test('a shop in Kuwait is told why it must choose another currency', async ({ se
   await expectText(page, 'KWD has three decimals');
   await button(page, 'Confirm pin').click();
   await expect(shownError(page, 'Choose a currency')).toBeVisible();
+  await button(page, /^Currency, /).click();
+  await expect.poll(() => faultsOn(page)).toEqual([]);
+  await page.getByRole('searchbox').fill('kwd');
+  await expectText(page, 'No currency matches');
+  await button(page, 'Close').click();
   await chooseCurrency(page, 'us dollar', 'USD');
   await button(page, 'Confirm pin').click();
   await expectText(page, 'No orders yet');

@@ -105,8 +105,8 @@ describe.each(ENGINES)('a process on %s with a 128 MB heap', engine => {
   test('takes a body of 256 KB and a frame of 16 KB, and not a byte more', async () => {
     const { owner } = scene.shop;
     const padded = (json, bytes) => Buffer.from(JSON.stringify(json).padEnd(bytes));
-    expect(await owner.outcome('POST', '/categories', padded({ name: 'Bread' }, 256 * 1024))).toBe('201');
-    expect(await owner.outcome('POST', '/categories', padded({ name: 'Bread' }, 256 * 1024 + 1))).toBe('413 too_large');
+    expect(await owner.outcome('POST', '/categories', padded({ name: 'Padded' }, 256 * 1024))).toBe('201');
+    expect(await owner.outcome('POST', '/categories', padded({ name: 'Padded' }, 256 * 1024 + 1))).toBe('413 too_large');
     const socket = await owner.socket();
     socket.raw.send(padded({ type: 'ping' }, 16 * 1024));
     await socket.next('pong');

@@ -23,6 +23,7 @@ export default function BusinessProfileScreen({ navigation }: ScreenProps<'Busin
   const isOwner = useIsOwner();
   const isOffline = useIsOffline();
   const setClosed = useAction((isClosed: boolean) => profile.change({ is_closed: isClosed }));
+  const setWaitingMail = useAction((isOn: boolean) => profile.change({ mail_waiting_orders: isOn }));
 
   return (
     <Loaded data={profile}>
@@ -57,6 +58,18 @@ export default function BusinessProfileScreen({ navigation }: ScreenProps<'Busin
               <ListRow key={screen} icon={icon} title={t(`screens.${screen}`)} onPress={() => navigation.navigate(screen)} />
             ))}
           </Panel>
+          {isOwner && (
+            <Panel isFlush>
+              <SwitchRow
+                icon="mail-outline"
+                title={t('profile.waitingMail')}
+                detail={t('profile.waitingMailHint')}
+                isOn={business.mail_waiting_orders === true}
+                isDisabled={isOffline || setWaitingMail.isRunning}
+                onChange={setWaitingMail.run}
+              />
+            </Panel>
+          )}
           {isOwner && <OwnershipPanel businessName={business.name} />}
         </Page>
       )}

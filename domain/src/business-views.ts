@@ -1,4 +1,4 @@
-import { allowedFields, EVERYONE, type AllowList, type Audience } from './audiences';
+import { allowedFields, EVERYONE, SHOP, type AllowList, type Audience } from './audiences';
 import type { Business } from './business';
 
 const BUSINESS_FIELDS: AllowList<Business> = {
@@ -13,6 +13,7 @@ const BUSINESS_FIELDS: AllowList<Business> = {
   timezone: EVERYONE,
   currency: EVERYONE,
   is_closed: EVERYONE,
+  mail_waiting_orders: SHOP,
   require_pin: EVERYONE,
   created_at: EVERYONE,
 };

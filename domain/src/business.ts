@@ -31,7 +31,9 @@ const businessProfileSchema = businessContactSchema.extend({
 export const businessDraftSchema = businessProfileSchema.extend({ id: draftIdField, display_name: optionalField(nameField) });
 export type BusinessDraft = z.infer<typeof businessDraftSchema>;
 
-export const businessChangeSchema = businessProfileSchema.extend({ is_closed: z.boolean(), require_pin: z.boolean() }).partial();
+export const businessChangeSchema = businessProfileSchema
+  .extend({ is_closed: z.boolean(), mail_waiting_orders: z.boolean(), require_pin: z.boolean() })
+  .partial();
 export type BusinessChange = z.infer<typeof businessChangeSchema>;
 
 export const businessSchema = z.object({
@@ -45,6 +47,8 @@ export const businessSchema = z.object({
   timezone: z.string(),
   currency: z.string(),
   is_closed: z.boolean(),
+  /** Whether the owner is mailed about an order that stays new. `null` for riders and customers. */
+  mail_waiting_orders: z.boolean().nullable(),
   /** For orders whose customer app does not say. */
   require_pin: z.boolean(),
   created_at: timestampField,

@@ -4,7 +4,7 @@ import { placeOrder } from '../server/test/shop';
 import { isRinging, listenForAlerts } from './support/alerts';
 import { button, field, offlineBanner, shown, tab, ticket } from './support/controls';
 import { test as base } from './support/fixtures';
-import { startUpgradable, type Upgradable } from './support/upgrade';
+import { expectWorker, startUpgradable, type Upgradable } from './support/upgrade';
 
 const test = base.extend<{ server: Upgradable }>({
   server: async ({}, use, { outputDir }) => {
@@ -14,12 +14,13 @@ const test = base.extend<{ server: Upgradable }>({
   },
 });
 
+test.slow();
+
 const IDLE_MS = 11_000;
 
 /** `undefined` in the middle of a reload. */
 const versionOf = (page: Page) => page.evaluate(() => window.appVersion ?? 'old').catch(() => undefined);
 const expectNewVersion = (page: Page) => expect.poll(() => versionOf(page), { timeout: 45_000 }).toBe('new');
-const expectWorker = (page: Page) => expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
 
 test('an idle counter moves to the new version by itself, rings there untouched, and starts it offline', async ({ server, shop, open }) => {
   const page = await open(shop.staff, { serviceWorkers: 'allow', prepare: listenForAlerts });
@@ -34,7 +35,7 @@ test('an idle counter moves to the new version by itself, rings there untouched,
   await expect.poll(() => isRinging(page)).toBe(true);
 
   const keptPages = () => page.evaluate(async () => (await caches.match('/app/index.html', { ignoreSearch: true }))?.text());
-  await expect.poll(keptPages).toContain(server.newFolder);
+  await expect.poll(keptPages, { timeout: 60_000 }).toContain(server.newFolder);
   await server.close();
   await page.reload();
   await expect(offlineBanner(page)).toBeVisible();

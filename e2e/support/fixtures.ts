@@ -14,8 +14,8 @@ interface Fixtures {
   open: (caller: Client, options?: DeviceOptions) => Promise<Page>;
 }
 
-/** The browser itself logs each refused or cut request, which many tests cause on purpose. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+/** The browser itself logs each refused or cut request and each missing script, which many tests cause on purpose. */
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|\('application\/json'\) is not executable/;
 
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],

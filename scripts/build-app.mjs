@@ -41,8 +41,9 @@ const writeServiceWorker = folder =>
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // Metro names its assets' folders after their source, node_modules included.
-    globIgnores: [],
+    // Safari plays only what is served in ranges, so sounds are left to the browser's own cache. This also replaces the default,
+    // node_modules, after which Metro names some of its assets' folders.
+    globIgnores: ['**/*.wav'],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Pages come from app/public/worker.js, which asks the server first.

@@ -86,7 +86,7 @@ test('the form says what is missing, outside, below the minimum or sold out, and
   await expect(page.getByRole('group', { name: 'Pan dulce' })).toContainText('Sold out');
   await expect(shownError(page, 'no longer available')).toBeVisible();
   await shop.owner.patch(`/products/${shop.product.id}`, { available: true, price: '2.00' });
-  await expectText(page, '€4.00');
+  await expectText(page, 'Total €4.00 · Cash · 15 min');
   await toggle(page, /^Ask for a PIN/).click();
   await button(page, 'Place order').click();
   await button(page, 'Open the order').click();
@@ -108,7 +108,7 @@ test('a half-typed order survives leaving, a restart and a lost connection, unti
 
   await button(page, 'Continue the unfinished order').click();
   await expect(field(page, 'Instructions for the delivery')).toHaveValue('Side door');
-  await expectText(page, '€3.50');
+  await expectText(page, /^Total €3.50/);
   await button(page, 'Discard this order').click();
   await dialogButton(page, 'Discard').click();
   await expect(field(page, 'Phone')).toHaveValue('');

@@ -1,4 +1,4 @@
-import { amountOf, centsOf, lineCents, type Amount } from '@merchant-delivery/domain/money';
+import { amountOf, centsOf, lineCents } from '@merchant-delivery/domain/money';
 import type { Order, OrderItem, Quote } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,19 +23,6 @@ export function LineDetails({ line: { options, note } }: { line: Pick<OrderItem,
   );
 }
 
-export function TotalLine({ total, currency }: { total: Amount; currency?: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.line}>
-      <Text variant="titleMedium" style={styles.grow}>
-        {t('orders.total')}
-      </Text>
-      <Text variant="titleMedium">{useFormats().money(total, currency)}</Text>
-    </View>
-  );
-}
-
-/** The amounts that make up the total. */
 export function OrderSums({ quote, currency }: { quote: Quote; currency?: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
@@ -52,6 +39,12 @@ export function OrderSums({ quote, currency }: { quote: Quote; currency?: string
           <MutedText>{amount}</MutedText>
         </View>
       ))}
+      <View style={styles.line}>
+        <Text variant="titleMedium" style={styles.grow}>
+          {t('orders.total')}
+        </Text>
+        <Text variant="titleMedium">{money(quote.total, currency)}</Text>
+      </View>
     </>
   );
 }
@@ -73,7 +66,6 @@ export function OrderLines({ order, currency }: { order: Order; currency?: strin
       ))}
       <Divider />
       <OrderSums quote={order} currency={currency} />
-      <TotalLine total={order.total} currency={currency} />
     </>
   );
 }

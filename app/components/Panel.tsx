@@ -27,9 +27,9 @@ export function Panel({ title, isFlush, press, style, children }: PanelProps): R
     </View>
   );
   return (
-    <Card style={[styles.rounded, style]} contentStyle={isFlush && [styles.rounded, styles.clipped]}>
+    <Card style={[styles.rounded, style]} contentStyle={[styles.tall, isFlush && [styles.rounded, styles.clipped]]}>
       {press ? (
-        <Tappable borderless role="button" aria-label={press.label} onPress={press.onPress} style={styles.rounded}>
+        <Tappable borderless role="button" aria-label={press.label} onPress={press.onPress} style={[styles.rounded, styles.tall]}>
           {content}
         </Tappable>
       ) : (
@@ -41,6 +41,8 @@ export function Panel({ title, isFlush, press, style, children }: PanelProps): R
 
 const styles = StyleSheet.create({
   rounded: { borderRadius: radius.lg },
+  // A card in a grid is as high as its row, and all of it takes the tap.
+  tall: { flexGrow: 1 },
   clipped: { overflow: 'hidden' },
   padded: { padding: space.md, gap: space.sm },
   flushTitle: { padding: space.md, paddingBottom: space.xs },

@@ -47,7 +47,7 @@ export class LeafletScene {
     L.control.scale({ position: 'topleft', imperial: false }).addTo(this.map);
     this.rings.addTo(this.map);
     this.areas.addTo(this.map);
-    this.map.on('zoomend', () => this.showRings());
+    this.map.on('moveend', () => this.showRings());
     this.map.on('click', ({ latlng }) => this.props?.onPress?.(pointOf(latlng)));
     this.map.on('dragstart zoomstart', () => (this.isMovedByUser = true));
     this.sizeWatcher.observe(container);

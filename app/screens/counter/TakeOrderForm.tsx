@@ -1,16 +1,18 @@
-import { centsOf } from '@merchant-delivery/domain/money';
+import { centsOf, type Amount } from '@merchant-delivery/domain/money';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { FormField } from '../../components/FormField';
 import { InlineBanner } from '../../components/InlineBanner';
-import { OrderSums, TotalLine } from '../../components/OrderLines';
+import { OrderSums } from '../../components/OrderLines';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/Switches';
 import { useHasOrderDraft } from '../../hooks/counter/useOrderDraft';
 import { useTakeOrder } from '../../hooks/counter/useTakeOrder';
 import { useBusiness, useMoney } from '../../hooks/shop/useBusiness';
+import { useOpenNow } from '../../hooks/shop/useOpenNow';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { PrepMinutesField } from '../shared/PrepMinutesField';
 import { BasketPanel } from './BasketPanel';
@@ -26,6 +28,7 @@ export function TakeOrderForm({ onStartAgain }: { onStartAgain: () => void }): R
   const money = useMoney();
   const currency = useBusiness()?.currency;
   const { form, price, isReturning, placing, placed, discard } = useTakeOrder();
+  const isClosed = useOpenNow() === false;
   const hasDraft = useHasOrderDraft();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { control } = form;
@@ -36,6 +39,13 @@ export function TakeOrderForm({ onStartAgain }: { onStartAgain: () => void }): R
   function startAgain(): void {
     discard();
     onStartAgain();
+  }
+
+  /** The payment and the time have defaults and may be out of sight, so they are repeated above the button. */
+  function summaryOf(total: Amount): string {
+    const [payment, minutes] = form.watch(['payment', 'prep_minutes']);
+    const paymentName = payment ? t(`payment.kinds.${payment}`) : null;
+    return [`${t('orders.total')} ${money(total)}`, paymentName, minutes && t('time.minutes', { minutes })].filter(Boolean).join(' · ');
   }
 
   const footer = (
@@ -49,12 +59,17 @@ export function TakeOrderForm({ onStartAgain }: { onStartAgain: () => void }): R
       {quote?.min_order !== undefined && centsOf(quote.subtotal) < centsOf(quote.min_order) && (
         <InlineBanner tone="warning" text={t('counter.belowMinimum', { minimum: money(quote.min_order) })} />
       )}
-      {quote && <TotalLine total={quote.total} currency={currency} />}
+      {quote && (
+        <Text variant="titleMedium" role="status">
+          {summaryOf(quote.total)}
+        </Text>
+      )}
     </OrderFormFoot>
   );
 
   return (
     <FormProvider {...form}>
+      {isClosed && <InlineBanner isFullWidth tone="warning" icon="schedule" text={t('errors.business_closed')} />}
       <OrderFormLayout footer={footer}>
         <BasketPanel />
         <CustomerPanel>

@@ -36,7 +36,8 @@ function dueLook(order: Order, now: number, { duration }: Formats): { label: str
   return { tone: left < SOON_MS ? 'warning' : 'neutral', label: t('board.left', { duration: duration(left + MINUTE_MS / 2) }) };
 }
 
-const hasNotes = (order: Order): boolean => order.instructions !== null || order.items.some(item => item.note !== null);
+const hasNotes = (order: Order): boolean =>
+  order.instructions !== null || order.notes.length > 0 || order.items.some(item => item.note !== null);
 
 function Mark({ icon, color, text }: { icon: IconName; color: string; text: string }): ReactElement {
   return (

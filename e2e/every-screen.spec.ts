@@ -27,10 +27,10 @@ async function fillDay(shop: Shop) {
   const promotion = await owner.post('/promotions', { title: 'Freitagnachmittagsangebot', kind: 'percent', value: 10, ...dates });
   await owner.post('/invites', { role: 'rider' });
 
-  const delivered = await orderAt(shop, 'delivered');
+  const delivered = await orderAt(shop, 'delivered', { payment: 'card' });
   await rider.patch(`/assignments/${delivered.assignment.id}`, { proof_photo_url: await uploadPhoto(rider, 'proof') });
   await rider.patch('/membership', { phone: '+34 600 111 222' });
-  const riding = await orderAt(shop, 'picked_up');
+  const riding = await orderAt(shop, 'picked_up', { payment: 'cash' });
   await rider.post('/rider/location', { ...INSIDE_ZONE, lng: INSIDE_ZONE.lng - 0.005, accuracy_m: 10 });
   const waiting = await placeOrder(shop, { customer_name: 'Maximiliane Schwarzenberger-Oppenheimer' });
   await say(riding.customer, riding.thread_id, 'The bell is broken, so please call when you are outside.');
@@ -54,6 +54,16 @@ const TOURS: Record<string, Tour> = {
       [`orders/${delivered.id}`, delivery.proofOf.replace('{{number}}', '1')],
       `orders/${riding.id}/tracking`,
       'riders',
+    ],
+  ],
+  'the counter': async (shop, { waiting, riding }, { counter }) => [
+    shop.staff,
+    [
+      'order-form',
+      [`order-form/${waiting.id}`, counter.editLine.replace('{{name}}', 'Pan dulce')],
+      `order-form/${riding.id}`,
+      `orders?orderId=${waiting.id}`,
+      'rider-totals',
     ],
   ],
   'chats and the catalog': async (shop, { riding }, { common, catalog }) => [

@@ -25,10 +25,11 @@ test('a new owner gets from sign-in to a first order with the screens alone', as
   await fillIn(page, { Name: 'Centro', 'Delivery fee': '2' });
   await save(page);
   await expectText(page, 'No orders yet');
-  await expect(shown(page, 'Get ready for your first order')).toBeHidden();
+  await expect(button(page, 'Take your first order')).toBeVisible();
 
   const [business] = await server.customerApp.all('/customer/businesses');
   const [product] = (await storefront({ target: server, business })).products;
   await placeOrder({ target: server, business, product }, { lat: business.lat, lng: business.lng });
   await expect(ticket(page, 1)).toContainText('€5.00');
+  await expect(shown(page, 'Get ready for your first order')).toBeHidden();
 });

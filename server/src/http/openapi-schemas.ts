@@ -3,6 +3,7 @@ import { meSchema, passkeySchema, signedInSchema, userSchema } from '@merchant-d
 import { assignmentSchema } from '@merchant-delivery/domain/assignments';
 import { businessSchema } from '@merchant-delivery/domain/business';
 import { categorySchema, productSchema } from '@merchant-delivery/domain/catalog';
+import { callerSchema, counterQuoteSchema, takenOrderSchema } from '@merchant-delivery/domain/counter';
 import { customerEventSchema, feedPageSchema } from '@merchant-delivery/domain/customer-events';
 import { errorBodySchema } from '@merchant-delivery/domain/errors';
 import { actorSchema, historyEntrySchema } from '@merchant-delivery/domain/history';
@@ -19,7 +20,7 @@ import {
 import { uploadSchema } from '@merchant-delivery/domain/photos';
 import { placeSchema } from '@merchant-delivery/domain/places';
 import { promotionSchema } from '@merchant-delivery/domain/promotions';
-import { reportSchema } from '@merchant-delivery/domain/reports';
+import { reportSchema, riderTotalSchema } from '@merchant-delivery/domain/reports';
 import { assignableRiderSchema, riderLocationSchema, riderStatusSchema, rosterRiderSchema } from '@merchant-delivery/domain/riders';
 import { savedReplySchema } from '@merchant-delivery/domain/saved-replies';
 import { listedBusinessSchema, placedOrderSchema, storefrontSchema, trackedOrderSchema } from '@merchant-delivery/domain/storefront';
@@ -33,7 +34,9 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   Assignment: assignmentSchema,
   AssignmentWithOrder: assignmentWithOrderSchema,
   Business: businessSchema,
+  Caller: callerSchema,
   Category: categorySchema,
+  CounterQuote: counterQuoteSchema,
   CustomerEvent: customerEventSchema,
   ErrorBody: errorBodySchema,
   FeedPage: feedPageSchema,
@@ -58,10 +61,12 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   Report: reportSchema,
   RiderLocation: riderLocationSchema,
   RiderStatus: riderStatusSchema,
+  RiderTotal: riderTotalSchema,
   RosterRider: rosterRiderSchema,
   SavedReply: savedReplySchema,
   SignedIn: signedInSchema,
   Storefront: storefrontSchema,
+  TakenOrder: takenOrderSchema,
   Thread: threadSchema,
   TrackedOrder: trackedOrderSchema,
   Upload: uploadSchema,

@@ -98,6 +98,7 @@ export async function etaOf({ reader, clock }: Context, order: Pick<Order, 'id' 
     .innerJoin('rider_fixes as f', join => join.onRef('f.rider_id', '=', 'a.rider_id').onRef('f.assignment_id', '=', 'a.id'))
     .select(['f.lat', 'f.lng', 'f.accuracy_m', 'f.recorded_at'])
     .where('a.order_id', '=', order.id)
+    .where('a.ended_at', 'is', null)
     .where('a.status', '=', 'picked_up')
     .executeTakeFirst();
   if (!door || !fix || isLocationStale(fix.recorded_at, clock.now())) return { eta_at: null, eta_expires_at: null };

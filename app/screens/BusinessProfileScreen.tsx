@@ -23,6 +23,7 @@ export default function BusinessProfileScreen({ navigation }: ScreenProps<'Busin
   const isOwner = useIsOwner();
   const isOffline = useIsOffline();
   const setClosed = useAction((isClosed: boolean) => profile.change({ is_closed: isClosed }));
+  const setPinRequired = useAction((isRequired: boolean) => profile.change({ require_pin: isRequired }));
   const setWaitingMail = useAction((isOn: boolean) => profile.change({ mail_waiting_orders: isOn }));
 
   return (
@@ -67,6 +68,18 @@ export default function BusinessProfileScreen({ navigation }: ScreenProps<'Busin
                 isOn={business.mail_waiting_orders === true}
                 isDisabled={isOffline || setWaitingMail.isRunning}
                 onChange={setWaitingMail.run}
+              />
+            </Panel>
+          )}
+          {isOwner && (
+            <Panel isFlush>
+              <SwitchRow
+                icon="pin"
+                title={t('pin.setting')}
+                detail={t('pin.settingHint')}
+                isOn={business.require_pin}
+                isDisabled={isOffline || setPinRequired.isRunning}
+                onChange={setPinRequired.run}
               />
             </Panel>
           )}

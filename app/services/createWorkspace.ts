@@ -12,6 +12,7 @@ import { NewOrderAlarm } from './orders/NewOrderAlarm';
 import { OrderBoardService } from './orders/OrderBoardService';
 import { OrderHistoryService } from './orders/OrderHistoryService';
 import { OrderService } from './orders/OrderService';
+import { PinAlerts } from './orders/PinAlerts';
 import { ReleaseAlerts } from './orders/ReleaseAlerts';
 import { createShopServices, type ShopServices } from './shop/createShopServices';
 
@@ -49,7 +50,9 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const delivery = createDeliveryServices(parts, membership, orders, business);
   const shop = createShopServices(parts, membership, session, delivery.photos);
   const forCounter =
-    membership.role === 'rider' ? [] : [board, counter, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders)];
+    membership.role === 'rider'
+      ? []
+      : [board, counter, new NewOrderAlarm(parts, orders), new ReleaseAlerts(parts.alerts, orders), new PinAlerts(parts.alerts, orders)];
 
   const run = (): (() => void) =>
     channel.run([

@@ -11,7 +11,6 @@ export interface HistoryLine {
   /** Why, and what else is known. */
   details: string[];
   tone: Tone;
-  photoUrl: string | null;
 }
 
 const TONES: Partial<Record<HistoryKind, Tone>> = {
@@ -73,5 +72,4 @@ export const describeEntry = (entry: HistoryEntry, reader: Side): HistoryLine =>
   title: titleOf(entry, reader),
   details: detailsOf(entry).filter(detail => detail !== null),
   tone: TONES[entry.kind] ?? 'info',
-  photoUrl: 'proof_photo_url' in entry.data ? entry.data.proof_photo_url : null,
 });

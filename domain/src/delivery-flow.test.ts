@@ -53,32 +53,14 @@ test('in no state can an order be delivered without a pickup', () => {
 });
 
 test.each([
-  ['no rider', [], 'pickup_required'],
-  ['a rider who was released before the pickup', [['released', null]], 'pickup_required'],
-  ['a rider who was released after it', [['released', TIME]], null],
-  [
-    'a pickup, then a rider who was released without one',
-    [
-      ['released', TIME],
-      ['released', null],
-    ],
-    null,
-  ],
-  [
-    'a pickup, then a rider who has yet to take over',
-    [
-      ['released', TIME],
-      ['assigned', null],
-    ],
-    'pickup_required',
-  ],
-])("the shop's Mark Delivered after %s", (_title, assignments, error) => {
-  expect(
-    markDeliveredError(
-      orderIn('out_for_delivery'),
-      assignments.map(([status, picked_up_at]) => ({ status, picked_up_at }))
-    )
-  ).toBe(error);
+  ['ready', null, 'pickup_required'],
+  ['ready', 'released', 'pickup_required'],
+  ['out_for_delivery', 'picked_up', null],
+  ['out_for_delivery', 'released', null],
+  ['out_for_delivery', 'assigned', 'pickup_required'],
+  ['delivered', 'delivered', 'order_changed'],
+])("order %s, latest assignment %s: the shop's Mark Delivered meets %s", (orderStatus, status, error) => {
+  expect(markDeliveredError(orderIn(orderStatus), status && { status })).toBe(error);
 });
 
 test('a closed order takes no further step', () => {

@@ -54,13 +54,11 @@ export function deliverError(order: OrderState, assignment: AssignmentState): Ru
 export const lastPickupOf = (assignments: readonly Assignment[]): Assignment | undefined =>
   assignments.filter(assignment => assignment.picked_up_at !== null).at(-1);
 
-/** The shop confirms the open assignment or, with none open, the last pickup: its rider may have lost the signal at the door. */
-export const assignmentToConfirm = (assignments: readonly Assignment[]): Assignment | undefined =>
-  assignments.find(isOpenAssignment) ?? lastPickupOf(assignments);
-
-export function markDeliveredError(order: OrderState, assignments: readonly Assignment[]): RuleError {
+/** With no rider on it, an order that is out for delivery has had a pickup. `latest` is its latest assignment. */
+export function markDeliveredError(order: OrderState, latest: AssignmentState | null): RuleError {
+  if (latest && isOpenAssignment(latest)) return deliverError(order, latest);
   if (!isUnderway(order)) return 'order_changed';
-  return assignmentToConfirm(assignments)?.picked_up_at ? null : 'pickup_required';
+  return order.status === 'out_for_delivery' ? null : 'pickup_required';
 }
 
 export const releaseError = (assignment: AssignmentState): RuleError => (isOpenAssignment(assignment) ? null : 'order_changed');

@@ -1,4 +1,5 @@
 // What a rider shows at the door: how near they are, and the customer's PIN.
+import type { Assignment } from './assignments';
 import type { RuleError } from './errors';
 import { isAccurateEnough, metresBetween, type Fix } from './riders';
 import { MINUTE_MS } from './time';
@@ -20,6 +21,9 @@ export function distanceToDoor({ lat, lng }: { lat: number | null; lng: number |
 /** Only when the fix's own error cannot explain the distance. */
 export const isFarFromDoor = ({ distance_m, accuracy_m }: DoorDistance): boolean =>
   distance_m !== null && distance_m - (accuracy_m ?? 0) > NEAR_THE_DOOR_M;
+
+export const isAtTheDoor = (assignment: Assignment | null | undefined): assignment is Assignment & { arrived_at: string } =>
+  assignment?.status === 'picked_up' && assignment.arrived_at !== null;
 
 export const PIN_LENGTH = 4;
 export const MAX_WRONG_PIN_TRIES = 5;

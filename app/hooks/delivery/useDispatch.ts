@@ -8,6 +8,7 @@ interface RiderMoves {
   assign: (riderId: string) => Promise<void>;
   release: (assignment: Assignment, reason: string) => Promise<void>;
   confirm: () => Promise<void>;
+  erasePhotos: (assignmentId: string) => Promise<void>;
 }
 
 export function useRiderMoves(order: Order): RiderMoves {
@@ -16,6 +17,7 @@ export function useRiderMoves(order: Order): RiderMoves {
     assign: riderId => dispatch.assign(order, riderId),
     release: (assignment, reason) => dispatch.release(assignment, reason),
     confirm: () => dispatch.confirm(order.id),
+    erasePhotos: assignmentId => dispatch.erasePhotos(order.id, assignmentId),
   };
 }
 

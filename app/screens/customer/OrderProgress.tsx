@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { StatusPill } from '../../components/StatusPill';
 import { usePalette } from '../../hooks/display/usePalette';
+import { handoverLines } from '../../utils/deliveryWords';
 import { orderStatusLook } from '../../utils/orderStatusLook';
 import { radius, space } from '../../utils/theme';
 import { ProofPhoto } from '../delivery/ProofPhoto';
 import { CancelButton } from './CancelButton';
+import { DeliveryPin } from './DeliveryPin';
 import { OrderStanding } from './OrderStanding';
 
 const STEPS: readonly OrderStatus[] = ['new', 'accepted', 'ready', 'out_for_delivery', 'delivered'];
@@ -20,8 +22,9 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
   const status = isClosedUndelivered(order) ? 'not_delivered' : order.status;
   const reached = STEPS.findIndex(step => step === status);
   const reason = order.reject_reason ?? order.close_reason;
+  const handover = order.assignment ? handoverLines(order.assignment) : [];
   const photoUrl = order.assignment?.proof_photo_url;
-  const photo = photoUrl ? <ProofPhoto url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
+  const photo = photoUrl ? <ProofPhoto key={photoUrl} url={photoUrl} label={t('orderPage.proofPhoto')} isSmall={isCompact} /> : null;
 
   return (
     <View style={styles.progress}>
@@ -32,6 +35,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
             <StatusPill {...orderStatusLook(order)} />
           </View>
           <OrderStanding order={order} />
+          {handover.length > 0 && <Text numberOfLines={isCompact ? 2 : undefined}>{handover.join(' · ')}</Text>}
           {reason !== null && <Text numberOfLines={isCompact ? 2 : undefined}>{t('orders.reasonGiven', { reason })}</Text>}
         </View>
         {isCompact && photo}
@@ -43,6 +47,7 @@ export function OrderProgress({ order, isCompact }: { order: Order; isCompact?: 
           ))}
         </View>
       )}
+      {order.delivery_pin !== null && order.finished_at === null && <DeliveryPin pin={order.delivery_pin} />}
       {!isCompact && photo}
       <CancelButton isOffered={moveError(order, 'cancelled', 'customer') === null} />
     </View>

@@ -1,8 +1,10 @@
+import { isAtTheDoor } from '@merchant-delivery/domain/door';
 import { isClosedUndelivered } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { useNow } from '../../hooks/device/useServerTime';
 import { useFormats } from '../../hooks/display/useFormats';
@@ -32,5 +34,6 @@ export function OrderStanding({ order }: { order: Order }): ReactElement {
     return t(`orderPage.standing.${isLate ? 'late' : status}`, { time: moment(time, now) });
   }
 
+  if (isAtTheDoor(order.assignment)) return <Text variant="titleLarge">{t('door.riderOutside')}</Text>;
   return <MutedText>{sentence()}</MutedText>;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useRiderMoves, type DeliveryQuestion } from '../../hooks/delivery/useDispatch';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { useOrderHistory } from '../../hooks/orders/useOrderHistory';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ReasonDialog } from '../shared/ReasonDialog';
@@ -18,27 +19,35 @@ interface DeliveryDialogsProps {
   onClose: () => void;
 }
 
+function MarkDeliveredDialog({ order, onClose }: Omit<DeliveryDialogsProps, 'question'>): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  // The rider who last had the goods is the one on record, and may not be the latest to be assigned.
+  const pickups = useOrderHistory(order).entries?.filter(entry => entry.kind === 'picked_up');
+  const carrier = order.assignment?.picked_up_at ? order.assignment : pickups?.at(-1)?.data;
+  return (
+    <ConfirmDialog
+      title={t('delivery.confirmQuestion', { number: order.number })}
+      text={t('delivery.confirmHint', { name: carrier ? memberNameOf(carrier.rider_name) : t('record.rider') })}
+      confirm={{ label: t('rider.confirm'), isDestructive: false, isDisabled: isOffline }}
+      onConfirm={useRiderMoves(order).confirm}
+      onClose={onClose}
+    />
+  );
+}
+
 export function DeliveryDialogs({ order, question, onClose }: DeliveryDialogsProps): ReactElement | null {
   const { t } = useTranslation();
   const { close } = useOrderMoves(order.id);
   const moves = useRiderMoves(order);
-  const isOffline = useIsOffline();
-  const { assignment, number } = order;
+  const { assignment } = order;
   const name = memberNameOf(assignment?.rider_name ?? null);
 
   switch (question) {
     case 'assign':
       return <LazyAssignRiderSheet order={order} onClose={onClose} />;
     case 'confirm':
-      return (
-        <ConfirmDialog
-          title={t('delivery.confirmQuestion', { number })}
-          text={t('delivery.confirmHint', { name })}
-          confirm={{ label: t('rider.confirm'), isDestructive: false, isDisabled: isOffline }}
-          onConfirm={moves.confirm}
-          onClose={onClose}
-        />
-      );
+      return <MarkDeliveredDialog order={order} onClose={onClose} />;
     case 'release':
       return (
         assignment && (

@@ -1,5 +1,5 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
-import { deliverError } from '@merchant-delivery/domain/delivery-flow';
+import { markDeliveredError } from '@merchant-delivery/domain/delivery-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import type { DeliveryQuestion } from '../../hooks/delivery/useDispatch';
 export function DeliveryPanel({ order, onAsk }: { order: Order; onAsk: (question: DeliveryQuestion) => void }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const ruleError = order.assignment && deliverError(order, order.assignment);
+  const ruleError = markDeliveredError(order, order.assignment);
   const asking = (question: DeliveryQuestion) => ({ isDisabled: isOffline, onPress: () => onAsk(question) });
 
   return (
@@ -21,13 +21,15 @@ export function DeliveryPanel({ order, onAsk }: { order: Order; onAsk: (question
         <>
           <ListRow icon="swap-horiz" title={t('delivery.reassign')} {...asking('assign')} />
           <ListRow icon="undo" title={t('delivery.release')} {...asking('release')} />
-          <ListRow
-            icon="task-alt"
-            title={t('delivery.markDelivered')}
-            detail={ruleError ? t(`errors.${ruleError}`) : t('delivery.markDeliveredHint')}
-            {...(!ruleError && asking('confirm'))}
-          />
         </>
+      )}
+      {(isOpenAssignment(order.assignment) || !ruleError) && (
+        <ListRow
+          icon="task-alt"
+          title={t('delivery.markDelivered')}
+          detail={ruleError ? t(`errors.${ruleError}`) : t('delivery.markDeliveredHint')}
+          {...(!ruleError && asking('confirm'))}
+        />
       )}
       <ListRow icon="block" title={t('delivery.close')} {...asking('close')} />
     </Panel>

@@ -13,11 +13,13 @@ import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/display/useFormats';
 import { useNow } from '../../hooks/device/useServerTime';
 import { memberNameOf, releaseReasonText } from '../../utils/deliveryWords';
+import { deliveryFlagsOf } from '../../utils/evidenceWords';
 import { dial } from '../../utils/links';
 import { orderStatusLook } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { OrderChatButtons } from '../chat/OrderChatButtons';
 import { UnseenJobBanner } from './UnseenJobBanner';
+import { DoorStatus } from './DoorStatus';
 
 /** What the counter must know before anything else: where the order stands, whose it is, and how to reach them. */
 export function StatusPanel({ order }: { order: Order }): ReactElement {
@@ -37,6 +39,9 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
         <StatusPill {...orderStatusLook(order)} />
         {needsRider(order) && <StatusPill tone="warning" label={t('orders.needsRider')} />}
         {rider && <StatusPill tone="neutral" label={t('delivery.assignedTo', { name: memberNameOf(rider.rider_name) })} />}
+        {deliveryFlagsOf(order).map(flag => (
+          <StatusPill key={flag.label} {...flag} />
+        ))}
         <MutedText>
           {dueAt === null ? t('orders.placedAt', { time: moment(order.created_at, now) }) : t('orders.dueAt', { time: moment(dueAt, now) })}
         </MutedText>
@@ -50,6 +55,7 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
           text={`${t('delivery.releasedFrom', { name: memberNameOf(dropout.rider_name) })}. ${releaseReasonText(dropout)}`}
         />
       )}
+      <DoorStatus order={order} />
       <View style={styles.customer}>
         <View style={styles.grow}>
           <Text variant="titleMedium">{order.customer_name}</Text>

@@ -6,27 +6,32 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
+import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useNow } from '../../hooks/device/useServerTime';
 import { useOrderHistory } from '../../hooks/orders/useOrderHistory';
+import { evidenceOf, photoOf } from '../../utils/evidenceWords';
 import { describeEntry } from '../../utils/historyWords';
 import { radius, space } from '../../utils/theme';
-import { ProofPhoto } from '../delivery/ProofPhoto';
+import { EvidencePhoto } from './EvidencePhoto';
 
 /** Who did what, when and why. */
 export function TimelinePanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { moment } = useFormats();
+  const formats = useFormats();
   const { tones, border } = usePalette();
   const now = useNow(MINUTE_MS);
   const { entries, error } = useOrderHistory(order);
+  const instant = (at: string): string => formats.moment(at, now);
 
   return (
     <Panel title={t('delivery.timeline')}>
       <View role="list" aria-label={t('delivery.timeline')}>
         {entries?.map((entry, index) => {
-          const { title, details, tone, photoUrl } = describeEntry(entry, 'merchant');
+          const { title, details, tone } = describeEntry(entry, 'merchant');
+          const { lines, isFar } = evidenceOf(entry, entries, { ...formats, instant });
+          const photo = photoOf(entry, entries, { ...formats, instant });
           const isLast = index === entries.length - 1;
           return (
             <View key={index} role="listitem" style={styles.row}>
@@ -39,16 +44,17 @@ export function TimelinePanel({ order }: { order: Order }): ReactElement {
                   <Text variant={isLast ? 'titleMedium' : 'bodyLarge'} style={styles.grow}>
                     {title}
                   </Text>
-                  <MutedText>{moment(entry.at, now)}</MutedText>
+                  <MutedText>{instant(entry.at)}</MutedText>
                 </View>
-                {details.map(detail => (
+                {[...details, ...lines].map(detail => (
                   <MutedText key={detail}>{detail}</MutedText>
                 ))}
-                {photoUrl ? (
-                  <View style={styles.photo}>
-                    <ProofPhoto url={photoUrl} label={t('delivery.proofOf', { number: order.number })} />
+                {isFar && (
+                  <View style={styles.flag}>
+                    <StatusPill tone="warning" label={t('door.far')} />
                   </View>
-                ) : null}
+                )}
+                {photo && <EvidencePhoto order={order} photo={photo} />}
               </View>
             </View>
           );
@@ -70,5 +76,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   spaced: { paddingBottom: space.sm },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  photo: { paddingTop: space.sm },
+  flag: { alignItems: 'flex-start', paddingTop: space.xs },
 });

@@ -20,6 +20,7 @@ import { usePalette } from '../../hooks/display/usePalette';
 import type { BoardQuestion } from '../../hooks/orders/useBoardQuestion';
 import { useMoney } from '../../hooks/shop/useBusiness';
 import type { Formats } from '../../utils/formats';
+import { deliveryFlagsOf } from '../../utils/evidenceWords';
 import { itemCountOf, orderStatusLook } from '../../utils/orderStatusLook';
 import { size, space, type Tone } from '../../utils/theme';
 import { TicketAction } from './TicketAction';
@@ -75,6 +76,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, isOpen, onOpe
   const riderNeed = needsRider(order) && t('orders.needsRider');
   const unseen = isUnseenTooLong(order.assignment, now) && t('delivery.unseen');
   const notes = order.finished_at === null && hasNotes(order) && t('board.notes');
+  const flags = deliveryFlagsOf(order);
   const spoken = [
     ...[t('orders.named', { number: order.number }), status.label, order.customer_name, when, items, total, riderName, riderNeed || unseen],
     ...[
@@ -123,6 +125,9 @@ export const OrderTicket = memo(function OrderTicket({ order, now, isOpen, onOpe
             {riderNeed && <StatusPill tone="warning" label={riderNeed} />}
             {unseen && <StatusPill tone="danger" label={unseen} />}
             {soldOut !== '' && <StatusPill tone="danger" label={t('counter.soldOut')} />}
+            {flags.map(flag => (
+              <StatusPill key={flag.label} {...flag} />
+            ))}
             {riderName ? (
               <MutedText numberOfLines={1} style={styles.shrink}>
                 {riderName}

@@ -1,7 +1,9 @@
+import { isAtTheDoor } from '@merchant-delivery/domain/door';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { FIX_STALE_AFTER_MS } from '@merchant-delivery/domain/riders';
 import type { OrderEta, TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { isoTime } from '@merchant-delivery/domain/time';
+import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { hasLowerVersion, isOvertaken } from '../../stores/mergeResponse';
 import { failedWith, logIfUnexpected } from '../../utils/errors';
@@ -24,7 +26,7 @@ export class TrackedOrderService implements LiveService {
   /** Kept apart from the store, because an event may arrive before the first response. */
   private latest?: Order;
 
-  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'clock'>) {}
+  constructor(private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'clock' | 'alerts'>) {}
 
   async start(): Promise<void> {
     const { live, clock } = this.parts;
@@ -34,6 +36,7 @@ export class TrackedOrderService implements LiveService {
     );
     live.on('resync', () => void this.load());
     live.on('refused', () => void this.load());
+    this.store.subscribe(({ order }, before) => order && before.order && this.announceArrival(order, before.order));
     await this.load();
   }
 
@@ -76,6 +79,12 @@ export class TrackedOrderService implements LiveService {
       order: order && { ...order, ...newest },
       eta: newest.assignment?.status === 'picked_up' ? eta : NO_ETA,
     }));
+  }
+
+  private announceArrival(order: TrackedOrder, before: Order): void {
+    if (!isAtTheDoor(order.assignment) || isAtTheDoor(before.assignment)) return;
+    const body = `${order.business.name} · ${t('orders.named', { number: order.number })}`;
+    this.parts.alerts.chime({ title: t('door.riderOutside'), body, target: { screen: 'Thread', threadId: order.thread_id } });
   }
 
   private newest(incoming: Order, before?: Order): Order {

@@ -1,11 +1,12 @@
 import type { Assignment } from '@merchant-delivery/domain/assignments';
-import type { Order } from '@merchant-delivery/domain/orders';
+import type { Order, OrderWithAssignments } from '@merchant-delivery/domain/orders';
 import { v4 as uuid } from 'uuid';
 import { logIfUnexpected } from '../../utils/errors';
+import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts } from '../live/Channel';
 import type { OrderService } from '../orders/OrderService';
 
-/** Assigns and releases riders. Closing an order is `OrderService`'s. */
+/** Assigns and releases riders, and erases their photos. Closing an order is `OrderService`'s. */
 export class DispatchService {
   constructor(
     private readonly api: ChannelParts['api'],
@@ -28,6 +29,16 @@ export class DispatchService {
   confirm(orderId: string): Promise<void> {
     const call = this.api.post(`/orders/${orderId}/transition`, { to: 'delivered' });
     return this.write(orderId, call, latest => latest.status === 'delivered');
+  }
+
+  /** The assignment may be an earlier one, which the order that the app holds does not show. */
+  async erasePhotos(orderId: string, assignmentId: string): Promise<void> {
+    const wasSaved = async (): Promise<boolean> => {
+      const { assignments } = await this.api.get<OrderWithAssignments>(`/orders/${orderId}`);
+      return assignments.some(({ id, proof_removed_at }) => id === assignmentId && proof_removed_at !== null);
+    };
+    await settleWrite(this.api.delete(`/assignments/${assignmentId}/proof`), wasSaved);
+    await this.orders.load(orderId).catch(logIfUnexpected);
   }
 
   private write(orderId: string, call: Promise<unknown>, isShownBy: (latest: Assignment) => boolean): Promise<void> {

@@ -6,7 +6,7 @@ import {
   type Confirmation,
   type Release,
 } from '@merchant-delivery/domain/assignments';
-import { assignmentToConfirm, deliverError, markDeliveredError, pickUpError, releaseError } from '@merchant-delivery/domain/delivery-flow';
+import { deliverError, lastPickupOf, markDeliveredError, pickUpError, releaseError } from '@merchant-delivery/domain/delivery-flow';
 import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
 import { currentAssignmentOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { isoTime } from '@merchant-delivery/domain/time';
@@ -71,9 +71,10 @@ export async function deliver(
   return saveOrder(write, order, [step], { status: 'delivered', delivered_at: at, finished_at: at });
 }
 
+/** It confirms the last pickup even after its release: that rider may have lost the signal at the door. */
 export function markDelivered(write: Write, order: StoredOrder, by: ShopMember): Promise<StoredOrder> {
-  throwIfError(markDeliveredError(order, order.assignments));
-  return deliver(write, order, required(assignmentToConfirm(order.assignments), 'pickup to confirm'), by, {});
+  throwIfError(markDeliveredError(order, currentAssignmentOf(order)));
+  return deliver(write, order, required(lastPickupOf(order.assignments), 'pickup to confirm'), by, {});
 }
 
 const releasedAt = (now: number, reason: string) => ({ status: 'released', release_reason: reason, ended_at: isoTime(now) }) as const;

@@ -29,7 +29,7 @@ const SERVER_LAYERS = [
   ['limits.ts'],
   ['db'],
   ['live', 'mail'],
-  ['callers.ts', 'errors.ts', 'secrets.ts', 'settings.ts'],
+  ['callers.ts', 'errors.ts', 'jobs.ts', 'secrets.ts', 'settings.ts'],
 ];
 const FEATURES = [
   ['platform', 'customer-app'],

@@ -1,7 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import multipart from '@fastify/multipart';
 import { ApiError } from '@merchant-delivery/domain/errors';
-import { HOUR_MS } from '@merchant-delivery/domain/time';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
 import { createAuthenticator } from './features/accounts/authenticate';
@@ -10,15 +9,13 @@ import { accountRoutes } from './features/accounts/routes';
 import { businessRoutes } from './features/business/routes';
 import { catalogRoutes } from './features/catalog/routes';
 import { chatSearchRoutes } from './features/chat-search/routes';
-import { indexAllShops } from './features/chat-search/word-index';
 import { customerAppRoutes } from './features/customer-app/routes';
 import { deliveryEvents, deliveryRoutes } from './features/deliveries/routes';
 import { geocoderRoutes } from './features/geocoder/routes';
 import { memberRoutes } from './features/members/routes';
 import { orderRoutes } from './features/orders/routes';
-import { watchWaitingOrders } from './features/orders/waiting-mail';
 import { platformRoutes } from './features/platform/routes';
-import { sweep } from './features/platform/sweep';
+import { scheduleJobs } from './features/platform/schedule';
 import { promotionRoutes } from './features/promotions/routes';
 import { reportRoutes } from './features/reports/routes';
 import { threadEvents, threadRoutes } from './features/threads/routes';
@@ -29,6 +26,7 @@ import type { Route } from './http/route';
 import { mountRoutes } from './http/router';
 import { serveSockets } from './http/socket-server';
 import { secureHeaders, serveFolder } from './http/web';
+import { Jobs } from './jobs';
 import { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import { digest } from './secrets';
@@ -85,6 +83,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
     clock,
     mailer,
     limits: new Limits(settings.RATE_LIMIT_FACTOR),
+    jobs: new Jobs((error, name) => reportError(error, app.log, name)),
     settings,
     publicUrl: () => settings.PUBLIC_URL ?? `http://localhost:${port}`,
     customerAppKeyHash: digest(settings.CUSTOMER_APP_KEY ?? (await customerAppKey(database))),
@@ -111,36 +110,22 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   if (webDir) await serveFolder(app, '/app', webDir);
   if (demo?.pageDir) await serveFolder(app, '/demo', demo.pageDir);
 
-  const sweepNow = (): Promise<unknown> => sweep(context).catch(error => reportError(error, app.log, 'sweep'));
-  await sweepNow();
-  const closing = new AbortController();
-  let indexing: Promise<unknown> = Promise.resolve();
-  // In the background: after an upgrade there may be years of threads to index.
-  function indexNow(): void {
-    indexing = indexing.then(() => indexAllShops(context, closing.signal)).catch(error => reportError(error, app.log, 'index'));
-  }
-  const sweeper = setInterval(() => sweepNow().then(indexNow), HOUR_MS).unref();
-  const stopMailing = watchWaitingOrders(context, error => reportError(error, app.log, 'mail about waiting orders'));
-
   async function close(): Promise<void> {
-    clearInterval(sweeper);
-    closing.abort();
     hub.feedReaders.close();
     // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
     const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
-    await Promise.all([app.close(), stopMailing()]);
+    await Promise.all([app.close(), context.jobs.stop()]);
     clearInterval(idleCloser);
-    await indexing;
     await database.close();
   }
 
   await demo?.seed(context);
-  indexNow();
   await app.ready();
   await app.listen({ host: settings.HOST, port }).catch(async (error: Error) => {
     await close();
     throw new StartupError(`Cannot listen on HOST ${settings.HOST} and PORT ${port}: ${error.message}`);
   });
   ({ port } = app.server.address() as AddressInfo);
+  scheduleJobs(context, error => reportError(error, app.log, 'mail about a waiting order'));
   return { url: localUrl(settings.HOST, port), context, routes, close };
 }

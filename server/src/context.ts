@@ -1,4 +1,5 @@
 import type { Queries, Sharing, Transaction } from './db/database';
+import type { Jobs } from './jobs';
 import type { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
@@ -19,6 +20,7 @@ export interface Context {
   clock: Clock;
   mailer: Mailer;
   limits: Limits;
+  jobs: Jobs;
   settings: Settings;
   /** Known only once the server listens, since the port may be the system's choice. */
   publicUrl(): string;

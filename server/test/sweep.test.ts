@@ -26,6 +26,15 @@ describe.each(ENGINES)('the sweep on %s', engine => {
     expect(await statuses()).toEqual([200, 200, 404, 404]);
   });
 
+  test('goes on past one batch, and keeps what has not expired', async () => {
+    const at = ms => new Date(server.clock.now() + ms).toISOString();
+    const rows = Array.from({ length: 1200 }, (_, index) => ({ key: `many ${index}`, count: 1, expires_at: at(index % 2 ? 0 : 1) }));
+    await server.context.write(({ tx }) => tx.insertInto('attempts').values(rows).execute());
+    await sweepAfter(0);
+    const left = await server.context.reader.selectFrom('attempts').select('expires_at').where('key', 'like', 'many %').execute();
+    expect(left).toEqual(Array(600).fill({ expires_at: at(1) }));
+  });
+
   test('clears what has expired, closes its sockets, and keeps the orders', async () => {
     const shop = await openShop(server);
     const { customer } = await orderAt(shop, 'delivered');

@@ -5,6 +5,7 @@ import type { Category, Product } from '@merchant-delivery/domain/catalog';
 import type { HistoryKind } from '@merchant-delivery/domain/history';
 import type { CustomerEvent } from '@merchant-delivery/domain/customer-events';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
+import type { Language } from '@merchant-delivery/domain/languages';
 import type { Invite, Role } from '@merchant-delivery/domain/members';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
@@ -30,7 +31,8 @@ export interface Tables {
   attempts: { key: string; count: number; expires_at: string };
   diagnostics: { day: string; platform: string; screen: string; error_kind: string; count: number };
 
-  users: { id: string; email: string };
+  /** `language` is that of the user's app when it last started, for mail. */
+  users: { id: string; email: string; language: Generated<Language> };
   sign_in_codes: { email: string; code_hash: string; wrong_tries: number; expires_at: string };
   sessions: { token_hash: string; user_id: string; last_used_at: string };
   /** `id` is the credential's, which can be too long for a URL. The API uses `record_id`. */
@@ -46,7 +48,14 @@ export interface Tables {
   passkey_challenges: { challenge: string; user_id: string | null; expires_at: string };
 
   businesses: Omit<Business, 'require_pin'> &
-    Listed & { require_pin: Generated<boolean>; last_order_number: number; next_waiting_mail_at: string | null; deleted_at: string | null };
+    Listed & {
+      require_pin: Generated<boolean>;
+      last_order_number: number;
+      /** While a deleted business is being erased: the last order that is done. */
+      erased_up_to: number | null;
+      next_waiting_mail_at: string | null;
+      deleted_at: string | null;
+    };
   memberships: Listed & {
     id: string;
     user_id: string;

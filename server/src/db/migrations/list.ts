@@ -10,6 +10,7 @@ import { DELIVERY_EVIDENCE } from './009-delivery-evidence';
 import { addAccessRecords } from './010-access';
 import { addMessaging } from './011-messaging';
 import { WAITING_MAIL } from './012-waiting-mail';
+import { UPKEEP } from './013-upkeep';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -27,4 +28,5 @@ export const MIGRATIONS: Migration[] = [
   addAccessRecords,
   addMessaging,
   WAITING_MAIL,
+  UPKEEP,
 ];

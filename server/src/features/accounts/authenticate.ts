@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { prepared, type Slots } from '../../db/prepared';
 import { digest, TOKEN_PREFIXES } from '../../secrets';
+import { businessExists } from '../business/queries';
 
 export const SESSION_IDLE_MS = 30 * DAY_MS;
 
@@ -27,6 +28,7 @@ const selectOrderToken = prepared((queries, { tokenHash }: Slots<{ tokenHash: st
     .innerJoin('orders as o', 'o.id', 't.order_id')
     .select(['t.order_id', 't.expires_at', 'o.business_id'])
     .where('t.token_hash', '=', tokenHash)
+    .where(businessExists('o.business_id'))
 );
 
 const markUsed = prepared((queries, { id, at }: Slots<{ id: string; at: string }>) =>

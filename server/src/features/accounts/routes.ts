@@ -18,8 +18,10 @@ export const accountRoutes = [
   route('POST /auth/sign-out', { summary: 'End this session and its sockets', allow: ['user'] }, ({ context, caller }) =>
     accounts.signOut(context, caller)
   ),
-  route('GET /me', { summary: 'The user and their active memberships', allow: ['user'], answer: meSchema }, ({ context, caller }) =>
-    accounts.describeMe(context, caller)
+  route(
+    'GET /me',
+    { summary: 'The user and their active memberships', allow: ['user'], answer: meSchema },
+    ({ context, caller, request }) => accounts.describeMe(context, caller, languageOf(request))
   ),
   route('DELETE /me', { summary: 'Delete the account', allow: ['user'] }, ({ context, caller }) => accounts.deleteAccount(context, caller)),
 

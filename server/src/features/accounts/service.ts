@@ -84,7 +84,7 @@ export async function signInWithCode(context: Context, { email, code }: { email:
 }
 
 export async function accountOf(queries: Queries, userId: string): Promise<Account> {
-  const user = await queries.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  const user = await queries.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
   if (!user) throw new ApiError('unauthenticated');
   return { user, memberships: await activeMembershipsOf(queries, userId) };
 }
@@ -98,8 +98,18 @@ export async function openSession({ tx, now }: Write, userId: string): Promise<S
   return { token, ...(await accountOf(tx, userId)) };
 }
 
-export async function describeMe({ reader, clock }: Context, { userId }: SignedInUser): Promise<Me> {
-  return { ...(await accountOf(reader, userId)), now: isoTime(clock.now()) };
+async function rememberLanguage(context: Context, userId: string, language: Language): Promise<void> {
+  const stored = await context.reader.selectFrom('users').select('language').where('id', '=', userId).executeTakeFirst();
+  if (stored?.language === language) return;
+  // As a job, whose error is only logged: with a full disk, reading must go on working.
+  await context.jobs.run('remember a language', () =>
+    context.write(({ tx }) => tx.updateTable('users').set({ language }).where('id', '=', userId).execute())
+  );
+}
+
+export async function describeMe(context: Context, { userId }: SignedInUser, language?: Language): Promise<Me> {
+  if (language) await rememberLanguage(context, userId, language);
+  return { ...(await accountOf(context.reader, userId)), now: isoTime(context.clock.now()) };
 }
 
 export function signOut(context: Context, { tokenHash, userId }: SignedInUser): Promise<void> {

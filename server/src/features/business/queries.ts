@@ -1,3 +1,4 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Business } from '@merchant-delivery/domain/business';
 import { businessFor } from '@merchant-delivery/domain/business-views';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
@@ -30,3 +31,7 @@ const selectHours = prepared((queries, { businessId }: ByBusiness) =>
 );
 
 export const hoursOf = (queries: Queries, businessId: string): Promise<OpeningWindow[]> => selectHours(queries, { businessId });
+
+/** For rows of a deleted business that are not erased yet: nobody may be given them. */
+export const businessExists = (idColumn: string): Expression<SqlBool> =>
+  sql`exists (select 1 from businesses where businesses.id = ${sql.ref(idColumn)} and deleted_at is null)`;

@@ -7,6 +7,7 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import type { Context, Write } from '../../context';
 import type { Queries } from '../../db/database';
 import { groupBy } from '../../db/group-by';
+import { inBatches } from '../../jobs';
 
 /** Bounds how long one transaction keeps other writes waiting. */
 const THREADS_PER_WRITE = 100;
@@ -61,8 +62,8 @@ export async function indexShop(context: Context, businessId: string): Promise<v
 }
 
 /** Keeps the work that is left for a search small. */
-export async function indexAllShops(context: Pick<Context, 'reader' | 'write'>, signal: AbortSignal): Promise<void> {
+export async function indexAllShops(context: Pick<Context, 'reader' | 'write'>, stop: AbortSignal): Promise<void> {
   for (const { business_id } of await selectNotIndexed(context.reader).select('t.business_id').distinct().execute()) {
-    for (let hasMore = true; hasMore && !signal.aborted;) hasMore = await context.write(write => indexBatch(write, business_id));
+    await inBatches(stop, () => context.write(write => indexBatch(write, business_id)));
   }
 }

@@ -11,6 +11,7 @@ import { isoTime, MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import type { FeedReaders } from '../../live/feed-readers';
+import { businessExists } from '../business/queries';
 import { loadOrders } from '../orders/queries';
 import { messagesForCustomers } from '../threads/views';
 import { cursorText, readCursor, type FeedCursor } from './cursor';
@@ -45,6 +46,7 @@ async function readPage({ reader, clock }: Context, after: FeedCursor | undefine
     ? events.where('position', '>', sql<number>`cast(${after.position} as bigint)`)
     : events.where('at', '>=', isoTime(now - EVENTS_KEPT_MS));
   const rows = await unread
+    .where(businessExists('customer_events.business_id'))
     .orderBy('position')
     .limit(limit + 1)
     .execute();

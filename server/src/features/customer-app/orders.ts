@@ -7,15 +7,11 @@ import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { pageBy } from '../../db/paging';
 import { found } from '../../errors';
+import { businessExists } from '../business/queries';
 import { completeOrders } from '../orders/queries';
 
 const selectPlaced = (queries: Queries) =>
-  queries
-    .selectFrom('orders')
-    .innerJoin('businesses', 'businesses.id', 'orders.business_id')
-    .selectAll('orders')
-    .where('orders.placed_by', '=', 'customer_app')
-    .where('businesses.deleted_at', 'is', null);
+  queries.selectFrom('orders').selectAll().where('orders.placed_by', '=', 'customer_app').where(businessExists('orders.business_id'));
 
 export async function placedOrder({ reader }: Context, id: string): Promise<Order> {
   const [order] = await completeOrders(reader, await selectPlaced(reader).where('orders.id', '=', id).execute());

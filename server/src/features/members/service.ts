@@ -1,7 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { BusinessDraft, FoundedBusiness } from '@merchant-delivery/domain/business';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import type { MemberChange, Membership } from '@merchant-delivery/domain/members';
-import { isoTime } from '@merchant-delivery/domain/time';
+import { isoTime, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { Member, SignedInUser } from '../../callers';
 import type { Context, Write } from '../../context';
 import { claimFreshId, createOnce, type Creation } from '../../db/claimed-ids';
@@ -16,7 +17,7 @@ import type { StepActor } from '../orders/history';
 import { barFromOpenInvites } from './barred-invites';
 import { announceAccount, announceMember } from './changes';
 import { checkMayCreateBusiness } from './creators';
-import { eraseBusiness } from './erase-business';
+import { eraseBusiness, markDeleted } from './erase-business';
 import { activeMembershipsOf, findMembership, insertMembership } from './queries';
 
 export function createBusiness(context: Context, { userId }: SignedInUser, draft: BusinessDraft): Promise<Creation<FoundedBusiness>> {
@@ -49,19 +50,24 @@ async function lockAsOwner(tx: Queries, { businessId, membershipId }: Member): P
   if ((await findMembership(tx, businessId, membershipId))?.role !== 'owner') throw new ApiError('forbidden');
 }
 
-export function deleteBusiness(context: Context, owner: Member<'owner'>): Promise<void> {
+/** A small business is gone by the time of the answer. A large one's caller does not wait for that. */
+const WAIT_FOR_ERASURE_MS = 5 * SECOND_MS;
+
+export async function deleteBusiness(context: Context, owner: Member<'owner'>): Promise<void> {
   const { businessId } = owner;
-  return context.write(async write => {
-    const { tx, emit, now } = write;
+  await context.write(async write => {
+    const { tx, emit } = write;
     await lockAsOwner(tx, owner);
     const unfinished = tx.selectFrom('orders').select('id').where('business_id', '=', businessId).where('finished_at', 'is', null);
     if (await unfinished.limit(1).executeTakeFirst()) throw new ApiError('open_orders');
     const members = tx.selectFrom('memberships').select('user_id').where('business_id', '=', businessId).where('active', '=', true);
     const users = await members.distinct().execute();
-    await eraseBusiness(tx, businessId, now);
+    await markDeleted(write, businessId);
     emit({ ended: 'businessId', id: businessId });
     for (const { user_id } of users) announceAccount(write, user_id);
   });
+  const erasing = context.jobs.run('erase a business', stop => eraseBusiness(context, businessId, stop));
+  await Promise.race([erasing, sleep(WAIT_FOR_ERASURE_MS, undefined, { ref: false })]);
 }
 
 /** Answers with the caller's own membership, as it now is. */

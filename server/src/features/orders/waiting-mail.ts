@@ -4,6 +4,7 @@ import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import type { Mail } from '../../mail/mailer';
+import { waitingMailText } from './waiting-mail-text';
 
 const MAIL_AFTER_MS = 5 * MINUTE_MS;
 /** So that an order which nobody ever answers does not fill the owner's inbox. */
@@ -11,7 +12,6 @@ const GIVE_UP_AFTER_MS = 60 * MINUTE_MS;
 const BETWEEN_MAILS_MS = 15 * MINUTE_MS;
 const RETRY_AFTER_MS = 2 * MINUTE_MS;
 const MAILS_AT_ONCE = 5;
-const MOST_ORDERS_LISTED = 10;
 
 const overdueOrders = (queries: Queries, now: number) =>
   queries
@@ -23,25 +23,6 @@ const overdueOrders = (queries: Queries, now: number) =>
 
 const isMailDue = (now: number) =>
   sql<boolean>`mail_waiting_orders and deleted_at is null and coalesce(next_waiting_mail_at, '') <= ${isoTime(now)}`;
-
-function textOf(shop: string, orders: { number: number; created_at: string }[], now: number, url: string): Omit<Mail, 'to'> {
-  const minutesOf = (time: string): number => Math.floor((now - Date.parse(time)) / MINUTE_MS);
-  const lines = orders
-    .slice(0, MOST_ORDERS_LISTED)
-    .map(order => `  Order #${order.number}, placed ${minutesOf(order.created_at)} minutes ago`);
-  if (orders.length > lines.length) lines.push(`  and ${orders.length - lines.length} more`);
-  const isOne = orders.length === 1;
-  return {
-    subject: `${isOne ? `Order #${orders[0]?.number} is` : `${orders.length} orders are`} waiting at ${shop}`,
-    text: [
-      `Nobody at ${shop} has answered ${isOne ? 'this order' : 'these orders'} yet:`,
-      lines.join('\n'),
-      `Accept or reject ${isOne ? 'it' : 'them'} here:\n${url}/app/orders`,
-      'If the counter did not ring, check that the app is open there, with its sound on.',
-      'You get this mail as the owner, at most once in 15 minutes. You can switch it off in the app, under More > Business Profile.',
-    ].join('\n\n'),
-  };
-}
 
 /** Takes the shop's turn for a mail, and gives the mail. Of several processes that try at once, one gets it. */
 function claimMail(context: Context, businessId: string): Promise<Mail | undefined> {
@@ -60,13 +41,14 @@ function claimMail(context: Context, businessId: string): Promise<Mail | undefin
       .returning('name')
       .executeTakeFirst();
     if (!business) return undefined;
-    const { email } = await tx
+    const { email, language } = await tx
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'user_id')
-      .select('email')
+      .select(['email', 'language'])
       .where(eb => eb.and({ business_id: businessId, role: 'owner' }))
       .executeTakeFirstOrThrow();
-    return { to: email, ...textOf(business.name, orders, now, context.publicUrl()) };
+    const waiting = orders.map(({ number, created_at }) => ({ number, minutes: Math.floor((now - Date.parse(created_at)) / MINUTE_MS) }));
+    return { to: email, ...waitingMailText(language, business.name, waiting, `${context.publicUrl()}/app/orders`) };
   });
 }
 
@@ -101,22 +83,4 @@ export async function mailWaitingOrders(context: Context, onError: (error: unkno
     for (const { id } of queue) if (!stop?.aborted) await mailOwner(context, id).catch(onError);
   };
   await Promise.all(Array.from({ length: MAILS_AT_ONCE }, mailInTurn));
-}
-
-const CHECK_EVERY_MS = MINUTE_MS / 2;
-
-/** Checks until the returned function is called, which waits for the mails in hand. */
-export function watchWaitingOrders(context: Context, onError: (error: unknown) => void): () => Promise<void> {
-  const stop = new AbortController();
-  let checking: Promise<void> | undefined;
-  const check = (): Promise<void> =>
-    (checking ??= mailWaitingOrders(context, onError, stop.signal)
-      .catch(onError)
-      .finally(() => (checking = undefined)));
-  const timer = setInterval(check, CHECK_EVERY_MS).unref();
-  return async () => {
-    clearInterval(timer);
-    stop.abort();
-    await checking;
-  };
 }

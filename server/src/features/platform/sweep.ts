@@ -3,45 +3,46 @@ import { EVENTS_KEPT_MS } from '@merchant-delivery/domain/customer-events';
 import { UNATTACHED_UPLOAD_LIFETIME_MS } from '@merchant-delivery/domain/photos';
 import { HOUR_MS, isoTime } from '@merchant-delivery/domain/time';
 import type { Context } from '../../context';
+import { deleteBatch, type Deletion } from '../../db/delete-batch';
+import { inBatches } from '../../jobs';
 import { SESSION_IDLE_MS } from '../accounts/authenticate';
 import { endOverduePhotos } from '../deliveries/proof';
 import { UPLOAD_URL_PREFIX } from '../uploads/service';
 import { DIAGNOSTICS_KEPT_MS } from './diagnostics';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'passkey_challenges', 'invites', 'barred_invites', 'attempts'] as const;
-
-function deleteExpired(context: Context): Promise<void> {
-  return context.write(async ({ tx, emit, now }) => {
-    const ago = (ms: number): string => isoTime(now - ms);
-    for (const table of EXPIRING_TABLES) await tx.deleteFrom(table).where('expires_at', '<=', ago(0)).execute();
-    await tx.deleteFrom('diagnostics').where('day', '<', ago(DIAGNOSTICS_KEPT_MS)).execute();
+function expiredAt(now: number): Deletion[] {
+  const olderThan = (column: string, ms: number) => sql<boolean>`${sql.ref(column)} <= ${isoTime(now - ms)}`;
+  const isExpired = olderThan('expires_at', 0);
+  const isOnNoProduct = sql`not exists (select 1 from products where photo_url = ${sql.lit(UPLOAD_URL_PREFIX)} || uploads.id)`;
+  return [
+    { table: 'sessions', key: 'token_hash', where: olderThan('last_used_at', SESSION_IDLE_MS) },
+    { table: 'order_tokens', key: 'token_hash', where: isExpired },
+    { table: 'sign_in_codes', key: 'email', where: isExpired },
+    { table: 'passkey_challenges', key: 'challenge', where: isExpired },
+    { table: 'invites', key: 'code', where: isExpired },
+    { table: 'barred_invites', key: 'key', where: isExpired },
+    { table: 'attempts', key: 'key', where: isExpired },
+    { table: 'diagnostics', key: 'day', where: olderThan('day', DIAGNOSTICS_KEPT_MS) },
     // An event is committed a moment after its time, so it is kept a little longer than a cursor lasts.
-    await tx
-      .deleteFrom('customer_events')
-      .where('at', '<', ago(EVENTS_KEPT_MS + HOUR_MS))
-      .execute();
-
-    const tokens = [
-      ...(await tx.deleteFrom('sessions').where('last_used_at', '<=', ago(SESSION_IDLE_MS)).returning('token_hash').execute()),
-      ...(await tx.deleteFrom('order_tokens').where('expires_at', '<=', ago(0)).returning('token_hash').execute()),
-    ];
-    for (const { token_hash } of tokens) emit({ ended: 'tokenHash', id: token_hash });
-
-    const productsShowingIt = tx
-      .selectFrom('products')
-      .select('id')
-      .where('photo_url', '=', sql<string>`${sql.lit(UPLOAD_URL_PREFIX)} || uploads.id`);
-    await tx
-      .deleteFrom('uploads')
-      .where('order_id', 'is', null)
-      .where('created_at', '<=', ago(UNATTACHED_UPLOAD_LIFETIME_MS))
-      .where(eb => eb.not(eb.exists(productsShowingIt)))
-      .execute();
-  });
+    { table: 'customer_events', key: 'position', where: olderThan('at', EVENTS_KEPT_MS + HOUR_MS) },
+    {
+      table: 'uploads',
+      key: 'id',
+      where: sql`order_id is null and ${olderThan('created_at', UNATTACHED_UPLOAD_LIFETIME_MS)} and ${isOnNoProduct}`,
+    },
+  ];
 }
 
 /** Clears what has expired. No rule waits for this: each checks the time for itself. */
-export async function sweep(context: Context): Promise<void> {
-  await deleteExpired(context);
-  await endOverduePhotos(context);
+export async function sweep(context: Context, stop?: AbortSignal): Promise<void> {
+  for (const deletion of expiredAt(context.clock.now())) {
+    await inBatches(stop, () =>
+      context.write(async ({ tx, emit }) => {
+        const { keys, hasMore } = await deleteBatch(tx, deletion);
+        if (deletion.key === 'token_hash') for (const id of keys) emit({ ended: 'tokenHash', id });
+        return hasMore;
+      })
+    );
+  }
+  if (!stop?.aborted) await endOverduePhotos(context);
 }

@@ -6,7 +6,7 @@ import { isShop, type Member, type Participant } from '../../callers';
 import type { Context } from '../../context';
 import type { Queries, Row } from '../../db/database';
 import { found, invalidField } from '../../errors';
-import { lockBusiness } from '../business/queries';
+import { businessExists, lockBusiness } from '../business/queries';
 import { cleanPhoto } from './image';
 
 export const UPLOAD_URL_PREFIX = '/uploads/';
@@ -63,7 +63,7 @@ export async function readUpload(
   id: string,
   identify: () => Promise<Participant>
 ): Promise<{ jpeg: Buffer; isPublic: boolean }> {
-  const upload = found(await selectFacts(reader, id).executeTakeFirst());
+  const upload = found(await selectFacts(reader, id).where(businessExists('uploads.business_id')).executeTakeFirst());
   const isPublic = upload.purpose === 'product';
   if (!isPublic && !(await maySeeProof(reader, await identify(), upload))) throw new ApiError('not_found');
   const { jpeg } = found(await reader.selectFrom('uploads').select('jpeg').where('id', '=', id).executeTakeFirst());

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useRiderMoves, type DeliveryQuestion } from '../../hooks/delivery/useDispatch';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
-import { useOrderHistory } from '../../hooks/orders/useOrderHistory';
+import { useHistoryEntries } from '../../hooks/orders/useHistoryEntries';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ReasonDialog } from '../shared/ReasonDialog';
@@ -23,7 +23,7 @@ function MarkDeliveredDialog({ order, onClose }: Omit<DeliveryDialogsProps, 'que
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   // The rider who last had the goods is the one on record, and may not be the latest to be assigned.
-  const pickups = useOrderHistory(order).entries?.filter(entry => entry.kind === 'picked_up');
+  const pickups = useHistoryEntries(order).entries?.filter(entry => entry.kind === 'picked_up');
   const carrier = order.assignment?.picked_up_at ? order.assignment : pickups?.at(-1)?.data;
   return (
     <ConfirmDialog

@@ -10,7 +10,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useNow } from '../../hooks/device/useServerTime';
-import { useOrderHistory } from '../../hooks/orders/useOrderHistory';
+import { useHistoryEntries } from '../../hooks/orders/useHistoryEntries';
 import { evidenceOf, photoOf } from '../../utils/evidenceWords';
 import { describeEntry } from '../../utils/historyWords';
 import { radius, space } from '../../utils/theme';
@@ -22,7 +22,7 @@ export function TimelinePanel({ order }: { order: Order }): ReactElement {
   const formats = useFormats();
   const { tones, border } = usePalette();
   const now = useNow(MINUTE_MS);
-  const { entries, error } = useOrderHistory(order);
+  const { entries, error } = useHistoryEntries(order);
   const instant = (at: string): string => formats.moment(at, now);
 
   return (

@@ -13,7 +13,7 @@ interface OrderHistory {
 }
 
 /** An order's history as the shop, the rider or the customer may read it. It follows the order that is passed in. */
-export function useOrderHistory(order: Order | null | undefined): OrderHistory {
+export function useHistoryEntries(order: Order | null | undefined): OrderHistory {
   const { history, live } = useChannel();
   const held = useStore(history.store, state => (order ? state.histories[order.id] : undefined));
   const [error, setError] = useState<string | null>(null);

@@ -20,6 +20,7 @@ jest.mock('expo-location', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  AndroidAudioUsage: {},
   setNotificationHandler: () => {},
   getPermissionsAsync: async () => ({ status: 'denied' }),
   dismissNotificationAsync: async () => {},

@@ -65,6 +65,6 @@ export async function startTestServer({ env = {}, webDir, demo, clock = new Mova
     log,
     anonymous,
     customerApp: anonymous.with({ token: settings.CUSTOMER_APP_KEY }),
-    codeFor: async email => mails.findLast(mail => mail.to === email)!.subject.slice(0, 6),
+    codeFor: async email => mails.findLast(mail => mail.to === email && /^\d{6}/.test(mail.subject))!.subject.slice(0, 6),
   };
 }

@@ -49,7 +49,7 @@ function toApiError({ code, command, message, response, responseCode = 0 }: Smtp
   return Object.assign(new ApiError('unavailable', { message: 'The mail server did not take the mail' }), { cause });
 }
 
-/** Without a mail server, the subject, which holds the code, goes to the console. */
+/** Without a mail server, the subject, which holds any sign-in code, goes to the console. */
 export function mailerFor({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
   if (!SMTP_URL) return { send: async ({ to, subject }) => void process.stdout.write(`Mail to ${to}: ${subject}\n`) };
 

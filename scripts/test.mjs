@@ -20,7 +20,21 @@ async function runJest() {
 }
 
 /** Test files that start processes, crash servers or try thousands of inputs. Each takes as long as many others together. */
-const SLOW_TESTS = ['access', 'commands', 'convergence', 'demo', 'faults', 'feed-processes', 'fuzz', 'openapi', 'several-servers'];
+const SLOW_TESTS = [
+  'access',
+  'commands',
+  'convergence',
+  'demo',
+  'deployments',
+  'erasure',
+  'faults',
+  'feed-processes',
+  'fuzz',
+  'mail',
+  'neighbours',
+  'openapi',
+  'several-servers',
+];
 
 /** The rules, the server on SQLite, and the app's services. None of them needs the web build. */
 const QUICK_ARGS = [

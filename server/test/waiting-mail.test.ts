@@ -31,6 +31,14 @@ describe.each(ENGINES)('the mail about waiting orders on %s', engine => {
     expect(mailsTo(server, shop.staff)).toEqual([]);
   });
 
+  test("is in the language that the owner's app last asked in", async () => {
+    await shop.owner.with({ headers: { 'accept-language': 'de-AT' } }).get('/me');
+    await shop.owner.get('/me');
+    await placeOrder(shop);
+    await subjectsAfter(5 * MINUTE_MS);
+    expect(server.mails.findLast(({ to }) => to === shop.owner.email).subject).toBe('Bestellung Nr. 1 wartet bei Panadería Sol');
+  });
+
   test('comes at most once in 15 minutes for a shop, and holds up no other shop', async () => {
     await placeOrder(shop);
     await subjectsAfter(5 * MINUTE_MS);

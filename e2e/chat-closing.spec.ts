@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { DAY_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
-import { orderAt, placeOrder, say } from '../server/test/shop';
+import { assign, orderAt, placeOrder, say } from '../server/test/shop';
 import { bubble, composer, messageList, send, threadPath } from './support/chat';
 import { button, shown } from './support/controls';
 import { test } from './support/fixtures';
+import { Line } from './support/line';
 
 const CLOSED = 'This chat closed 24 hours after the order finished.';
 
@@ -85,4 +86,34 @@ test('1 ms short of 24 h after delivery or rejection a message is taken, and at 
   }
   await expect(button(customer, 'Call +34 910 000 000')).toBeVisible();
   await expect.poll(async () => (await rejected.customer.get('/threads/unread')).unread).toBe(0);
+});
+
+test('the thread of a rider who has left is closed, with no Retry, until they are let back in', async ({ shop, open }) => {
+  const { rider, riderThreadId } = await orderAt(shop, 'assigned');
+  const line = new Line();
+  const page = await open(shop.staff, { path: threadPath(riderThreadId), prepare: line.attach });
+  line.toServer = frame => (frame.type === 'message.send' ? [] : [frame]);
+  await send(page, 'Where are you?');
+  await line.cut();
+  line.mend();
+  await expect(button(page, 'Retry')).toBeEnabled();
+
+  await shop.owner.patch(`/members/${rider.id}`, { active: false });
+  await expect(shown(page, /^This rider is no longer on the team/)).toBeVisible();
+  await expect(composer(page)).toBeHidden();
+  await expect(button(page, 'Retry')).toBeHidden();
+
+  await shop.owner.patch(`/members/${rider.id}`, { active: true });
+  await button(page, 'Retry').click();
+  await expect(bubble(page, 'Where are you?')).toContainText('Sent');
+});
+
+test('a replaced rider sees when their thread closes', async ({ shop, open }) => {
+  const first = await orderAt(shop, 'assigned');
+  await assign(shop, first, shop.riders[1]);
+  const phone = await open(first.rider, { path: threadPath(first.riderThreadId) });
+  await send(phone, 'I have a flat tyre');
+  await expect(bubble(phone, 'I have a flat tyre')).toContainText('Sent');
+  await shop.owner.post(`/orders/${first.id}/close`, { reason: 'Nobody home' });
+  await expect(shown(phone, /^This chat closes on /)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { uploadPhoto } from '../server/test/pictures';
 import { assign, orderAt, placeOrder, say } from '../server/test/shop';
 import { listenForAlerts, notificationsShown, soundsPlayed, tapLastNotification } from './support/alerts';
 import { bubble, composer, messageList, send, threadPath, unreadOf } from './support/chat';
@@ -130,4 +131,25 @@ test('a screen reader hears what arrives in an open thread, and nothing else', a
 
   await say(customer, thread_id, 'No nuts, please');
   await expect(page.getByRole('log')).toHaveText('Carmen Díaz: No nuts, please');
+});
+
+test('a message that arrives under the delivery photo or a dialog stays unread until that is closed', async ({ server, shop, open }) => {
+  const [delivered, waiting] = [await orderAt(shop, 'delivered'), await placeOrder(shop)];
+  await delivered.rider.patch(`/assignments/${delivered.assignment.id}`, { proof_photo_url: await uploadPhoto(delivered.rider, 'proof') });
+  for (const [{ link, thread_id, customer }, opener] of [
+    [delivered, /photo/i],
+    [waiting, 'Cancel order'],
+  ]) {
+    const page = await open(server.anonymous, { path: link, prepare: listenForAlerts });
+    await button(page, opener).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await say(shop.staff, thread_id, 'Was everything all right?');
+    await expect(page.getByText('Was everything all right?', { exact: true })).toBeAttached();
+    await expect.poll(() => soundsPlayed(page)).toContain('message');
+    expect(await unreadOf(customer, thread_id)).toBe(1);
+
+    await page.keyboard.press('Escape');
+    await expect.poll(() => unreadOf(customer, thread_id)).toBe(0);
+  }
 });

@@ -5,6 +5,7 @@ import { bubble, composer, messageList, sayNumbered, send, threadPath, unreadOf 
 import { button } from './support/controls';
 import { setInFront } from './support/devices';
 import { test } from './support/fixtures';
+import { Line } from './support/line';
 
 test.use({ serverOptions: { env: { RATE_LIMIT_FACTOR: '100' } } });
 
@@ -34,8 +35,48 @@ test('a thread opens at its first unread message, and only what comes into sight
 
   await button(page, `${160 - readSeq} new messages`).click();
   await expect(bubble(page, `Message ${readSeq + 1}`)).toBeInViewport();
-  await send(page, 'Caught up');
-  await expect(bubble(page, 'Caught up')).toBeInViewport({ ratio: 0.95 });
+  await expect.poll(() => readSeqOf(shop, thread_id)).toBeGreaterThan(readSeq + 5);
+});
+
+test('a quick reply leaves unread what was never on screen, and a button leads back to it', async ({ shop, open }) => {
+  const { thread_id } = await threadOf(shop, { length: 40, readUpTo: 0 });
+  const page = await open(shop.staff, { path: threadPath(thread_id) });
+  await expect(bubble(page, 'Message 1')).toBeInViewport();
+
+  await button(page, 'We’re checking your order').click();
+
+  await expect(bubble(page, 'We’re checking your order')).toContainText('Sent');
+  await expect(bubble(page, 'We’re checking your order')).toBeInViewport({ ratio: 0.95 });
+  const unread = await unreadOf(shop.owner, thread_id);
+  expect(unread).toBeGreaterThan(28);
+  await button(page, `${unread} new messages`).click();
+  await expect(bubble(page, `Message ${41 - unread}`)).toBeInViewport({ ratio: 0.95 });
+  await expect(async () => {
+    await button(page, /^\d+ new messages?$/)
+      .click({ timeout: 1500 })
+      .catch(() => {});
+    expect(await unreadOf(shop.owner, thread_id)).toBe(0);
+  }).toPass({ intervals: [100] });
+});
+
+test('a reply that arrives above unsent messages, out of view, stays unread with a button that leads to it', async ({ shop, open }) => {
+  const { thread_id, customer } = await threadOf(shop, { length: 1, readUpTo: 1 });
+  const line = new Line();
+  const page = await open(shop.staff, { path: threadPath(thread_id), viewport: { width: 360, height: 560 }, prepare: line.attach });
+  await expect(bubble(page, 'Message 1')).toBeVisible();
+  line.toServer = frame => (frame.type === 'message.send' ? [] : [frame]);
+  for (const text of ['One', 'Two', 'Three']) await send(page, text);
+  await line.cut();
+  await expect(bubble(page, 'Three')).toContainText('Not sent');
+  line.mend();
+  await expect(button(bubble(page, 'Three'), 'Retry')).toBeEnabled();
+
+  await say(customer, thread_id, 'Are you there?');
+
+  await expect(button(page, '1 new message')).toBeVisible();
+  expect(await unreadOf(shop.owner, thread_id)).toBe(1);
+  await button(page, '1 new message').click();
+  await expect(bubble(page, 'Are you there?')).toBeInViewport({ ratio: 0.95 });
   await expect.poll(() => unreadOf(shop.owner, thread_id)).toBe(0);
 });
 

@@ -3,21 +3,26 @@ import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { usePalette } from '../hooks/display/usePalette';
 import { radius, size } from '../utils/theme';
+import type { IconName } from './AppIcon';
 import { useTapGuard } from './taps/useTapGuard';
 
 interface ActionChipProps {
   label: string;
   onPress: () => void;
+  icon?: IconName;
   isDisabled?: boolean;
+  accessibilityLabel?: string;
 }
 
 /** Paper's chip, high enough for a thumb. Its label stays on one line, so put it in a row that scrolls or has room. */
-export function ActionChip({ label, onPress, isDisabled }: ActionChipProps): ReactElement {
+export function ActionChip({ label, onPress, icon, isDisabled, accessibilityLabel }: ActionChipProps): ReactElement {
   const { primary, border, background } = usePalette();
   return (
     <Chip
       {...useTapGuard(onPress, label)}
       mode="outlined"
+      icon={icon}
+      accessibilityLabel={accessibilityLabel}
       selectedColor={primary}
       disabled={isDisabled}
       style={[styles.chip, { borderColor: border, backgroundColor: background }]}

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useLayoutEffect, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useCountAsOverlay } from '../hooks/display/useOverlays';
 import { usePalette } from '../hooks/display/usePalette';
 import { PlaceContext } from './taps/places';
 import { TapArea } from './taps/TapArea';
@@ -25,6 +26,8 @@ function useIsScreenInFront(): boolean {
  */
 export function Overlay({ label, onClose, children }: PropsWithChildren<{ label: string; onClose: () => void }>): ReactElement {
   const { scrim } = usePalette();
+  const isVisible = useIsScreenInFront();
+  useCountAsOverlay(isVisible);
 
   useLayoutEffect(() => {
     blockLastTouch();
@@ -33,7 +36,7 @@ export function Overlay({ label, onClose, children }: PropsWithChildren<{ label:
 
   return (
     <Modal
-      visible={useIsScreenInFront()}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

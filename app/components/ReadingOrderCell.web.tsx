@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement, type RefObject } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Place } from './taps/places';
 
@@ -25,7 +25,19 @@ function sortCells(list: Element): void {
 }
 
 /** FlashList recycles its cells in any order, but Tab, screen readers and text selection follow the document's. */
-export function ReadingOrderCell({ index, ref, ...props }: ViewProps & { index: number; ref: RefObject<View | null> }): ReactElement {
+export function ReadingOrderCell({
+  index,
+  ref,
+  onLayout,
+  ...props
+}: ViewProps & { index: number; ref: RefObject<View | null> }): ReactElement {
+  // A browser reports a size some time after it has measured it. FlashList throws if that row has left the list by then.
+  const shownIndex = useRef<number | null>(null);
+  useLayoutEffect(() => {
+    shownIndex.current = index;
+    return () => void (shownIndex.current = null);
+  }, [index]);
+
   useLayoutEffect(() => {
     const cell = ref.current as unknown as Element;
     const list = cell.parentElement;
@@ -36,7 +48,7 @@ export function ReadingOrderCell({ index, ref, ...props }: ViewProps & { index: 
   }, [ref, index]);
   return (
     <Place index={index}>
-      <View ref={ref} {...props} />
+      <View ref={ref} {...props} onLayout={event => shownIndex.current === index && onLayout?.(event)} />
     </Place>
   );
 }

@@ -32,6 +32,7 @@ export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; compone
   Riders: { path: 'riders', component: lazyScreen(() => import('../screens/RidersScreen')) },
   ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },
   Thread: { path: 'chats/:threadId', component: lazyScreen(() => import('../screens/ThreadScreen')) },
+  SavedReplies: { path: 'saved-replies', component: lazyScreen(() => import('../screens/SavedRepliesScreen')) },
   ProductEditor: { path: 'product/:productId?', component: lazyScreen(() => import('../screens/ProductEditorScreen')) },
   Categories: { path: 'categories', component: lazyScreen(() => import('../screens/CategoriesScreen')) },
   BusinessProfile: { path: 'business', component: lazyScreen(() => import('../screens/BusinessProfileScreen')) },

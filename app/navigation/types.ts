@@ -23,7 +23,8 @@ export type StackRoutes = {
   LiveTracking: { orderId: string };
   Riders: undefined;
   ConfirmDelivery: { assignmentId: string };
-  Thread: { threadId: string };
+  Thread: { threadId: string; hitSeq?: number };
+  SavedReplies: undefined;
   ProductEditor: { productId?: string } | undefined;
   Categories: undefined;
   BusinessProfile: undefined;

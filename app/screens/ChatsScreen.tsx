@@ -1,68 +1,51 @@
-import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyNote } from '../components/EmptyNote';
-import { PausedWhileHidden } from '../components/PausedWhileHidden';
-import { Pending } from '../components/Pending';
-import { ReadingOrderCell } from '../components/ReadingOrderCell';
-import { useIsWide } from '../hooks/display/useIsWide';
+import { useThreadOrder } from '../hooks/chat/useThreadOrder';
+import { useHasRoomBeside, useIsWide } from '../hooks/display/useIsWide';
 import { usePalette } from '../hooks/display/usePalette';
-import { useNow } from '../hooks/device/useServerTime';
-import { useThreadList } from '../hooks/chat/useThreadList';
-import { useChatSide } from '../hooks/chat/useTranscript';
+import type { StackRoutes } from '../navigation/types';
+import { ThreadHeading } from './chat/ThreadHeading';
+import { ThreadList } from './chat/ThreadList';
 import { ThreadPane } from './chat/ThreadPane';
-import { ThreadRow } from './chat/ThreadRow';
 
-// A thread that moves to the top must not take the view with it.
-const NO_ANCHOR = { disabled: true };
+type Selection = StackRoutes['Thread'];
+
+function SelectedThread({ threadId, hitSeq }: Selection): ReactElement {
+  const { subject, order } = useThreadOrder(threadId);
+  const heading = subject ? <ThreadHeading thread={subject} order={order} /> : null;
+  return <ThreadPane threadId={threadId} hitSeq={hitSeq} order={order} heading={heading} showsOrder={useHasRoomBeside()} />;
+}
 
 export default function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { surface, border } = usePalette();
-  const { threads, load, reload, loadMore } = useThreadList();
-  const side = useChatSide();
-  const now = useNow(MINUTE_MS);
   const isFocused = useIsFocused();
   const isWide = useIsWide();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const open = useCallback((threadId: string) => (isWide ? setSelectedId(threadId) : navigate('Thread', { threadId })), [isWide, navigate]);
+  const [selected, setSelected] = useState<Selection | null>(null);
+  const open = useCallback((target: Selection) => (isWide ? setSelected(target) : navigate('Thread', target)), [isWide, navigate]);
 
-  if (threads.length === 0) {
-    if (load === 'loading' || load === 'failed') return <Pending error={load === 'failed'} onRetry={reload} />;
-    return (
-      <EmptyNote
-        icon="forum"
-        title={t('chat.noThreads')}
-        hint={t(side === 'rider' ? 'chat.noThreadsRiderHint' : 'chat.noThreadsShopHint')}
-      />
-    );
-  }
+  // A tablet that is turned upright has no room for both, and the thread is the one in use.
+  useEffect(() => {
+    if (isWide || !isFocused || !selected) return;
+    navigate('Thread', selected);
+    setSelected(null);
+  }, [isWide, isFocused, selected, navigate]);
 
   return (
     <View style={styles.screen}>
       <View style={[isWide ? styles.beside : styles.fill, { backgroundColor: surface, borderColor: border }]}>
-        <PausedWhileHidden isShown={isFocused}>
-          <FlashList
-            data={threads}
-            keyExtractor={thread => thread.id}
-            CellRendererComponent={ReadingOrderCell}
-            renderItem={({ item }) => <ThreadRow thread={item} now={now} isSelected={isWide && item.id === selectedId} onOpen={open} />}
-            onEndReached={loadMore}
-            onEndReachedThreshold={1}
-            maintainVisibleContentPosition={NO_ANCHOR}
-          />
-        </PausedWhileHidden>
+        <ThreadList isShown={isFocused} selectedId={selected?.threadId} onOpen={open} />
       </View>
       {isWide && (
         <View style={[styles.fill, styles.centred]}>
-          {selectedId === null ? (
-            <EmptyNote icon="forum" title={t('chat.choose')} />
+          {selected ? (
+            <SelectedThread key={`${selected.threadId} ${selected.hitSeq}`} {...selected} />
           ) : (
-            <ThreadPane key={selectedId} threadId={selectedId} />
+            <EmptyNote icon="forum" title={t('chat.choose')} />
           )}
         </View>
       )}
@@ -73,6 +56,6 @@ export default function ChatsScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  beside: { width: '40%', maxWidth: 380, borderRightWidth: StyleSheet.hairlineWidth },
+  beside: { width: '28%', minWidth: 280, maxWidth: 380, borderRightWidth: StyleSheet.hairlineWidth },
   centred: { justifyContent: 'center' },
 });

@@ -14,6 +14,7 @@ import { ConfirmationPage } from './delivery/ConfirmationPage';
 import { DeliveredNote } from './delivery/DeliveredNote';
 import { JobStop } from './delivery/JobStop';
 import { ProofPanel } from './delivery/ProofPanel';
+import { RiderNotes } from './notes/RiderNotes';
 import { PaymentLine } from './shared/PaymentLine';
 
 /** Asks before a delivery is recorded, and is its receipt afterwards. */
@@ -30,6 +31,7 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
   const isOpen = isOpenAssignment(job);
   const stop = (
     <Panel title={t('orders.named', { number: order.number })}>
+      <RiderNotes job={job} />
       <JobStop isNext={isOpen} icon="place" caption={order.customer_name} address={order.address} />
       <PaymentLine order={order} />
       {isOpen && order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}

@@ -11,6 +11,7 @@ const ENTRIES = [
   { screen: 'Riders', icon: 'delivery-dining' },
   { screen: 'BusinessProfile', icon: 'store' },
   { screen: 'Promotions', icon: 'local-offer' },
+  { screen: 'SavedReplies', icon: 'quickreply' },
   { screen: 'Settings', icon: 'settings' },
 ] as const;
 

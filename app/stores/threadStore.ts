@@ -7,7 +7,7 @@ import { laterCopy, type MessageLog } from './messageLog';
 export type ThreadsById = Record<string, Thread>;
 
 export interface ThreadStoreState {
-  /** The latest threads, those on screen, and every one with an unread message. */
+  /** The latest threads, those in use, and every one that is unread or waiting. */
   threads: ThreadsById;
   logs: Record<string, MessageLog>;
   load: LoadState;
@@ -24,15 +24,21 @@ export interface Advance {
   isExact: boolean;
 }
 
+/** Only the shop's copy of a thread knows who is waiting. */
+function waitingAfter({ answered_seq, waiting_since }: Thread, { sender_side, seq, sent_at }: Message): Partial<Thread> {
+  if (answered_seq === null) return {};
+  return sender_side === 'merchant' ? { answered_seq: seq, waiting_since: null } : { waiting_since: waiting_since ?? sent_at };
+}
+
 export function afterMessage(thread: Thread, message: Message, side: Side): Advance {
   if (message.seq < thread.last_seq) return { thread, isExact: true };
   if (message.seq === thread.last_seq) {
     const last_message = laterCopy(thread.last_message ?? undefined, message);
     return { thread: last_message === thread.last_message ? thread : { ...thread, last_message }, isExact: true };
   }
-  const isUnread = message.sender_side !== side && message.seq > thread.read_seq;
+  const unread = thread.unread + Number(message.sender_side !== side && message.seq > thread.read_seq);
   return {
-    thread: { ...thread, last_message: message, last_seq: message.seq, unread: thread.unread + Number(isUnread) },
+    thread: { ...thread, ...waitingAfter(thread, message), last_message: message, last_seq: message.seq, unread },
     isExact: message.seq === thread.last_seq + 1,
   };
 }
@@ -46,20 +52,25 @@ export function afterReceipt(thread: Thread, log: MessageLog, { seq, side: reade
   return { thread: { ...thread, read_seq: seq, unread }, isExact: rest.length === thread.last_seq - seq };
 }
 
-/** Whether the app knows of a message, a read mark or a closing that the fetched thread lacks. */
+/** Whether the app knows of a message, a read mark, an answer or a closing that the fetched thread lacks. */
 export const isBehind = (fetched: Thread, held: Thread): boolean =>
   fetched.last_seq < held.last_seq ||
   fetched.read_seq < held.read_seq ||
   fetched.peer_read_seq < held.peer_read_seq ||
+  (fetched.answered_seq ?? 0) < (held.answered_seq ?? 0) ||
   (fetched.read_only_at === null && held.read_only_at !== null);
 
 export const contradicts = (fetched: Thread, held: Thread): boolean =>
   fetched.last_seq < held.last_seq || (fetched.last_seq === held.last_seq && fetched.last_message?.id !== held.last_message?.id);
 
 export function latestFirst(a: Thread, b: Thread): number {
-  // A thread is listed without a message only when its first one has just failed.
+  // A thread is listed without a message only while it has a draft, or a message that failed.
   const [timeOfA, timeOfB] = [a.last_message?.sent_at ?? '~', b.last_message?.sent_at ?? '~'];
   return timeOfA === timeOfB ? b.order_number - a.order_number : timeOfA < timeOfB ? 1 : -1;
+}
+
+export function longestWaitFirst(a: Thread, b: Thread): number {
+  return Date.parse(a.waiting_since ?? '') - Date.parse(b.waiting_since ?? '') || a.order_number - b.order_number;
 }
 
 interface UnreadTally {

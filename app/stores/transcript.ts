@@ -1,3 +1,4 @@
+import type { HistoryEntry } from '@merchant-delivery/domain/history';
 import { DEFAULT_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
 import type { Message, Side, Thread } from '@merchant-delivery/domain/threads';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
@@ -15,7 +16,8 @@ export interface ChatViewer {
 }
 
 /** One bubble, with what stands above it. Every field is a plain value, so that an unchanged row is not drawn again. */
-export interface TranscriptRow {
+export interface BubbleRow {
+  kind: 'bubble';
   id: string;
   /** `null` until the server has it. */
   seq: number | null;
@@ -32,18 +34,35 @@ export interface TranscriptRow {
   startsRun: boolean;
 }
 
-type Bubble = Omit<TranscriptRow, 'startsDay' | 'startsRun'>;
+/** A step of the order, between the bubbles. It is no message: nobody sends or reads it. */
+export interface LineRow {
+  kind: 'line';
+  id: string;
+  at: number;
+  entry: HistoryEntry;
+  startsDay: boolean;
+}
+
+export type TranscriptRow = BubbleRow | LineRow;
+
+export const isBubble = (row: TranscriptRow): row is BubbleRow => row.kind === 'bubble';
+
+export const isIncoming = (row: TranscriptRow): row is BubbleRow & { seq: number } => isBubble(row) && row.state === null;
+
+type Bubble = Omit<BubbleRow, 'startsDay' | 'startsRun'>;
+type Line = Omit<LineRow, 'startsDay'>;
 
 function bubbleOf(message: Message, thread: Thread, viewer: ChatViewer): Bubble {
   const { id, seq, body, sender_side, sender_id, sender_name: senderName, read_at: readAt } = message;
   const isOwnSide = sender_side === viewer.side;
   const state = isOwnSide ? (isRead(message, thread, viewer.side) ? 'read' : 'sent') : null;
   const isMine = isOwnSide && (viewer.side !== 'merchant' || sender_id === viewer.id);
-  return { id, seq, body, at: Date.parse(message.sent_at), state, readAt, errorCode: null, isMine, senderName };
+  return { kind: 'bubble', id, seq, body, at: Date.parse(message.sent_at), state, readAt, errorCode: null, isMine, senderName };
 }
 
 function unsentBubbleOf({ id, body, errorCode, written_at }: Outgoing): Bubble {
   return {
+    kind: 'bubble',
     id,
     seq: null,
     body,
@@ -59,21 +78,52 @@ function unsentBubbleOf({ id, body, errorCode, written_at }: Outgoing): Bubble {
 const isSameSender = (a: Bubble, b: Bubble): boolean =>
   a.isMine === b.isMine && (a.isMine || (a.senderName === b.senderName && (a.state === null) === (b.state === null)));
 
-export function transcriptOf(thread: Thread, log: MessageLog, outgoing: readonly Outgoing[], viewer: ChatViewer): TranscriptRow[] {
+/** The thread exists because the order was placed, so that needs no line. A rider's thread leaves out the other riders. */
+function belongsIn({ kind, rider_id }: Thread, entry: HistoryEntry): boolean {
+  const isOfAnotherRider = kind === 'rider' && 'rider_id' in entry.data && entry.data.rider_id !== rider_id;
+  return entry.kind !== 'placed' && !isOfAnotherRider;
+}
+
+/** Both keep their own order, whatever their times say. */
+function interleave(bubbles: Bubble[], lines: Line[]): (Bubble | Line)[] {
+  const merged: (Bubble | Line)[] = [];
+  let next = 0;
+  for (const bubble of bubbles) {
+    for (let line = lines[next]; line && line.at <= bubble.at; line = lines[++next]) merged.push(line);
+    merged.push(bubble);
+  }
+  return [...merged, ...lines.slice(next)];
+}
+
+export interface TranscriptParts {
+  thread: Thread;
+  log: MessageLog;
+  outgoing: readonly Outgoing[];
+  history: readonly HistoryEntry[];
+}
+
+export function transcriptOf({ thread, log, outgoing, history }: TranscriptParts, viewer: ChatViewer): TranscriptRow[] {
   // What lies past a gap waits for it to be filled, so that messages appear, and are read, in their order.
   const whole = unbrokenUntil(log, thread);
   const isShown = (message: Message): boolean => message.seq <= whole || message.sender_side === viewer.side;
-  const bubbles = [
-    ...log.filter(isShown).map(message => bubbleOf(message, thread, viewer)),
-    ...outgoing.filter(({ id }) => !log.findLast(message => message.id === id)).map(unsentBubbleOf),
-  ];
-  const rows = bubbles.map((bubble, index) => {
-    const above = bubbles[index - 1];
-    const startsDay = !above || daysFrom(above.at, bubble.at) > 0;
-    return { ...bubble, startsDay, startsRun: startsDay || !isSameSender(above, bubble) || bubble.at - above.at > SAME_RUN_WITHIN_MS };
+  const stored = log.filter(isShown).map(message => bubbleOf(message, thread, viewer));
+  const unsent = outgoing.filter(({ id }) => !log.findLast(message => message.id === id)).map(unsentBubbleOf);
+  const oldest = log[0]?.seq ?? 1;
+  // Earlier lines belong among the messages that are not loaded yet.
+  const linesAfter = oldest > 1 ? (stored[0]?.at ?? Infinity) : -Infinity;
+  const lines = history
+    .map((entry, index): Line => ({ kind: 'line', id: `line ${index}`, at: Date.parse(entry.at), entry }))
+    .filter(({ at, entry }) => at > linesAfter && belongsIn(thread, entry));
+
+  const items = [...interleave(stored, lines), ...unsent];
+  const rows = items.map((item, index): TranscriptRow => {
+    const above = items[index - 1];
+    const startsDay = !above || daysFrom(above.at, item.at) > 0;
+    if (item.kind === 'line') return { ...item, startsDay };
+    const continuesRun = above?.kind === 'bubble' && isSameSender(above, item) && item.at - above.at <= SAME_RUN_WITHIN_MS;
+    return { ...item, startsDay, startsRun: startsDay || !continuesRun };
   });
   // The top row would lose its date and name when older ones load, and so move the rest. It serves only as the second's context.
-  const oldest = log[0]?.seq ?? 1;
   const isContext = oldest > 1 && log.length >= DEFAULT_PAGE_LIMIT && (thread.unread === 0 || oldest <= thread.read_seq);
   return isContext ? rows.slice(1) : rows;
 }

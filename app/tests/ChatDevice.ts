@@ -13,9 +13,9 @@ export class ChatDevice extends TestDevice {
     return this.chat.outbox.store.getState().outgoing;
   }
 
-  async open(threadId) {
+  async open(threadId, hitSeq) {
     const reader = this.chat.reading.open(threadId);
-    await this.chat.reading.load(threadId);
+    await this.chat.reading.load(threadId, hitSeq);
     return reader;
   }
 

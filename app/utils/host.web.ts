@@ -8,7 +8,8 @@ const isInDemoPage = /^\/demo(\/|$)/.test(window.frameElement?.ownerDocument.loc
 // A frame's name outlives its reloads, which its address does not.
 export const demoPane: string | null = isInDemoPage ? window.name : null;
 
-export const orderLinkToken: string | null = window.location.pathname === ORDER_PAGE_PATH ? window.location.hash.slice(1) : null;
+export const orderLinkToken: string | null =
+  window.location.pathname.replace(/\/+$/, '') === ORDER_PAGE_PATH ? window.location.hash.slice(1) : null;
 
 // Another order's link differs in its fragment alone, for which a browser loads nothing anew.
 if (orderLinkToken !== null) window.addEventListener('hashchange', () => window.location.reload());

@@ -28,6 +28,7 @@ const VIEWERS: Record<ScreenName, readonly Viewer[]> = {
   RiderTotals: SHOP_ROLES,
   LiveTracking: SHOP_ROLES,
   Riders: SHOP_ROLES,
+  SavedReplies: SHOP_ROLES,
   Catalog: SHOP_ROLES,
   ProductEditor: SHOP_ROLES,
   Categories: SHOP_ROLES,

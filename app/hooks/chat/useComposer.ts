@@ -1,5 +1,5 @@
 import { codePointCount } from '@merchant-delivery/domain/fields';
-import { MAX_MESSAGE_LENGTH } from '@merchant-delivery/domain/threads';
+import { MAX_MESSAGE_LENGTH, messageError } from '@merchant-delivery/domain/threads';
 import { useStore } from 'zustand';
 import { useChannel } from '../../contexts/ServicesContext';
 
@@ -7,6 +7,8 @@ interface Composing {
   draft: string;
   /** As the server counts it. */
   length: number;
+  /** Why it cannot be sent, its length aside. */
+  errorCode: ReturnType<typeof messageError>;
   isOnline: boolean;
   canSend: boolean;
   setDraft: (text: string) => void;
@@ -19,11 +21,13 @@ export function useComposer(threadId: string): Composing {
   const draft = useStore(chat.outbox.store, ({ drafts }) => drafts[threadId] ?? '');
   const isOnline = useStore(live.store, ({ status }) => status === 'online');
   const length = codePointCount(draft.trim());
+  const errorCode = messageError(draft);
   return {
     draft,
     length,
+    errorCode,
     isOnline,
-    canSend: isOnline && length > 0 && length <= MAX_MESSAGE_LENGTH,
+    canSend: isOnline && !errorCode && length > 0 && length <= MAX_MESSAGE_LENGTH,
     setDraft: text => chat.outbox.setDraft(threadId, text),
     send: () => chat.outbox.sendDraft(threadId),
     sendQuickReply: text => chat.outbox.sendQuickReply(threadId, text),

@@ -1,21 +1,22 @@
-import type { Thread } from '@merchant-delivery/domain/threads';
+import { isThreadClosed, isWaiting, type Thread } from '@merchant-delivery/domain/threads';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useChannel } from '../../contexts/ServicesContext';
 import type { LoadState } from '../../stores/loadState';
-import { latestFirst } from '../../stores/threadStore';
+import { latestFirst, longestWaitFirst } from '../../stores/threadStore';
 import { useIsOffline } from '../device/useConnection';
 
 interface ThreadList {
-  threads: Thread[];
+  latest: Thread[];
+  waiting: Thread[];
   load: LoadState;
   reload: () => void;
   loadMore: () => void;
 }
 
-/** The threads that hold a message, be it only one that could not be sent. */
-export function useThreadList(): ThreadList {
+/** The threads that hold a message, a draft that can still be sent, or a message that failed. */
+export function useThreadList(now: number): ThreadList {
   const { threads: service, list, outbox } = useChannel().chat;
   const held = useStore(service.store, state => state.threads);
   const load = useStore(service.store, state => state.load);
@@ -24,15 +25,18 @@ export function useThreadList(): ThreadList {
     outbox.store,
     useShallow(({ outgoing }) => outgoing.filter(({ errorCode }) => errorCode).map(({ thread_id }) => thread_id))
   );
-  const threads = useMemo(
-    () =>
-      Object.values(held)
-        .filter(thread => thread.last_message !== null || withError.includes(thread.id))
-        .sort(latestFirst),
-    [held, withError]
+  const withDraft = useStore(
+    outbox.store,
+    useShallow(({ drafts }) => Object.keys(drafts).filter(id => drafts[id]?.trim()))
   );
+  const lists = useMemo(() => {
+    const isListed = (thread: Thread): boolean =>
+      thread.last_message !== null || withError.includes(thread.id) || (withDraft.includes(thread.id) && !isThreadClosed(thread, now));
+    const latest = Object.values(held).filter(isListed).sort(latestFirst);
+    return { latest, waiting: latest.filter(thread => isWaiting(thread, now)).sort(longestWaitFirst) };
+  }, [held, withError, withDraft, now]);
   return {
-    threads,
+    ...lists,
     load: load === 'loading' && isOffline ? 'failed' : load,
     reload: () => list.refresh(),
     loadMore: () => list.loadMore(),

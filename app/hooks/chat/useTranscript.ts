@@ -1,3 +1,5 @@
+import type { HistoryEntry } from '@merchant-delivery/domain/history';
+import type { Order } from '@merchant-delivery/domain/orders';
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
@@ -8,7 +10,17 @@ import { isEnoughToOpen, NO_MESSAGES } from '../../stores/messageLog';
 import { transcriptOf, type TranscriptRow } from '../../stores/transcript';
 import { errorText } from '../../utils/errors';
 import { useIsOffline } from '../device/useConnection';
+import { useIsUnderOverlay } from '../display/useOverlays';
+import { useHistoryEntries } from '../orders/useHistoryEntries';
 import { useThread } from './useThreadList';
+
+const NO_HISTORY: HistoryEntry[] = [];
+
+export interface Sight {
+  /** Takes the `seq` of each unread message that is in view. */
+  see: (seqs: readonly number[]) => void;
+  hasSeen: (seq: number) => boolean;
+}
 
 export interface Transcript {
   thread: Thread | undefined;
@@ -19,14 +31,15 @@ export interface Transcript {
   hasOlder: boolean;
   retry: () => void;
   loadOlder: () => void;
-  /** Takes the last message in sight. */
-  see: (seq: number) => void;
+  sight: Sight;
+  /** False while a screen or a dialog covers the thread. */
+  isUncovered: boolean;
 }
 
 export const useChatSide = (): Side => useChannel().chat.viewer.side;
 
-/** A thread's bubbles, live. Nothing counts as seen unless the thread `isShown`. */
-export function useTranscript(threadId: string, isShown: boolean): Transcript {
+/** A thread's bubbles and its order's steps, live. Nothing counts as seen unless the thread `isShown`, with no dialog above it. */
+export function useTranscript(threadId: string, order: Order | undefined, isShown: boolean, hitSeq?: number): Transcript {
   const { threads, reading, outbox, viewer } = useChannel().chat;
   const thread = useThread(threadId);
   const log = useStore(threads.store, state => state.logs[threadId] ?? NO_MESSAGES);
@@ -34,12 +47,14 @@ export function useTranscript(threadId: string, isShown: boolean): Transcript {
     outbox.store,
     useShallow(state => state.outgoing.filter(({ thread_id }) => thread_id === threadId))
   );
+  const history = useHistoryEntries(order).entries ?? NO_HISTORY;
+  const isUncovered = !useIsUnderOverlay() && isShown;
   const isOffline = useIsOffline();
   const [attempt, setAttempt] = useState(0);
   const [error, setError] = useState<string | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const reader = useRef<Reader>(null);
-  const sight = useRef({ seq: 0, isShown });
+  const view = useRef({ seqs: [] as readonly number[], isUncovered });
 
   useEffect(() => {
     const opened = reading.open(threadId);
@@ -49,32 +64,42 @@ export function useTranscript(threadId: string, isShown: boolean): Transcript {
 
   useEffect(() => {
     setError(null);
-    reading.load(threadId).then(
+    reading.load(threadId, hitSeq).then(
       () => setIsOpen(true),
       error => setError(errorText(error))
     );
-  }, [reading, threadId, attempt]);
+  }, [reading, threadId, hitSeq, attempt]);
 
-  const see = useCallback((seq: number) => {
-    sight.current.seq = seq;
-    reader.current?.see(sight.current.isShown ? seq : null);
-  }, []);
+  const [sight] = useState<Sight>(() => ({
+    see(seqs) {
+      view.current.seqs = seqs;
+      reader.current?.see(view.current.isUncovered ? seqs : null);
+    },
+    hasSeen: seq => reader.current?.hasSeen(seq) ?? false,
+  }));
 
   useEffect(() => {
-    sight.current.isShown = isShown;
-    see(sight.current.seq);
-  }, [see, isShown]);
+    view.current.isUncovered = isUncovered;
+    sight.see(view.current.seqs);
+  }, [sight, isUncovered]);
 
   const isShowingCache = (isOffline || error !== null) && log.length + outgoing.length > 0;
-  if (!isOpen && thread && (isShowingCache || isEnoughToOpen(log, thread))) setIsOpen(true);
+  // The oldest message that is held may be left out of the rows.
+  const holdsHit = hitSeq === undefined || (log[0]?.seq ?? Infinity) < Math.max(hitSeq, 2);
+  if (!isOpen && thread && (isShowingCache || (holdsHit && isEnoughToOpen(log, thread)))) setIsOpen(true);
+  const rows = useMemo(
+    () => (thread && isOpen ? transcriptOf({ thread, log, outgoing, history }, viewer) : null),
+    [thread, isOpen, log, outgoing, history, viewer]
+  );
 
   return {
     thread,
-    rows: useMemo(() => (thread && isOpen ? transcriptOf(thread, log, outgoing, viewer) : null), [thread, isOpen, log, outgoing, viewer]),
+    rows,
     error,
     hasOlder: (log[0]?.seq ?? 1) > 1,
     retry: () => setAttempt(attempt + 1),
     loadOlder: useCallback(() => reading.loadOlder(threadId), [reading, threadId]),
-    see,
+    sight,
+    isUncovered,
   };
 }

@@ -9,6 +9,7 @@ import { usePalette } from '../../hooks/display/usePalette';
 import { fontSize, size, space } from '../../utils/theme';
 import { QuickReplies } from './QuickReplies';
 import type { QuickReply } from './quickRepliesFor';
+import type { ShopTools } from './shopTools';
 import { useComposerField } from './useComposerField';
 
 const COUNTER_FROM = MAX_MESSAGE_LENGTH - 100;
@@ -16,11 +17,17 @@ const LINE_HEIGHT = 22;
 const MOST_LINES = 5;
 const BORDER = 1;
 
-export function Composer({ threadId, replies }: { threadId: string; replies: readonly QuickReply[] }): ReactElement {
+interface ComposerProps {
+  threadId: string;
+  replies: readonly QuickReply[];
+  shopTools?: ShopTools;
+}
+
+export function Composer({ threadId, replies, shopTools }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const { background, outline, text, mutedText, error, brand } = usePalette();
-  const { draft, length, isOnline, canSend, setDraft, send, sendQuickReply } = useComposer(threadId);
-  const field = useComposerField(draft, send);
+  const { draft, length, errorCode, isOnline, canSend, setDraft, send, sendQuickReply } = useComposer(threadId);
+  const field = useComposerField(draft, () => canSend && send());
   const excess = length - MAX_MESSAGE_LENGTH;
 
   function sendAndStay(): void {
@@ -29,12 +36,24 @@ export function Composer({ threadId, replies }: { threadId: string; replies: rea
     field.ref.current?.focus();
   }
 
+  function edit(reply: string): void {
+    setDraft(reply);
+    field.ref.current?.focus();
+  }
+
   return (
     <View style={styles.composer}>
-      {draft === '' && <QuickReplies replies={replies} isDisabled={!isOnline} onSend={sendQuickReply} />}
+      {draft === '' && (
+        <QuickReplies replies={replies} shopTools={shopTools} isDisabled={!isOnline} onSend={sendQuickReply} onEdit={edit} />
+      )}
       {length >= COUNTER_FROM && (
         <Text variant="labelMedium" role="status" style={[styles.counter, { color: excess > 0 ? error : mutedText }]}>
           {[excess > 0 && t('chat.tooLong', { count: excess }), `${length} / ${MAX_MESSAGE_LENGTH}`].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      {errorCode && (
+        <Text variant="labelMedium" role="alert" style={[styles.counter, { color: error }]}>
+          {t(`fieldErrors.${errorCode}`)}
         </Text>
       )}
       <View style={styles.row}>

@@ -8,7 +8,14 @@ import { useIsOffline } from '../../hooks/device/useConnection';
 import type { RequestErrorCode } from '../../utils/errors';
 import { space } from '../../utils/theme';
 
-export function FailedActions({ id, errorCode }: { id: string; errorCode: RequestErrorCode }): ReactElement {
+interface FailedActionsProps {
+  id: string;
+  errorCode: RequestErrorCode;
+  /** False in a closed thread. */
+  canRetry: boolean;
+}
+
+export function FailedActions({ id, errorCode, canRetry }: FailedActionsProps): ReactElement {
   const { t } = useTranslation();
   const { retry, discard } = useFailedMessage(id);
   const isOffline = useIsOffline();
@@ -19,9 +26,7 @@ export function FailedActions({ id, errorCode }: { id: string; errorCode: Reques
       </MutedText>
       <View style={styles.actions}>
         <ActionButton kind="plain" isDestructive label={t('common.discard')} onPress={discard} />
-        {errorCode !== 'thread_read_only' && (
-          <ActionButton icon="refresh" label={t('common.retry')} onPress={retry} isDisabled={isOffline} />
-        )}
+        {canRetry && <ActionButton icon="refresh" label={t('common.retry')} onPress={retry} isDisabled={isOffline} />}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
-import type { Thread } from '@merchant-delivery/domain/threads';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { isThreadClosed, type Thread } from '@merchant-delivery/domain/threads';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
@@ -10,21 +11,27 @@ import { MutedText } from '../../components/MutedText';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { ReadingOrderCell } from '../../components/ReadingOrderCell';
 import { useIsInFront, useIsOffline } from '../../hooks/device/useConnection';
-import { useNow } from '../../hooks/device/useServerTime';
+import { useNow, useNowUntil } from '../../hooks/device/useServerTime';
 import type { Transcript } from '../../hooks/chat/useTranscript';
-import type { TranscriptRow } from '../../stores/transcript';
+import { isBubble, isIncoming, type TranscriptRow } from '../../stores/transcript';
+import { noteStatusOf } from '../../utils/noteStatus';
 import { size, space } from '../../utils/theme';
-import { MessageRow } from './MessageRow';
+import { HistoryRow } from './HistoryRow';
+import { MessageRow, type ChosenMessage } from './MessageRow';
 import { useOlderMessages } from './useOlderMessages';
 import { useScrollFollower } from './useScrollFollower';
 
 const FROM_BOTTOM = { startRenderingFromBottom: true };
 const keyOf = (row: TranscriptRow): string => row.id;
+const kindOf = (row: TranscriptRow): string => row.kind;
 
-interface MessageListProps extends Pick<Transcript, 'hasOlder' | 'loadOlder' | 'see'> {
+interface MessageListProps extends Pick<Transcript, 'hasOlder' | 'loadOlder' | 'sight' | 'isUncovered'> {
   thread: Thread;
   rows: TranscriptRow[];
+  order: Order | undefined;
   isShown: boolean;
+  hitSeq?: number;
+  onOptions: (message: ChosenMessage) => void;
 }
 
 /** The "new messages" line stays while they are read. It moves to what arrives unwatched, and goes with the user's reply. */
@@ -36,21 +43,40 @@ function useNewLine(firstUnreadId: string | undefined, isWatched: boolean, isRep
   return line.id;
 }
 
-export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }: MessageListProps): ReactElement {
+export function MessageList(props: MessageListProps): ReactElement {
+  const { thread, rows, order, isShown, isUncovered, hitSeq, hasOlder, loadOlder, sight, onOptions } = props;
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const isOffline = useIsOffline();
   const isInFront = useIsInFront();
-  const { listRef, listProps, isAtEnd, jump } = useScrollFollower(rows, thread.read_seq, see);
+  const isClosed = isThreadClosed(thread, useNowUntil(thread.read_only_at));
+  const firstUnreadId = rows.find(row => isIncoming(row) && row.seq > thread.read_seq)?.id;
+  const hitId = hitSeq === undefined ? undefined : rows.find(row => isBubble(row) && row.seq === hitSeq)?.id;
+  // By its id, as the order's steps may arrive above it while the list is opening.
+  const [openingId] = useState(hitId ?? firstUnreadId);
+  const openingIndex = rows.findIndex(row => row.id === openingId);
+  const opensAt = openingIndex < 0 ? undefined : openingIndex;
+  const { listRef, listProps, isAtEnd, isUnseenAbove, jump } = useScrollFollower(rows, thread.read_seq, sight, opensAt);
   const olderProps = useOlderMessages(listRef, loadOlder);
-  const firstUnread = rows.findIndex(row => row.state === null && (row.seq ?? 0) > thread.read_seq);
-  const [opensAt] = useState(firstUnread < 0 ? undefined : firstUnread);
-  const newLineId = useNewLine(
-    rows[firstUnread]?.id,
-    isShown && isInFront && isAtEnd && thread.unread <= 1,
-    rows.at(-1)?.state === 'sending'
-  );
+  const isWatched = isUncovered && isInFront && isAtEnd && thread.unread <= 1;
+  const newLineId = useNewLine(firstUnreadId, isWatched, rows.findLast(isBubble)?.state === 'sending');
   const olderNote = isOffline ? t('chat.olderOffline') : t('chat.loadingOlder');
+
+  function rowFor(row: TranscriptRow): ReactElement {
+    if (!isBubble(row)) return <HistoryRow {...row} now={now} />;
+    const note = order?.notes.find(({ id }) => id === row.id);
+    return (
+      <MessageRow
+        {...row}
+        now={now}
+        startsNew={row.id === newLineId}
+        isHit={row.id === hitId}
+        canRetry={!isClosed}
+        noteStatus={order && note && noteStatusOf(order, note)}
+        onOptions={onOptions}
+      />
+    );
+  }
 
   return (
     <View style={styles.fill}>
@@ -65,7 +91,8 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
           data={rows}
           keyExtractor={keyOf}
           CellRendererComponent={ReadingOrderCell}
-          renderItem={({ item }) => <MessageRow {...item} now={now} startsNew={item.id === newLineId} />}
+          getItemType={kindOf}
+          renderItem={({ item }) => rowFor(item)}
           initialScrollIndex={opensAt}
           maintainVisibleContentPosition={FROM_BOTTOM}
           keyboardShouldPersistTaps="handled"
@@ -76,10 +103,15 @@ export function MessageList({ thread, rows, isShown, hasOlder, loadOlder, see }:
           }
         />
       </PausedWhileHidden>
-      {!isAtEnd && (
+      {(!isAtEnd || isUnseenAbove) && (
         <View style={styles.jump}>
           {thread.unread > 0 ? (
-            <ActionButton kind="filled" icon="arrow-downward" label={t('chat.newCount', { count: thread.unread })} onPress={jump} />
+            <ActionButton
+              kind="filled"
+              icon={isUnseenAbove ? 'arrow-upward' : 'arrow-downward'}
+              label={t('chat.newCount', { count: thread.unread })}
+              onPress={jump}
+            />
           ) : (
             <IconAction isFilled icon="arrow-downward" label={t('chat.toLatest')} onPress={jump} />
           )}

@@ -2,25 +2,44 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppIcon, type IconName } from '../../components/AppIcon';
+import { MessageText } from '../../components/MessageText';
+import { Tappable } from '../../components/taps/Tappable';
 import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
-import type { TranscriptRow } from '../../stores/transcript';
-import { cardShadow, fontSize, radius, space } from '../../utils/theme';
+import type { BubbleRow } from '../../stores/transcript';
+import type { NoteStatus } from '../../utils/noteStatus';
+import { cardShadow, fontSize, radius, size, space } from '../../utils/theme';
+import { NoteStatusLine } from '../notes/NoteStatusLine';
+import { DayLabel } from './DayLabel';
 import { FailedActions } from './FailedActions';
 
-export const STATE_ICONS: Record<NonNullable<TranscriptRow['state']>, IconName> = {
+export const STATE_ICONS: Record<NonNullable<BubbleRow['state']>, IconName> = {
   sending: 'schedule',
   failed: 'error-outline',
   sent: 'done',
   read: 'done-all',
 };
 
-type MessageRowProps = TranscriptRow & { now: number; startsNew: boolean };
+export interface ChosenMessage extends Pick<BubbleRow, 'id' | 'body'> {
+  isIncoming: boolean;
+}
+
+interface MessageRowProps extends BubbleRow {
+  now: number;
+  startsNew: boolean;
+  /** A search led here. */
+  isHit: boolean;
+  canRetry: boolean;
+  /** Set once the shop has sent the message on to the rider. */
+  noteStatus: NoteStatus | undefined;
+  onOptions: (message: ChosenMessage) => void;
+}
 
 export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactElement {
   const { id, body, at, state, readAt, errorCode, isMine, senderName, startsDay, startsRun, startsNew, now } = row;
+  const { isHit, canRetry, noteStatus, onOptions } = row;
   const { t } = useTranslation();
-  const { surface, text, mutedText, primary, accent, tones } = usePalette();
+  const { surface, mutedText, primary, accent, tones } = usePalette();
   const formats = useFormats();
 
   const isOwnSide = state !== null;
@@ -33,11 +52,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactE
 
   return (
     <View role="listitem" style={[styles.row, startsRun && styles.runStart]}>
-      {startsDay && (
-        <Text style={[styles.day, { backgroundColor: tones.neutral.background, color: tones.neutral.foreground }]}>
-          {formats.day(at, now)}
-        </Text>
-      )}
+      {startsDay && <DayLabel at={at} now={now} />}
       {startsNew && (
         <View style={styles.newLine}>
           <View style={[styles.rule, { backgroundColor: accent }]} />
@@ -45,22 +60,39 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactE
           <View style={[styles.rule, { backgroundColor: accent }]} />
         </View>
       )}
-      <View style={[styles.bubble, isOwnSide ? styles.own : styles.incoming, { backgroundColor: background }]}>
-        {(startsRun || startsNew) && (
-          <Text numberOfLines={1} style={[styles.label, { color: isOwnSide ? mutedText : primary }]}>
-            {sender}
-          </Text>
-        )}
-        <Text selectable style={[styles.body, { color: text }]}>
-          {body}
-        </Text>
-        <View style={styles.foot}>
-          <Text style={[styles.small, { color: mutedText }]}>{formats.time(at)}</Text>
-          {state && <AppIcon name={STATE_ICONS[state]} color={stateColor} size={fontSize.md} />}
-          {state && <Text style={[styles.small, { color: stateColor }]}>{stateText}</Text>}
+      <View style={[styles.line, isOwnSide && styles.ownLine]}>
+        <View
+          style={[
+            styles.bubble,
+            isOwnSide ? styles.own : styles.incoming,
+            { backgroundColor: background },
+            isHit && [styles.hit, { borderColor: accent }],
+          ]}
+        >
+          {(startsRun || startsNew) && (
+            <Text numberOfLines={1} style={[styles.label, { color: isOwnSide ? mutedText : primary }]}>
+              {sender}
+            </Text>
+          )}
+          <MessageText body={body} />
+          {noteStatus && <NoteStatusLine status={noteStatus} />}
+          <View style={styles.foot}>
+            <Text style={[styles.small, { color: mutedText }]}>{formats.time(at)}</Text>
+            {state && <AppIcon name={STATE_ICONS[state]} color={stateColor} size={fontSize.md} />}
+            {state && <Text style={[styles.small, { color: stateColor }]}>{stateText}</Text>}
+          </View>
         </View>
+        <Tappable
+          borderless
+          role="button"
+          aria-label={t('chat.options')}
+          onPress={() => onOptions({ id, body, isIncoming: !isOwnSide })}
+          style={styles.options}
+        >
+          <AppIcon name="more-horiz" color={mutedText} size={size.smallIcon} />
+        </Tappable>
       </View>
-      {errorCode && <FailedActions id={id} errorCode={errorCode} />}
+      {errorCode && <FailedActions id={id} errorCode={errorCode} canRetry={canRetry} />}
     </View>
   );
 });
@@ -68,29 +100,23 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactE
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.md, paddingBottom: space.xs },
   runStart: { paddingTop: space.xs },
-  day: {
-    alignSelf: 'center',
-    marginBottom: space.sm,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.md,
-    overflow: 'hidden',
-    fontSize: fontSize.xs,
-    fontWeight: '600',
-  },
   newLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
   rule: { flex: 1, height: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  ownLine: { flexDirection: 'row-reverse' },
+  options: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  hit: { borderWidth: 2 },
   bubble: {
+    flexShrink: 1,
     maxWidth: '85%',
     paddingHorizontal: space.sm + space.xs,
     paddingVertical: space.sm,
     borderRadius: radius.lg,
     boxShadow: cardShadow,
   },
-  own: { alignSelf: 'flex-end', borderBottomRightRadius: radius.sm },
-  incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: radius.sm },
+  own: { borderBottomRightRadius: radius.sm },
+  incoming: { borderBottomLeftRadius: radius.sm },
   label: { fontSize: fontSize.xs, lineHeight: fontSize.md, fontWeight: '700' },
-  body: { fontSize: fontSize.md, lineHeight: fontSize.xxl - 2 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', columnGap: space.xs },
   small: { fontSize: fontSize.xs, lineHeight: fontSize.lg },
 });

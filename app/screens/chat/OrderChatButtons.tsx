@@ -1,24 +1,30 @@
 import type { Order } from '@merchant-delivery/domain/orders';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOrderThreads } from '../../hooks/chat/useOrderThreads';
 import { space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
 import { ChatButton } from './ChatButton';
+import { OpenThreadContext } from './openThread';
 
 export function OrderChatButtons({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { threads, open } = useOrderThreads(order);
+  const openId = useContext(OpenThreadContext);
   const riderId = order.assignment?.rider_id ?? null;
   const withCustomer = threads.find(thread => thread.kind === 'customer');
   const withRider = threads.find(thread => thread.kind === 'rider' && thread.rider_id === riderId);
-  const withEarlierRiders = threads.filter(thread => thread.kind === 'rider' && thread !== withRider && thread.last_seq > 0);
+  const withEarlierRiders = threads.filter(
+    thread => thread.kind === 'rider' && thread !== withRider && thread.id !== openId && thread.last_seq > 0
+  );
 
   return (
     <View style={styles.buttons}>
-      <ChatButton label={t('chat.withCustomer')} unread={withCustomer?.unread} onPress={() => open(null)} style={styles.button} />
-      {riderId !== null && (
+      {withCustomer?.id !== openId && (
+        <ChatButton label={t('chat.withCustomer')} unread={withCustomer?.unread} onPress={() => open(null)} style={styles.button} />
+      )}
+      {riderId !== null && withRider?.id !== openId && (
         <ChatButton label={t('chat.withRider')} unread={withRider?.unread} onPress={() => open(riderId)} style={styles.button} />
       )}
       {withEarlierRiders.map(thread => (

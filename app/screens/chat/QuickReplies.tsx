@@ -2,21 +2,46 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActionChip } from '../../components/ActionChip';
+import { IconAction } from '../../components/IconAction';
 import { useIsWide } from '../../hooks/display/useIsWide';
-import { space } from '../../utils/theme';
+import { size, space } from '../../utils/theme';
 import type { QuickReply } from './quickRepliesFor';
+import type { ShopTools } from './shopTools';
+
+/** A longer reply does not fit on its chip. It goes to the message field first, so that nobody sends what they cannot see. */
+const LONGEST_ON_CHIP = 36;
 
 interface QuickRepliesProps {
   replies: readonly QuickReply[];
+  shopTools?: ShopTools;
   isDisabled: boolean;
   onSend: (text: string) => void;
+  onEdit: (text: string) => void;
 }
 
-export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps): ReactElement | null {
+export function QuickReplies({ replies, shopTools, isDisabled, onSend, onEdit }: QuickRepliesProps): ReactElement | null {
   const { t } = useTranslation();
   // A mouse cannot swipe, so a wide screen wraps them.
   const isWide = useIsWide();
-  if (replies.length === 0) return null;
+  if (replies.length === 0 && !shopTools) return null;
+
+  function chipFor(key: string, text: string, isWhole = true): ReactElement {
+    if (isWhole) return <ActionChip key={key} label={text} isDisabled={isDisabled} onPress={() => onSend(text)} />;
+    const label = `${Array.from(text.replace(/\s+/g, ' '))
+      .slice(0, LONGEST_ON_CHIP - 6)
+      .join('')
+      .trim()}…`;
+    return (
+      <ActionChip
+        key={key}
+        icon="edit"
+        label={label}
+        accessibilityLabel={t('chat.editBeforeSending', { text })}
+        onPress={() => onEdit(text)}
+      />
+    );
+  }
+
   return (
     <ScrollView
       horizontal={!isWide}
@@ -26,21 +51,19 @@ export function QuickReplies({ replies, isDisabled, onSend }: QuickRepliesProps)
       aria-label={t('chat.quickReplies')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      style={isWide && styles.twoRows}
       contentContainerStyle={[styles.replies, isWide && styles.wrapped]}
     >
-      {replies.map(reply => (
-        <ActionChip
-          key={reply}
-          label={t(`chat.replies.${reply}`)}
-          isDisabled={isDisabled}
-          onPress={() => onSend(t(`chat.replies.${reply}`))}
-        />
-      ))}
+      {replies.map(reply => chipFor(reply, t(`chat.replies.${reply}`)))}
+      {shopTools?.savedReplies.map(({ id, body }) => chipFor(id, body, body.length <= LONGEST_ON_CHIP && !body.includes('\n')))}
+      {shopTools && <IconAction icon="quickreply" label={t('screens.SavedReplies')} onPress={shopTools.editSavedReplies} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   replies: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
+  // With a part of a third, which shows that there are more.
+  twoRows: { maxHeight: 2.5 * (size.touch + space.sm) },
   wrapped: { flexWrap: 'wrap' },
 });

@@ -1,5 +1,5 @@
 import type { Order } from '@merchant-delivery/domain/orders';
-import { isReadOnly, type Thread } from '@merchant-delivery/domain/threads';
+import { isThreadClosed, type Thread } from '@merchant-delivery/domain/threads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,15 +15,17 @@ import { dial } from '../../utils/links';
 import { size, space } from '../../utils/theme';
 import { Composer } from './Composer';
 import { quickRepliesFor } from './quickRepliesFor';
+import type { ShopTools } from './shopTools';
 
 interface ThreadFootProps {
   thread: Thread;
   order: Order | undefined;
   /** For a customer to call, once the thread is closed. */
   shopPhone?: string;
+  shopTools?: ShopTools;
 }
 
-function ClosedFoot({ thread, shopPhone }: Omit<ThreadFootProps, 'order'>): ReactElement {
+function ClosedFoot({ thread, shopPhone }: Pick<ThreadFootProps, 'thread' | 'shopPhone'>): ReactElement {
   const { t } = useTranslation();
   const { draft } = useComposer(thread.id);
   return (
@@ -36,7 +38,7 @@ function ClosedFoot({ thread, shopPhone }: Omit<ThreadFootProps, 'order'>): Reac
           </Text>
         </ScrollView>
       )}
-      <InlineBanner tone="neutral" icon="lock-outline" text={t('errors.thread_read_only')} />
+      <InlineBanner tone="neutral" icon="lock-outline" text={t(thread.rider_left ? 'chat.riderLeft' : 'errors.thread_read_only')} />
       {shopPhone !== undefined && (
         <ActionButton icon="call" label={t('orderPage.callNumber', { phone: shopPhone })} onPress={() => dial(shopPhone)} />
       )}
@@ -45,18 +47,19 @@ function ClosedFoot({ thread, shopPhone }: Omit<ThreadFootProps, 'order'>): Reac
 }
 
 /** The composer, until the instant at which the thread closes. */
-export function ThreadFoot({ thread, order, shopPhone }: ThreadFootProps): ReactElement {
+export function ThreadFoot({ thread, order, shopPhone, shopTools }: ThreadFootProps): ReactElement {
   const { t } = useTranslation();
   const { dateTime } = useFormats();
   const side = useChatSide();
   const closesAt = thread.read_only_at;
-  if (isReadOnly(closesAt, useNowUntil(closesAt))) return <ClosedFoot thread={thread} shopPhone={shopPhone} />;
+  if (isThreadClosed(thread, useNowUntil(closesAt))) return <ClosedFoot thread={thread} shopPhone={shopPhone} />;
   return (
     <>
       {closesAt !== null && (
         <InlineBanner isFullWidth tone="neutral" icon="lock-clock" text={t('chat.closesAt', { time: dateTime(closesAt) })} />
       )}
-      <Composer threadId={thread.id} replies={order ? quickRepliesFor(side, thread, order) : []} />
+      {shopTools?.banners}
+      <Composer threadId={thread.id} replies={order ? quickRepliesFor(side, thread, order) : []} shopTools={shopTools} />
     </>
   );
 }

@@ -1,28 +1,37 @@
+import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
 import { IconAction } from '../../components/IconAction';
+import { StatusPill } from '../../components/StatusPill';
 import { Tappable } from '../../components/taps/Tappable';
+import { useIsWide } from '../../hooks/display/useIsWide';
 import { usePalette } from '../../hooks/display/usePalette';
 import type { ThreadSubject } from '../../hooks/chat/useThreadOrder';
 import { useChatSide } from '../../hooks/chat/useTranscript';
 import { dial } from '../../utils/links';
+import { orderStatusLook } from '../../utils/orderStatusLook';
 import { radius, size, space } from '../../utils/theme';
 import { threadTitle } from '../../utils/threadTitle';
 import { PeerMark, peerOf } from './PeerMark';
 
-/** Who the thread is with. It leads to the order, and can call the customer. */
-export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject; customerPhone: string | null }): ReactElement {
+/** Who the thread is with, and where its order stands. It leads to the order, and can call the customer. */
+export function ThreadHeading({ thread, order }: { thread: ThreadSubject; order: Order | undefined }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { primary } = usePalette();
   const side = useChatSide();
   const peer = peerOf(thread, side);
   const orderName = t('orders.named', { number: thread.order_number });
+  const isWide = useIsWide();
+  const statusId = useId();
+  // A rider who gave the order up hears no more of it.
+  const status = order && !(side === 'rider' && order.assignment?.status === 'released') ? orderStatusLook(order) : undefined;
+  const customerPhone = order?.customer_phone ?? null;
   const call = (): void => dial(customerPhone ?? '');
 
   function openOrder(): void {
@@ -36,11 +45,13 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
         borderless
         role="button"
         aria-label={`${threadTitle(thread)}, ${t(`chat.peers.${peer}`)}, ${orderName}`}
+        aria-describedby={statusId}
+        accessibilityHint={status?.label}
         onPress={openOrder}
         style={styles.link}
       >
         <View style={styles.row}>
-          <PeerMark peer={peer} />
+          {isWide && <PeerMark peer={peer} />}
           <View style={styles.texts}>
             <Text variant="titleMedium" numberOfLines={1}>
               {threadTitle(thread)}
@@ -50,6 +61,7 @@ export function ThreadHeading({ thread, customerPhone }: { thread: ThreadSubject
                 {orderName}
               </Text>
               <AppIcon name="chevron-right" color={primary} size={size.smallIcon} />
+              <View id={statusId}>{status && <StatusPill {...status} />}</View>
             </View>
           </View>
         </View>
@@ -75,5 +87,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   link: { flex: 1, minHeight: size.touch, justifyContent: 'center', borderRadius: radius.md },
   texts: { flex: 1 },
-  order: { flexDirection: 'row', alignItems: 'center' },
+  order: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -1,26 +1,56 @@
+import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
+import type { Order } from '@merchant-delivery/domain/orders';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useChatSide } from '../../hooks/chat/useTranscript';
 import { usePalette } from '../../hooks/display/usePalette';
-import { useThreadOrder } from '../../hooks/chat/useThreadOrder';
 import { space } from '../../utils/theme';
-import { ThreadHeading } from './ThreadHeading';
+import { LazyOrderPane } from '../order-detail/lazyParts';
+import { JobPane } from './JobPane';
+import { OpenThreadContext } from './openThread';
+import { ShopThreadView } from './ShopThreadView';
 import { ThreadView } from './ThreadView';
 
-/** A thread beside the list, on a wide screen. */
-export function ThreadPane({ threadId }: { threadId: string }): ReactElement {
+interface ThreadPaneProps {
+  threadId: string;
+  hitSeq?: number;
+  order: Order | undefined;
+  /** Left out where the screen's header shows it. */
+  heading?: ReactNode;
+  showsOrder: boolean;
+}
+
+function paneFor(order: Order, isShop: boolean): ReactElement | null {
+  if (isShop) return <LazyOrderPane orderId={order.id} />;
+  return order.assignment && isOpenAssignment(order.assignment) ? <JobPane assignmentId={order.assignment.id} /> : null;
+}
+
+/** A member's thread, with the order and its next action beside it where there is room. */
+export function ThreadPane({ threadId, hitSeq, order, heading, showsOrder }: ThreadPaneProps): ReactElement {
   const { surface, border } = usePalette();
-  const { subject, order } = useThreadOrder(threadId);
+  const isShop = useChatSide() === 'merchant';
+  const Messages = isShop ? ShopThreadView : ThreadView;
+  const orderPane = showsOrder && order && paneFor(order, isShop);
   return (
-    <>
-      <View style={[styles.heading, { backgroundColor: surface, borderColor: border }]}>
-        {subject && <ThreadHeading thread={subject} customerPhone={order?.customer_phone ?? null} />}
+    <View style={styles.panes}>
+      <View style={styles.fill}>
+        {heading !== undefined && <View style={[styles.heading, { backgroundColor: surface, borderColor: border }]}>{heading}</View>}
+        <Messages threadId={threadId} hitSeq={hitSeq} isShown={useIsFocused()} order={order} />
       </View>
-      <ThreadView threadId={threadId} isShown={useIsFocused()} order={order} />
-    </>
+      {/* The shop's pane holds its place while the order loads, so that the messages do not move. */}
+      {(orderPane || (showsOrder && isShop)) && (
+        <View style={[styles.order, { borderColor: border }]}>
+          <OpenThreadContext value={threadId}>{orderPane}</OpenThreadContext>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
   heading: { paddingHorizontal: space.md, paddingVertical: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  order: { width: '44%', maxWidth: 400, borderLeftWidth: StyleSheet.hairlineWidth },
 });

@@ -1,31 +1,45 @@
 import type { Order } from '@merchant-delivery/domain/orders';
-import { useRef, useState, type ReactElement } from 'react';
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
+import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyNote } from '../../components/EmptyNote';
 import { AboveKeyboard } from '../../components/keyboard/keyboardViews';
 import { Pending } from '../../components/Pending';
+import { useNow } from '../../hooks/device/useServerTime';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useTranscript, type Transcript } from '../../hooks/chat/useTranscript';
+import { isBubble } from '../../stores/transcript';
 import { threadTitle } from '../../utils/threadTitle';
 import { ArrivalAnnouncement } from './ArrivalAnnouncement';
+import { HistoryRow } from './HistoryRow';
 import { MessageList } from './MessageList';
+import { MessageOptions } from './MessageOptions';
+import type { ChosenMessage } from './MessageRow';
+import type { ShopTools } from './shopTools';
 import { ThreadFoot } from './ThreadFoot';
 
 const WIDEST = 960;
 
-interface ThreadViewProps {
+export interface ThreadViewProps {
   threadId: string;
   /** False while another screen covers it. */
   isShown: boolean;
   order: Order | undefined;
+  /** The message that a search found. The thread opens there. */
+  hitSeq?: number;
   shopPhone?: string;
+  shopTools?: ShopTools;
 }
 
-function Messages({ thread, rows, error, retry, ...list }: Transcript & { isShown: boolean }): ReactElement {
+type MessagesProps = Transcript & Pick<ComponentProps<typeof MessageList>, 'order' | 'isShown' | 'hitSeq' | 'onOptions'>;
+
+function Messages({ thread, rows, error, retry, ...list }: MessagesProps): ReactElement {
   const { t } = useTranslation();
-  if (thread && rows?.length) return <MessageList thread={thread} rows={rows} {...list} />;
+  const now = useNow(MINUTE_MS);
+  if (thread && rows?.some(isBubble)) return <MessageList thread={thread} rows={rows} {...list} />;
+  const lines = rows?.flatMap(row => (isBubble(row) ? [] : [<HistoryRow key={row.id} {...row} now={now} />])) ?? [];
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
       {thread?.last_seq === 0 ? (
@@ -33,15 +47,21 @@ function Messages({ thread, rows, error, retry, ...list }: Transcript & { isShow
       ) : (
         <Pending error={error} onRetry={retry} />
       )}
+      {lines.length > 0 && (
+        <View role="list" aria-label={t('chat.messages')}>
+          {lines}
+        </View>
+      )}
     </ScrollView>
   );
 }
 
 /** A thread for any of its sides. It reaches the foot of the screen, and needs no navigator. Give each thread its own `key`. */
-export function ThreadView({ threadId, isShown, order, shopPhone }: ThreadViewProps): ReactElement {
+export function ThreadView({ threadId, isShown, order, hitSeq, shopPhone, shopTools }: ThreadViewProps): ReactElement {
   const { background, surface, border } = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const transcript = useTranscript(threadId, isShown);
+  const transcript = useTranscript(threadId, order, isShown, hitSeq);
+  const [chosen, setChosen] = useState<ChosenMessage | null>(null);
   const frame = useRef<View>(null);
   // The keyboard's view knows only its place in its parent, and what stands above that changes with the offline banner.
   const [top, setTop] = useState(0);
@@ -54,16 +74,17 @@ export function ThreadView({ threadId, isShown, order, shopPhone }: ThreadViewPr
     >
       <AboveKeyboard behavior="padding" keyboardVerticalOffset={top - bottom} style={styles.fill}>
         <View style={[styles.fill, styles.column]}>
-          <Messages {...transcript} isShown={isShown} />
+          <Messages {...transcript} order={order} isShown={isShown} hitSeq={hitSeq} onOptions={setChosen} />
         </View>
         {transcript.thread && (
           <View style={[styles.foot, { backgroundColor: surface, borderColor: border, paddingBottom: bottom }]}>
             <View style={styles.column}>
-              <ThreadFoot thread={transcript.thread} order={order} shopPhone={shopPhone} />
+              <ThreadFoot thread={transcript.thread} order={order} shopPhone={shopPhone} shopTools={shopTools} />
             </View>
           </View>
         )}
       </AboveKeyboard>
+      {chosen && <MessageOptions body={chosen.body} onSendToRider={shopTools?.sendToRiderFor(chosen)} onClose={() => setChosen(null)} />}
       {isShown && transcript.thread && <ArrivalAnnouncement rows={transcript.rows} lastSeq={transcript.thread.last_seq} />}
     </View>
   );

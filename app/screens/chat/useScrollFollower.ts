@@ -1,9 +1,12 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type RefObject } from 'react';
-import type { TranscriptRow } from '../../stores/transcript';
+import type { Sight } from '../../hooks/chat/useTranscript';
+import { isBubble, isIncoming, type TranscriptRow } from '../../stores/transcript';
 
 /** This near to the end counts as at the end. */
 const SLACK = 48;
+/** This much of a row may be cut off, and it is still in view. */
+const EDGE = SLACK / 2;
 
 type List = FlashListRef<TranscriptRow>;
 
@@ -11,32 +14,60 @@ interface ScrollFollower {
   listRef: RefObject<List | null>;
   listProps: Pick<FlashListProps<TranscriptRow>, 'onScroll' | 'onCommitLayoutEffect' | 'onContentSizeChange'>;
   isAtEnd: boolean;
+  /** The first message that has not been seen lies above the view. */
+  isUnseenAbove: boolean;
   /** To the first message not yet seen, or if there is none to the end. */
   jump: () => void;
 }
 
 const topOf = (list: List, index: number): number => list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
 const bottomOf = (list: List, index: number): number => topOf(list, index) + (list.getLayout(index)?.height ?? 0);
-const isIncoming = (row: TranscriptRow): row is TranscriptRow & { seq: number } => row.state === null;
 
 /**
  * Keeps a reader who is at the end of the list there as it grows or the keyboard opens, but never scrolls an unseen message
- * out at the top. Tells `onSee` the last incoming message that has come into sight.
+ * out at the top. Tells `sight` which unread messages are in view. The list opens at the row `opensAt`, or else at its end.
  */
-export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: number, onSee: (seq: number) => void): ScrollFollower {
+export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: number, sight: Sight, opensAt?: number): ScrollFollower {
   const listRef = useRef<List>(null);
-  const [isAtEnd, setIsAtEnd] = useState(() => !rows.some(row => isIncoming(row) && row.seq > readSeq));
-  const memory = useRef({
+  const [isAtEnd, setIsAtEnd] = useState(opensAt === undefined);
+  const [isUnseenAbove, setIsUnseenAbove] = useState(false);
+  const [memory] = useState(() => ({
     isAtEnd,
     offset: null as number | null,
     size: '',
-    seen: 0,
-    answered: 0,
+    /** The messages whose start has been in view. One that is higher than the list is never in view as a whole. */
+    started: new Set<number>(),
+    inView: [] as number[],
+    repliedAfter: 0,
     sendingId: '',
-    topId: rows[0]?.id,
-  }).current;
+    last: { id: rows.at(-1)?.id, index: rows.length - 1 },
+  }));
 
+  const unread = rows.flatMap((row, index) => (isIncoming(row) && row.seq > readSeq ? [{ seq: row.seq, index }] : []));
   const endOffset = (list: List): number => Math.max(0, bottomOf(list, rows.length - 1) - list.getWindowSize().height);
+  const firstUnseen = (): (typeof unread)[number] | undefined =>
+    unread.find(({ seq }) => !sight.hasSeen(seq) && !memory.inView.includes(seq));
+
+  /** Above the view as a whole, or with a start that was never in it. */
+  function liesAbove(list: List, { seq, index }: (typeof unread)[number], offset: number): boolean {
+    return memory.started.has(seq) ? bottomOf(list, index) <= offset + EDGE : topOf(list, index) < offset - EDGE;
+  }
+
+  function look(list: List, offset: number): void {
+    const end = offset + list.getWindowSize().height;
+    const inView: number[] = [];
+    for (const { seq, index } of unread) {
+      // The height of a row that has not been drawn is a guess.
+      if (!list.getLayout(index)?.isHeightMeasured) continue;
+      const [top, bottom] = [topOf(list, index), bottomOf(list, index)];
+      if (top >= offset - EDGE && top < end) memory.started.add(seq);
+      if (memory.started.has(seq) && bottom > offset + EDGE && bottom <= end + EDGE) inView.push(seq);
+    }
+    if (inView.join() !== memory.inView.join()) sight.see(inView);
+    memory.inView = inView;
+    const unseen = firstUnseen();
+    setIsUnseenAbove(unseen !== undefined && liesAbove(list, unseen, offset));
+  }
 
   function arrive(list: List, offset: number): void {
     const isNearEnd = offset >= endOffset(list) - SLACK;
@@ -44,48 +75,48 @@ export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: numbe
     if (isNearEnd || Math.round(offset) < Math.floor(memory.offset ?? 0)) memory.isAtEnd = isNearEnd;
     memory.offset = offset;
     setIsAtEnd(memory.isAtEnd);
-
-    const sightEnd = offset + list.getWindowSize().height + SLACK / 2;
-    // The height of a row that has not been drawn is a guess.
-    const isInSight = (index: number): boolean => list.getLayout(index)?.isHeightMeasured === true && bottomOf(list, index) <= sightEnd;
-    const seen = rows.findLast((row, index) => isIncoming(row) && isInSight(index))?.seq ?? 0;
-    if (seen !== memory.seen) onSee(seen);
-    memory.seen = seen;
+    look(list, offset);
   }
 
-  /** Where the first incoming message after `seq` starts. */
-  function topAfter(list: List, seq: number): number {
-    const index = rows.findIndex(row => isIncoming(row) && row.seq > seq);
-    return index < 0 ? Infinity : topOf(list, index);
-  }
-
-  function scrollOn(list: List, stop = Math.max(topAfter(list, Math.max(readSeq, memory.answered)), memory.offset ?? 0)): void {
-    const offset = Math.min(stop, endOffset(list));
+  function scrollTo(list: List, wanted: number): void {
+    const offset = Math.min(wanted, endOffset(list));
     list.scrollToOffset({ offset, animated: false });
     memory.isAtEnd = offset === endOffset(list);
     arrive(list, offset);
   }
 
-  function jump(list: List): void {
+  /** Towards the end, as far as the next message that is not seen yet. A reply goes past those before it, which stay unread. */
+  function scrollOn(list: List): void {
     const offset = memory.offset ?? 0;
-    const unseen = topAfter(list, Math.max(readSeq, memory.seen));
+    const next = unread.find(({ seq, index }) => seq > memory.repliedAfter && !sight.hasSeen(seq) && bottomOf(list, index) > offset);
+    scrollTo(list, next ? Math.max(topOf(list, next.index), offset) : Infinity);
+  }
+
+  function jump(list: List): void {
+    const [offset, unseen] = [memory.offset ?? 0, firstUnseen()];
+    if (!unseen) return scrollTo(list, Infinity);
+    const top = topOf(list, unseen.index);
+    const isBeingRead = top <= offset + SLACK && !liesAbove(list, unseen, offset);
     // A message that is higher than the list is paged through.
-    scrollOn(list, unseen > offset + SLACK ? unseen : offset + list.getWindowSize().height - SLACK);
+    scrollTo(list, isBeingRead ? offset + list.getWindowSize().height - SLACK : top);
   }
 
   function follow(): void {
     const list = listRef.current;
     if (!list?.getLayout(rows.length - 1) || list.getWindowSize().height === 0) return;
+    const last = rows.at(-1);
     const size = `${bottomOf(list, rows.length - 1)} ${list.getWindowSize().height}`;
-    const sendingId = rows.at(-1)?.state === 'sending' ? (rows.at(-1)?.id ?? '') : memory.sendingId;
+    const sendingId = last && isBubble(last) && last.state === 'sending' ? last.id : memory.sendingId;
     const hasJustSent = sendingId !== memory.sendingId;
-    const mustFollow = memory.offset === null || (memory.isAtEnd && size !== memory.size);
-    // The list makes room for older messages without reporting a scroll.
-    if (rows[0]?.id !== memory.topId) memory.offset = list.getAbsoluteLastScrollOffset();
-    Object.assign(memory, { size, sendingId, topId: rows[0]?.id });
-    // A reply goes to the end, past anything unread.
-    if (hasJustSent) memory.answered = rows.findLast(isIncoming)?.seq ?? 0;
-    if (hasJustSent || mustFollow) scrollOn(list);
+    const isOpening = memory.offset === null;
+    const mustFollow = memory.isAtEnd && size !== memory.size;
+    // The list makes room for rows that are added above without reporting a scroll.
+    if (!isOpening && rows[memory.last.index]?.id !== memory.last.id) memory.offset = list.getAbsoluteLastScrollOffset();
+    Object.assign(memory, { size, sendingId, last: { id: last?.id, index: rows.length - 1 } });
+    if (hasJustSent) memory.repliedAfter = unread.at(-1)?.seq ?? 0;
+
+    if (isOpening && opensAt !== undefined) scrollTo(list, topOf(list, opensAt));
+    else if (isOpening || hasJustSent || mustFollow) scrollOn(list);
     else arrive(list, memory.offset ?? 0);
   }
 
@@ -98,6 +129,7 @@ export function useScrollFollower(rows: readonly TranscriptRow[], readSeq: numbe
       onContentSizeChange: () => memory.isAtEnd && listRef.current && scrollOn(listRef.current),
     },
     isAtEnd,
+    isUnseenAbove,
     jump: () => listRef.current && jump(listRef.current),
   };
 }

@@ -14,6 +14,7 @@ import { dial } from '../../utils/links';
 import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
+import { RiderNotes } from '../notes/RiderNotes';
 import { PaymentLine } from '../shared/PaymentLine';
 import { Arrival } from './Arrival';
 import { GiveBackDialog } from './GiveBackDialog';
@@ -40,6 +41,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
           </Text>
           <Text variant="titleMedium">{`${t('orders.itemCount', { count: itemCountOf(order) })} · ${money(order.total)}`}</Text>
         </View>
+        <RiderNotes job={job} />
         <JobProgress job={job} />
         {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
         <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />

@@ -10,6 +10,7 @@ import { useBusiness } from '../../hooks/shop/useBusiness';
 import { useDeliveryQuestion } from '../../hooks/delivery/useDispatch';
 import { useStopRinging, useOrder } from '../../hooks/orders/useOrder';
 import { space } from '../../utils/theme';
+import { NotesPanel } from '../notes/NotesPanel';
 import { PaymentLine } from '../shared/PaymentLine';
 import { AddressPanel } from './AddressPanel';
 import { CounterButtons, SoldOutBanner } from './CounterButtons';
@@ -36,7 +37,12 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
 
   // While the order is in the kitchen its items come first; afterwards, what has become of it.
   const isInKitchen = order.finished_at === null && (order.status === 'new' || order.status === 'accepted');
-  const status = <StatusPanel order={order} />;
+  const status = (
+    <>
+      <StatusPanel order={order} />
+      <NotesPanel order={order} />
+    </>
+  );
   const timeline = <TimelinePanel order={order} />;
   const items = (
     <Panel title={t('orders.items')}>

@@ -26,9 +26,15 @@ export class OutboxService implements LiveService {
   async start(): Promise<void> {
     const { live, unsent } = this.parts;
     this.unsubscribe = this.threads.store.subscribe(() => this.forgetStored());
-    live.on('resync', () => this.store.getState().outgoing.forEach(outgoing => this.lookFor(outgoing)));
+    live.on('resync', () => {
+      const { outgoing, drafts } = this.store.getState();
+      for (const message of outgoing) this.lookFor(message);
+      // The list has no thread without messages, and yet its draft must show there.
+      for (const id of Object.keys(drafts)) if (drafts[id] && !this.threads.find(id)) this.threads.reload(id);
+    });
     const [drafts, messages] = await Promise.all([unsent.readAll<[string, string]>('draft/'), unsent.readAll<Outgoing>('outgoing/')]);
     this.store.setState(outbox => ({ drafts: { ...Object.fromEntries(drafts), ...outbox.drafts } }));
+    for (const [threadId] of drafts) this.pin(`draft/${threadId}`, threadId);
     for (const stored of messages) {
       const outgoing = renameField(stored, 'failure', 'errorCode');
       this.put({ ...outgoing, errorCode: outgoing.errorCode ?? 'no_answer' });
@@ -43,6 +49,8 @@ export class OutboxService implements LiveService {
   setDraft(threadId: string, text: string): void {
     const { unsent } = this.parts;
     this.store.setState(({ drafts }) => ({ drafts: { ...drafts, [threadId]: text } }));
+    if (text === '') this.unpin(`draft/${threadId}`);
+    else this.pin(`draft/${threadId}`, threadId);
     (text === '' ? unsent.remove(`draft/${threadId}`) : unsent.write(`draft/${threadId}`, [threadId, text])).catch(logIfUnexpected);
   }
 
@@ -107,21 +115,29 @@ export class OutboxService implements LiveService {
     }
   }
 
+  private pin(key: string, threadId: string): void {
+    if (!this.unpins.has(key)) this.unpins.set(key, this.threads.pin(threadId));
+  }
+
+  private unpin(key: string): void {
+    this.unpins.get(key)?.();
+    this.unpins.delete(key);
+  }
+
   private save(outgoing: Outgoing): void {
     this.parts.unsent.write(`outgoing/${outgoing.id}`, outgoing).catch(logIfUnexpected);
     this.put(outgoing);
   }
 
   private put(changed: Outgoing): void {
-    if (!this.unpins.has(changed.id)) this.unpins.set(changed.id, this.threads.pin(changed.thread_id));
+    this.pin(changed.id, changed.thread_id);
     this.store.setState(({ outgoing }) => ({
       outgoing: [...outgoing.filter(({ id }) => id !== changed.id), changed].sort((a, b) => a.written_at - b.written_at),
     }));
   }
 
   private forget(id: string): void {
-    this.unpins.get(id)?.();
-    this.unpins.delete(id);
+    this.unpin(id);
     this.store.setState(outbox => ({ outgoing: outbox.outgoing.filter(outgoing => outgoing.id !== id) }));
     this.parts.unsent.remove(`outgoing/${id}`).catch(logIfUnexpected);
   }

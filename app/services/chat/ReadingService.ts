@@ -10,14 +10,22 @@ const LEAD_IN = 20;
 
 /** A screen's hold on a thread. */
 export interface Reader {
-  /** The last message that the screen shows, 0 for none, or `null` while another screen covers it. */
-  see(seq: number | null): void;
+  /** The `seq` of each message that is in view, or `null` while a screen or a dialog covers the thread. */
+  see(seqs: readonly number[] | null): void;
+  /** Whether the message has been in view while the app was in front. */
+  hasSeen(seq: number): boolean;
   close(): void;
+}
+
+interface View {
+  threadId: string;
+  inView: readonly number[] | null;
+  seen: Set<number>;
 }
 
 /** Keeps the messages of open threads whole, and tells the server what has been seen. */
 export class ReadingService implements LiveService {
-  private readonly views = new Set<{ threadId: string; seen: number | null }>();
+  private readonly views = new Set<View>();
   /** Until its first pages are in, an open thread's gaps are not worth filling. */
   private readonly loading: string[] = [];
   private unsubscribes: (() => void)[] = [];
@@ -40,17 +48,18 @@ export class ReadingService implements LiveService {
   }
 
   open(threadId: string): Reader {
-    const view = { threadId, seen: null as number | null };
+    const view: View = { threadId, inView: null, seen: new Set() };
     const unpin = this.threads.pin(threadId);
     // Offline, this may be all there is to show.
     const latest = this.threads.find(threadId)?.last_message;
     if (latest) this.threads.receive(threadId, [latest]);
     this.views.add(view);
     return {
-      see: seq => {
-        view.seen = seq;
+      see: seqs => {
+        view.inView = seqs;
         this.sync(threadId);
       },
+      hasSeen: seq => view.seen.has(seq),
       close: () => {
         this.views.delete(view);
         unpin();
@@ -59,17 +68,17 @@ export class ReadingService implements LiveService {
   }
 
   isOnScreen(threadId: string): boolean {
-    return this.seenOf(threadId) !== null;
+    return this.viewsOf(threadId).some(view => this.isWatched(view));
   }
 
-  /** Fetches what a thread opens on: the messages from just above its first unread one, or else its latest. */
-  async load(threadId: string): Promise<void> {
+  /** Fetches what a thread opens on: the messages from just above its first unread one or a search's hit, or else its latest. */
+  async load(threadId: string, hitSeq = Infinity): Promise<void> {
     this.loading.push(threadId);
     try {
       const [latest] = await Promise.all([this.page(threadId), this.threads.load(threadId)]);
       const { unread = 0, read_seq = 0 } = this.threads.find(threadId) ?? {};
-      const leadIn = Math.max(0, read_seq - LEAD_IN);
-      const startsTooLate = unread > 0 && (latest[0]?.seq ?? 1) > leadIn + 1;
+      const leadIn = Math.max(0, Math.min(unread > 0 ? read_seq : Infinity, hitSeq) - LEAD_IN);
+      const startsTooLate = (latest[0]?.seq ?? 1) > leadIn + 1;
       const earlier = startsTooLate ? await this.page(threadId, leadIn, MAX_PAGE_LIMIT) : [];
       const fetched = [...earlier, ...latest];
       this.threads.receive(threadId, fetched);
@@ -90,7 +99,16 @@ export class ReadingService implements LiveService {
     });
   }
 
+  private viewsOf(threadId: string): View[] {
+    return [...this.views].filter(view => view.threadId === threadId);
+  }
+
+  private isWatched({ inView }: View): boolean {
+    return inView !== null && this.parts.foreground.getState().isInFront;
+  }
+
   private sync(threadId: string): void {
+    for (const view of this.viewsOf(threadId)) if (this.isWatched(view)) view.inView?.forEach(seq => view.seen.add(seq));
     if (!this.parts.live.isOnline) return;
     if (this.lacking(threadId) !== null) this.tasks.run(`fill ${threadId}`, () => this.fill(threadId));
     if (this.dueMark(threadId) !== null) this.tasks.run(`read ${threadId}`, () => this.markRead(threadId));
@@ -98,7 +116,7 @@ export class ReadingService implements LiveService {
 
   private lacking(threadId: string): number | null {
     const thread = this.threads.find(threadId);
-    const isOpen = [...this.views].some(view => view.threadId === threadId) && !this.loading.includes(threadId);
+    const isOpen = this.viewsOf(threadId).length > 0 && !this.loading.includes(threadId);
     const log = this.threads.logOf(threadId);
     return thread && isOpen ? firstLacking(log, thread, this.threads.side) : null;
   }
@@ -109,20 +127,19 @@ export class ReadingService implements LiveService {
     if (seq !== null) this.threads.receive(threadId, await this.page(threadId, seq - 1, MAX_PAGE_LIMIT));
   }
 
-  private seenOf(threadId: string): number | null {
-    if (!this.parts.foreground.getState().isInFront) return null;
-    const seen = [...this.views].flatMap(view => (view.threadId === threadId ? (view.seen ?? []) : []));
-    return seen.length > 0 ? Math.max(...seen) : null;
-  }
-
-  /** The other side's last message that is in sight and still unread, with no gap before it. */
+  /** The read marker covers everything before it, so it stops at the first message that is missing or was not seen. */
   private dueMark(threadId: string): number | null {
     const thread = this.threads.find(threadId);
     if (!thread?.unread) return null;
-    const log = this.threads.logOf(threadId);
-    const limit = Math.min(this.seenOf(threadId) ?? 0, unbrokenUntil(log, thread));
-    const seq = log.findLast(message => message.seq <= limit && message.sender_side !== this.threads.side)?.seq ?? 0;
-    return seq > thread.read_seq ? seq : null;
+    const [log, views] = [this.threads.logOf(threadId), this.viewsOf(threadId)];
+    const whole = unbrokenUntil(log, thread);
+    let mark = null;
+    for (const { seq, sender_side } of log) {
+      if (seq <= thread.read_seq || sender_side === this.threads.side) continue;
+      if (seq > whole || !views.some(view => view.seen.has(seq))) break;
+      mark = seq;
+    }
+    return mark;
   }
 
   private async markRead(thread_id: string): Promise<void> {

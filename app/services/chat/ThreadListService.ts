@@ -14,8 +14,11 @@ type CachedThreads = Pick<ThreadStoreState, 'threads' | 'logs'>;
 const onlyOf = <Value>(byId: Record<string, Value>, threads: readonly Thread[]): Record<string, Value> =>
   Object.fromEntries(threads.flatMap(({ id }) => (byId[id] ? [[id, byId[id]]] : [])));
 
-/** The list of chats. With it come all unread threads, however old, so that every count can be taken from the store. */
+/** The list of chats. With it come all unread and waiting threads, however old, so that every count can be taken from the store. */
 export class ThreadListService implements LiveService {
+  /** How far down the user has scrolled. A refresh fetches as far, or the list would shrink under them. */
+  private listedCount = DEFAULT_PAGE_LIMIT;
+
   constructor(
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache'>,
     private readonly tasks: BackgroundTasks,
@@ -29,6 +32,8 @@ export class ThreadListService implements LiveService {
   async start(): Promise<void> {
     const { live, cache } = this.parts;
     live.on('resync', () => this.refresh());
+    // A rider who leaves or comes back closes or opens their threads.
+    live.on('shop.changed', ({ topic }) => topic === 'members' && this.refresh());
     // The order page cannot open offline, so a customer's browser need not keep their messages.
     if (this.threads.side === 'customer') return;
     const cached = await cache.read<CachedThreads>('threads');
@@ -47,11 +52,12 @@ export class ThreadListService implements LiveService {
     this.tasks.run('list', async () => {
       const before = this.store.getState().threads;
       try {
-        const [latest, unread] = await Promise.all([
-          this.loadPage(null),
-          this.threads.fetch(() => this.parts.api.getAll('/threads', { unread: true })),
+        const [latest, unread, waiting] = await Promise.all([
+          this.loadListed(),
+          this.loadAll({ unread: true }),
+          this.threads.side === 'merchant' ? this.loadAll({ waiting: true }) : [],
         ]);
-        this.keepOnly(new Set([...latest.items, ...unread].map(thread => thread.id)), before, latest.next);
+        this.keepOnly(new Set([...latest.items, ...unread, ...waiting].map(thread => thread.id)), before, latest.next);
       } catch (error) {
         this.store.setState(state => ({ load: afterFailedLoad(state.load) }));
         throw error;
@@ -63,14 +69,29 @@ export class ThreadListService implements LiveService {
     this.tasks.run('more', async () => {
       const cursor = this.store.getState().next;
       if (cursor === null) return;
-      const { next } = await this.loadPage(cursor);
-      if (this.store.getState().next === cursor) this.store.setState({ next });
+      const { next } = await this.loadPage(cursor, DEFAULT_PAGE_LIMIT);
+      if (this.store.getState().next !== cursor) return;
+      this.listedCount += DEFAULT_PAGE_LIMIT;
+      this.store.setState({ next });
     });
   }
 
-  private async loadPage(cursor: string | null): Promise<Page<Thread>> {
+  private loadAll(filter: { unread: true } | { waiting: true }): Promise<Thread[]> {
+    return this.threads.fetch(() => this.parts.api.getAll('/threads', filter));
+  }
+
+  private async loadListed(): Promise<Page<Thread>> {
+    let listed: Page<Thread> = { items: [], next: null };
+    do {
+      const { items, next } = await this.loadPage(listed.next, Math.min(this.listedCount - listed.items.length, MAX_PAGE_LIMIT));
+      listed = { items: [...listed.items, ...items], next };
+    } while (listed.next !== null && listed.items.length < this.listedCount);
+    return listed;
+  }
+
+  private async loadPage(cursor: string | null, limit: number): Promise<Page<Thread>> {
     let page: Page<Thread> = { items: [], next: null };
-    await this.threads.fetch(async () => (page = await this.parts.api.get<Page<Thread>>('/threads', { cursor })).items);
+    await this.threads.fetch(async () => (page = await this.parts.api.get<Page<Thread>>('/threads', { cursor, limit })).items);
     return page;
   }
 
@@ -88,7 +109,9 @@ export class ThreadListService implements LiveService {
     const all = Object.values(threads).sort(latestFirst);
     const inUse = all.filter(thread => this.threads.isPinned(thread));
     const listed = all.filter(thread => thread.last_message !== null);
-    const kept = [...inUse, ...listed.filter((thread, index) => thread.unread > 0 || index < DEFAULT_PAGE_LIMIT).slice(0, MAX_PAGE_LIMIT)];
+    const isWorthIt = (thread: Thread, index: number): boolean =>
+      thread.unread > 0 || thread.waiting_since !== null || index < DEFAULT_PAGE_LIMIT;
+    const kept = [...inUse, ...listed.filter(isWorthIt).slice(0, MAX_PAGE_LIMIT)];
     const keptLogs = Object.entries(onlyOf(logs, kept)).slice(0, CACHED_LOGS);
     return { threads: onlyOf(threads, kept), logs: Object.fromEntries(keptLogs.map(([id, log]) => [id, log.slice(-DEFAULT_PAGE_LIMIT)])) };
   }

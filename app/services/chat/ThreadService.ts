@@ -31,6 +31,7 @@ export class ThreadService implements LiveService {
     const { live } = this.parts;
     live.on('message.new', message => this.receive(message.thread_id, [message]));
     live.on('message.read', receipt => this.receiveReceipt(receipt));
+    live.on('thread.changed', ({ thread_id }) => this.find(thread_id) && this.reload(thread_id));
     live.on('order.updated', order => this.followOrder(order));
   }
 
@@ -70,6 +71,11 @@ export class ThreadService implements LiveService {
 
   loadOfOrder(orderId: string): Promise<Thread[]> {
     return this.fetch(() => this.parts.api.getAll('/threads', { order_id: orderId }));
+  }
+
+  /** The shop owes no answer to the messages up to `seq`. */
+  async markDone(id: string, seq: number): Promise<void> {
+    await this.fetch(async () => [await this.parts.api.post<Thread>(`/threads/${id}/done`, { seq })]);
   }
 
   /** Takes messages of one thread, in rising `seq`, from an event, an ack or a page. */

@@ -1,8 +1,9 @@
 import { startTestServer } from '../../../server/test/harness';
-import { openShop, placeOrder, say } from '../../../server/test/shop';
+import { openShop, placeOrder, say, takeTo } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { unreadTally } from '../../stores/threadStore';
 import { ChatDevice } from '../../tests/ChatDevice';
+import { RequestError } from '../../utils/errors';
 
 let server, shop, order, threadId, device;
 beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));
@@ -23,9 +24,31 @@ const storedThread = () => shop.owner.get(`/threads/${threadId}`);
 describe('reading', () => {
   test('goes no further than what was seen', async () => {
     await customerSays(5);
-    (await device.open(threadId)).see(2);
+    (await device.open(threadId)).see([1, 2]);
     await eventually(() => device.state.threads[threadId].unread === 3);
     expect(await storedThread()).toMatchObject({ read_seq: 2, unread: 3 });
+  });
+
+  test('stops at a message that was skipped, and goes on once that one is seen', async () => {
+    await customerSays(6);
+    const reader = await device.open(threadId);
+    reader.see([5, 6]);
+    reader.see([1, 2]);
+    await eventually(async () => (await storedThread()).read_seq > 0);
+    expect(await storedThread()).toMatchObject({ read_seq: 2, unread: 4 });
+    reader.see([3, 4]);
+    await eventually(async () => (await storedThread()).unread === 0);
+  });
+
+  test('does not count what passed through the view while the app was in the background', async () => {
+    await customerSays(4);
+    const reader = await device.open(threadId);
+    device.foreground.setState({ isInFront: false });
+    reader.see([3, 4]);
+    reader.see([1, 2]);
+    device.foreground.setState({ isInFront: true });
+    await eventually(async () => (await storedThread()).read_seq > 0);
+    expect([(await storedThread()).read_seq, reader.hasSeen(3)]).toEqual([2, false]);
   });
 
   test('does not pass a gap until it is filled', async () => {
@@ -34,7 +57,7 @@ describe('reading', () => {
     const request = device.live.request.bind(device.live);
     device.live.request = (type, data) => (heldWhenMarking.push([data.seq, heldSeqs()]), request(type, data));
     device.copies['message.new'].push(0);
-    reader.see(2);
+    reader.see([1, 2]);
     await customerSays(2);
     await eventually(async () => (await storedThread()).unread === 0);
     expect(heldWhenMarking).toEqual([[2, [1, 2]]]);
@@ -77,6 +100,13 @@ describe('a long thread', () => {
     await eventually(() => heldSeqs().length === 310);
     expect(heldSeqs()).toEqual(range(11, 320));
   });
+
+  test('opens just above the hit of a search', async () => {
+    await shop.staff.post(`/threads/${threadId}/read`, { seq: 320 });
+    await (await device.start().ready()).open(threadId, 100);
+    await eventually(() => heldSeqs().length === 240);
+    expect(heldSeqs()).toEqual(range(81, 320));
+  });
 });
 
 test('the count takes in unread threads that are older than the first page of the list', async () => {
@@ -88,6 +118,81 @@ test('the count takes in unread threads that are older than the first page of th
   expect(unreadTally(device.state.threads)).toEqual({ total: 2, byOrder: new Map([[order.id, 2]]) });
   device.chat.list.loadMore();
   await eventually(() => Object.keys(device.state.threads).length === 56);
+});
+
+describe('the list', () => {
+  const heldCount = () => Object.keys(device.state.threads).length;
+  const laterThreads = async count => {
+    const later = await Promise.all(range(1, count).map(() => placeOrder(shop)));
+    await Promise.all(later.map(({ thread_id }) => say(shop.staff, thread_id, 'Thank you')));
+  };
+
+  async function resync() {
+    const keepOnly = jest.spyOn(device.chat.list, 'keepOnly');
+    device.reconnect();
+    await eventually(() => keepOnly.mock.calls.length > 0);
+  }
+
+  test('holds a waiting thread that was read and is older than its first page, until a colleague marks it done', async () => {
+    device.stop();
+    const { sent_at } = await say(order.customer, threadId, 'Hello?');
+    await shop.staff.post(`/threads/${threadId}/read`, { seq: 1 });
+    await laterThreads(51);
+    await device.start().ready();
+    expect(device.state.threads[threadId].waiting_since).toBe(sent_at);
+    await shop.staff.post(`/threads/${threadId}/done`, { seq: 1 });
+    await eventually(() => device.state.threads[threadId].waiting_since === null);
+  });
+
+  test('keeps the pages that were scrolled to when it is fetched again', async () => {
+    device.stop();
+    await laterThreads(160);
+    await device.start().ready();
+    for (const count of [100, 150]) {
+      const { next } = device.state;
+      device.chat.list.loadMore();
+      await eventually(() => heldCount() === count && device.state.next !== next);
+    }
+    await resync();
+    expect(heldCount()).toBe(150);
+    device.chat.list.loadMore();
+    await eventually(() => heldCount() === 160);
+  });
+
+  test('holds a thread that has only a draft, also on a device that has lost its cache', async () => {
+    await device.chat.threads.load(threadId);
+    device.chat.outbox.setDraft(threadId, 'We are out of');
+    await resync();
+    expect(heldCount()).toBe(1);
+
+    device.stop();
+    for (const key of [...device.disk.keys()]) if (!key.includes('draft/')) device.disk.delete(key);
+    await device.start().ready();
+    await eventually(() => heldCount() === 1);
+  });
+
+  test('learns that a rider has left, and that they are back', async () => {
+    const { rider, riderThreadId } = await takeTo(shop, order, 'assigned');
+    await say(rider, riderThreadId, 'On my way');
+    for (const active of [false, true]) {
+      await shop.owner.patch(`/members/${rider.id}`, { active });
+      await eventually(() => device.state.threads[riderThreadId]?.rider_left === !active);
+    }
+  });
+});
+
+test('a search that the server does not answer looks through the threads on the device', async () => {
+  await say(order.customer, threadId, 'El código es 4711');
+  await eventually(() => device.state.threads[threadId]);
+  const { search } = device.chat;
+  await search.find('codigo');
+  expect(search.store.getState()).toMatchObject({ isPartial: false, items: [{ id: threadId, match: { seq: 1 } }] });
+
+  jest.spyOn(device.api, 'get').mockRejectedValue(new RequestError('no_answer'));
+  await search.find('CODIGO');
+  expect(search.store.getState()).toMatchObject({ query: 'CODIGO', isPartial: true, items: [{ id: threadId, match: { seq: 1 } }] });
+  await search.find('zebra');
+  expect(search.store.getState().items).toEqual([]);
 });
 
 describe('a message whose ack is lost', () => {
@@ -123,7 +228,7 @@ describe('alerts', () => {
   });
 
   test('keep quiet for the thread on screen, unless the app is in the background', async () => {
-    (await device.open(threadId)).see(0);
+    (await device.open(threadId)).see([]);
     await say(order.customer, threadId, 'In sight');
     await eventually(() => heldSeqs().length === 1);
     device.foreground.setState({ isInFront: false });

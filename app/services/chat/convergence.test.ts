@@ -11,17 +11,42 @@ afterAll(() => server.close());
 
 const asJson = value => JSON.parse(JSON.stringify(value));
 
+/** The test's own record of what someone at the shop had in front of their eyes. */
+function noteSeen(device, { inView, seen }) {
+  if (device.foreground.getState().isInFront) inView.forEach(seq => seen.add(seq));
+}
+
 /** What can happen to a shop's device. */
 const STEPS = {
   guestWrites: (_, { guest, id }) => say(guest, id, 'From the guest'),
   colleagueWrites: ({ shop }, { id }) => say(shop.staff, id, 'From a colleague'),
   deviceWrites: ({ device }, { id }) => device.type(id, 'From this device'),
   guestReads: (_, { guest, id }, seq) => guest.post(`/threads/${id}/read`, { seq }),
-  colleagueReads: ({ shop }, { id }, seq) => shop.staff.post(`/threads/${id}/read`, { seq }),
-  deviceReads: async ({ device, readers }, { id }, seq) => (readers[id] ??= await device.open(id)).see(seq),
-  deviceLeaves: ({ readers }, { id }) => {
-    readers[id]?.close();
-    delete readers[id];
+  colleagueReads: ({ shop }, { id, seen }, seq) => {
+    for (let read = 1; read <= seq; read++) seen.add(read);
+    return shop.staff.post(`/threads/${id}/read`, { seq });
+  },
+  colleagueMarksDone: ({ shop }, { id }, seq) => shop.staff.post(`/threads/${id}/done`, { seq }),
+  deviceMarksDone: ({ device }, { id }, seq) => device.chat.threads.markDone(id, seq),
+  deviceReads: async ({ device, readers }, thread, seq) => {
+    const reader = (readers[thread.id] ??= await device.open(thread.id));
+    // A small screen, anywhere in the thread.
+    thread.inView = [seq - 2, seq - 1, seq];
+    noteSeen(device, thread);
+    reader.see(thread.inView);
+  },
+  dialogOpens: ({ readers }, thread) => {
+    thread.inView = [];
+    readers[thread.id]?.see(null);
+  },
+  appChangesPlace: ({ device, threads }) => {
+    device.foreground.setState(({ isInFront }) => ({ isInFront: !isInFront }));
+    for (const thread of threads) noteSeen(device, thread);
+  },
+  deviceLeaves: ({ readers }, thread) => {
+    thread.inView = [];
+    readers[thread.id]?.close();
+    delete readers[thread.id];
   },
   deviceRetries: ({ device }) => device.outgoing.forEach(({ id }) => device.chat.outbox.retry(id)),
   orderFinishes: ({ rider, assignment }) => rider.patch(`/assignments/${assignment.id}`, { status: 'delivered' }),
@@ -31,6 +56,7 @@ const STEPS = {
   restarts: world => {
     world.device.restart();
     world.readers = {};
+    for (const thread of world.threads) thread.inView = [];
   },
 };
 
@@ -44,7 +70,7 @@ const LOSSES = {
 const stepsFrom = names =>
   fc.array(
     fc.record({
-      name: fc.constantFrom(...names, 'guestWrites', 'guestWrites', 'deviceWrites', 'deviceReads'),
+      name: fc.constantFrom(...names, 'guestWrites', 'guestWrites', 'deviceWrites', 'deviceReads', 'deviceReads'),
       thread: fc.nat(2),
       seq: fc.nat(8),
       // A step that is not waited for races those after it.
@@ -71,6 +97,14 @@ async function expectFreshFetch({ device, shop, readers }) {
   return true;
 }
 
+async function expectReadMeansSeen({ shop, threads }) {
+  for (const { id, seen } of threads) {
+    const stored = await shop.owner.all(`/threads/${id}/messages?after=0`);
+    const read = stored.filter(message => message.sender_side !== 'merchant' && message.read_at !== null);
+    expect(read.map(message => message.seq).filter(seq => !seen.has(seq))).toEqual([]);
+  }
+}
+
 const converge = world => eventually(() => expectFreshFetch(world), 'the store to equal a fresh fetch');
 
 async function play(steps, { afterAwaitedStep, atEnd }) {
@@ -80,10 +114,10 @@ async function play(steps, { afterAwaitedStep, atEnd }) {
     { id: delivery.thread_id, guest: delivery.customer },
     { id: delivery.riderThreadId, guest: delivery.rider },
     { id: other.thread_id, guest: other.customer },
-  ];
+  ].map(thread => ({ ...thread, inView: [], seen: new Set() }));
   // The device starts with only the last of these.
   for (const { id, guest } of [...threads, ...threads, ...threads]) await say(guest, id, 'From before');
-  const world = { ...delivery, shop, device: await new ChatDevice(shop.owner).start().ready(), readers: {} };
+  const world = { ...delivery, shop, threads, device: await new ChatDevice(shop.owner).start().ready(), readers: {} };
   try {
     const racing = [];
     for (const { name, thread, seq, isAwaited } of steps) {
@@ -94,6 +128,7 @@ async function play(steps, { afterAwaitedStep, atEnd }) {
     }
     await Promise.all(racing);
     await atEnd(world);
+    await expectReadMeansSeen(world);
   } finally {
     world.device.stop();
   }
@@ -101,7 +136,7 @@ async function play(steps, { afterAwaitedStep, atEnd }) {
 
 const RUNS = { seed: 20270106, numRuns: 25, endOnFailure: true };
 
-test('after any mix of sends, reads, repeated events, reconnects and restarts, the store equals a fresh fetch', async () => {
+test('after any mix of sends, reads, repeated events, reconnects and restarts, the store equals a fresh fetch, and only what was in view is read', async () => {
   await fc.assert(
     fc.asyncProperty(stepsFrom(Object.keys(STEPS)), steps => play(steps, { afterAwaitedStep: converge, atEnd: converge })),
     RUNS

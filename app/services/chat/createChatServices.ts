@@ -7,12 +7,14 @@ import { MessageAlerts } from './MessageAlerts';
 import { OutboxService } from './OutboxService';
 import { ReadingService } from './ReadingService';
 import { ThreadListService } from './ThreadListService';
+import { ThreadSearchService } from './ThreadSearchService';
 import { ThreadService } from './ThreadService';
 
 export interface ChatServices {
   viewer: ChatViewer;
   threads: ThreadService;
   list: ThreadListService;
+  search: ThreadSearchService;
   reading: ReadingService;
   outbox: OutboxService;
   running: LiveService[];
@@ -29,6 +31,7 @@ export function createChatServices(parts: ChannelParts, { id, role }: { id: stri
     viewer,
     threads,
     list,
+    search: new ThreadSearchService(parts, threads),
     reading,
     outbox,
     running: [tasks, threads, list, reading, outbox, new MessageAlerts(parts, threads, reading)],

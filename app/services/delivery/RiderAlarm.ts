@@ -12,7 +12,7 @@ const target: PushTarget = { screen: 'RiderHome' };
 const whereAndWhat = ({ address, lat, lng, instructions, payment, total }: Order): string =>
   JSON.stringify([address, lat, lng, instructions, payment, total]);
 
-/** Rings for a new assignment, however the app learnt of it, and chimes when its order is ready, corrected or taken away. */
+/** Rings for a new assignment, however the app learnt of it, and chimes when its order gets a note, or is ready, corrected or taken away. */
 export class RiderAlarm implements LiveService {
   private unsubscribe?: () => void;
 
@@ -39,11 +39,14 @@ export class RiderAlarm implements LiveService {
     if (isRestored) return;
     const [job, jobBefore] = [openJobOf(state), openJobOf(before)];
     const takenAway = state.takenAwayId !== before.takenAwayId && state.jobs[state.takenAwayId ?? ''];
+    const newNote = job && job.id === jobBefore?.id ? job.order.notes.slice(jobBefore.order.notes.length).at(-1) : undefined;
     const isWaiting = job?.status === 'assigned';
 
     if (jobBefore?.status === 'assigned' && !isWaiting) this.answer();
     if (isWaiting && job.id !== jobBefore?.id) {
       this.alerts.ring({ title: t('rider.alertAssigned', { number: job.order.number }), body: job.order.address, target });
+    } else if (job && newNote) {
+      this.alerts.chime({ title: t('notes.alert', { number: job.order.number }), body: newNote.body, target });
     } else if (isWaiting && job.order.status === 'ready' && jobBefore?.order.status === 'accepted') {
       this.alerts.chime({ title: t('rider.alertReady', { number: job.order.number }), body: job.order.address, target });
     } else if (job && job.id === jobBefore?.id && whereAndWhat(job.order) !== whereAndWhat(jobBefore.order)) {

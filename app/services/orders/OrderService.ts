@@ -1,3 +1,4 @@
+import type { NoteDraft } from '@merchant-delivery/domain/notes';
 import type { Order, OrderWithAssignments, Transition } from '@merchant-delivery/domain/orders';
 import { createOrderStore, withOrders, type OrdersById } from '../../stores/orderStore';
 import { failedWith, logIfUnexpected, RequestError, UnknownOutcomeError } from '../../utils/errors';
@@ -105,6 +106,20 @@ export class OrderService implements LiveService {
 
   close(id: string, reason: string): Promise<void> {
     return this.change(id, 'close', { reason }, order => order.close_reason === reason);
+  }
+
+  /** Safe to repeat with the same `id`. */
+  addNote(orderId: string, draft: NoteDraft): Promise<void> {
+    const isSaved: IsSaved = order => order.notes.some(note => note.id === draft.id);
+    return settleWrite(this.parts.api.post(`/orders/${orderId}/notes`, draft), async () => {
+      if (!this.shows(orderId, isSaved)) await this.load(orderId);
+      return this.shows(orderId, isSaved);
+    });
+  }
+
+  /** For the rider. It covers the notes up to this one. */
+  async markNotesSeen(assignmentId: string, noteId: string): Promise<void> {
+    await this.parts.api.patch(`/assignments/${assignmentId}`, { seen: true, note_id: noteId });
   }
 
   /** To the order page, for the customer. */

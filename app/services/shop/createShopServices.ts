@@ -1,5 +1,6 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import type { Promotion } from '@merchant-delivery/domain/promotions';
+import type { SavedReply } from '@merchant-delivery/domain/saved-replies';
 import type { Zone } from '@merchant-delivery/domain/zones';
 import { CatalogService } from '../catalog/CatalogService';
 import type { ChannelParts, LiveService } from '../live/Channel';
@@ -13,6 +14,7 @@ export interface ShopServices {
   catalog: CatalogService;
   zones: RecordList<Zone>;
   promotions: RecordList<Promotion>;
+  savedReplies: RecordList<SavedReply>;
   team: TeamService;
   reports: ReportService;
   running: LiveService[];
@@ -28,6 +30,7 @@ export function createShopServices(
     catalog: new CatalogService(parts, photos),
     zones: new RecordList<Zone>(parts, 'zones', { topics: ['zones'] }),
     promotions: new RecordList<Promotion>(parts, 'promotions', { topics: ['promotions'] }),
+    savedReplies: new RecordList<SavedReply>(parts, 'saved-replies', { topics: ['saved_replies'] }),
     team: new TeamService(parts, session),
   };
   return { ...stored, reports: new ReportService(parts), running: role === 'rider' ? [] : Object.values(stored) };

@@ -1,0 +1,61 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { DialogCard } from '../../components/DialogCard';
+import { DialogHeading } from '../../components/DialogHeading';
+import { InlineBanner } from '../../components/InlineBanner';
+import { ListRow } from '../../components/ListRow';
+import { MutedText } from '../../components/MutedText';
+import { useIsOffline } from '../../hooks/device/useConnection';
+import { useToast } from '../../hooks/device/useToast';
+import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { TranslatedError } from '../../utils/errors';
+import { space } from '../../utils/theme';
+
+interface MessageOptionsProps {
+  body: string;
+  /** Left out where the message cannot become a note. */
+  onSendToRider?: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function MessageOptions({ body, onSendToRider, onClose }: MessageOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isOffline = useIsOffline();
+  const action = useDialogAction((work: () => Promise<void>) => work(), onClose);
+
+  async function copy(): Promise<void> {
+    if (!(await setStringAsync(body))) throw new TranslatedError(t('chat.notCopied'));
+    toast(t('chat.copied'));
+  }
+
+  return (
+    <DialogCard label={t('chat.options')} onClose={onClose}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <DialogHeading title={t('chat.options')} onClose={onClose} />
+        <View style={styles.padded}>
+          <MutedText numberOfLines={3}>{body}</MutedText>
+          {action.error !== null && <InlineBanner tone="danger" text={action.error} />}
+        </View>
+        {onSendToRider && (
+          <ListRow
+            icon="delivery-dining"
+            title={t('notes.send')}
+            detail={t('notes.sendHint')}
+            isDisabled={isOffline || action.isRunning}
+            trailing={false}
+            onPress={() => action.run(onSendToRider)}
+          />
+        )}
+        <ListRow icon="content-copy" title={t('chat.copy')} trailing={false} onPress={() => action.run(copy)} />
+      </ScrollView>
+    </DialogCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.sm },
+  padded: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+});

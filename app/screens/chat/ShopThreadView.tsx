@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useSavedReplies } from '../../hooks/chat/useSavedReplies';
+import { useThread } from '../../hooks/chat/useThreadList';
+import { useAddNote } from '../../hooks/orders/useNotes';
+import { NotReadBanner } from './NotReadBanner';
+import type { ShopTools } from './shopTools';
+import { ThreadView, type ThreadViewProps } from './ThreadView';
+import { WaitingBanner } from './WaitingBanner';
+
+/** A thread with what owner and staff need to get the order done. */
+export function ShopThreadView(props: ThreadViewProps): ReactElement {
+  const { threadId, order } = props;
+  const { navigate } = useNavigation();
+  const thread = useThread(threadId);
+  const addNote = useAddNote();
+  const unfinished = order?.finished_at === null ? order : undefined;
+
+  const shopTools: ShopTools = {
+    banners: thread && (
+      <>
+        {unfinished && <NotReadBanner thread={thread} order={unfinished} />}
+        {thread.waiting_since !== null && <WaitingBanner thread={thread} since={thread.waiting_since} />}
+      </>
+    ),
+    savedReplies: useSavedReplies().value ?? [],
+    editSavedReplies: () => navigate('SavedReplies'),
+    sendToRiderFor({ id, body, isIncoming }) {
+      if (!unfinished || !isIncoming || thread?.kind !== 'customer' || unfinished.notes.some(note => note.id === id)) return undefined;
+      // With the message's id, so that it is pinned once, and its bubble can show whether the rider has seen it.
+      return () => addNote(unfinished.id, { id, body });
+    },
+  };
+  return <ThreadView {...props} shopTools={shopTools} />;
+}

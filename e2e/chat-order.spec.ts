@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+import { assign, orderAt, placeOrder, say, takeTo } from '../server/test/shop';
+import { listenForAlerts, notificationsShown } from './support/alerts';
+import { bubble, composer, messageList, threadPath, unreadOf } from './support/chat';
+import { button, field, shown } from './support/controls';
+import { COMPUTER, setInFront } from './support/devices';
+import { test } from './support/fixtures';
+import { AT_THE_STORE } from './support/riding';
+
+const rowsOf = page => messageList(page).getByRole('listitem').filter({ hasText: /\S/ });
+const seenTimesOf = async (shop, { id }) => (await shop.owner.get(`/orders/${id}`)).notes.map(note => note.seen_at);
+
+test('each side reads the order’s steps between its messages, and only what it may know', async ({ server, shop, open }) => {
+  const first = await orderAt(shop, 'assigned');
+  await say(first.customer, first.thread_id, 'How long will it take?');
+  const { assignment, rider, riderThreadId } = await assign(shop, first, shop.riders[1]);
+  const tall = { viewport: { width: 390, height: 1200 } };
+  const counter = await open(shop.staff, { path: threadPath(first.thread_id), ...tall });
+  const customer = await open(server.anonymous, { path: first.link, ...tall });
+  const phone = await open(rider, { path: threadPath(riderThreadId), ...AT_THE_STORE });
+  const heading = button(counter, 'Carmen Díaz, Customer, Order #1');
+  await expect(heading).toHaveAccessibleDescription('Ready');
+
+  for (const step of [{ status: 'picked_up' }, { arrived: true }, { status: 'delivered' }])
+    await rider.patch(`/assignments/${assignment.id}`, step);
+
+  await expect(rowsOf(customer)).toContainText([
+    /Accepted · .*Ready by \d+:\d\d/,
+    'Marked ready',
+    'A rider was assigned',
+    'How long will it take?',
+    'Picked up',
+    'Your rider is outside',
+    'Delivered',
+  ]);
+  await expect(messageList(customer)).not.toContainText(/Olga|Rita|Remy/);
+  await expect(rowsOf(counter)).toContainText([
+    'Accepted by Olga',
+    'How long',
+    'Olga took the order away from Rita',
+    'Picked up by Remy',
+    'Delivered',
+  ]);
+  await expect(heading).toHaveAccessibleDescription('Delivered');
+  await expect(rowsOf(phone)).toContainText(['Assigned to Remy', 'Picked up by Remy', 'Remy arrived', 'Delivered']);
+  await expect(messageList(phone)).not.toContainText('Rita');
+  expect(await unreadOf(first.customer, first.thread_id)).toBe(0);
+});
+
+test('on a computer the order stands beside the thread, and is accepted from there', async ({ shop, open }) => {
+  const { customer, thread_id } = await placeOrder(shop);
+  await say(customer, thread_id, 'Is it fresh?');
+  const page = await open(shop.staff, { path: 'chats', viewport: COMPUTER });
+  await button(page, /^Carmen Díaz, Order #1/).click();
+  await expect(shown(page, 'Pan dulce')).toBeVisible();
+  await expect(button(page, 'Chat with Customer')).toBeHidden();
+
+  await button(page, 'Accept').click();
+  await button(page, 'Accept order').click();
+
+  await expect(messageList(page)).toContainText('Accepted by Sam');
+  await expect(button(page, 'Mark Ready')).toBeVisible();
+  await expect(composer(page)).toBeVisible();
+});
+
+test('a customer’s message is pinned before anyone is assigned, and follows a reassignment', async ({ shop, open }) => {
+  const order = await placeOrder(shop);
+  await say(order.customer, order.thread_id, 'The door code is 1942');
+  const counter = await open(shop.staff, { path: threadPath(order.thread_id) });
+  const message = bubble(counter, 'The door code is 1942');
+  await button(message, 'Message options').click();
+  await button(counter, /^Send to rider/).click();
+  await expect(message).toContainText('Pinned for the next rider');
+
+  const first = await takeTo(shop, order, 'assigned');
+  await expect(message).toContainText('Not seen by the rider yet');
+  const rita = await open(first.rider, AT_THE_STORE);
+  await expect(shown(rita, 'The door code is 1942')).toBeInViewport();
+  await expect(message).toContainText('Seen by the rider');
+
+  const second = await assign(shop, order, shop.riders[1]);
+  await expect(message).toContainText('Not seen by the rider yet');
+  await expect(shown(rita, 'The door code is 1942')).toBeHidden();
+  await second.rider.patch(`/assignments/${second.assignment.id}`, { status: 'picked_up' });
+  const remy = await open(second.rider, { ...AT_THE_STORE, path: `deliveries/${second.assignment.id}` });
+  await expect(shown(remy, 'The door code is 1942')).toBeInViewport();
+  await expect(message).toContainText('Seen by the rider');
+});
+
+test('a note typed in Order Detail alerts the rider, and is seen only once they look', async ({ shop, open }) => {
+  const delivery = await orderAt(shop, 'picked_up');
+  const phone = await open(delivery.rider, { ...AT_THE_STORE, prepare: listenForAlerts });
+  await expect(button(phone, 'Delivered')).toBeVisible();
+  await setInFront(phone, false);
+  const counter = await open(shop.staff, { path: `orders/${delivery.id}` });
+
+  await button(counter, 'Add a note for the rider').click();
+  await field(counter, 'Note').fill('Leave it with the neighbour');
+  await button(counter, 'Send to rider').click();
+
+  await expect.poll(() => notificationsShown(phone)).toContainEqual({ title: 'A note for order #1', body: 'Leave it with the neighbour' });
+  await expect(shown(counter, 'Not seen by the rider yet')).toBeVisible();
+  await button(counter, 'Add a note for the rider').click();
+  await button(counter, 'Cancel').click();
+  expect(await seenTimesOf(shop, delivery)).toEqual([null]);
+  await setInFront(phone, true);
+  await expect(shown(counter, /^Seen by the rider \d+:\d\d/)).toBeVisible();
+});

@@ -60,54 +60,52 @@ test.each(ENGINES)('kill -9 in the middle of work loses no event and invents non
   await expectWholeFeed(await startProcess(env), shop, await reading);
 });
 
-if (HAS_POSTGRES) {
-  describe('three processes on PostgreSQL', () => {
-    let DATABASE_URL, servers, shop;
-    beforeEach(async () => {
-      DATABASE_URL = await createDatabase();
-      servers = await times(3, () => startProcess({ DATABASE_URL, ...UNLIMITED }));
-      shop = await openShop(servers[0]);
-    });
+(HAS_POSTGRES ? describe : describe.skip)('three processes on PostgreSQL', () => {
+  let DATABASE_URL, servers, shop;
+  beforeEach(async () => {
+    DATABASE_URL = await createDatabase();
+    servers = await times(3, () => startProcess({ DATABASE_URL, ...UNLIMITED }));
+    shop = await openShop(servers[0]);
+  });
 
-    test('an event that is stored first and committed last is not skipped', async () => {
-      const [slow, quick] = await times(2, () => placeOrder(shop));
-      const slowId = randomUUID();
-      await queryPostgres(
-        DATABASE_URL,
-        `create function hold() returns trigger language plpgsql set lock_timeout = 0
+  test('an event that is stored first and committed last is not skipped', async () => {
+    const [slow, quick] = await times(2, () => placeOrder(shop));
+    const slowId = randomUUID();
+    await queryPostgres(
+      DATABASE_URL,
+      `create function hold() returns trigger language plpgsql set lock_timeout = 0
            as $$ begin perform pg_advisory_xact_lock(1); return null; end $$;
          create trigger hold after insert on customer_events for each row when (new.subject = '${slowId}') execute function hold()`
-      );
-      const gate = new pg.Client(DATABASE_URL);
-      await gate.connect();
-      await gate.query('select pg_advisory_lock(1)');
-      const sending = shop.staff.post(`/threads/${slow.thread_id}/messages`, { id: slowId, body: 'First' });
-      await eventually(
-        async () => (await gate.query("select from pg_locks where locktype = 'advisory' and objid = 1 and not granted")).rowCount
-      );
+    );
+    const gate = new pg.Client(DATABASE_URL);
+    await gate.connect();
+    await gate.query('select pg_advisory_lock(1)');
+    const sending = shop.staff.post(`/threads/${slow.thread_id}/messages`, { id: slowId, body: 'First' });
+    await eventually(
+      async () => (await gate.query("select from pg_locks where locktype = 'advisory' and objid = 1 and not granted")).rowCount
+    );
 
-      const overtaker = await say(shop.staff.at(servers[1].url), quick.thread_id, 'Second');
-      const before = await readFeed(servers[2].customerApp);
-      expect(messageIdsIn(before.items)).toEqual([overtaker.id]);
-      const waiting = servers[2].customerApp.get(`/customer/events?after=${before.next}&wait=25`);
-      await gate.end();
-      await sending;
-      expect(messageIdsIn((await waiting).items)).toEqual([slowId]);
-    });
-
-    test('a reader gets every event while all three commit after random delays', async () => {
-      await queryPostgres(
-        DATABASE_URL,
-        `create function dawdle() returns trigger language plpgsql as $$ begin perform pg_sleep(random() / 50); return null; end $$;
-         create trigger dawdle after insert on customer_events for each row execute function dawdle()`
-      );
-      let isDone = false;
-      const reading = follow(servers[2].customerApp, () => isDone);
-      await times(9, async lane => {
-        for (let round = 0; round < 5; round++) await workOneOrder(shop, step => servers[(lane + step) % 3]);
-      });
-      isDone = true;
-      await expectWholeFeed(servers[0], shop, await reading);
-    });
+    const overtaker = await say(shop.staff.at(servers[1].url), quick.thread_id, 'Second');
+    const before = await readFeed(servers[2].customerApp);
+    expect(messageIdsIn(before.items)).toEqual([overtaker.id]);
+    const waiting = servers[2].customerApp.get(`/customer/events?after=${before.next}&wait=25`);
+    await gate.end();
+    await sending;
+    expect(messageIdsIn((await waiting).items)).toEqual([slowId]);
   });
-}
+
+  test('a reader gets every event while all three commit after random delays', async () => {
+    await queryPostgres(
+      DATABASE_URL,
+      `create function dawdle() returns trigger language plpgsql as $$ begin perform pg_sleep(random() / 50); return null; end $$;
+         create trigger dawdle after insert on customer_events for each row execute function dawdle()`
+    );
+    let isDone = false;
+    const reading = follow(servers[2].customerApp, () => isDone);
+    await times(9, async lane => {
+      for (let round = 0; round < 5; round++) await workOneOrder(shop, step => servers[(lane + step) % 3]);
+    });
+    isDone = true;
+    await expectWholeFeed(servers[0], shop, await reading);
+  });
+});

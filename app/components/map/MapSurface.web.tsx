@@ -1,12 +1,4 @@
-import { lazy, Suspense } from 'react';
-import type { MapSurfaceProps } from './mapProps';
+import { lazyScreen } from '../lazyScreen';
 
-const LeafletMap = lazy(() => import('./LeafletMap'));
-
-export function MapSurface(props: MapSurfaceProps): React.JSX.Element {
-  return (
-    <Suspense>
-      <LeafletMap {...props} />
-    </Suspense>
-  );
-}
+// A map whose code cannot be fetched offers Retry, and leaves the rest of its screen working.
+export const MapSurface = lazyScreen(() => import('./LeafletMap'));

@@ -30,6 +30,8 @@ interface RiderOnScreen {
 
 let onScreen: RiderOnScreen | null = null;
 let lastSentAt = 0;
+/** The time of the last position taken outside a delivery. A session that changes its mode may report that one again. */
+let privateTimestamp: number | undefined;
 
 const sharedRider = (): Promise<string | null> => deviceStorage.read<string>(RIDER_KEY);
 
@@ -84,9 +86,20 @@ async function postWithoutScreens(fix: Fix | null, membershipId: string): Promis
   return true;
 }
 
-async function share(fix: Fix | null): Promise<void> {
+const fixOf = ({ coords }: LocationObject): Fix => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracy_m: coords.accuracy ?? Infinity,
+});
+
+async function share(location: LocationObject | undefined): Promise<void> {
   const membershipId = await sharedRider();
-  if (!membershipId) return stopSessionIfUnused();
+  if (!membershipId) {
+    privateTimestamp = location?.timestamp ?? privateTimestamp;
+    return stopSessionIfUnused();
+  }
+  if (location && location.timestamp === privateTimestamp) return;
+  const fix = location ? fixOf(location) : null;
   if (Math.abs(Date.now() - lastSentAt) < LEAST_GAP_MS) return;
   if (fix && isAccurateEnough(fix)) lastSentAt = Date.now();
   if (onScreen?.membershipId === membershipId) return onScreen.listener.onFix(fix);
@@ -97,8 +110,5 @@ async function share(fix: Fix | null): Promise<void> {
 
 defineTask<{ locations: LocationObject[] } | null>(TASK, async ({ data }) => {
   onScreen?.listener.onWake();
-  const coords = data?.locations.at(-1)?.coords;
-  await share(coords ? { lat: coords.latitude, lng: coords.longitude, accuracy_m: coords.accuracy ?? Infinity } : null).catch(
-    logIfUnexpected
-  );
+  await share(data?.locations.at(-1)).catch(logIfUnexpected);
 });

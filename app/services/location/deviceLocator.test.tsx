@@ -25,8 +25,11 @@ const locator = deviceLocatorFor('rita');
 const listener = { onFix: jest.fn(), onWake: jest.fn() };
 const lastOptions = () => Location.startLocationUpdatesAsync.mock.lastCall[1];
 const isRunning = () => Location.hasStartedLocationUpdatesAsync(taskName);
+let timestamp = 0;
 const report = (...accuracies) =>
-  task({ data: { locations: accuracies.map(accuracy => ({ coords: { latitude: 40, longitude: -3, accuracy } })) } });
+  task({
+    data: { locations: accuracies.map(accuracy => ({ timestamp: ++timestamp, coords: { latitude: 40, longitude: -3, accuracy } })) },
+  });
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -98,6 +101,16 @@ test('on standby it runs in plain sight at the lowest accuracy, wakes the app, a
 
   await locator.leave();
   expect(await isRunning()).toBe(false);
+});
+
+test('a position from standby is not sent when the system reports it again at the start of a delivery', async () => {
+  await locator.run('standby', listener);
+  await report(5);
+  await locator.run('sharing', listener);
+  timestamp--;
+  await report(5);
+  await report(6);
+  expect(listener.onFix.mock.calls).toEqual([[{ lat: 40, lng: -3, accuracy_m: 6 }]]);
 });
 
 test.each([

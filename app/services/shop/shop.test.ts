@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { promotionDraftSchema } from '@merchant-delivery/domain/promotions';
 import { DAY_MS, isoTime } from '@merchant-delivery/domain/time';
+import { zoneFieldsSchema } from '@merchant-delivery/domain/zones';
 import { startTestServer } from '../../../server/test/harness';
-import { openShop, placeOrder } from '../../../server/test/shop';
+import { openShop, placeOrder, squareAround, STORE } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { loseWrites } from '../../tests/loseWrites';
 import { ShopDevice } from '../../tests/ShopDevice';
@@ -25,11 +27,25 @@ async function watched(replica) {
 }
 
 const MONDAY = { items: [{ weekday: 1, open: '09:00', close: '14:00' }] };
+const ZONE = zoneFieldsSchema.parse({ name: 'Near', polygon: squareAround(STORE, 0.01), fee: '1,5', min_order: '0' });
+const PROMOTION = promotionDraftSchema.parse({
+  title: 'Spring',
+  kind: 'percent',
+  value: '10',
+  min_order: '0',
+  code: 'spring',
+  starts_at: '2020-01-01T00:00:00Z',
+  ends_at: '2090-01-01T00:00:00Z',
+  max_uses: null,
+  active: true,
+});
 
 describe.each([
   ['Closed', () => device.business.change({ is_closed: true })],
   ['the hours', () => device.business.setHours(MONDAY)],
   ['a new category', () => device.shop.catalog.categories.add(randomUUID(), { name: 'Sweet', sort: 0 })],
+  ['a new zone', () => device.shop.zones.add(randomUUID(), ZONE)],
+  ['a new promotion', () => device.shop.promotions.add(randomUUID(), PROMOTION)],
   ['a price', () => device.shop.catalog.products.change(shop.product.id, { price: '1.80' })],
   ['a deleted product', () => device.shop.catalog.products.remove(shop.product.id)],
   ['an invite', () => device.shop.team.invite('rider')],

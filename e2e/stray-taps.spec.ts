@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { assign, orderAt, placeOrder, say } from '../server/test/shop';
 import { bubble, messageList, send, storedBodies, threadPath } from './support/chat';
-import { button, field, shown, tab, ticket } from './support/controls';
+import { button, field, shown, ticket } from './support/controls';
 import { COMPUTER } from './support/devices';
 import { test } from './support/fixtures';
 import { Line } from './support/line';
@@ -112,21 +112,24 @@ test('a double tap that opens a dialog does not close it again', async ({ shop, 
   await expectReady(dialogButton(page, 'Cancel'));
 });
 
-test('a card that slides into the place of another ignores the tap meant for that one', async ({ shop, open }) => {
-  const orders = [await placeOrder(shop), await placeOrder(shop)];
+test('a card that slides into the place of another ignores the tap meant for that one, and says why', async ({ shop, open }) => {
+  const [first, second] = [await placeOrder(shop), await placeOrder(shop)];
   const page = await open(shop.staff, { prepare: withClock });
-  await expectReady(ticket(page, 2));
-  const point = await pointOn(ticket(page, 1), 0.2);
+  const acceptSecond = button(page, 'Accept: order #2');
+  await expectReady(acceptSecond);
+  const point = await pointOn(button(page, 'Accept: order #1'));
   await stopClock(page);
-  await acceptAsOwner(shop, orders[0]);
+  await acceptAsOwner(shop, first);
   await expect(ticket(page, 1)).toBeHidden();
   await page.clock.runFor(200);
-  expect((await ticket(page, 2).boundingBox())!.y).toBeLessThan(point.y);
+  const { y, height } = (await acceptSecond.boundingBox())!;
+  expect(y + height / 2).toBeCloseTo(point.y, -1);
   await tapAt(page, point);
   await page.clock.resume();
 
-  await expectReady(ticket(page, 2));
-  await expect(tab(page, 'New')).toBeVisible();
+  await expect(shownError(page, 'Order changed elsewhere')).toBeVisible();
+  await expectReady(acceptSecond);
+  expect((await storedOrder(shop, second)).status).toBe('new');
 });
 
 test('a double tap on Move up does not move the row that took its place', async ({ shop, open }) => {

@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useContext, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { PlaceContext } from '../../components/taps/places';
 import { IGNORE_TAPS_MS } from '../../components/taps/tapGuard';
 import { useToast } from '../../hooks/device/useToast';
 import { useChangedElsewhereAt } from '../../hooks/orders/useChangedElsewhereAt';
@@ -15,6 +16,14 @@ export function OrderButtonsArea({ orderId, style, children }: OrderButtonsAreaP
   const { t } = useTranslation();
   const toast = useToast();
   const changedAt = useChangedElsewhereAt(orderId);
+  const anyChangedAt = useChangedElsewhereAt();
+  const place = useContext(PlaceContext);
+
+  // A card also moves into the place of another order that has changed.
+  useLayoutEffect(() => {
+    changedAt.current = anyChangedAt.current;
+  }, [place, changedAt, anyChangedAt]);
+
   return (
     <View
       onStartShouldSetResponder={() => Date.now() - changedAt.current < EXPLAIN_FOR_MS}

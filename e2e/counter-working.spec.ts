@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
-import { INSIDE_ZONE, orderAt, placeOrder, takeOrder } from '../server/test/shop';
+import { assign, INSIDE_ZONE, orderAt, placeOrder, takeOrder } from '../server/test/shop';
 import { button, field, shown, tab, ticket } from './support/controls';
 import { cardAction, productTile } from './support/counter';
 import { COMPUTER } from './support/devices';
@@ -20,13 +20,14 @@ test('ten more minutes take one tap, and a double tap adds them once', async ({ 
 
 test('a sold-out line is swapped with the new total shown first, and the customer and the rider see it', async ({ shop, open }) => {
   await shop.owner.post('/products', { name: 'Rye', price: '4.00' });
-  const delivery = await orderAt(shop, 'assigned', { payment: 'cash' });
+  const delivery = await orderAt(shop, 'ready', { payment: 'cash' });
   const rider = await open(shop.rider, AT_THE_STORE);
+  // A browser lets a page vibrate only after a tap.
+  await shown(rider, 'Waiting for a delivery').click();
+  await assign(shop, delivery);
   const customer = await open(shop.target.anonymous, { path: delivery.link, viewport: COMPUTER });
   const page = await open(shop.staff, { ...detailOf(delivery), viewport: COMPUTER });
   await expectText(rider, 'Collect €5.00 in cash');
-  // A browser lets a page vibrate only after a tap.
-  await shown(rider, 'Deliver to Carmen Díaz').click();
   await shop.owner.patch(`/products/${shop.product.id}`, { available: false });
   await expectText(page, 'Now sold out: Pan dulce');
 

@@ -17,7 +17,7 @@ const ORDER_FIELDS: AllowList<Order> = {
   address: EVERYONE,
   lat: EVERYONE,
   lng: EVERYONE,
-  zone_id: ['shop'],
+  zone_id: EVERYONE,
   payment: EVERYONE,
   instructions: ['shop', 'rider', 'customer'],
   notes: ['shop', 'rider'],

@@ -1,5 +1,4 @@
 import { amendError } from '@merchant-delivery/domain/amendments';
-import { dueAt } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -7,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { InlineBanner } from '../../components/InlineBanner';
-import { useTenMoreMinutes } from '../../hooks/counter/useTenMoreMinutes';
 import { useSoldOutNames } from '../../hooks/counter/useProductsOnSale';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { space } from '../../utils/theme';
@@ -25,24 +23,10 @@ export function CounterButtons({ order }: { order: Order }): ReactElement | null
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const isOffline = useIsOffline();
-  const extend = useTenMoreMinutes(order);
-  const readyAt = order.status === 'accepted' ? dueAt(order) : null;
   if (amendError(order)) return null;
 
   return (
     <OrderButtonsArea orderId={order.id} style={styles.buttons}>
-      {readyAt !== null && (
-        // A new time makes it a new button, so that a double tap adds ten minutes once.
-        <ActionButton
-          key={readyAt}
-          icon="more-time"
-          label={t('amend.tenMore')}
-          isDisabled={isOffline}
-          isLoading={extend.isRunning}
-          onPress={() => extend.run(readyAt)}
-          style={styles.button}
-        />
-      )}
       <ActionButton
         icon="edit"
         label={t('amend.open')}

@@ -18,6 +18,7 @@ import { dial } from '../../utils/links';
 import { orderStatusLook } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { OrderChatButtons } from '../chat/OrderChatButtons';
+import { TenMoreButton } from './TenMoreButton';
 import { UnseenJobBanner } from './UnseenJobBanner';
 import { DoorStatus } from './DoorStatus';
 
@@ -45,6 +46,7 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
         <MutedText>
           {dueAt === null ? t('orders.placedAt', { time: moment(order.created_at, now) }) : t('orders.dueAt', { time: moment(dueAt, now) })}
         </MutedText>
+        {dueAt !== null && <TenMoreButton order={order} readyAt={dueAt} />}
       </View>
       {reason !== null && <InlineBanner tone="neutral" text={t('orders.reasonGiven', { reason })} />}
       {rider?.seen_at === null && <UnseenJobBanner assignment={rider} />}

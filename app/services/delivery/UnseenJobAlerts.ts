@@ -1,20 +1,17 @@
 import { isUnseenTooLong } from '@merchant-delivery/domain/delivery-flow';
 import { needsRider } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { memberNameOf } from '../../utils/deliveryWords';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { keepChecking } from '../orders/keepChecking';
 import type { OrderService } from '../orders/OrderService';
-
-const CHECK_EVERY_MS = 2 * SECOND_MS;
 
 /** Tells the counter, once for each assignment, that its rider has not seen it in time. */
 export class UnseenJobAlerts implements LiveService {
   /** For each order that was announced, the assignment that it was about. */
   private readonly announced = new Map<string, string>();
-  private timer?: ReturnType<typeof setInterval>;
-  private unsubscribes: (() => void)[] = [];
+  private stopChecking?: () => void;
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'alerts' | 'clock' | 'live'>,
@@ -22,14 +19,11 @@ export class UnseenJobAlerts implements LiveService {
   ) {}
 
   async start(): Promise<void> {
-    const check = (): void => this.check();
-    this.timer = setInterval(check, CHECK_EVERY_MS);
-    this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.store.subscribe(check)];
+    this.stopChecking = keepChecking(this.orders, this.parts.clock, () => this.check());
   }
 
   stop(): void {
-    clearInterval(this.timer);
-    this.unsubscribes.forEach(unsubscribe => unsubscribe());
+    this.stopChecking?.();
     for (const orderId of this.announced.keys()) this.dismiss(orderId);
   }
 

@@ -1,12 +1,10 @@
 import { repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { itemCountOf } from '../../utils/orderStatusLook';
 import type { ChannelParts, LiveService } from '../live/Channel';
+import { keepChecking } from './keepChecking';
 import type { OrderService } from './OrderService';
-
-const CHECK_EVERY_MS = 5 * SECOND_MS;
 
 /** Rings for each order that waits, however the app learnt of it, and stops when any device has handled it. */
 export class NewOrderAlarm implements LiveService {
@@ -14,8 +12,7 @@ export class NewOrderAlarm implements LiveService {
   private readonly rung = new Map<string, number>();
   /** The orders that came over the socket before the list did. */
   private readonly heardOf = new Set<string>();
-  private timer?: ReturnType<typeof setInterval>;
-  private unsubscribes: (() => void)[] = [];
+  private stopChecking?: () => void;
 
   constructor(
     private readonly parts: Pick<ChannelParts, 'alerts' | 'clock' | 'live'>,
@@ -23,19 +20,16 @@ export class NewOrderAlarm implements LiveService {
   ) {}
 
   async start(): Promise<void> {
-    const check = (): void => this.check();
     this.parts.live.on('order.new', ({ id }) => {
       if (this.orders.store.getState().load === 'fresh') return;
       this.heardOf.add(id);
-      check();
+      this.check();
     });
-    this.timer = setInterval(check, CHECK_EVERY_MS);
-    this.unsubscribes = [this.orders.store.subscribe(check), this.parts.clock.store.subscribe(check)];
+    this.stopChecking = keepChecking(this.orders, this.parts.clock, () => this.check());
   }
 
   stop(): void {
-    clearInterval(this.timer);
-    this.unsubscribes.forEach(unsubscribe => unsubscribe());
+    this.stopChecking?.();
     for (const orderId of this.rung.keys()) this.dismiss(orderId);
   }
 

@@ -58,13 +58,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
             style={styles.button}
           />
           {phone !== null && (
-            <ActionButton
-              icon="call"
-              label={t('rider.call')}
-              accessibilityLabel={t('orders.callCustomer')}
-              onPress={() => dial(phone)}
-              style={styles.button}
-            />
+            <ActionButton icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} style={styles.button} />
           )}
           <RiderChatButton order={order} style={styles.wide} />
           {store && <ActionButton icon="call" label={t('rider.callShop')} onPress={() => dial(store.phone)} style={styles.wide} />}

@@ -60,6 +60,7 @@ const TOURS = {
     ['LiveTracking', /^Rita is taking order #1/, ({ order }) => ({ orderId: order.id })],
     ['Riders', 'Busy'],
     ['Thread', 'Is it on its way?', ({ order }) => ({ threadId: order.thread_id })],
+    ['SavedReplies', 'No saved replies yet'],
     ['ProductEditor', 'No category', ({ shop }) => ({ productId: shop.product.id })],
     ['Categories', 'No categories yet'],
     ['BusinessProfile', 'Transfer the business'],
@@ -74,6 +75,8 @@ const TOURS = {
   ],
   rider: [
     ['RiderHome', 'Deliver to Carmen Díaz'],
+    ['Thread', 'Picked up by Rita', ({ order }) => ({ threadId: order.riderThreadId })],
+    ['ConfirmDelivery', 'The door code is 1942', ({ order }) => ({ assignmentId: order.assignment.id })],
     ['ConfirmDelivery', 'Take photo', ({ order }) => ({ assignmentId: order.assignment.id })],
   ],
 };
@@ -89,6 +92,7 @@ beforeAll(async () => {
   const shop = await openShop(target);
   const order = await orderAt(shop, 'picked_up');
   await say(order.customer, order.thread_id, 'Is it on its way?');
+  await shop.owner.post(`/orders/${order.id}/notes`, { body: 'The door code is 1942' });
   scene = { shop, order, callers: { visitor: server.anonymous, newcomer: await signIn(target), owner: shop.owner, rider: shop.rider } };
 });
 
@@ -96,7 +100,7 @@ afterAll(stopProcesses);
 
 test('the tours take in every screen', () => {
   const toured = Object.values(TOURS).flatMap(tour => tour.map(([name]) => name));
-  expect(toured.sort()).toEqual(Object.keys(SCREENS).sort());
+  expect([...new Set(toured)].sort()).toEqual(Object.keys(SCREENS).sort());
 });
 
 test.each(Object.entries(TOURS))('each screen of the %s renders', async (viewer, [[, firstText], ...others]) => {

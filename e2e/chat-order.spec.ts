@@ -21,14 +21,16 @@ test('each side reads the order’s steps between its messages, and only what it
   const heading = button(counter, 'Carmen Díaz, Customer, Order #1');
   await expect(heading).toHaveAccessibleDescription('Ready');
 
+  const { version, ready_at } = await shop.owner.get(`/orders/${first.id}`);
+  await shop.owner.patch(`/orders/${first.id}`, { version, ready_at: new Date(Date.parse(ready_at) + 600_000).toISOString() });
   for (const step of [{ status: 'picked_up' }, { arrived: true }, { status: 'delivered' }])
     await rider.patch(`/assignments/${assignment.id}`, step);
 
   await expect(rowsOf(customer)).toContainText([
     /Accepted · .*Ready by \d+:\d\d/,
     'Marked ready',
-    'A rider was assigned',
     'How long will it take?',
+    /Ready by \d+:\d\d/,
     'Picked up',
     'Your rider is outside',
     'Delivered',

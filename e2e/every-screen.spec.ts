@@ -35,6 +35,10 @@ async function fillDay(shop: Shop) {
   const waiting = await placeOrder(shop, { customer_name: 'Maximiliane Schwarzenberger-Oppenheimer' });
   await say(riding.customer, riding.thread_id, 'The bell is broken, so please call when you are outside.');
   await say(owner, riding.thread_id, 'Will do!');
+  await say(riding.customer, riding.thread_id, 'Thank you');
+  await owner.post(`/orders/${riding.id}/notes`, { body: 'The bell is broken. Call +34 600 999 888.' });
+  await owner.post('/saved-replies', { body: 'Wir backen ohne Nüsse, aber in derselben Backstube wie unsere Mandelkuchen.' });
+  await say(riding.rider, riding.riderThreadId, 'Nobody is answering');
   await say(owner, riding.riderThreadId, 'Please call the customer');
   return { promotion, delivered, riding, waiting };
 }
@@ -66,9 +70,17 @@ const TOURS: Record<string, Tour> = {
       'rider-totals',
     ],
   ],
-  'chats and the catalog': async (shop, { riding }, { common, catalog }) => [
+  'chats and the catalog': async (shop, { riding }, { common, catalog, savedReplies }) => [
     shop.owner,
-    ['chats', `chats/${riding.thread_id}`, 'catalog', [`product/${shop.product.id}`, common.delete], ['categories', catalog.newCategory]],
+    [
+      'chats',
+      `chats/${riding.thread_id}`,
+      `chats/${riding.riderThreadId}`,
+      ['saved-replies', savedReplies.new],
+      'catalog',
+      [`product/${shop.product.id}`, common.delete],
+      ['categories', catalog.newCategory],
+    ],
   ],
   'promotions, reports and settings': async (shop, { promotion }, { promotions, settings }) => [
     shop.owner,

@@ -78,10 +78,10 @@ function unsentBubbleOf({ id, body, errorCode, written_at }: Outgoing): Bubble {
 const isSameSender = (a: Bubble, b: Bubble): boolean =>
   a.isMine === b.isMine && (a.isMine || (a.senderName === b.senderName && (a.state === null) === (b.state === null)));
 
-/** The thread exists because the order was placed, so that needs no line. A rider's thread leaves out the other riders. */
-function belongsIn({ kind, rider_id }: Thread, entry: HistoryEntry): boolean {
-  const isOfAnotherRider = kind === 'rider' && 'rider_id' in entry.data && entry.data.rider_id !== rider_id;
-  return entry.kind !== 'placed' && !isOfAnotherRider;
+/** Leaves out what says nothing in a chat: the placing, a rider who has no name for the customer, and other riders in a rider's thread. */
+function belongsIn({ kind, rider_id }: Thread, entry: HistoryEntry, side: Side): boolean {
+  if (entry.kind === 'placed' || (entry.kind === 'assigned' && side === 'customer')) return false;
+  return kind === 'customer' || !('rider_id' in entry.data) || entry.data.rider_id === rider_id;
 }
 
 /** Both keep their own order, whatever their times say. */
@@ -113,7 +113,7 @@ export function transcriptOf({ thread, log, outgoing, history }: TranscriptParts
   const linesAfter = oldest > 1 ? (stored[0]?.at ?? Infinity) : -Infinity;
   const lines = history
     .map((entry, index): Line => ({ kind: 'line', id: `line ${index}`, at: Date.parse(entry.at), entry }))
-    .filter(({ at, entry }) => at > linesAfter && belongsIn(thread, entry));
+    .filter(({ at, entry }) => at > linesAfter && belongsIn(thread, entry, viewer.side));
 
   const items = [...interleave(stored, lines), ...unsent];
   const rows = items.map((item, index): TranscriptRow => {

@@ -38,6 +38,7 @@ function titleOf(entry: HistoryEntry, reader: Side): string {
   const name = nameOf(actor?.id, actor?.name);
   if (kind === 'released') return releaseTitle(actor, entry.data);
   if (kind === 'delivered') return t('status.delivered');
+  if (kind === 'arrived' && reader === 'customer') return t('door.riderOutside');
   if (kind === 'assigned') {
     const rider = nameOf(entry.data.rider_id, entry.data.rider_name);
     return rider ? t(name ? 'history.by.assigned' : 'history.assignedTo', { name, rider }) : t('history.assigned');

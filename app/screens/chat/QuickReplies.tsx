@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ActionChip } from '../../components/ActionChip';
 import { IconAction } from '../../components/IconAction';
 import { useIsWide } from '../../hooks/display/useIsWide';
-import { size, space } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import type { QuickReply } from './quickRepliesFor';
 import type { ShopTools } from './shopTools';
 
@@ -21,7 +21,7 @@ interface QuickRepliesProps {
 
 export function QuickReplies({ replies, shopTools, isDisabled, onSend, onEdit }: QuickRepliesProps): ReactElement | null {
   const { t } = useTranslation();
-  // A mouse cannot swipe, so a wide screen wraps them.
+  // A mouse cannot swipe, so a wide screen shows a scroll bar.
   const isWide = useIsWide();
   if (replies.length === 0 && !shopTools) return null;
 
@@ -44,15 +44,14 @@ export function QuickReplies({ replies, shopTools, isDisabled, onSend, onEdit }:
 
   return (
     <ScrollView
-      horizontal={!isWide}
+      horizontal
       role="group"
       // With its buttons disabled, a keyboard could not scroll it otherwise.
       tabIndex={isDisabled ? 0 : undefined}
       aria-label={t('chat.quickReplies')}
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="always"
-      style={isWide && styles.twoRows}
-      contentContainerStyle={[styles.replies, isWide && styles.wrapped]}
+      contentContainerStyle={styles.replies}
     >
       {replies.map(reply => chipFor(reply, t(`chat.replies.${reply}`)))}
       {shopTools?.savedReplies.map(({ id, body }) => chipFor(id, body, body.length <= LONGEST_ON_CHIP && !body.includes('\n')))}
@@ -63,7 +62,4 @@ export function QuickReplies({ replies, shopTools, isDisabled, onSend, onEdit }:
 
 const styles = StyleSheet.create({
   replies: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
-  // With a part of a third, which shows that there are more.
-  twoRows: { maxHeight: 2.5 * (size.touch + space.sm) },
-  wrapped: { flexWrap: 'wrap' },
 });

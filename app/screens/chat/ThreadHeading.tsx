@@ -53,15 +53,17 @@ export function ThreadHeading({ thread, order }: { thread: ThreadSubject; order:
         <View style={styles.row}>
           {isWide && <PeerMark peer={peer} />}
           <View style={styles.texts}>
-            <Text variant="titleMedium" numberOfLines={1}>
-              {threadTitle(thread)}
-            </Text>
-            <View style={styles.order}>
-              <Text variant="labelLarge" numberOfLines={1} style={{ color: primary }}>
-                {orderName}
+            <View style={styles.names}>
+              <Text variant="titleMedium" numberOfLines={1} style={styles.title}>
+                {threadTitle(thread)}
+              </Text>
+              <Text variant="labelLarge" style={{ color: primary }}>
+                {isWide ? orderName : `#${thread.order_number}`}
               </Text>
               <AppIcon name="chevron-right" color={primary} size={size.smallIcon} />
-              <View id={statusId}>{status && <StatusPill {...status} />}</View>
+            </View>
+            <View id={statusId} style={styles.status}>
+              {status && <StatusPill {...status} />}
             </View>
           </View>
         </View>
@@ -87,5 +89,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   link: { flex: 1, minHeight: size.touch, justifyContent: 'center', borderRadius: radius.md },
   texts: { flex: 1 },
-  order: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  names: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1, marginRight: space.sm },
+  status: { alignItems: 'flex-start' },
 });

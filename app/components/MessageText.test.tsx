@@ -1,0 +1,16 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { paperThemes } from '../utils/theme';
+import { MessageText } from './MessageText';
+
+test('a tap on a link or a phone number hands exactly that to the system', () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  render(
+    <PaperProvider theme={paperThemes.light}>
+      <MessageText body="See https://example.com/map, or call +34 600 999 888." />
+    </PaperProvider>
+  );
+  for (const link of screen.getAllByRole('link')) fireEvent.press(link);
+  expect(openURL.mock.calls).toEqual([['https://example.com/map'], ['tel:+34600999888']]);
+});

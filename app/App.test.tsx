@@ -125,11 +125,8 @@ test('a dialog opens over its screen, and waits while another is in front', asyn
   await screen.findByText('Active · 1', {}, PATIENCE);
   await act(async () => mockNavigation.navigate('Settings'));
   const warning = () => screen.queryByText(/no more alerts/, { includeHiddenElements: true });
-  // A button that has just appeared ignores taps.
-  await waitFor(() => {
-    if (!warning()) fireEvent.press(screen.getByText('Sign out'));
-    expect(warning()).not.toBeNull();
-  }, PATIENCE);
+  fireEvent.press(await screen.findByText('Sign out', {}, PATIENCE));
+  await waitFor(() => expect(warning()).not.toBeNull(), PATIENCE);
 
   await act(async () => mockNavigation.navigate('Categories'));
   expect(warning()).toBeNull();

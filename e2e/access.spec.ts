@@ -4,7 +4,7 @@ import { faultsOn } from './support/audit';
 import { button, field, shown, tab } from './support/controls';
 import { test } from './support/fixtures';
 import { dialogButton, expectText, fillIn, shownError } from './support/shop-screens';
-import { signInByCode } from './support/sign-in';
+import { addAuthenticator, signInByCode } from './support/sign-in';
 
 const setActive = (owner, member, active) => owner.patch(`/members/${member.id}`, { active });
 
@@ -69,11 +69,7 @@ test('joining by a code brings no news of access', async ({ server, shop, open }
 
 test('Settings lists a passkey and removes it, after which it signs nobody in', async ({ shop, open }) => {
   const page = await open(shop.staff, { path: 'settings' });
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
-  });
+  await addAuthenticator(page);
   await button(page, 'Add a passkey').click();
   await expectText(page, 'No sign-in recorded');
   await button(page, 'Add a passkey').click();

@@ -4,7 +4,7 @@ import { button, field, offlineBanner, shown, tab, ticket } from './support/cont
 import { setInFront } from './support/devices';
 import { test } from './support/fixtures';
 import { Line } from './support/line';
-import { createBusiness, signInByCode } from './support/sign-in';
+import { addAuthenticator, createBusiness, signInByCode } from './support/sign-in';
 
 const storedText = page => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
@@ -93,11 +93,7 @@ test('a deactivated member loses the shop and its cache at once', async ({ shop,
 
 test('a passkey added in Settings signs in', async ({ shop, open }) => {
   const page = await open(shop.owner, { path: 'settings' });
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
-  });
+  await addAuthenticator(page);
   await button(page, 'Add a passkey').click();
   await expect(shown(page, 'Passkey added')).toBeVisible();
 

@@ -20,3 +20,12 @@ export async function createBusiness(page: Page, name = 'Panadería Sol'): Promi
   await button(page, 'Continue').click();
   await button(page, 'Confirm pin').click();
 }
+
+/** Gives the device somewhere to keep a passkey. */
+export async function addAuthenticator(page: Page): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+  });
+}

@@ -2,6 +2,7 @@ import { Audio } from 'expo-av';
 import * as Haptics from 'expo-haptics';
 import messageSound from '../../assets/sounds/message.wav';
 import orderSound from '../../assets/sounds/order.wav';
+import { hasBeenTapped } from '../device/taps';
 import { isSoundLockError } from './soundLock';
 
 /** Too low to hear. A browser would let a muted sound through, which proves nothing. */
@@ -56,7 +57,9 @@ export class Speaker {
 
   /** Rings until `silence`. */
   async ring(): Promise<void> {
-    await Promise.all([this.ringer.play(true), Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)]);
+    // Before a tap, a browser logs an error for each vibration.
+    const vibration = hasBeenTapped() && Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+    await Promise.all([this.ringer.play(true), vibration]);
   }
 
   silence(): Promise<void> {

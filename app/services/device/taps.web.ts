@@ -1,3 +1,5 @@
+export const hasBeenTapped = (): boolean => navigator.userActivation?.hasBeenActive === true;
+
 export function onTap(listener: () => void): () => void {
   const stop = new AbortController();
   // On `click`, not on the press: a banner that goes away would move what is under the finger.

@@ -57,6 +57,7 @@ const TOURS = {
     ['OrderDetail', 'Picked up by Rita', ({ order }) => ({ orderId: order.id })],
     ['OrderEditor', /^The rider has picked the order up/, ({ order }) => ({ orderId: order.id })],
     ['RiderTotals', 'No deliveries on this day'],
+    ['DeliveryRecord', 'Print or save as PDF', ({ order }) => ({ orderId: order.id })],
     ['LiveTracking', /^Rita is taking order #1/, ({ order }) => ({ orderId: order.id })],
     ['Riders', 'Busy'],
     ['Thread', 'Is it on its way?', ({ order }) => ({ threadId: order.thread_id })],

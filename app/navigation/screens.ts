@@ -28,6 +28,7 @@ export const STACK_SCREENS: { [Name in StackScreenName]: { path: string; compone
   OrderDetail: { path: 'orders/:orderId', component: lazyScreen(loadOrderDetail) },
   OrderEditor: { path: 'order-form/:orderId?', component: lazyScreen(() => import('../screens/OrderEditorScreen')) },
   RiderTotals: { path: 'rider-totals', component: lazyScreen(() => import('../screens/RiderTotalsScreen')) },
+  DeliveryRecord: { path: 'orders/:orderId/record', component: lazyScreen(() => import('../screens/DeliveryRecordScreen')) },
   LiveTracking: { path: 'orders/:orderId/tracking', component: lazyScreen(() => import('../screens/LiveTrackingScreen')) },
   Riders: { path: 'riders', component: lazyScreen(() => import('../screens/RidersScreen')) },
   ConfirmDelivery: { path: 'deliveries/:assignmentId', component: lazyScreen(() => import('../screens/ConfirmDeliveryScreen')) },

@@ -20,6 +20,7 @@ export type StackRoutes = {
   OrderDetail: { orderId: string };
   OrderEditor: { orderId?: string } | undefined;
   RiderTotals: undefined;
+  DeliveryRecord: { orderId: string };
   LiveTracking: { orderId: string };
   Riders: undefined;
   ConfirmDelivery: { assignmentId: string };

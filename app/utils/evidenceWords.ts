@@ -2,6 +2,7 @@
 import { isAtTheDoor, isFarFromDoor, type DoorDistance } from '@merchant-delivery/domain/door';
 import type { HistoryData, HistoryEntry } from '@merchant-delivery/domain/history';
 import type { Order } from '@merchant-delivery/domain/orders';
+import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { handoverLines } from './deliveryWords';
 import type { Formats } from './formats';
@@ -13,8 +14,10 @@ export function distanceText({ distance_m, accuracy_m }: DoorDistance, { distanc
   return distance_m === null ? null : t('door.distance', { distance: distance(distance_m), accuracy: distance(accuracy_m ?? 0) });
 }
 
-export const waitText = (arrivedAt: string, leftAt: string, { duration }: EvidenceFormats): string =>
-  t('door.waited', { wait: duration(Date.parse(leftAt) - Date.parse(arrivedAt)) });
+export function waitText(arrivedAt: string, leftAt: string, { duration }: EvidenceFormats): string {
+  const ms = Date.parse(leftAt) - Date.parse(arrivedAt);
+  return t('door.waited', { wait: ms < MINUTE_MS ? `${Math.floor(ms / SECOND_MS)} s` : duration(ms) });
+}
 
 export interface StepEvidence {
   lines: string[];

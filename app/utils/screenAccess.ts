@@ -26,6 +26,7 @@ const VIEWERS: Record<ScreenName, readonly Viewer[]> = {
   OrderDetail: SHOP_ROLES,
   OrderEditor: SHOP_ROLES,
   RiderTotals: SHOP_ROLES,
+  DeliveryRecord: SHOP_ROLES,
   LiveTracking: SHOP_ROLES,
   Riders: SHOP_ROLES,
   SavedReplies: SHOP_ROLES,

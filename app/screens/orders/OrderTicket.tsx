@@ -81,6 +81,7 @@ export const OrderTicket = memo(function OrderTicket({ order, now, isOpen, onOpe
     ...[t('orders.named', { number: order.number }), status.label, order.customer_name, when, items, total, riderName, riderNeed || unseen],
     ...[
       due?.label,
+      ...flags.map(flag => flag.label),
       order.address,
       notes,
       soldOut && t('amend.soldOut', { names: soldOut }),

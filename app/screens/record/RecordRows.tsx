@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { MutedText } from '../../components/MutedText';
+import { StatusPill } from '../../components/StatusPill';
+import { usePalette } from '../../hooks/display/usePalette';
+import type { RecordRow } from '../../utils/deliveryRecord';
+import { space } from '../../utils/theme';
+
+export function RecordRows({ rows }: { rows: RecordRow[] }): ReactElement {
+  const { border } = usePalette();
+  return (
+    <View role="list">
+      {rows.map(({ label, lines: [first, ...others], flag }, index) => (
+        <View key={index} role="listitem" style={[styles.row, index > 0 && styles.ruled, { borderColor: border }]}>
+          <MutedText style={styles.label}>{label}</MutedText>
+          <View style={styles.value}>
+            <Text selectable variant="bodyLarge">
+              {first}
+            </Text>
+            {others.map((line, place) => (
+              <MutedText key={place} selectable>
+                {line}
+              </MutedText>
+            ))}
+            {flag !== undefined && <StatusPill tone="warning" label={flag} />}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, paddingVertical: space.sm },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth },
+  label: { flex: 1 },
+  value: { flex: 2, alignItems: 'flex-start' },
+});

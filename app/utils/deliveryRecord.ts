@@ -1,0 +1,102 @@
+// The record of a finished order as plain text, which the screen and the printed page both show.
+import type { Business } from '@merchant-delivery/domain/business';
+import { isFarFromDoor } from '@merchant-delivery/domain/door';
+import type { HistoryEntry } from '@merchant-delivery/domain/history';
+import type { Order } from '@merchant-delivery/domain/orders';
+import { t } from 'i18next';
+import { confirmerText, handoverLines, memberNameOf } from './deliveryWords';
+import { distanceText, evidenceOf, photoOf, waitText, type EvidenceFormats, type StepPhoto } from './evidenceWords';
+import type { Formats } from './formats';
+import { describeEntry } from './historyWords';
+import { orderStatusLook } from './orderStatusLook';
+
+export interface RecordRow {
+  label: string;
+  /** The first says the most. */
+  lines: string[];
+  /** What should make a reader look twice. */
+  flag?: string;
+}
+
+export interface DeliveryRecord {
+  title: string;
+  shop: string;
+  facts: RecordRow[];
+  photos: StepPhoto[];
+  /** Stands in for the photos where there are none. */
+  noPhoto: string;
+  history: RecordRow[];
+}
+
+type Line = string | null | false | undefined;
+
+function row(label: string, known: Line[], isFar = false): RecordRow {
+  const lines = known.filter((line): line is string => Boolean(line));
+  return { label, lines: lines.length > 0 ? lines : [t('record.notRecorded')], flag: isFar ? t('door.far') : undefined };
+}
+
+function pinResult({ require_pin, pin_locked, assignment }: Order): string {
+  if (!require_pin) return t('pin.notAsked');
+  if (assignment?.pin_verified) return t('pin.verified');
+  return t(pin_locked ? 'pin.lockedOut' : 'pin.unverified');
+}
+
+function deliveryFacts(order: Order, formats: EvidenceFormats): RecordRow[] {
+  const { assignment } = order;
+  if (!assignment) return [];
+  const { picked_up_at, arrived_at, delivered_at, released_at } = assignment;
+  // The shop's confirmation says nothing of when the rider left the door.
+  const leftAt = assignment.confirmed_by === assignment.rider_id ? delivered_at : released_at;
+  return [
+    row(t('record.rider'), [memberNameOf(assignment.rider_name)]),
+    row(t('record.pickedUp'), [picked_up_at && formats.instant(picked_up_at)]),
+    row(t('record.arrived'), [arrived_at && formats.instant(arrived_at), arrived_at && leftAt && waitText(arrived_at, leftAt, formats)]),
+    row(t('record.position'), [distanceText(assignment, formats)], (delivered_at ?? arrived_at) !== null && isFarFromDoor(assignment)),
+    row(t('door.handoverTitle'), handoverLines(assignment)),
+    row(t('record.pin'), [pinResult(order)]),
+  ];
+}
+
+/** To the second, and in the business's time zone, which it names: a record may be read far away and years later. */
+export function recordTimeIn(locale: string, timeZone: string): (instant: string | number) => string {
+  const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const time = { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' } as const;
+  const format = new Intl.DateTimeFormat(locale, { ...date, ...time, timeZone });
+  return instant => format.format(new Date(instant));
+}
+
+export function recordOf(order: Order, entries: HistoryEntry[], business: Business, formats: Formats & EvidenceFormats): DeliveryRecord {
+  const { assignment, finished_at } = order;
+  const reason = order.reject_reason ?? order.close_reason;
+  const outcome = [
+    orderStatusLook(order).label,
+    finished_at && formats.instant(finished_at),
+    assignment?.status === 'delivered' && confirmerText(assignment),
+    reason && t('orders.reasonGiven', { reason }),
+  ];
+  const items = order.items.map(item => `${item.qty}× ${item.name_snapshot}`).join(', ');
+
+  function stepRow(entry: HistoryEntry): RecordRow {
+    const { title, details } = describeEntry(entry, 'merchant');
+    const { lines, isFar } = evidenceOf(entry, entries, formats);
+    return row(formats.instant(entry.at), [title, ...details, ...lines], isFar);
+  }
+
+  return {
+    title: `${t('screens.DeliveryRecord')} · ${t('orders.named', { number: order.number })}`,
+    shop: [business.name, business.address, business.phone].join(' · '),
+    facts: [
+      row(t('record.outcome'), outcome),
+      row(t('record.customer'), [order.customer_name, order.customer_phone]),
+      row(t('record.address'), [order.address, order.instructions]),
+      row(t('orders.items'), [items, formats.money(order.total, business.currency)]),
+      ...deliveryFacts(order, formats),
+    ],
+    photos: entries.flatMap(entry => {
+      const photo = photoOf(entry, entries, formats);
+      return photo ? { ...photo, captions: [t('record.received', { time: formats.instant(entry.at) }), ...photo.captions] } : [];
+    }),
+    noPhoto: t(assignment?.photo_pending ? 'photo.coming' : assignment?.proof_removed_at ? 'photo.erased' : 'record.noPhoto'),
+    history: entries.map(stepRow),
+  };
+}

@@ -3,10 +3,12 @@ import { expect } from '@playwright/test';
 import { openShop, orderAt, placeOrder } from '../server/test/shop';
 import { button, shown, tab } from './support/controls';
 import { test } from './support/fixtures';
+import { Line } from './support/line';
 import { choosePhoto, jpegFile, noisePicture, smallPhoto } from './support/pictures';
 import { startRelay } from './support/relay';
 import {
   AT_THE_STORE,
+  atTheDoorOf,
   confirmationOf,
   detailOf,
   holdUploads,
@@ -25,7 +27,11 @@ const keptPhotoCount = page =>
     return result(database.transaction('photos').objectStore('photos').count());
   });
 
-test('the network drops mid-upload; after a restart, Retry brings the photo to the shop, live', async ({ server, shop, open }) => {
+test('the network drops mid-upload; the shop sees that a photo is coming, and after a restart it goes by itself', async ({
+  server,
+  shop,
+  open,
+}) => {
   const delivery = await orderAt(shop, 'picked_up');
   const relay = await startRelay(server.url);
   const counter = await open(shop.owner, detailOf(delivery));
@@ -40,16 +46,17 @@ test('the network drops mid-upload; after a restart, Retry brings the photo to t
   await expect(milestones(counter).last()).toContainText('Confirmed by the rider, Rita');
   const { delivered_at } = await storedOrder(shop, delivery);
   relay.drop();
-  await expect(shown(rider, 'Not sent yet').first()).toBeVisible();
+  await expect(shown(rider, 'goes by itself').first()).toBeVisible();
+  await expect(shown(counter, 'A photo is on its way')).toBeVisible();
 
   await rider.close();
   relay.mend();
   server.clock.advance(10 * MINUTE_MS);
   const restarted = await rider.context().newPage();
   await restarted.goto('');
-  await button(restarted, 'Retry').click();
 
-  await expect(milestones(counter).last()).toContainText('Photo attached later');
+  await expect(milestones(counter).last()).toContainText(/Photo received from Rita.*Taken with the camera, \d+:\d\d/);
+  await expect(shown(counter, 'A photo is on its way')).toHaveCount(0);
   await expect.poll(() => loadedWidth(proofThumbnail(counter, delivery))).toBe(1200);
   await expect.poll(() => loadedWidth(proofThumbnail(restarted, delivery))).toBe(1200);
   expect(await storedOrder(shop, delivery)).toMatchObject({ delivered_at, assignments: [{ delivered_at }] });
@@ -59,7 +66,7 @@ test('the network drops mid-upload; after a restart, Retry brings the photo to t
 
 test('a photo still pending when the next assignment starts lands on its own order', async ({ shop, open }) => {
   const first = await orderAt(shop, 'picked_up');
-  const rider = await open(shop.rider, AT_THE_STORE);
+  const rider = await open(shop.rider, atTheDoorOf(first));
   const releaseUploads = await holdUploads(rider);
   async function deliverWith(photo) {
     await button(rider, 'Delivered').click();
@@ -85,12 +92,65 @@ test('a photo added from the day’s history reaches that order’s customer, an
   const [rider, customer] = await Promise.all([open(shop.rider, AT_THE_STORE), open(server.anonymous, { path: delivery.link })]);
   await button(rider, /^#1 · Delivered/).click();
   await choosePhoto(rider, await smallPhoto());
+  await button(rider, 'Send photo').click();
   await expect.poll(() => loadedWidth(button(customer, /photo/i))).toBe(640);
 
   const url = (await storedOrder(shop, delivery)).assignment.proof_photo_url;
   expect((await customer.goto(url)).status()).toBe(401);
   const strangers = [shop.riders[1], (await placeOrder(shop)).customer, (await openShop(server)).owner];
   for (const stranger of strangers) expect(await stranger.outcome('GET', url)).toBe('404 not_found');
+});
+
+test('a picture picked after confirming is shown first; the rider can replace it, and the shop erase it', async ({
+  server,
+  shop,
+  open,
+}) => {
+  const delivery = await orderAt(shop, 'delivered');
+  const [counter, rider, customer] = await Promise.all([
+    open(shop.staff, detailOf(delivery)),
+    open(shop.rider, confirmationOf(delivery)),
+    open(server.anonymous, { path: delivery.link }),
+  ]);
+  await choosePhoto(rider, await smallPhoto(500), 'Gallery');
+  await expect(rider.getByRole('img', { name: 'Your photo' })).toHaveJSProperty('naturalWidth', 500);
+  expect((await storedOrder(shop, delivery)).assignment.proof_photo_url).toBeNull();
+  await button(rider, 'Send photo').click();
+  await expect(milestones(counter).last()).toContainText('Chosen from the gallery');
+
+  await choosePhoto(rider, await smallPhoto(600), 'Replace photo');
+  await button(rider, 'Send this one instead').click();
+  await expect.poll(() => loadedWidth(button(customer, 'Delivery photo'))).toBe(600);
+  await expect(shown(counter, 'Replaced since')).toBeVisible();
+
+  await button(counter, 'Erase photo').click();
+  await button(counter.getByRole('dialog'), 'Erase photo').click();
+  await expect(milestones(counter).last()).toContainText('Photo erased by Sam');
+  await expect(shown(rider, 'The shop erased the photo.')).toBeVisible();
+  await expect(proofThumbnail(counter, delivery)).toHaveCount(0);
+  await expect(button(customer, 'Delivery photo')).toHaveCount(0);
+});
+
+test('a rider who was released without signal is offered to send the photo, and the shop can confirm', async ({ shop, open }) => {
+  const delivery = await orderAt(shop, 'picked_up');
+  const line = new Line();
+  const [counter, rider] = await Promise.all([
+    open(shop.staff, detailOf(delivery)),
+    open(shop.rider, { ...confirmationOf(delivery), prepare: line.attach }),
+  ]);
+  await expect.poll(async () => (await shop.owner.get(`/orders/${delivery.id}/location`)).location).not.toBeNull();
+  await line.cut();
+  await choosePhoto(rider, await smallPhoto());
+  await expect(shown(rider, 'Not sent yet')).toBeVisible();
+  await shop.owner.patch(`/assignments/${delivery.assignment.id}`, { status: 'released', release_reason: 'Rider does not answer' });
+  line.mend();
+  await button(rider, 'Send photo').click();
+
+  await expect.poll(() => loadedWidth(proofThumbnail(counter, delivery))).toBe(640);
+  await button(counter, /^Mark Delivered/).click();
+  await expect(counter.getByRole('dialog')).toContainText('in place of Rita’s');
+  await button(counter, 'Confirm delivery').click();
+  await expect(shown(rider, 'The shop and the customer can see it.')).toBeVisible();
 });
 
 test('signing out takes an unsent photo off the device', async ({ shop, open }) => {

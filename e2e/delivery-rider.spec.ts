@@ -5,7 +5,7 @@ import { button, shown, tab, ticket } from './support/controls';
 import { test } from './support/fixtures';
 import { Line } from './support/line';
 import { choosePhoto, smallPhoto } from './support/pictures';
-import { AT_THE_STORE, confirmationOf, recordedTime, storedOrder } from './support/riding';
+import { AT_THE_STORE, atTheDoorOf, confirmationOf, recordedTime, storedOrder } from './support/riding';
 
 const available = page => page.getByRole('switch', { name: /^Available/ });
 const clockFace = instant => new Date(instant).toLocaleTimeString('en-US', { timeStyle: 'short', timeZone: 'Europe/Madrid' });
@@ -13,7 +13,7 @@ const STEP = '**/assignments/*';
 
 test('acceptance check 9: complete a delivery', async ({ shop, open }) => {
   const delivery = await orderAt(shop, 'picked_up');
-  const [counter, rider] = await Promise.all([open(shop.staff), open(shop.rider, AT_THE_STORE)]);
+  const [counter, rider] = await Promise.all([open(shop.staff), open(shop.rider, atTheDoorOf(delivery))]);
   await tab(counter, 'Done').click();
 
   await button(rider, 'Delivered').click();
@@ -113,7 +113,7 @@ test('when the line dies with the reply, the app says that it does not know, and
 test('offline, the step is blocked with the reason, and the photo is kept across a restart', async ({ shop, open }) => {
   const delivery = await orderAt(shop, 'picked_up');
   const line = new Line();
-  const rider = await open(shop.rider, { ...AT_THE_STORE, prepare: line.attach });
+  const rider = await open(shop.rider, { ...atTheDoorOf(delivery), prepare: line.attach });
   await expect(button(rider, 'Delivered')).toBeVisible();
   await rider.waitForFunction(() => Object.values(localStorage).some(value => value.includes('Calle Luna')));
   await line.cut();

@@ -3,6 +3,7 @@ import { button, field, shown, ticket } from './support/controls';
 import { DEMO_SERVER, openDemoPage } from './support/demo-page';
 import { test } from './support/fixtures';
 import { acceptAndAssign } from './support/main-job';
+import { recordedTime } from './support/riding';
 
 test.use({ serverOptions: DEMO_SERVER });
 
@@ -15,14 +16,24 @@ test('the demo page shows chat and delivery from all three sides', async ({ serv
 
   await acceptAndAssign(shop, number);
   await button(rider, 'Picked Up').click();
+  await button(rider, 'I’m outside').click();
+  await expect(shown(customer, 'Your rider is outside')).toBeVisible();
+  await expect(shop.getByRole('timer')).toBeVisible();
   await button(rider, 'Delivered').click();
+  await field(rider, 'Customer’s PIN').fill(await shown(customer, /^\d{4}$/).innerText());
   await button(rider, 'Take photo').click();
   await expect(shown(rider, /Uploaded/)).toBeVisible();
   await button(rider, 'Confirm delivery').click();
+  // The door is anywhere near the store, so the simulated rider may or may not be far from it yet.
+  await expect(button(rider, 'Confirm here').or(recordedTime(rider))).toBeVisible();
+  if (await button(rider, 'Confirm here').isVisible()) await button(rider, 'Confirm here').click();
 
   await expect(button(shop, `Photo of order #${number}`)).toBeVisible();
   await expect(shown(customer, /^Delivery time/)).toBeVisible();
   await expect(button(customer, 'Delivery photo')).toBeVisible();
+
+  await button(shop, 'Delivery record').click();
+  await expect(shown(shop, 'The customer’s PIN was right').first()).toBeVisible();
 
   await button(page, 'Move the clock 24 h').click();
   await expect(shown(customer, 'This chat closed 24 hours after the order finished.')).toBeVisible();

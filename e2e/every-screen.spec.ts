@@ -49,13 +49,14 @@ const TOURS: Record<string, Tour> = {
     shop.target.anonymous,
     ['sign-in', [waiting.link, orderPage.cancel], riding.link, delivered.link, 'order#expired'],
   ],
-  orders: async (shop, { waiting, riding, delivered }, { orders, delivery }) => [
+  orders: async (shop, { waiting, riding, delivered }, { orders, delivery, photo }) => [
     shop.staff,
     [
       'orders',
       [`orders/${waiting.id}`, orders.accept, orders.reject],
       [`orders/${riding.id}`, delivery.reassign, delivery.release, delivery.markDelivered, delivery.close],
       [`orders/${delivered.id}`, delivery.proofOf.replace('{{number}}', '1')],
+      [`orders/${delivered.id}/record`, photo.erase],
       `orders/${riding.id}/tracking`,
       'riders',
     ],
@@ -100,9 +101,14 @@ const TOURS: Record<string, Tour> = {
     ],
   ],
   'what staff may only read': async shop => [shop.staff, ['business', 'business/hours', 'business/zones', 'business/team', 'promotions']],
-  'the rider': async (shop, { riding }, { rider }) => [
+  'the rider': async (shop, { riding, delivered }, { rider }) => [
     shop.rider,
-    [['deliveries', rider.cantDeliver], `deliveries/${riding.assignment.id}`, `chats/${riding.riderThreadId}`],
+    [
+      ['deliveries', rider.cantDeliver],
+      `deliveries/${riding.assignment.id}`,
+      `deliveries/${delivered.assignment.id}`,
+      `chats/${riding.riderThreadId}`,
+    ],
   ],
 };
 

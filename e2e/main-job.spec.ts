@@ -37,7 +37,8 @@ test('from a fresh account to a delivered order, on the durable server', async (
   await rider.getByRole('switch', { name: /^Available/ }).click();
   await expect(shown(rider, 'Waiting for a delivery')).toBeVisible();
 
-  const { id } = await placeOrder({ target: server, business, product });
+  // The customer lives next door, as this rider does not move.
+  const { id } = await placeOrder({ target: server, business, product }, STORE);
   await acceptAndAssign(shop, 1);
   for (const step of ['Picked Up', 'Delivered', 'Confirm delivery']) await button(rider, step).click();
   await expect(shown(shop, 'Confirmed by the rider, Rita')).toBeVisible();

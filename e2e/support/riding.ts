@@ -9,7 +9,16 @@ export const AT_THE_STORE: DeviceOptions = {
   geolocation: { latitude: STORE.lat, longitude: STORE.lng, accuracy: 10 },
 };
 
-export const confirmationOf = ({ assignment }: Delivery): DeviceOptions => ({ ...AT_THE_STORE, path: `deliveries/${assignment.id}` });
+/** A device at the customer's door, or that many degrees north of it. */
+export const atTheDoorOf = ({ order }: Delivery, degrees = 0): DeviceOptions => ({
+  ...AT_THE_STORE,
+  geolocation: { latitude: order.lat! + degrees, longitude: order.lng!, accuracy: 10 },
+});
+
+export const confirmationOf = (delivery: Delivery): DeviceOptions => ({
+  ...atTheDoorOf(delivery),
+  path: `deliveries/${delivery.assignment.id}`,
+});
 
 export const detailOf = ({ id }: Pick<Delivery, 'id'>): DeviceOptions => ({ path: `orders/${id}` });
 

@@ -21,17 +21,17 @@
     <main>
       <section>
         <h2>Shop</h2>
-        <p>Open the order, accept it, mark it ready and assign the rider.</p>
+        <p>Accept the order, mark it ready and assign the rider. Afterwards, open its delivery record.</p>
         <iframe name="pane-shop" title="Shop"></iframe>
       </section>
       <section>
         <h2>Rider</h2>
-        <p>Pick it up, then deliver it with the sample photo. The position is simulated.</p>
+        <p>Pick it up; the simulated ride takes a minute. Tap I’m outside, then deliver with the PIN and a photo.</p>
         <iframe name="pane-rider" title="Rider"></iframe>
       </section>
       <section>
         <h2>Customer</h2>
-        <p>Write to the shop. After delivery, move the clock to see the chat close.</p>
+        <p>Write to the shop, and give the rider the PIN. After delivery, move the clock to see the chat close.</p>
         <iframe name="pane-customer" title="Customer"></iframe>
       </section>
     </main>

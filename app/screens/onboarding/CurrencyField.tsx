@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@merchant-delivery/domain/currencies';
+import { USABLE_CURRENCIES } from '@merchant-delivery/domain/currencies';
 import { foldText, searchWordsOf } from '@merchant-delivery/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
@@ -32,7 +32,7 @@ function CurrencyDialog({ selected, onPick, onClose }: CurrencyDialogProps): Rea
   const titleOf = useCurrencyTitle();
   const [query, setQuery] = useState('');
   const words = searchWordsOf(query);
-  const found = CURRENCIES.filter(currency => words.every(word => foldText(titleOf(currency)).includes(word)));
+  const found = USABLE_CURRENCIES.filter(currency => words.every(word => foldText(titleOf(currency)).includes(word)));
 
   return (
     <DialogCard label={t('currency.choose')} onClose={onClose}>

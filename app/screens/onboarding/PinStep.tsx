@@ -1,5 +1,5 @@
 import { businessDraftSchema, type BusinessDraft } from '@merchant-delivery/domain/business';
-import { CURRENCIES, currencyOfCountry } from '@merchant-delivery/domain/currencies';
+import { USABLE_CURRENCIES, currencyOfCountry } from '@merchant-delivery/domain/currencies';
 import type { Place } from '@merchant-delivery/domain/places';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ const siteOf = ({ lat, lng, timezone, country }: Place): Omit<BusinessDraft, key
   lat,
   lng,
   timezone,
-  currency: CURRENCIES.find(currency => currency === currencyOfCountry(country)) ?? '',
+  currency: USABLE_CURRENCIES.find(currency => currency === currencyOfCountry(country)) ?? '',
 });
 
 interface PinStepProps {
@@ -66,7 +66,9 @@ export function PinStep({ details, places, firstChoice, onBack }: PinStepProps):
         <CurrencyField
           control={form.control}
           name="currency"
-          hint={localCurrency && !CURRENCIES.includes(localCurrency) ? t('currency.tooFine', { currency: localCurrency }) : undefined}
+          hint={
+            localCurrency && !USABLE_CURRENCIES.includes(localCurrency) ? t('currency.tooFine', { currency: localCurrency }) : undefined
+          }
         />
         <MutedText variant="bodySmall">{t('place.timeZone', { zone: place.timezone })}</MutedText>
       </Panel>

@@ -51,6 +51,6 @@ test('from sign-in to a delivered order on a database of 0.1.0, with a timeline 
     /^Assigned to Rita(?! by)/,
     'Picked up by Rita',
     'Confirmed by the shop, Sam',
-    'Photo attached later by Rita',
+    'Photo received from Rita',
   ]);
 });

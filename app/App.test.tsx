@@ -134,3 +134,14 @@ test('a dialog opens over its screen, and waits while another is in front', asyn
   await act(async () => mockNavigation.goBack());
   expect(warning()).not.toBeNull();
 });
+
+test('a tap on a product starts a phone order, which the board then offers again', async () => {
+  await deviceStorage.clear();
+  await keychain.write(scene.shop.owner.token);
+  render(<App />);
+  fireEvent.press(await screen.findByText('Take an order', {}, PATIENCE));
+  fireEvent.press(await screen.findByLabelText('Add Pan dulce, €1.50', {}, PATIENCE));
+  await screen.findByText('Order · 1', {}, PATIENCE);
+  await act(async () => mockNavigation.goBack());
+  expect(await screen.findByText('Continue the unfinished order', {}, PATIENCE)).toBeTruthy();
+});

@@ -66,6 +66,19 @@ test("a new address asks whether the point holds, and saving leaves a colleague'
   expect(await storedOrder(shop, delivery)).toMatchObject({ address: 'Calle Sol 1', lat: null, lng: null });
 });
 
+test('a pickup during a correction drops its items, and the rest can still be saved', async ({ shop, open }) => {
+  const delivery = await orderAt(shop, 'assigned');
+  const page = await open(shop.staff, detailOf(delivery));
+  await button(page, 'Correct order').click();
+  await button(page, 'One more Pan dulce').click();
+  await choice(page, 'Cash').click();
+  await expectText(page, /^New total/);
+  await shop.rider.patch(`/assignments/${delivery.assignment.id}`, { status: 'picked_up' });
+  await expectText(page, /^The rider has picked the order up/);
+  await save(page);
+  expect(await storedOrder(shop, delivery)).toMatchObject({ total: '5.00', payment: 'cash' });
+});
+
 test('Active is sorted by what is due, and a card says in words what is late', async ({ server, shop, open }) => {
   server.clock.stop();
   await orderAt(shop, 'picked_up');

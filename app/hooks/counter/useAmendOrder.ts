@@ -1,6 +1,7 @@
+import { amendItemsError } from '@merchant-delivery/domain/amendments';
 import { amendmentFieldsSchema, requirePlace, type Amendment } from '@merchant-delivery/domain/counter';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWorkspace } from '../../contexts/ServicesContext';
@@ -33,5 +34,13 @@ export function useAmendOrder(order: Order): Editor & { form: UseFormReturn<Orde
   );
   const edits: Change | null = pricedEdits(editor.form.formState.defaultValues, editor.form.watch());
   const price: ShownPrice = usePricing(edits && { ...edits, version: order.version }, order.id);
+
+  // A pickup drops any edit of the items, or the other edits could not be saved.
+  const hasLeftShop = amendItemsError(order) !== null;
+  const { resetField } = editor.form;
+  useEffect(() => {
+    if (hasLeftShop) resetField('items');
+  }, [hasLeftShop, resetField]);
+
   return { ...editor, price };
 }

@@ -12,7 +12,7 @@ import { useHasRoomBeside } from '../../hooks/display/useIsWide';
 import { useBusiness } from '../../hooks/shop/useBusiness';
 import { OrderLinkButtons } from '../order-detail/OrderLinkButtons';
 import { PrintTicketButton } from '../order-detail/PrintTicketButton';
-import { PaymentLine } from '../shared/PaymentLine';
+import { WhatToCollect } from '../shared/WhatToCollect';
 
 /** What follows a phone order: its link for the caller, and its ticket for the kitchen. */
 export function PlacedOrderPage({ order, hasLateEdits, onTakeAnother }: PlacedDraft & { onTakeAnother: () => void }): ReactElement {
@@ -33,7 +33,7 @@ export function PlacedOrderPage({ order, hasLateEdits, onTakeAnother }: PlacedDr
       </Panel>
       <Panel title={t('orders.items')}>
         <OrderLines order={order} currency={currency} />
-        <PaymentLine order={order} />
+        <WhatToCollect order={order} />
         <PrintTicketButton order={order} />
       </Panel>
       <ActionButton icon="add" label={t('counter.takeAnother')} onPress={onTakeAnother} />

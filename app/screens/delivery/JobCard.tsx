@@ -15,7 +15,7 @@ import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
 import { RiderNotes } from '../notes/RiderNotes';
-import { PaymentLine } from '../shared/PaymentLine';
+import { WhatToCollect } from '../shared/WhatToCollect';
 import { Arrival } from './Arrival';
 import { GiveBackDialog } from './GiveBackDialog';
 import { JobProgress } from './JobProgress';
@@ -45,7 +45,7 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <JobProgress job={job} />
         {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
         <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />
-        <PaymentLine order={order} />
+        <WhatToCollect order={order} />
         {pickup && order.status === 'out_for_delivery' && <InlineBanner icon="swap-horiz" text={t('rider.handOver')} />}
         {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
         {order.require_pin && <InlineBanner icon="pin" text={t('pin.needed')} />}

@@ -11,7 +11,7 @@ import { useDeliveryQuestion } from '../../hooks/delivery/useDispatch';
 import { useStopRinging, useOrder } from '../../hooks/orders/useOrder';
 import { space } from '../../utils/theme';
 import { NotesPanel } from '../notes/NotesPanel';
-import { PaymentLine } from '../shared/PaymentLine';
+import { WhatToCollect } from '../shared/WhatToCollect';
 import { AddressPanel } from './AddressPanel';
 import { CounterButtons, SoldOutBanner } from './CounterButtons';
 import { DeliveryDialogs } from './DeliveryDialogs';
@@ -48,7 +48,7 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
     <Panel title={t('orders.items')}>
       <SoldOutBanner order={order} />
       <OrderLines order={order} currency={currency} />
-      <PaymentLine order={order} />
+      <WhatToCollect order={order} />
       <CounterButtons order={order} />
     </Panel>
   );

@@ -11,7 +11,7 @@ import { radius, space } from '../../utils/theme';
 const ICONS = { cash: 'payments', card: 'credit-card', paid: 'check-circle' } as const;
 
 /** What to collect at the door, large enough to read on a handlebar. Nothing where the payment is not stated. */
-export function PaymentLine({ order: { payment, total, finished_at } }: { order: Order }): ReactElement | null {
+export function WhatToCollect({ order: { payment, total, finished_at } }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const money = useMoney();
   const { tones } = usePalette();

@@ -8,6 +8,7 @@ import { eventually } from '../../server/test/wait';
 import { ChatDevice } from '../tests/ChatDevice';
 import { CounterDevice } from '../tests/CounterDevice';
 import { RiderDevice } from '../tests/RiderDevice';
+import { ShopDevice } from '../tests/ShopDevice';
 
 let folder, server, shop, device, restored;
 beforeEach(async () => {
@@ -69,4 +70,31 @@ test('a chat shows the message that has taken a lost one’s place', async () =>
   await device.ready();
   await device.open(thread_id);
   expect(device.chat.threads.logOf(thread_id)).toMatchObject([{ body: 'Extra onions' }]);
+});
+
+describe('the catalog is the server’s again', () => {
+  const products = () => device.shop.catalog.products;
+  beforeEach(async () => {
+    await backUp();
+    device = await new ShopDevice(shop.owner).start().ready();
+    await eventually(() => products().value);
+  });
+
+  async function expectRestoredCatalog(cachedText) {
+    await restoreOnceCached('products', cachedText);
+    await eventually(() => products().store.getState().load === 'fresh');
+    expect(products().value).toEqual(await device.caller.all('/products'));
+  }
+
+  test('though it has changed more since the restore than before it', async () => {
+    await shop.owner.post('/products', { name: 'Lost', price: 1 });
+    for (const name of ['Bun', 'Tart']) await shop.owner.at(restored.url).post('/products', { name, price: 1 });
+    await expectRestoredCatalog('Lost');
+  });
+
+  test('though the device saved an edit and never fetched after it', async () => {
+    device.live.stop();
+    await products().change(shop.product.id, { name: 'Lost' });
+    await expectRestoredCatalog('Lost');
+  });
 });

@@ -1,6 +1,17 @@
 import { z } from 'zod';
-import { defaultedField, draftIdField, idField, MAX_INTEGER, nameField, optionalField, textField, timestampField } from './fields';
+import {
+  defaultedField,
+  draftIdField,
+  idField,
+  MAX_INTEGER,
+  nameField,
+  optionalField,
+  textField,
+  timestampField,
+  wholeNumberField,
+} from './fields';
 import { amountField, amountSchema } from './money';
+import { pageOf, type Page } from './paging';
 import { uploadUrlField } from './photos';
 
 const categoryFieldsSchema = z.object({ name: nameField, sort: z.int().min(-MAX_INTEGER).max(MAX_INTEGER) });
@@ -49,3 +60,17 @@ export const productSchema = z.object({
   deleted_at: timestampField.nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
+
+export type CatalogList = 'products' | 'categories';
+
+export const changesQuerySchema = z.object({ since: wholeNumberField(0, Number.MAX_SAFE_INTEGER).optional() });
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
+
+export const changesOf = <Item extends z.ZodType>(item: Item) =>
+  pageOf(item).extend({ revision: z.int().nullable(), is_whole: z.boolean() });
+
+/** The records that changed after a revision. If `is_whole`, it is instead the first page of a list that replaces the caller's. */
+export interface ListChanges<Item> extends Page<Item> {
+  revision: number | null;
+  is_whole: boolean;
+}

@@ -21,7 +21,7 @@ const WHO_MAY = {
     GET /business/checklist, GET /members, GET /hours, GET /zones, POST /zones/lookup, GET /promotions, GET /products, POST /products,
     PATCH /products/:id, DELETE /products/:id, GET /categories, POST /categories, PATCH /categories/:id, DELETE /categories/:id, GET /orders,
     POST /orders/:id/transition, POST /orders/:id/close, POST /orders/:id/link, GET /orders/:id/location, GET /riders, POST /assignments,
-    GET /orders/:id/history, POST /orders/:id/notes, POST /threads/:id/done,
+    GET /products/changes, GET /categories/changes, GET /orders/:id/history, POST /orders/:id/notes, POST /threads/:id/done,
     GET /saved-replies, POST /saved-replies, PATCH /saved-replies/:id, DELETE /saved-replies/:id, DELETE /assignments/:id/proof`,
   [MEMBERS]: 'GET /business, GET /business/day, PATCH /membership, GET /orders/:id, PATCH /assignments/:id, POST /uploads',
   rider: 'GET /rider/status, PUT /rider/status, POST /rider/location, GET /assignments, GET /assignments/:id/history',

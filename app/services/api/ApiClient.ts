@@ -44,10 +44,10 @@ export class ApiClient {
     return this.request({ method: 'GET', url, params });
   }
 
-  /** Every page of a list. */
+  /** Every page of a list, or those from `params.cursor` on. */
   async getAll<Item>(url: string, params?: Query): Promise<Item[]> {
     const items: Item[] = [];
-    let cursor: string | null = null;
+    let cursor = params?.cursor;
     do {
       const page: Page<Item> = await this.get(url, { ...params, limit: MAX_PAGE_LIMIT, cursor });
       items.push(...page.items);

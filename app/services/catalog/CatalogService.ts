@@ -8,6 +8,7 @@ import type { PhotoService } from '../photos/PhotoService';
 import { RecordList } from '../shop/RecordList';
 import { CatalogDraftQueue } from './CatalogDraftQueue';
 import { draftKey, draftsText, isOnServer, mergeDrafts, splitEdit, withoutFieldsOf, type CatalogDraft } from './catalogDrafts';
+import { catalogSource } from './catalogSource';
 
 /**
  * Products and categories. Every edit is first a draft on the device, which ends when the server has it.
@@ -23,8 +24,8 @@ export class CatalogService implements LiveService {
     private readonly parts: Pick<ChannelParts, 'api' | 'live' | 'cache' | 'unsent' | 'toasts'>,
     private readonly photos: Pick<PhotoService, 'upload' | 'discard'>
   ) {
-    this.products = new RecordList(parts, 'products', { topics: ['catalog'], isKeptFresh: true });
-    this.categories = new RecordList(parts, 'categories', { topics: ['catalog'], isKeptFresh: true });
+    this.products = new RecordList(parts, 'products', catalogSource<Product>(parts, 'products'));
+    this.categories = new RecordList(parts, 'categories', catalogSource<Category>(parts, 'categories'));
     this.drafts = new CatalogDraftQueue(parts.unsent);
     this.store = this.drafts.store;
   }

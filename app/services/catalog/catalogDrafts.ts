@@ -1,4 +1,4 @@
-import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import type { CatalogList, Category, Product } from '@merchant-delivery/domain/catalog';
 import { t } from 'i18next';
 import type { KeptPhoto } from '../photos/photoParts';
 import { hasFields, withRecord, type Identified } from '../shop/RecordList';
@@ -9,7 +9,7 @@ export type EditedProduct = Product & { photo?: KeptPhoto | null };
 /** An edit to the catalog that the server has not confirmed. */
 export interface CatalogDraft {
   id: string;
-  list: 'products' | 'categories';
+  list: CatalogList;
   action: 'add' | 'change' | 'remove';
   /** Says which record it is about, even after that record has gone. */
   name: string;

@@ -19,9 +19,9 @@ export class RecordList<Item extends Identified> extends Replica<Item[]> {
   constructor(
     parts: ReplicaParts,
     private readonly name: string,
-    following: Pick<ReplicaSource<Item[]>, 'topics' | 'isKeptFresh'>
+    source: Pick<ReplicaSource<Item[]>, 'topics'> & Partial<ReplicaSource<Item[]>>
   ) {
-    super(parts, { key: name, fetch: () => parts.api.getAll(`/${name}`), ...following });
+    super(parts, { key: name, fetch: () => parts.api.getAll(`/${name}`), ...source });
   }
 
   /** Safe to repeat with the same `id`, even with other fields. */

@@ -16,9 +16,12 @@ export interface ReplicaSource<Value> {
   topics: readonly ChangeTopic[];
   /** Followed all the time, and not only while a screen watches it. */
   isKeptFresh?: boolean;
+  /** For a source that keeps more on the device than the value. */
+  toCached?: (value: Value) => unknown;
+  fromCached?: (cached: unknown) => Value;
 }
 
-/** The app's copy of something on the server, fetched whole when it changes. Once started, it is kept on the device too. */
+/** The app's copy of something on the server, fetched again when it changes. Once started, it is kept on the device too. */
 export class Replica<Value> implements LiveService {
   readonly store = createReplicaStore<Value>();
   private readonly request = new LatestRequest();
@@ -40,11 +43,11 @@ export class Replica<Value> implements LiveService {
 
   async start(): Promise<void> {
     const { cache } = this.parts;
-    const { key, isKeptFresh } = this.source;
+    const { key, isKeptFresh, toCached, fromCached } = this.source;
     if (isKeptFresh) this.follow();
-    cache.mirror(key, this.store, ({ value }) => value);
+    cache.mirror(key, this.store, ({ value }) => (toCached && value !== null ? toCached(value) : value));
     const cached = await cache.read<Value>(key);
-    if (cached !== null && this.value === null) this.store.setState({ value: cached, load: 'cached' });
+    if (cached !== null && this.value === null) this.store.setState({ value: fromCached?.(cached) ?? cached, load: 'cached' });
   }
 
   stop(): void {

@@ -1,7 +1,7 @@
 import type { Generated, JSONColumnType } from 'kysely';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import type { Business } from '@merchant-delivery/domain/business';
-import type { Category, Product } from '@merchant-delivery/domain/catalog';
+import type { CatalogList, Category, Product } from '@merchant-delivery/domain/catalog';
 import type { HistoryKind } from '@merchant-delivery/domain/history';
 import type { CustomerEvent } from '@merchant-delivery/domain/customer-events';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
@@ -70,7 +70,9 @@ export interface Tables {
   opening_hours: OpeningWindow & Listed & { business_id: string };
   zones: Omit<InCents<Zone, 'fee' | 'min_order'>, 'polygon'> & Listed & { polygon: JSONColumnType<Polygon> };
   categories: Category & Listed;
-  products: InCents<Product, 'price'> & Listed;
+  /** `revision` is that of its last change. */
+  products: InCents<Product, 'price'> & Listed & { revision: number };
+  catalog_revisions: { business_id: string; list: CatalogList; revision: number };
   promotions: InCents<Promotion, 'value' | 'min_order'> & Listed;
   uploads: {
     id: string;

@@ -27,6 +27,12 @@ describe.each(ENGINES)('a shop from 0.1.0 on %s', engine => {
     expect(order).toMatchObject({ subtotal: '1256.00', discount: '126.00', fee: '3.00', total: '1133.00' });
   });
 
+  test.each(['products', 'categories'])('has a revision of its %s, so that the app fetches them only once', async list => {
+    const { revision, items } = await server.as('sam').get(`/${list}/changes`);
+    expect(items).toEqual(await server.as('sam').all(`/${list}`));
+    expect(await server.as('sam').get(`/${list}/changes?since=${revision}`)).toMatchObject({ is_whole: false, items: [] });
+  });
+
   test('can correct a mistyped currency, and move categories that share a name', async () => {
     expect(await server.as('eve').outcome('PATCH', '/business', { currency: 'EUR' })).toBe('200');
     const twin = (await server.as('sam').all('/categories')).find(category => category.name === 'sweet');

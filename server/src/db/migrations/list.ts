@@ -11,6 +11,7 @@ import { addAccessRecords } from './010-access';
 import { addMessaging } from './011-messaging';
 import { WAITING_MAIL } from './012-waiting-mail';
 import { UPKEEP } from './013-upkeep';
+import { addCatalogRevisions } from './014-catalog-revisions';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -29,4 +30,5 @@ export const MIGRATIONS: Migration[] = [
   addMessaging,
   WAITING_MAIL,
   UPKEEP,
+  addCatalogRevisions,
 ];

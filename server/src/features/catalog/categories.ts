@@ -1,15 +1,16 @@
-import type { Category, CategoryChange, CategoryDraft } from '@merchant-delivery/domain/catalog';
+import type { Category, CategoryChange, CategoryDraft, ChangesQuery, ListChanges } from '@merchant-delivery/domain/catalog';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import { MAX_INTEGER } from '@merchant-delivery/domain/fields';
+import { MAX_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
 import { nameKeyOf } from '@merchant-delivery/domain/text';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
-import { nextPosition } from '../../db/paging';
+import { nextPosition, pageFrom } from '../../db/paging';
 import { found } from '../../errors';
-import { announceChange } from '../business/changes';
 import { lockBusiness } from '../business/queries';
+import { addRevision, latestRevision } from './revisions';
 
 const selectCategories = (queries: Queries, businessId: string) =>
   queries.selectFrom('categories').select(['id', 'business_id', 'name', 'sort']).where('business_id', '=', businessId);
@@ -18,8 +19,19 @@ export function categoriesOf(queries: Queries, businessId: string): Promise<Cate
   return selectCategories(queries, businessId).orderBy('sort').orderBy('position').execute();
 }
 
-export function lockCategory(tx: Queries, businessId: string, id: string): Promise<Category | undefined> {
-  return selectCategories(tx, businessId).where('id', '=', id).forUpdate().executeTakeFirst();
+/** A change to one category can move others, so the list is then sent whole. */
+export async function categoryChanges(
+  { reader }: Context,
+  { businessId }: ShopMember,
+  { since }: ChangesQuery
+): Promise<ListChanges<Category>> {
+  const revision = await latestRevision(reader, businessId, 'categories');
+  if (since === revision) return { revision, is_whole: false, items: [], next: null };
+  return { revision, is_whole: true, ...pageFrom(await categoriesOf(reader, businessId), { limit: MAX_PAGE_LIMIT }) };
+}
+
+export function findCategory(tx: Queries, businessId: string, id: string): Promise<Category | undefined> {
+  return selectCategories(tx, businessId).where('id', '=', id).executeTakeFirst();
 }
 
 /** Call it with the business locked, so that two devices cannot take one name at once. */
@@ -39,7 +51,7 @@ export function createCategory(
       kind: 'category',
       senderId: membershipId,
       draft,
-      find: id => lockCategory(write.tx, businessId, id),
+      find: id => findCategory(write.tx, businessId, id),
       async create(id) {
         await lockBusiness(write.tx, businessId);
         await checkNameIsFree(write.tx, businessId, draft.name);
@@ -54,7 +66,7 @@ export function createCategory(
           .insertInto('categories')
           .values({ ...category, position: nextPosition() })
           .execute();
-        await announceChange(write, businessId, 'catalog');
+        await addRevision(write, businessId, 'categories');
         return category;
       },
     })
@@ -65,11 +77,11 @@ export function changeCategory(context: Context, { businessId }: ShopMember, id:
   return context.write(async write => {
     const { tx } = write;
     await lockBusiness(tx, businessId);
-    const stored = found(await lockCategory(tx, businessId, id));
+    const stored = found(await findCategory(tx, businessId, id));
     const category = { ...stored, ...change };
     if (nameKeyOf(category.name) !== nameKeyOf(stored.name)) await checkNameIsFree(tx, businessId, category.name);
     await tx.updateTable('categories').set({ name: category.name, sort: category.sort }).where('id', '=', id).execute();
-    await announceChange(write, businessId, 'catalog');
+    await addRevision(write, businessId, 'categories');
     return category;
   });
 }
@@ -78,8 +90,11 @@ export function changeCategory(context: Context, { businessId }: ShopMember, id:
 export function deleteCategory(context: Context, { businessId }: ShopMember, id: string): Promise<void> {
   return context.write(async write => {
     const { tx } = write;
-    found(await lockCategory(tx, businessId, id));
+    await lockBusiness(tx, businessId);
+    found(await findCategory(tx, businessId, id));
+    const revision = await addRevision(write, businessId, 'products');
+    await tx.updateTable('products').set({ category_id: null, revision }).where('category_id', '=', id).execute();
     await tx.deleteFrom('categories').where('id', '=', id).execute();
-    await announceChange(write, businessId, 'catalog');
+    await addRevision(write, businessId, 'categories');
   });
 }

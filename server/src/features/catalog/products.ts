@@ -1,6 +1,6 @@
-import type { Product, ProductChange, ProductDraft } from '@merchant-delivery/domain/catalog';
+import type { ChangesQuery, ListChanges, Product, ProductChange, ProductDraft } from '@merchant-delivery/domain/catalog';
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
-import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import { MAX_PAGE_LIMIT, type Page, type PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
@@ -8,12 +8,19 @@ import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 import { found } from '../../errors';
-import { announceChange } from '../business/changes';
 import { checkAmounts } from '../business/currency';
+import { lockBusiness } from '../business/queries';
 import { checkProductPhoto } from '../uploads/service';
-import { lockCategory } from './categories';
+import { findCategory } from './categories';
+import { addRevision, isKnownRevision, latestRevision } from './revisions';
 
-const toProduct = ({ position: _position, price, ...product }: Row<'products'>): Product => ({ ...product, price: amountOf(price) });
+/** With more changes than this, the list is sent whole, in pages. */
+const MAX_CHANGES = 1000;
+
+const toProduct = ({ position: _position, revision: _revision, price, ...product }: Row<'products'>): Product => ({
+  ...product,
+  price: amountOf(price),
+});
 
 function columnsOf({ name, description, price, category_id, photo_url, available }: ProductDraft) {
   return { name, description, price: centsOf(price), category_id, photo_url, available };
@@ -32,14 +39,29 @@ export function listProducts({ reader }: Context, { businessId }: ShopMember, pa
   return pageBy(selectProducts(reader, businessId), ['products.position', 'asc'], page, toProduct);
 }
 
+/** Oldest first, deleted ones included. `null` where the whole list must be sent instead. */
+async function changedSince(queries: Queries, businessId: string, since: number | undefined): Promise<Product[] | null> {
+  if (since === undefined || !(await isKnownRevision(queries, businessId, 'products', since))) return null;
+  const changed = queries.selectFrom('products').selectAll().where('business_id', '=', businessId).where('revision', '>', since);
+  const rows = await changed.limit(MAX_CHANGES + 1).execute();
+  return rows.length > MAX_CHANGES ? null : rows.sort((a, b) => a.position - b.position).map(toProduct);
+}
+
+export async function productChanges(context: Context, member: ShopMember, { since }: ChangesQuery): Promise<ListChanges<Product>> {
+  const revision = await latestRevision(context.reader, member.businessId, 'products');
+  const items = since === revision ? [] : await changedSince(context.reader, member.businessId, since);
+  if (items) return { revision, is_whole: false, items, next: null };
+  return { revision, is_whole: true, ...(await listProducts(context, member, { limit: MAX_PAGE_LIMIT })) };
+}
+
 async function checkFields(tx: Queries, businessId: string, { price, category_id, photo_url }: ProductChange): Promise<void> {
   if (price) await checkAmounts(tx, businessId, { price });
-  if (category_id) found(await lockCategory(tx, businessId, category_id), 'category_id');
+  if (category_id) found(await findCategory(tx, businessId, category_id), 'category_id');
   if (photo_url) await checkProductPhoto(tx, businessId, photo_url);
 }
 
-async function lockProduct(tx: Queries, businessId: string, id: string): Promise<Product> {
-  return toProduct(found(await selectProducts(tx, businessId).where('id', '=', id).forUpdate().executeTakeFirst()));
+async function storedProduct(tx: Queries, businessId: string, id: string): Promise<Product> {
+  return toProduct(found(await selectProducts(tx, businessId).where('id', '=', id).executeTakeFirst()));
 }
 
 export function createProduct(context: Context, { businessId, membershipId }: ShopMember, draft: ProductDraft): Promise<Creation<Product>> {
@@ -50,9 +72,10 @@ export function createProduct(context: Context, { businessId, membershipId }: Sh
       draft,
       find: async id => (await write.tx.selectFrom('products').selectAll().where('id', '=', id).execute()).map(toProduct)[0],
       async create(id) {
+        await lockBusiness(write.tx, businessId);
         await checkFields(write.tx, businessId, draft);
-        const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition() };
-        await announceChange(write, businessId, 'catalog');
+        const revision = await addRevision(write, businessId, 'products');
+        const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition(), revision };
         return toProduct(await write.tx.insertInto('products').values(row).returningAll().executeTakeFirstOrThrow());
       },
     })
@@ -62,10 +85,15 @@ export function createProduct(context: Context, { businessId, membershipId }: Sh
 export function changeProduct(context: Context, { businessId }: ShopMember, id: string, change: ProductChange): Promise<Product> {
   return context.write(async write => {
     const { tx } = write;
+    await lockBusiness(tx, businessId);
     await checkFields(tx, businessId, change);
-    const product = { ...(await lockProduct(tx, businessId, id)), ...change };
-    await tx.updateTable('products').set(columnsOf(product)).where('id', '=', id).execute();
-    await announceChange(write, businessId, 'catalog');
+    const product = { ...(await storedProduct(tx, businessId, id)), ...change };
+    const revision = await addRevision(write, businessId, 'products');
+    await tx
+      .updateTable('products')
+      .set({ ...columnsOf(product), revision })
+      .where('id', '=', id)
+      .execute();
     return product;
   });
 }
@@ -73,12 +101,13 @@ export function changeProduct(context: Context, { businessId }: ShopMember, id: 
 export function deleteProduct(context: Context, { businessId }: ShopMember, id: string): Promise<void> {
   return context.write(async write => {
     const { tx, now } = write;
-    await lockProduct(tx, businessId, id);
+    await lockBusiness(tx, businessId);
+    await storedProduct(tx, businessId, id);
+    const revision = await addRevision(write, businessId, 'products');
     await tx
       .updateTable('products')
-      .set({ deleted_at: isoTime(now), photo_url: null })
+      .set({ deleted_at: isoTime(now), photo_url: null, revision })
       .where('id', '=', id)
       .execute();
-    await announceChange(write, businessId, 'catalog');
   });
 }

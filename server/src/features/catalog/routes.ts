@@ -2,6 +2,8 @@ import {
   categoryChangeSchema,
   categoryDraftSchema,
   categorySchema,
+  changesOf,
+  changesQuerySchema,
   productChangeSchema,
   productDraftSchema,
   productSchema,
@@ -10,8 +12,8 @@ import { SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { pageFrom } from '../../db/paging';
 import { route } from '../../http/route';
-import { categoriesOf, changeCategory, createCategory, deleteCategory } from './categories';
-import { changeProduct, createProduct, deleteProduct, listProducts } from './products';
+import { categoriesOf, categoryChanges, changeCategory, createCategory, deleteCategory } from './categories';
+import { changeProduct, createProduct, deleteProduct, listProducts, productChanges } from './products';
 
 const allow = SHOP_ROLES;
 
@@ -20,6 +22,11 @@ export const catalogRoutes = [
     'GET /products',
     { summary: 'List the products, oldest first', allow, query: pageQuerySchema, answer: pageOf(productSchema) },
     ({ context, caller, query }) => listProducts(context, caller, query)
+  ),
+  route(
+    'GET /products/changes',
+    { summary: 'The products that changed after a revision', allow, query: changesQuerySchema, answer: changesOf(productSchema) },
+    ({ context, caller, query }) => productChanges(context, caller, query)
   ),
   route(
     'POST /products',
@@ -39,6 +46,11 @@ export const catalogRoutes = [
     'GET /categories',
     { summary: 'List the categories, by sort', allow, query: pageQuerySchema, answer: pageOf(categorySchema) },
     async ({ context, caller, query }) => pageFrom(await categoriesOf(context.reader, caller.businessId), query)
+  ),
+  route(
+    'GET /categories/changes',
+    { summary: 'The categories, if any changed after a revision', allow, query: changesQuerySchema, answer: changesOf(categorySchema) },
+    ({ context, caller, query }) => categoryChanges(context, caller, query)
   ),
   route(
     'POST /categories',

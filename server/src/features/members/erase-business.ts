@@ -17,7 +17,7 @@ const nobody = { customer_name: '', customer_phone: null, name_key: '', phone_ke
 export async function markDeleted({ tx, now }: Write, businessId: string): Promise<void> {
   const replies = tx.selectFrom('saved_replies').select('id').where('business_id', '=', businessId);
   await tx.updateTable('claimed_ids').set({ fingerprint: '' }).where('id', 'in', replies).execute();
-  for (const table of ['saved_replies', 'opening_hours', 'invites', 'memberships'] as const) {
+  for (const table of ['saved_replies', 'opening_hours', 'catalog_revisions', 'invites', 'memberships'] as const) {
     await tx.deleteFrom(table).where('business_id', '=', businessId).execute();
   }
   await tx

@@ -1,0 +1,65 @@
+import { MAX_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
+import { startTestServer } from '../../../server/test/harness';
+import { openShop } from '../../../server/test/shop';
+import { eventually } from '../../../server/test/wait';
+import { ShopDevice } from '../../tests/ShopDevice';
+
+let server, shop, device, fetchedNames;
+const products = () => device.shop.catalog.products;
+const whenFresh = () => eventually(() => products().store.getState().load === 'fresh' && !products().isLoading);
+
+/** Notes the name of each product and category that the device is sent from now on. */
+function noteFetched() {
+  fetchedNames = [];
+  const get = device.api.get.bind(device.api);
+  device.api.get = async (url, params) => {
+    const answer = await get(url, params);
+    if (/^\/(products|categories)/.test(url)) fetchedNames.push(...answer.items.map(item => item.name));
+    return answer;
+  };
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+  shop = await openShop(server);
+  await shop.owner.post('/categories', { name: 'Cakes' });
+  await Promise.all(Array.from({ length: MAX_PAGE_LIMIT }, (_, index) => shop.owner.post('/products', { name: `Bun ${index}`, price: 1 })));
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  device = new ShopDevice(shop.owner).start();
+  await whenFresh();
+  await eventually(() => device.disk.get('products') && device.disk.get('categories'));
+  noteFetched();
+});
+afterEach(async () => {
+  device.stop();
+  expect(products().value).toEqual(await shop.owner.all('/products'));
+});
+
+test('a return to the front and a new start fetch no product and no category again', async () => {
+  device.live.wake();
+  await whenFresh();
+  expect(fetchedNames).toEqual([]);
+  device.restart();
+  noteFetched();
+  await Promise.all([products().refresh(), device.ready()]);
+  await whenFresh();
+  expect(fetchedNames).toEqual([]);
+});
+
+test('another device’s switch fetches that product alone', async () => {
+  await shop.staff.patch(`/products/${shop.product.id}`, { available: false });
+  await eventually(() => !products().value[0].available);
+  expect(fetchedNames).toEqual([shop.product.name]);
+});
+
+test('what was added and deleted while the device was away is all that it fetches', async () => {
+  device.cutOff();
+  const gone = products().value[5];
+  await shop.staff.delete(`/products/${gone.id}`);
+  await shop.staff.post('/products', { name: 'Tart', price: 2 });
+  device.reconnect();
+  await eventually(() => products().value.at(-1).name === 'Tart');
+  expect(fetchedNames).toEqual([gone.name, 'Tart']);
+});

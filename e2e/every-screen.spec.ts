@@ -30,7 +30,7 @@ async function fillDay(shop: Shop) {
   const delivered = await orderAt(shop, 'delivered', { payment: 'card' });
   await rider.patch(`/assignments/${delivered.assignment.id}`, { proof_photo_url: await uploadPhoto(rider, 'proof') });
   await rider.patch('/membership', { phone: '+34 600 111 222' });
-  const riding = await orderAt(shop, 'picked_up', { payment: 'cash' });
+  const riding = await orderAt(shop, 'picked_up', { payment: 'cash', require_pin: true });
   await rider.post('/rider/location', { ...INSIDE_ZONE, lng: INSIDE_ZONE.lng - 0.005, accuracy_m: 10 });
   const waiting = await placeOrder(shop, { customer_name: 'Maximiliane Schwarzenberger-Oppenheimer' });
   await say(riding.customer, riding.thread_id, 'The bell is broken, so please call when you are outside.');

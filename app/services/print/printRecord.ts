@@ -6,19 +6,19 @@ import { markup, type Markup } from './markup';
 import { printPage } from './printPage';
 
 const STYLES = markup`
-  @page { margin: 14mm; }
-  body { font: 10pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere; }
+  @page { margin: 12mm; }
+  body { font: 9pt/1.3 system-ui, sans-serif; overflow-wrap: anywhere; }
   h1 { font-size: 16pt; margin: 0; }
   h2 { font-size: 12pt; margin: 4mm 0 1mm; break-after: avoid; }
   p, figure { margin: 0; }
   table { width: 100%; border-collapse: collapse; }
   tr, figure { break-inside: avoid; }
   th, td { padding: 0.7mm 0; border-top: 0.25pt solid; text-align: start; vertical-align: top; }
-  th { width: 33%; padding-right: 3mm; font-weight: normal; }
-  h1 + p, footer { margin: 2mm 0; font-size: 9pt; }
+  th { width: 36%; padding-right: 3mm; font-weight: normal; }
+  h1 + p, footer { margin: 2mm 0; }
   .flag { padding: 0 1mm; border: 1pt solid; font-weight: bold; }
-  figure { display: inline-block; width: 48%; margin: 0 1% 2mm 0; vertical-align: top; font-size: 9pt; }
-  img { max-width: 100%; max-height: 55mm; }
+  figure { display: inline-block; width: 48%; margin: 0 1% 2mm 0; vertical-align: top; }
+  img { max-width: 100%; max-height: 50mm; }
 `;
 
 const rowOf = ({ label, lines: [first, ...others], flag }: RecordRow): Markup =>

@@ -33,7 +33,7 @@ test('"I’m outside" starts a wait that all three see, and the handover reaches
     open(server.anonymous, { path: delivery.link }),
   ]);
   await button(rider, 'I’m outside').click();
-  await expect(shown(customer, 'Your rider is outside')).toBeVisible();
+  await expect(customer.getByRole('status').getByText('Your rider is outside')).toBeVisible();
   await waitAtTheDoor(server, delivery, 4);
   for (const page of [counter, rider]) await expect(page.getByRole('timer')).toContainText(/At the door for 4:\d\d/);
 
@@ -130,10 +130,13 @@ test('the record holds the whole delivery, and prints it with users’ text as t
     ...{ status: 'delivered', handover: 'left_at_door', note, proof_photo_url: upload.body.url, delivery_pin: await pinOf(delivery) },
     fix: { lat: order.lat + 0.029, lng: order.lng, accuracy_m: 8 },
   });
-  // A headless browser has no print dialog, but still tells the page that it is being printed.
-  const prepare = page => page.addInitScript(() => addEventListener('beforeprint', () => (top.wasPrinted = window !== top)));
-  const counter = await open(shop.staff, { ...detailOf(delivery), prepare });
+  const counter = await open(shop.staff, detailOf(delivery));
   await button(counter, 'Delivery record').click();
+  // A headless browser has no print dialog, so the call is noted instead.
+  await counter.evaluate(() => {
+    const notePrint = ({ target }) => target.contentWindow && (target.contentWindow.print = () => (window.wasPrinted = true));
+    document.addEventListener('load', notePrint, { capture: true });
+  });
   await button(counter, 'Print or save as PDF').click();
 
   const printed = counter.frameLocator('#printed-page');

@@ -17,7 +17,7 @@ test('the demo page shows chat and delivery from all three sides', async ({ serv
   await acceptAndAssign(shop, number);
   await button(rider, 'Picked Up').click();
   await button(rider, 'I’m outside').click();
-  await expect(shown(customer, 'Your rider is outside')).toBeVisible();
+  await expect(customer.getByRole('status').getByText('Your rider is outside')).toBeVisible();
   await expect(shop.getByRole('timer')).toBeVisible();
   await button(rider, 'Delivered').click();
   await field(rider, 'Customer’s PIN').fill(await shown(customer, /^\d{4}$/).innerText());

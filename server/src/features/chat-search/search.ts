@@ -26,7 +26,7 @@ async function ridersNamed(queries: Queries, businessId: string, words: string[]
   return all.filter(rider => wordsIn(rider.display_name, words).length === words.length).map(rider => rider.id);
 }
 
-/** One walk through the shop's index, latest first. `is_named` marks a thread that a number, phone or name finds without its messages. */
+/** One walk through the shop's index, latest first. `is_listed` marks a thread that is found by its number, phone or rider. */
 async function findCandidates(context: Context, caller: Participant, query: ThreadQuery, q: string) {
   const { reader, clock } = context;
   const { businessId } = caller;
@@ -41,13 +41,14 @@ async function findCandidates(context: Context, caller: Participant, query: Thre
     rows = rows.where('w.thread_id', 'in', filterThreads(context, caller, query).clearSelect().select('t.id'));
   }
   const eb = expressionBuilder<{ w: Tables['thread_words'] }, 'w'>();
-  const isNamed = eb.or([
-    containsWords('w.name', words),
+  const isListed = eb.or([
     orders ? eb('w.order_number', 'in', orders.numbers) : eb(sql`cast(w.order_number as text)`, '=', words.join('').replace('#', '')),
     ...(riderIds.length > 0 ? [eb('w.guest_id', 'in', riderIds)] : []),
   ]);
-  const hasWords = eb.and([eb('w.last_sent_at', '>=', searchedSince(clock.now())), containsWords('w.words', words)]);
-  const matches = rows.select(['w.thread_id', 'w.position', isNamed.as('is_named')]).where(eb.or([isNamed, hasWords]));
+  // `words` includes the name, so this one test rules out nearly every row.
+  const isRecentOrNamed = eb.or([eb('w.last_sent_at', '>=', searchedSince(clock.now())), containsWords('w.name', words)]);
+  const hasWords = eb.and([containsWords('w.words', words), isRecentOrNamed]);
+  const matches = rows.select(['w.thread_id', 'w.position', isListed.as('is_listed')]).where(eb.or([hasWords, isListed]));
   return pageBy(matches, ['w.position', 'desc'], query, row => row);
 }
 
@@ -80,7 +81,7 @@ export async function searchThreads(context: Context, caller: Participant, query
     const { match, missing } = bestMatch(messagesOf(thread.id), words);
     // The index may still hold the words of a message that has become too old since.
     const isInText = wordsIn(thread.customer_name, missing).length === missing.length;
-    if (!isInText && !candidates[ids.indexOf(thread.id)]?.is_named) return [];
+    if (!isInText && !candidates[ids.indexOf(thread.id)]?.is_listed) return [];
     return [{ ...threadAs(caller, thread, clock.now()), match: match && isInText ? messageAs(caller, match, thread) : null }];
   });
   return { items, next };

@@ -16,18 +16,16 @@ export const searchedSince = (now: number): string => isoTime(now - SEARCHED_MES
 
 const selectNotIndexed = (queries: Queries) => queries.selectFrom('threads as t').where(sql<boolean>`not t.is_indexed`);
 
-/** Answers whether more may be left. */
-async function indexBatch({ tx, now }: Write, businessId: string): Promise<boolean> {
+async function indexThreads({ tx, now }: Write, businessId: string, wantedIds: string[]): Promise<void> {
   const threads = await selectNotIndexed(tx)
     .innerJoin('orders as o', 'o.id', 't.order_id')
     .select(['t.id', 't.position', 't.guest_id', 't.last_seq', 'o.number', 'o.customer_name'])
-    .where('t.business_id', '=', businessId)
+    .where('t.id', 'in', wantedIds)
     // The order in which shared chat writes lock their threads.
     .orderBy('t.id')
-    .limit(THREADS_PER_WRITE)
     .forNoKeyUpdate('t')
     .execute();
-  if (threads.length === 0) return false;
+  if (threads.length === 0) return;
 
   const ids = threads.map(thread => thread.id);
   const recent = tx.selectFrom('messages').select(['thread_id', 'body', 'sent_at']).where('sent_at', '>=', searchedSince(now));
@@ -51,19 +49,30 @@ async function indexBatch({ tx, now }: Write, businessId: string): Promise<boole
   await tx.deleteFrom('thread_words').where('thread_id', 'in', ids).execute();
   if (rows.length > 0) await tx.insertInto('thread_words').values(rows).execute();
   await tx.updateTable('threads').set({ is_indexed: true }).where('id', 'in', ids).execute();
-  return threads.length === THREADS_PER_WRITE;
+}
+
+/** Oldest first: PostgreSQL stores rows as they come, and a search is fastest when it reads them in that order. */
+async function batchesToIndex(queries: Queries, businessId: string): Promise<string[][]> {
+  const threads = await selectNotIndexed(queries).select(['t.id', 't.position']).where('t.business_id', '=', businessId).execute();
+  const ids = threads.sort((a, b) => a.position - b.position).map(thread => thread.id);
+  const count = Math.ceil(ids.length / THREADS_PER_WRITE);
+  return Array.from({ length: count }, (_, index) => ids.slice(index * THREADS_PER_WRITE, (index + 1) * THREADS_PER_WRITE));
 }
 
 /** Afterwards the index holds every message that the shop had when this was called. */
 export async function indexShop(context: Context, businessId: string): Promise<void> {
-  const first = selectNotIndexed(context.reader).select('t.id').where('t.business_id', '=', businessId).limit(1);
-  let hasMore = (await first.executeTakeFirst()) !== undefined;
-  while (hasMore) hasMore = await context.write(write => indexBatch(write, businessId));
+  for (const ids of await batchesToIndex(context.reader, businessId)) await context.write(write => indexThreads(write, businessId, ids));
 }
 
 /** Keeps the work that is left for a search small. */
 export async function indexAllShops(context: Pick<Context, 'reader' | 'write'>, stop: AbortSignal): Promise<void> {
   for (const { business_id } of await selectNotIndexed(context.reader).select('t.business_id').distinct().execute()) {
-    await inBatches(stop, () => context.write(write => indexBatch(write, business_id)));
+    if (stop.aborted) return;
+    const batches = await batchesToIndex(context.reader, business_id);
+    await inBatches(stop, async () => {
+      const ids = batches.shift();
+      if (ids) await context.write(write => indexThreads(write, business_id, ids));
+      return batches.length > 0;
+    });
   }
 }

@@ -16,8 +16,10 @@ function onlyWaiting({ reader, clock }: Context, caller: Participant, threads: T
   if (!isShop(caller)) return threads.where(sql<boolean>`1 = 0`);
   const orders = reader.selectFrom('orders').select('id').where('business_id', '=', caller.businessId);
   const justFinished = orders.where('finished_at', '>', isoTime(clock.now() - WRITABLE_AFTER_FINISH_MS));
+  // Every number is above 0. Saying so makes SQLite choose the index of unfinished orders.
+  const unfinished = orders.where('finished_at', 'is', null).where('number', '>', 0);
   return threads
-    .where('t.order_id', 'in', orders.where('finished_at', 'is', null).unionAll(justFinished))
+    .where('t.order_id', 'in', unfinished.unionAll(justFinished))
     .whereRef('t.answered_seq', '<', 't.last_seq')
     .where(eb => eb.or([eb('t.kind', '=', 'customer'), eb('rider.active', '=', true)]));
 }

@@ -35,18 +35,18 @@ export const draftIdField = optionalField(idField);
 
 export const codePointCount = (value: string): number => Array.from(value).length;
 
+export const fitsIn = (value: string, max: number): boolean =>
+  value.length <= max || (value.length <= 2 * max && codePointCount(value) <= max);
+
 // PostgreSQL cannot store NUL, and UTF-8 cannot hold half of a surrogate pair.
-const isStorable = (value: string): boolean => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
+export const isStorable = (value: string): boolean => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
 
 /** Trimmed text that may be empty. */
 export const textField = (max: number) =>
   z
     .string()
     .trim()
-    .refine(value => value.length <= max || (value.length <= 2 * max && codePointCount(value) <= max), {
-      ...withFieldError('too_long', max),
-      abort: true,
-    })
+    .refine(value => fitsIn(value, max), { ...withFieldError('too_long', max), abort: true })
     .refine(isStorable, withFieldError('not_text'))
     .meta({ maxLength: max });
 

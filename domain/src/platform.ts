@@ -5,7 +5,8 @@ export const appConfigSchema = z.object({ mapbox_token: z.string().nullable(), d
 export type AppConfig = z.infer<typeof appConfigSchema>;
 
 // Only names from the app's own code fit, so that nothing a user typed, and no id, can travel here.
-const codeNameField = z.string().regex(/^[A-Za-z_]{1,40}$/);
+export const CODE_NAME = /^[A-Za-z_]{1,40}$/;
+const codeNameField = z.string().regex(CODE_NAME);
 const countField = z.int().min(1).max(10_000);
 
 export const diagnosticsSchema = z.object({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fieldErrorIn, holds } from './testing/checks';
-import { isReadOnly, messageDraftSchema, messageForCustomer, readOnlyAt, sideOf } from './threads';
+import { isMessageBody, isReadOnly, MAX_MESSAGE_LENGTH, messageDraftSchema, messageForCustomer, readOnlyAt, sideOf } from './threads';
 
 const { body } = messageDraftSchema.shape;
 
@@ -23,6 +23,14 @@ describe('the read-only rule', () => {
 });
 
 describe("a message's body", () => {
+  test('is judged alike by the app and by the schema', () => {
+    const pieces = fc.constantFrom('', ' ', 'a', '🥐', '\0', '\ud83e', '\u200b');
+    holds(pieces, pieces, fc.constantFrom(0, 1, MAX_MESSAGE_LENGTH - 1, MAX_MESSAGE_LENGTH), (first, piece, count) => {
+      const typed = first + piece.repeat(count);
+      expect(isMessageBody(typed.trim())).toBe(body.safeParse(typed).success);
+    });
+  });
+
   test('is trimmed, and otherwise kept as typed', () => {
     expect(body.parse('  <b>Hola</b>\n  ¿qué tal? \n')).toBe('<b>Hola</b>\n  ¿qué tal?');
   });

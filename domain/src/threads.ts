@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, MAX_INTEGER, nonEmptyText, textField, timestampField, wholeNumberField } from './fields';
+import { fitsIn, idField, isStorable, MAX_INTEGER, nonEmptyText, textField, timestampField, wholeNumberField } from './fields';
 import { isBlank } from './text';
 import type { Role } from './members';
 import { pageQuerySchema } from './paging';
@@ -78,11 +78,12 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 /** The server refuses a blank body itself, once it knows that the message is no repeat. */
 export const messageDraftSchema = z.object({ id: idField, body: nonEmptyText(MAX_MESSAGE_LENGTH) });
 
-const anyText = textField(Infinity);
+/** Whether that schema takes a trimmed text. The order page asks this, and so needs no zod. */
+export const isMessageBody = (body: string): boolean => body !== '' && fitsIn(body, MAX_MESSAGE_LENGTH) && isStorable(body);
 
 /** Why a typed text cannot be sent, its length aside. An empty field needs no reason. */
 export function messageError(draft: string): 'blank' | 'not_text' | null {
-  if (!anyText.safeParse(draft).success) return 'not_text';
+  if (!isStorable(draft)) return 'not_text';
   return draft.trim() !== '' && isBlank(draft) ? 'blank' : null;
 }
 

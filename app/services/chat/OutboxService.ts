@@ -1,4 +1,4 @@
-import { messageDraftSchema, type Message } from '@merchant-delivery/domain/threads';
+import { isMessageBody, type Message } from '@merchant-delivery/domain/threads';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { v4 as uuid } from 'uuid';
 import { renameField } from '../../repositories/renameField';
@@ -82,10 +82,10 @@ export class OutboxService implements LiveService {
   }
 
   private send(thread_id: string, text: string): boolean {
-    const draft = messageDraftSchema.safeParse({ id: uuid(), body: text });
-    if (!draft.success || !this.parts.live.isOnline) return false;
+    const body = text.trim();
+    if (!isMessageBody(body) || !this.parts.live.isOnline) return false;
     const after_seq = this.threads.find(thread_id)?.last_seq ?? 0;
-    void this.transmit({ ...draft.data, thread_id, after_seq, written_at: this.parts.clock.now(), errorCode: null });
+    void this.transmit({ id: uuid(), body, thread_id, after_seq, written_at: this.parts.clock.now(), errorCode: null });
     return true;
   }
 

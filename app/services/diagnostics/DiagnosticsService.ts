@@ -1,4 +1,4 @@
-import { diagnosticsSchema, type Diagnostics } from '@merchant-delivery/domain/platform';
+import { CODE_NAME, type Diagnostics } from '@merchant-delivery/domain/platform';
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { logIfUnexpected } from '../../utils/errors';
 import type { ApiClient } from '../api/ApiClient';
@@ -41,7 +41,8 @@ export class DiagnosticsService {
     if (screens.length + errors.length === 0) return;
     this.screens = [];
     this.errors = [];
-    const { data } = diagnosticsSchema.safeParse({ platform, screens, errors });
-    if (data) this.anonymousApi.post('/diagnostics', data).catch(logIfUnexpected);
+    const names = [...screens.map(({ screen }) => screen), ...errors.flatMap(({ screen, kind }) => [screen, kind])];
+    if (names.every(name => CODE_NAME.test(name)))
+      this.anonymousApi.post('/diagnostics', { platform, screens, errors }).catch(logIfUnexpected);
   }
 }

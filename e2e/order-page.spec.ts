@@ -112,5 +112,5 @@ test('the page speaks the browser’s language', async ({ server, shop, open }) 
   await shop.owner.post(`/orders/${id}/transition`, { to: 'rejected', reject_reason: 'Plus de pain' });
   const page = await open(server.anonymous, { path: link, locale: 'fr-FR' });
   await expect(shown(page, 'Le commerce n’a pas pu accepter cette commande')).toBeVisible();
-  await expect(shown(page, 'Plus de pain')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Plus de pain')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import typescript from 'typescript-eslint';
 // Imports run downward only. Each row is a layer, and may import itself and the rows below it.
 const PACKAGES = [['e2e', 'bench'], ['scripts'], ['app', 'server'], ['domain']];
 const APP_LAYERS = [
-  ['App.tsx'],
+  ['App.tsx', 'AppFrame.tsx', 'orderPage.ts', 'showOrderPage.tsx'],
   ['navigation'],
   ['screens'],
   ['components', 'hooks'],

@@ -1,60 +1,15 @@
 import './utils/schemaSetup';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { CrashBoundary } from './components/CrashBoundary';
-import { AppIcon, type IconName } from './components/AppIcon';
-import { KeyboardRoot } from './components/keyboard/keyboardViews';
+import './locales/allWords';
+import type { ReactElement } from 'react';
+import { AppFrame } from './AppFrame';
 import { lazyScreen } from './components/lazyScreen';
-import { TapArea } from './components/taps/TapArea';
-import { ServicesContext } from './contexts/ServicesContext';
 import { SessionGate } from './navigation/SessionGate';
-import { ToastLine } from './screens/shell/ToastLine';
-import { createDevice } from './services/createDevice';
 import { orderLinkToken } from './utils/host';
-import { paperThemes } from './utils/theme';
 
+// An order link usually loads orderPage.ts. It comes here from the development server, and from the service worker's offline copy.
 const CustomerOrderScreen = lazyScreen(() => import('./screens/CustomerOrderScreen'));
 
-const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, color, size }) => <AppIcon name={name as IconName} color={color} size={size} />,
-};
-
-/** Screens clear the top and bottom themselves. In a browser an edge that is left out counts as on, so all four are named. */
-const SIDE_EDGES = { left: 'additive', right: 'additive', top: 'off', bottom: 'off' } as const;
-
 export function App(): ReactElement {
-  const [services] = useState(() => ({ device: createDevice() }));
-  const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  useEffect(() => services.device.diagnostics.run(), [services]);
-
-  function noteCrash(error: Error): void {
-    services.device.diagnostics.countError(error.name);
-    void services.device.updates.checkAfterError();
-  }
-
-  return (
-    <ServicesContext value={services}>
-      <KeyboardRoot>
-        <PaperProvider theme={theme} settings={paperSettings}>
-          <StatusBar style="auto" />
-          <TapArea>
-            <SafeAreaView edges={SIDE_EDGES} style={[styles.app, { backgroundColor: theme.palette.background }]}>
-              <CrashBoundary onCrash={noteCrash}>
-                {/* An order link never touches the session, so it cannot disturb a shop signed in to the same browser. */}
-                {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
-              </CrashBoundary>
-              <ToastLine />
-            </SafeAreaView>
-          </TapArea>
-        </PaperProvider>
-      </KeyboardRoot>
-    </ServicesContext>
-  );
+  // An order link never touches the session, so it cannot disturb a shop signed in to the same browser.
+  return <AppFrame>{orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}</AppFrame>;
 }
-
-const styles = StyleSheet.create({
-  app: { flex: 1 },
-});

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { addOrderPage } from './bundle-order-page.mjs';
 import { EXPO_ENV, runTool } from './tools.mjs';
 import { trimIcons } from './trim-icons.mjs';
+
+const SCRIPTS = '_expo/static/js/web/';
 
 // app/.env names the phones' server. The web app calls the one that it came from.
 const expoExport = (folder, args, env) =>
@@ -16,7 +19,9 @@ const expoExport = (folder, args, env) =>
 
 async function precompress(file) {
   const content = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
+  // The best quality saves a tenth, and is too slow for the whole app.
+  const quality = basename(file).startsWith('order-page-') ? 11 : 9;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality, [constants.BROTLI_PARAM_LGWIN]: 24 };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
@@ -26,13 +31,13 @@ async function precompress(file) {
  * so a browser that keeps a script for good could be left asking for some that are gone.
  */
 async function versionScripts(folder) {
-  const from = '_expo/static/js/web/';
-  const scripts = (await readdir(join(folder, from))).sort().map(name => join(folder, from, name));
+  const scripts = (await readdir(join(folder, SCRIPTS))).sort().map(name => join(folder, SCRIPTS, name));
   const hash = createHash('sha256');
   for (const script of scripts) hash.update(await readFile(script));
   const to = `_expo/static/js/${hash.digest('hex').slice(0, 12)}/`;
-  for (const file of [join(folder, 'index.html'), ...scripts]) await writeFile(file, (await readFile(file, 'utf8')).replaceAll(from, to));
-  await rename(join(folder, from), join(folder, to));
+  const pages = ['index.html', 'order.html'].map(name => join(folder, name));
+  for (const file of [...pages, ...scripts]) await writeFile(file, (await readFile(file, 'utf8')).replaceAll(SCRIPTS, to));
+  await rename(join(folder, SCRIPTS), join(folder, to));
 }
 
 /** Lets the web app start offline. */
@@ -42,8 +47,8 @@ const writeServiceWorker = folder =>
     globDirectory: folder,
     globPatterns: ['**/*'],
     // Safari plays only what is served in ranges, so sounds are left to the browser's own cache. This also replaces the default,
-    // node_modules, after which Metro names some of its assets' folders.
-    globIgnores: ['**/*.wav'],
+    // node_modules, after which Metro names some of its assets' folders. Offline, the app shows an order link itself.
+    globIgnores: ['**/*.wav', 'order.html', '**/order-page-*'],
     dontCacheBustURLsMatching: /[.-][\da-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Pages come from app/public/worker.js, which asks the server first.
@@ -56,7 +61,9 @@ const writeServiceWorker = folder =>
   });
 
 export async function exportWeb(folder) {
-  await expoExport(folder, ['--platform', 'web'], { TRIMMED_ICONS: await trimIcons() });
+  const iconFolder = await trimIcons();
+  await expoExport(folder, ['--platform', 'web'], { TRIMMED_ICONS: iconFolder });
+  await addOrderPage(folder, SCRIPTS, iconFolder);
   await rm(join(folder, 'metadata.json'), { force: true });
   await versionScripts(folder);
   await writeServiceWorker(folder);

@@ -40,7 +40,14 @@ const bundleDemoPage = folder =>
   });
 
 const GEOCODER = 'server/src/features/geocoder';
-const APP_INPUTS = ['package-lock.json', 'app', 'domain/src', 'scripts/build-app.mjs', 'scripts/trim-icons.mjs'];
+const APP_INPUTS = [
+  'package-lock.json',
+  'app',
+  'domain/src',
+  'scripts/build-app.mjs',
+  'scripts/bundle-order-page.mjs',
+  'scripts/trim-icons.mjs',
+];
 
 const TARGETS = {
   server: {

@@ -1,41 +1,35 @@
-import { LANGUAGE_NAMES, type Language } from '@merchant-delivery/domain/languages';
-import { getLocales } from 'expo-localization';
+import type { Language } from '@merchant-delivery/domain/languages';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import de from './de/common.json';
-import en from './en/common.json';
-import es from './es/common.json';
-import fr from './fr/common.json';
+import { deviceLocale } from './deviceLocale';
+import type en from './en/common.json';
 import { setPageLanguage } from './pageLanguage';
+
+export type Words = typeof en;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: { common: typeof en };
+    resources: { common: Words };
   }
 }
 
-const resources: Record<Language, { common: typeof en }> = {
-  en: { common: en },
-  es: { common: es },
-  fr: { common: fr },
-  de: { common: de },
-};
-
 i18next.on('languageChanged', setPageLanguage);
 
-void i18next.use(initReactI18next).init({
-  resources,
-  defaultNS: 'common',
-  fallbackLng: 'en',
-  initAsync: false,
-  // Values are shown as text, never as markup.
-  interpolation: { escapeValue: false },
-});
+/** The app starts with every language, and the order page with its reader's alone. */
+export function startWords(words: Partial<Record<Language, Words>>): void {
+  void i18next.use(initReactI18next).init({
+    resources: Object.fromEntries(Object.entries(words).map(([language, common]) => [language, { common }])),
+    defaultNS: 'common',
+    fallbackLng: 'en',
+    initAsync: false,
+    // Values are shown as text, never as markup.
+    interpolation: { escapeValue: false },
+  });
+}
 
-/** `null` follows the device. The device's region is kept where it fits, so that times and amounts look as they do there. */
+/** `null` follows the device. */
 export function speakLanguage(chosen: Language | null): void {
-  const fitting = getLocales().find(({ languageCode }) => (chosen ? languageCode === chosen : (languageCode ?? '') in LANGUAGE_NAMES));
-  const locale = fitting ? [fitting.languageCode, fitting.languageRegionCode].filter(Boolean).join('-') : (chosen ?? 'en');
+  const { locale } = deviceLocale(chosen);
   if (locale !== i18next.language) void i18next.changeLanguage(locale);
 }

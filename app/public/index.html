@@ -20,15 +20,42 @@
       #root {
         display: flex;
       }
+      /* The spinner of components/Pending.tsx, until the app takes over. */
+      #starting {
+        width: 36px;
+        height: 36px;
+        margin: 48px auto;
+        stroke: #2196f3;
+        animation: spin 0.75s linear infinite;
+      }
+      @keyframes spin {
+        to {
+          transform: rotate(360deg);
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121212;
+        }
+        #starting {
+          stroke: #64b5f6;
         }
       }
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <noscript
+      >This app needs JavaScript.<style>
+        #starting {
+          display: none;
+        }
+      </style></noscript
+    >
+    <div id="root">
+      <svg id="starting" viewBox="0 0 32 32" fill="none" stroke-width="4" aria-hidden="true">
+        <circle cx="16" cy="16" r="14" opacity="0.2" />
+        <circle cx="16" cy="16" r="14" stroke-dasharray="80" stroke-dashoffset="60" />
+      </svg>
+    </div>
   </body>
 </html>

@@ -25,7 +25,7 @@ function copyAsNewVersion(target: string): void {
   renameSync(join(target, oldFolder), join(target, NEW_FOLDER));
   const rewrite = (name: string, change: (text: string) => string) =>
     writeFileSync(join(target, name), change(readFileSync(join(target, name), 'utf8').replaceAll(oldFolder, NEW_FOLDER)));
-  rewrite('index.html', page => page);
+  for (const name of ['index.html', 'order.html']) rewrite(name, page => page);
   rewrite('sw.js', worker => worker.replace(/("index.html",revision:")/, '$1new'));
   for (const name of readdirSync(join(target, NEW_FOLDER))) rewrite(`${NEW_FOLDER}/${name}`, code => `window.appVersion='new';${code}`);
 }

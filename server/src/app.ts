@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import multipart from '@fastify/multipart';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { ORDER_PAGE_PATH } from '@merchant-delivery/domain/storefront';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
 import { createAuthenticator } from './features/accounts/authenticate';
@@ -107,7 +108,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   await mountRoutes(app, context, authenticator, routes);
   await app.register(multipart);
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
-  if (webDir) await serveFolder(app, '/app', webDir);
+  if (webDir) await serveFolder(app, '/app', webDir, { [ORDER_PAGE_PATH]: 'order.html' });
   if (demo?.pageDir) await serveFolder(app, '/demo', demo.pageDir);
 
   async function close(): Promise<void> {

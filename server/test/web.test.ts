@@ -1,14 +1,22 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { serverOn, tempFolder } from './suite';
 
 const BUNDLE = '_expo/index-0123456789abcdef0123456789abcdef.js';
+const ORDER_SCRIPT = '_expo/js/0123456789ab/order-page-ABCD2345.js';
+const FILES = {
+  'index.html': '<title>App</title>',
+  'order.html': '<title>Order</title>',
+  [BUNDLE]: 'start()',
+  [ORDER_SCRIPT]: 'track()',
+  'sw.js': 'cache()',
+};
 const parent = tempFolder();
 const webDir = join(parent, 'web');
-mkdirSync(join(webDir, '_expo'), { recursive: true });
+mkdirSync(dirname(join(webDir, ORDER_SCRIPT)), { recursive: true });
 writeFileSync(join(parent, 'secret.txt'), 'secret');
-for (const [name, text] of Object.entries({ 'index.html': '<title>App</title>', [BUNDLE]: 'start()', 'sw.js': 'cache()' })) {
+for (const [name, text] of Object.entries(FILES)) {
   writeFileSync(join(webDir, name), text);
   writeFileSync(join(webDir, `${name}.br`), brotliCompressSync(text));
 }
@@ -19,7 +27,7 @@ describe('over plain HTTP', () => {
 
   test('/ leads to the app, whose own screens all get its page, never a stale one', async () => {
     expect(await get('/')).toMatchObject({ status: 302, headers: { location: '/app/' } });
-    for (const path of ['/app', '/app/', '/app/order', '/app/orders/12?from=a.b']) {
+    for (const path of ['/app', '/app/', '/app/orders', '/app/orders/12?from=a.b']) {
       const { status, headers, body } = await get(path, { 'accept-encoding': 'br' });
       expect([path, status, headers['cache-control'], headers['content-type']]).toEqual([
         path,
@@ -31,11 +39,17 @@ describe('over plain HTTP', () => {
     }
   });
 
+  test.each(['/app/order', '/app/order/', '/app/order?utm_source=sms'])('%s gets the order page', async path => {
+    const { headers, body } = await get(path);
+    expect([String(body), headers['cache-control']]).toEqual(['<title>Order</title>', 'no-cache']);
+  });
+
   test('a hashed file is cached for good, and sent compressed to those who can take it', async () => {
     const compressed = await get(`/app/${BUNDLE}`, { 'accept-encoding': 'gzip, br' });
     expect(compressed.headers).toMatchObject({ 'content-encoding': 'br', 'cache-control': 'public, max-age=31536000, immutable' });
     expect(compressed.headers.vary).toMatch(/accept-encoding/i);
     expect(String((await get(`/app/${BUNDLE}`)).body)).toBe('start()');
+    expect((await get(`/app/${ORDER_SCRIPT}`)).headers['cache-control']).toMatch(/immutable/);
     expect((await get('/app/sw.js')).headers['cache-control']).toBe('no-cache');
   });
 

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import { PaperProvider } from 'react-native-paper';
-import '../../locales/i18n';
+import '../../locales/allWords';
 import { paperThemes } from '../../utils/theme';
 import { MapCanvas } from './MapCanvas';
 

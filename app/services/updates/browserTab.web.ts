@@ -5,8 +5,12 @@ type Field = HTMLInputElement | HTMLTextAreaElement;
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 
-/** The build names its scripts' folder after their content. */
-const versionOf = (page: Document): string | null | undefined => page.querySelector('script[src^="/app/"]')?.getAttribute('src');
+/** The build names its scripts' folder after their content. The app and the order page share that folder. */
+const versionOf = (page: Document): string | undefined =>
+  page
+    .querySelector('script[src^="/app/"]')
+    ?.getAttribute('src')
+    ?.replace(/[^/]*$/, '');
 
 /** A draft that the device keeps is marked `data-kept`. A search that was left behind on another screen is not worth waiting for. */
 const wouldBeLost = (field: Field): boolean =>

@@ -7,7 +7,8 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Settings } from '../settings';
 
 const MAPBOX = 'https://api.mapbox.com';
-const HASHED_NAME = /[.-][0-9a-f]{16,}[.@][^/\\]*$/;
+/** A file, or a folder of scripts, that is named after its content. */
+const HASHED_NAME = /([.-][0-9a-f]{16,}[.@]|[/\\]js[/\\][0-9a-f]{12}[/\\])[^/\\]*$/;
 
 export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORIGINS }: Settings): Promise<void> {
   // Over plain HTTP, as on a shop's own network, browsers ignore these headers and complain of them.
@@ -43,8 +44,8 @@ export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORI
   }
 }
 
-/** Serves a folder under `prefix`. A path without an extension is one of the page's own screens, and gets its index.html. */
-export async function serveFolder(app: FastifyInstance, prefix: string, root: string): Promise<void> {
+/** Serves a folder under `prefix`. A path without an extension is a screen: it gets the file that `pages` names for it, or index.html. */
+export async function serveFolder(app: FastifyInstance, prefix: string, root: string, pages: Record<string, string> = {}): Promise<void> {
   const files = async (scope: FastifyInstance): Promise<void> => {
     scope.addHook('onRequest', async (_request, reply) => void reply.header('vary', 'accept-encoding, origin'));
     await scope.register(fastifyStatic, {
@@ -56,8 +57,9 @@ export async function serveFolder(app: FastifyInstance, prefix: string, root: st
       },
     });
     scope.setNotFoundHandler(({ method, url }, reply) => {
-      if (!['GET', 'HEAD'].includes(method) || extname(url.split('?')[0] ?? '')) throw new ApiError('not_found');
-      return reply.sendFile('index.html');
+      const [path = ''] = url.split('?');
+      if (!['GET', 'HEAD'].includes(method) || extname(path)) throw new ApiError('not_found');
+      return reply.sendFile(pages[path.replace(/\/$/, '')] ?? 'index.html');
     });
   };
   await app.register(files, { prefix });

@@ -1,0 +1,57 @@
+// The order page has a bundle of its own: see docs/adr/008-order-page-bundle.md.
+import { expect } from '@playwright/test';
+import { placeOrder } from '../server/test/shop';
+import { composer } from './support/chat';
+import { button, field, shown } from './support/controls';
+import { test } from './support/fixtures';
+import { expectWorker } from './support/upgrade';
+import { weighVisit } from './support/weight';
+
+const BUDGET_BYTES = 300_000;
+
+test("a first visit stays within its budget, in the reader's language", async ({ server, shop, open }) => {
+  const { link } = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: 'about:blank', locale: 'de-AT' });
+
+  expect(await weighVisit(page, link, field(page, 'Nachricht'))).toBeLessThan(BUDGET_BYTES);
+
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de-AT');
+});
+
+test('a reader of none of the four languages gets English', async ({ server, shop, open }) => {
+  const { link } = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: link, locale: 'ja-JP' });
+
+  await expect(shown(page, 'Waiting for the shop to accept it')).toBeVisible();
+});
+
+test('a spinner shows before any script has come', async ({ server, shop, open }) => {
+  const { link } = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: 'about:blank' });
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  await page.route('**/*.js', route => held.then(() => route.continue()));
+
+  await page.goto(link, { waitUntil: 'commit' });
+  await expect(page.locator('#starting')).toBeVisible();
+
+  letThrough();
+  await expect(composer(page)).toBeVisible();
+  await expect(page.locator('#starting')).toHaveCount(0);
+});
+
+test("in a shop's browser the link opens, also from the app's offline copy", async ({ shop, open }) => {
+  test.slow();
+  const { link } = await placeOrder(shop);
+  const page = await open(shop.staff, { serviceWorkers: 'allow' });
+  await expectWorker(page);
+  await page.goto(link);
+  await expect(composer(page)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(composer(page)).toBeVisible();
+});

@@ -13,7 +13,7 @@ test('acceptance check 4: receive an order', async ({ shop, open }) => {
 
   await placeOrder(shop);
 
-  await expect(ticket(page, 1)).toHaveAccessibleName('Order #1, New, Carmen Díaz, 0 min, 2 items, €5.00');
+  await expect(ticket(page, 1)).toHaveAccessibleName('Order #1, New, Carmen Díaz, 0 min, 2 items, €5.00, Calle Luna 7, 2B, Notes');
   await expect(tab(page, 'Orders')).toHaveAccessibleName('Orders, 1');
   await expect.poll(() => soundsPlayed(page)).toEqual(['order']);
   expect(await notificationsShown(page)).toEqual([{ title: 'New order #1', body: 'Carmen Díaz · 2 items' }]);

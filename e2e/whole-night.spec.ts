@@ -7,6 +7,8 @@ import { AT_THE_STORE } from './support/riding';
 import { choice, dialogButton, expectText, fillIn, save } from './support/shop-screens';
 import { createBusiness, signInByCode } from './support/sign-in';
 
+const DOOR = { latitude: 40.4226, longitude: -3.7061 };
+
 test.afterEach(stopProcesses);
 
 test("with the screens alone, a fresh account gets to a phoned, corrected, printed and delivered order, and the rider's cash", async ({
@@ -43,7 +45,7 @@ test("with the screens alone, a fresh account gets to a phoned, corrected, print
   await fillIn(shop, { Options: 'Sliced\nIn a bag', Note: 'Not <b>too</b> dark' });
   await dialogButton(shop, 'Save').click();
   await fillIn(shop, { Phone: '600 123 456', 'Customer’s name': 'Carmen Díaz', Address: 'Calle Luna 7' });
-  await field(shop, 'Coordinates or maps link').fill('https://www.google.com/maps/@40.4226,-3.7061,17z');
+  await field(shop, 'Coordinates or maps link').fill(`https://www.google.com/maps/@${DOOR.latitude},${DOOR.longitude},17z`);
   await choice(shop, 'Cash').click();
   await button(shop, 'Place order').click();
   await expectText(shop, 'Order #1 is placed');
@@ -67,7 +69,7 @@ test("with the screens alone, a fresh account gets to a phoned, corrected, print
   await tab(shop, 'More').click();
   for (const name of ['Business Profile', /^Staff and riders/, 'Invite a rider']) await button(shop, name).click();
   const code = (await button(shop, /^Copy \w{6}$/).getAttribute('aria-label')).slice(-6);
-  const rider = await open(server.anonymous, AT_THE_STORE);
+  const rider = await open(server.anonymous, { ...AT_THE_STORE, geolocation: { ...DOOR, accuracy: 10 } });
   await signInByCode(rider, 'rita@example.com', () => server.codeFor('rita@example.com'));
   await button(rider, /^Join as Rider/).click();
   await fillIn(rider, { 'Invite code': code, 'Your name': 'Rita' });
@@ -82,7 +84,6 @@ test("with the screens alone, a fresh account gets to a phoned, corrected, print
   await button(shop, /^Rita,/).click();
   await expectText(rider, 'Collect €20.00 in cash');
   await button(rider, 'Picked Up').click();
-  await rider.context().setGeolocation({ latitude: 40.4226, longitude: -3.7061, accuracy: 10 });
   await button(rider, 'Delivered').click();
   await expect(button(rider, 'Confirm delivery')).toBeVisible();
   await expectText(rider, 'Collect €20.00 in cash');

@@ -127,7 +127,8 @@ describe.each(ENGINES)('orders on %s', engine => {
     await move(id, 'rejected');
     const later = server.anonymous.with({ token: (await shop.staff.post(`/orders/${id}/link`)).link.split('#')[1] });
     server.clock.advance(30 * DAY_MS - 1);
-    for (const holder of [customer, later]) expect(await holder.get('/customer/order')).toMatchObject({ id, business: shop.business });
+    for (const holder of [customer, later])
+      expect(await holder.get('/customer/order')).toMatchObject({ id, business: { ...shop.business, mail_waiting_orders: null } });
     expect(await shop.staff.outcome('POST', `/orders/${id}/link`)).toBe('200');
     server.clock.advance(1);
     for (const holder of [customer, later]) expect(await holder.outcome('GET', '/customer/order')).toBe('401 unauthenticated');

@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 
-const FRAMES_PER_SECOND = 20;
+const FRAMES_PER_SECOND = 200;
 /** How far a token may run ahead of that rate: enough for an app that catches up. */
-const BURST_MS = 25 * SECOND_MS;
+const BURST_MS = 10 * SECOND_MS;
 
 /** How fast the sockets of one token may send. Frames beyond it are not refused: the socket is simply not read for a while. */
 export class FrameBudget {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { startProcess, stopProcesses } from '../server/test/process';
-import { ALWAYS_OPEN, INSIDE_ZONE, placeOrder, squareAround } from '../server/test/shop';
+import { ALWAYS_OPEN, placeOrder, squareAround, STORE } from '../server/test/shop';
 import { button, field, offlineBanner, shown, tab, ticket } from './support/controls';
 import { test } from './support/fixtures';
 import { openMailbox } from './support/mailbox';
@@ -27,7 +27,7 @@ test('from a fresh account to a delivered order, on the durable server', async (
   await owner.post('/zones', { name: 'Centro', polygon: squareAround(business), fee: '2.00' });
   const invite = await owner.post('/invites', { role: 'rider' });
 
-  const geolocation = { latitude: INSIDE_ZONE.lat, longitude: INSIDE_ZONE.lng, accuracy: 10 };
+  const geolocation = { latitude: STORE.lat, longitude: STORE.lng, accuracy: 10 };
   const rider = await open(server.anonymous, { permissions: ['geolocation', 'notifications'], geolocation });
   await signInByCode(rider, 'rita@example.com', () => mailbox.codeFor('rita@example.com'));
   await button(rider, /^Join as Rider/).click();

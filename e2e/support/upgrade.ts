@@ -1,6 +1,6 @@
 import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { startTestServer, type TestServer } from '../../server/test/harness';
 import { WEB_DIR } from './devices';
 
@@ -12,7 +12,7 @@ export interface Upgradable extends TestServer {
 }
 
 /** The service worker takes over once it has fetched the whole app, file by file. */
-export const expectWorker = (page: Page): Promise<void> =>
+export const expectWorker = (page: { evaluate(script: () => unknown): Promise<unknown> }): Promise<void> =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 }).toBe('activated');
 
 const SCRIPTS = '_expo/static/js';

@@ -94,7 +94,7 @@ export async function withWebKit(home: string, use: (page: WebKitPage) => Promis
   try {
     const [display] = await once(start(XVFB, ['-displayfd', '1', '-nolisten', 'tcp', '-screen', '0', '1280x1024x24']).stdout!, 'data');
     const inspector = await freePort();
-    start(BROWSER!, ['--automation', '--autoplay-policy=allow-without-sound', '--geometry=600x950'], {
+    start(BROWSER!, ['--automation', '--autoplay-policy=allow-without-sound'], {
       DISPLAY: `:${String(display).trim()}`,
       WEBKIT_INSPECTOR_SERVER: `127.0.0.1:${inspector}`,
       WEBKIT_DISABLE_COMPOSITING_MODE: '1',

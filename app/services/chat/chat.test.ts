@@ -3,7 +3,8 @@ import { openShop, placeOrder, say, takeTo } from '../../../server/test/shop';
 import { eventually } from '../../../server/test/wait';
 import { unreadTally } from '../../stores/threadStore';
 import { ChatDevice } from '../../tests/ChatDevice';
-import { RequestError } from '../../utils/errors';
+import { loseWrites } from '../../tests/loseWrites';
+import { NotSavedError, RequestError } from '../../utils/errors';
 
 let server, shop, order, threadId, device;
 beforeAll(async () => (server = await startTestServer({ env: { RATE_LIMIT_FACTOR: '1000' } })));
@@ -20,6 +21,15 @@ const heldSeqs = () => device.chat.threads.logOf(threadId).map(message => messag
 const range = (from, to) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
 const customerSays = count => Promise.all(range(1, count).map(n => say(order.customer, threadId, `Message ${n}`)));
 const storedThread = () => shop.owner.get(`/threads/${threadId}`);
+
+test('marking a thread done is not done when its request is lost, and done when only its reply is', async () => {
+  await customerSays(1);
+  const line = loseWrites(device.api, 'request');
+  await expect(device.chat.threads.markDone(threadId, 1)).rejects.toBeInstanceOf(NotSavedError);
+  line.lost = 'reply';
+  await device.chat.threads.markDone(threadId, 1);
+  expect(device.state.threads[threadId].waiting_since).toBeNull();
+});
 
 describe('reading', () => {
   test('goes no further than what was seen', async () => {

@@ -40,6 +40,7 @@ export class LeafletScene {
       zoomAnimation: false,
       // Two quick taps are two corners of a zone.
       doubleClickZoom: false,
+      scrollWheelZoom: false,
       dragging: isInteractive,
       touchZoom: isInteractive,
       keyboard: isInteractive,
@@ -58,6 +59,7 @@ export class LeafletScene {
     this.props = props;
     const hasChanged = (key: keyof MapSurfaceProps): boolean => JSON.stringify(props[key]) !== JSON.stringify(before?.[key]);
     if (hasChanged('focus')) this.fit();
+    if (hasChanged('zoomsByWheel')) this.map.scrollWheelZoom[props.zoomsByWheel ? 'enable' : 'disable']();
     if (hasChanged('tileUrl')) this.showTiles(props);
     if (hasChanged('zoomLabels')) this.showZoomButtons(props);
     if (hasChanged('areas') || hasChanged('palette')) this.showAreas(props);

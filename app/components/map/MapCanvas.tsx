@@ -6,7 +6,7 @@ import { mapboxTileUrl } from './mapLook';
 import type { MapArea, MapSurfaceProps } from './mapProps';
 import { MapSurface } from './MapSurface';
 
-interface MapCanvasProps extends Pick<MapSurfaceProps, 'accessibilityLabel' | 'markers' | 'onPress' | 'onMarkerDrag'> {
+interface MapCanvasProps extends Pick<MapSurfaceProps, 'accessibilityLabel' | 'markers' | 'zoomsByWheel' | 'onPress' | 'onMarkerDrag'> {
   mapboxToken: string | null;
   areas?: MapArea[];
   /** The view fits these whenever their values change. One point is shown at street level. */

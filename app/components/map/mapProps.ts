@@ -22,6 +22,8 @@ export interface MapSurfaceProps {
   areas: MapArea[];
   focus: Point[];
   isInteractive: boolean;
+  /** For a map that fills its screen. Over any other, the mouse wheel scrolls the page. */
+  zoomsByWheel?: boolean;
   onPress?: (point: Point) => void;
   onMarkerDrag?: (id: string, point: Point) => void;
   /** A template with `{z}`, `{x}` and `{y}`, or `null` for a plain ground. */

@@ -55,6 +55,7 @@ export function RiderMap({ order, assignment }: { order: Order; assignment: Assi
   return (
     <View style={styles.fill}>
       <MapCanvas
+        zoomsByWheel
         mapboxToken={useMapboxToken()}
         accessibilityLabel={t('place.map')}
         markers={[...ends, ...rider]}

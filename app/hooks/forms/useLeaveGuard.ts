@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useReloadHold } from '../device/useReloadHold';
+import { useUnloadQuestion } from '../device/useUnloadQuestion';
 
 export interface LeaveGuard {
   isAsking: boolean;
@@ -25,6 +26,7 @@ export function useLeaveGuard(hasUnsavedInput: boolean, isSaving = false): Leave
   }, []);
 
   useReloadHold(hasUnsavedInput);
+  useUnloadQuestion(hasUnsavedInput);
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => (isFinished.current ? navigation.dispatch(action) : setHeldAction(action)));
 
   return {

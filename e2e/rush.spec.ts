@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { expect } from '@playwright/test';
 import { orderAt, placeOrder } from '../server/test/shop';
-import { button, shown, ticket } from './support/controls';
+import { button, field, shown, ticket } from './support/controls';
+import { COMPUTER } from './support/devices';
 import { test } from './support/fixtures';
-import { detailOf } from './support/riding';
+import { AT_THE_STORE, detailOf } from './support/riding';
 
 test('from inside an order, the next new one is in sight and one tap away', async ({ shop, open }) => {
   const page = await open(shop.staff, detailOf(await placeOrder(shop)));
@@ -32,9 +34,70 @@ test('a rider drops out: the counter sees why and whom to tell without scrolling
   await expect(shown(customer, 'Held up on the way')).toBeVisible();
 
   const page = await open(shop.staff, { ...detailOf(order), viewport: { width: 360, height: 640 } });
-  const atOnce = [shown(page, 'Rita released. Reason: Flat tyre'), shown(page, '+34 600 123 456'), button(page, 'Chat with Customer')];
+  const atOnce = [
+    shown(page, 'Rita gave the order back. Reason: Flat tyre'),
+    shown(page, '+34 600 123 456'),
+    button(page, 'Chat with Customer'),
+  ];
   for (const part of atOnce) await expect(part).toBeInViewport({ ratio: 1 });
 
   await button(page, 'Assign Rider').click();
   await expect(button(page, /^Rita, Had this order before/)).toBeVisible();
+});
+
+test('an open order says that it is late, leads past a rider who has not seen it, and says who took it away', async ({
+  server,
+  shop,
+  open,
+}) => {
+  const order = await orderAt(shop, 'assigned');
+  server.clock.advance(27 * MINUTE_MS);
+  await shop.riders[1].put('/rider/status', { available: true });
+  const page = await open(shop.staff, detailOf(order));
+  await expect(shown(page, '7 min late')).toBeInViewport();
+  await button(page, 'Assign Rider').click();
+  await expect(shown(page, 'The rider you pick replaces Rita')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await shop.owner.patch(`/assignments/${order.assignment.id}`, { status: 'released', release_reason: 'No answer' });
+  await expect(shown(page, 'Olga took the order away from Rita. Reason: No answer')).toBeVisible();
+});
+
+test('a note that is being typed outlives a colleague’s step', async ({ shop, open }) => {
+  const order = await orderAt(shop, 'accepted');
+  const page = await open(shop.staff, detailOf(order));
+  await button(page, 'Add a note for the rider').click();
+  await field(page, 'Note').fill('Mind the dog');
+  await shop.owner.post(`/orders/${order.id}/transition`, { to: 'ready' });
+  await expect(shown(page, 'Marked ready by Olga')).toBeVisible();
+  await expect(field(page, 'Note')).toHaveValue('Mind the dog');
+});
+
+test('a job with a note, a PIN and cash still has its buttons in sight', async ({ shop, open }) => {
+  const { id } = await orderAt(shop, 'picked_up', { payment: 'cash', require_pin: true });
+  await shop.owner.post(`/orders/${id}/notes`, { body: 'The bell is broken' });
+  const page = await open(shop.rider, AT_THE_STORE);
+  await shown(page, 'Order #1').click();
+  for (const name of ['Call the customer', 'Navigate', 'I’m outside', 'Chat with Shop', 'Call the shop'])
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+});
+
+test('the wheel scrolls the order form past its map', async ({ shop, open }) => {
+  const page = await open(shop.staff, { path: 'order-form', viewport: COMPUTER });
+  await page.getByRole('img', { name: 'Your shop' }).waitFor();
+  await page.locator('.leaflet-container').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByRole('switch', { name: /^Ask for a PIN/ })).toBeInViewport();
+});
+
+test('a reload asks before it drops a half-typed correction', async ({ shop, open }) => {
+  const { id } = await orderAt(shop, 'accepted');
+  const page = await open(shop.staff, { path: `order-form/${id}` });
+  await button(page, 'One more Pan dulce').click();
+  await expect(shown(page, 'New total')).toBeVisible();
+
+  const [question] = await Promise.all([page.waitForEvent('dialog'), page.evaluate(() => void setTimeout(() => location.reload()))]);
+  expect(question.type()).toBe('beforeunload');
+  await question.dismiss();
+  await expect(shown(page, 'New total')).toBeVisible();
 });

@@ -15,6 +15,7 @@ import { DeliveredNote } from './delivery/DeliveredNote';
 import { JobStop } from './delivery/JobStop';
 import { ProofPanel } from './delivery/ProofPanel';
 import { RiderNotes } from './notes/RiderNotes';
+import { DoorInstructions } from './shared/DoorInstructions';
 import { WhatToCollect } from './shared/WhatToCollect';
 
 /** Asks before a delivery is recorded, and is its receipt afterwards. */
@@ -33,8 +34,8 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
     <Panel title={t('orders.named', { number: order.number })}>
       <RiderNotes job={job} />
       <JobStop isNext={isOpen} icon="place" caption={order.customer_name} address={order.address} />
+      {isOpen && <DoorInstructions order={order} asksForPin />}
       <WhatToCollect order={order} />
-      {isOpen && order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
     </Panel>
   );
 

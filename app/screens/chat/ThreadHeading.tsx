@@ -58,7 +58,7 @@ export function ThreadHeading({ thread, order }: { thread: ThreadSubject; order:
                 {threadTitle(thread)}
               </Text>
               <Text variant="labelLarge" style={{ color: primary }}>
-                {isWide ? orderName : `#${thread.order_number}`}
+                {`#${thread.order_number}`}
               </Text>
               <AppIcon name="chevron-right" color={primary} size={size.smallIcon} />
             </View>

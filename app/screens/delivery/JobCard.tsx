@@ -1,8 +1,10 @@
+import { isAtTheDoor } from '@merchant-delivery/domain/door';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
+import { IconAction } from '../../components/IconAction';
 import { InlineBanner } from '../../components/InlineBanner';
 import { OrderLines } from '../../components/OrderLines';
 import { Panel } from '../../components/Panel';
@@ -15,8 +17,10 @@ import { itemCountOf } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { RiderChatButton } from '../chat/RiderChatButton';
 import { RiderNotes } from '../notes/RiderNotes';
+import { DoorInstructions } from '../shared/DoorInstructions';
 import { WhatToCollect } from '../shared/WhatToCollect';
-import { Arrival } from './Arrival';
+import { ArriveButton } from './ArriveButton';
+import { DoorWait } from './DoorWait';
 import { GiveBackDialog } from './GiveBackDialog';
 import { JobProgress } from './JobProgress';
 import { JobStop } from './JobStop';
@@ -44,12 +48,17 @@ export function JobCard({ job }: { job: Job }): ReactElement {
         <RiderNotes job={job} />
         <JobProgress job={job} />
         {pickup && <JobStop isNext icon="storefront" caption={t('rider.pickUpAt', { name: pickup.name })} address={pickup.address} />}
-        <JobStop isNext={!pickup} icon="place" caption={t('rider.deliverTo', { name: order.customer_name })} address={order.address} />
+        <JobStop
+          isNext={!pickup}
+          icon="place"
+          caption={t('rider.deliverTo', { name: order.customer_name })}
+          address={order.address}
+          trailing={phone !== null && <IconAction icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} />}
+        />
+        <DoorInstructions order={order} />
         <WhatToCollect order={order} />
         {pickup && order.status === 'out_for_delivery' && <InlineBanner icon="swap-horiz" text={t('rider.handOver')} />}
-        {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
-        {order.require_pin && <InlineBanner icon="pin" text={t('pin.needed')} />}
-        {job.status === 'picked_up' && <Arrival job={job} />}
+        {isAtTheDoor(job) && <DoorWait since={job.arrived_at} hint={t('door.waitingHint')} />}
         <View style={styles.buttons}>
           <ActionButton
             icon="navigation"
@@ -57,11 +66,11 @@ export function JobCard({ job }: { job: Job }): ReactElement {
             onPress={() => openDirections(pickup ?? order)}
             style={styles.button}
           />
-          {phone !== null && (
-            <ActionButton icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} style={styles.button} />
-          )}
-          <RiderChatButton order={order} style={styles.wide} />
-          {store && <ActionButton icon="call" label={t('rider.callShop')} onPress={() => dial(store.phone)} style={styles.wide} />}
+          {job.status === 'picked_up' && job.arrived_at === null && <ArriveButton job={job} style={styles.button} />}
+        </View>
+        <View style={styles.buttons}>
+          <RiderChatButton order={order} style={styles.button} />
+          {store && <ActionButton icon="call" label={t('rider.callShop')} onPress={() => dial(store.phone)} style={styles.button} />}
         </View>
       </Panel>
       <Panel title={t('orders.items')}>
@@ -77,6 +86,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', columnGap: space.sm },
   bold: { fontWeight: '700' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  wide: { width: '100%' },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { AppIcon, type IconName } from '../../components/AppIcon';
@@ -12,9 +12,10 @@ interface JobStopProps {
   address: string;
   /** Where the rider is heading now, which must be legible on a handlebar. */
   isNext: boolean;
+  trailing?: ReactNode;
 }
 
-export function JobStop({ icon, caption, address, isNext }: JobStopProps): ReactElement {
+export function JobStop({ icon, caption, address, isNext, trailing }: JobStopProps): ReactElement {
   const { primary, mutedText } = usePalette();
   return (
     <View style={styles.stop}>
@@ -25,6 +26,7 @@ export function JobStop({ icon, caption, address, isNext }: JobStopProps): React
           {address}
         </Text>
       </View>
+      {trailing}
     </View>
   );
 }

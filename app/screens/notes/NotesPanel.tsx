@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { ActionButton } from '../../components/ActionButton';
+import { ListRow } from '../../components/ListRow';
 import { MessageText } from '../../components/MessageText';
 import { Panel } from '../../components/Panel';
 import { useIsOffline } from '../../hooks/device/useConnection';
@@ -48,14 +49,17 @@ export function NotesPanel({ order }: { order: Order }): ReactElement | null {
   const isOffline = useIsOffline();
   const [isAdding, setIsAdding] = useState(false);
   const { notes } = order;
-  const addButton = order.finished_at === null && notes.length < MAX_NOTES && (
-    <ActionButton kind="plain" icon="push-pin" label={t('notes.add')} isDisabled={isOffline} onPress={() => setIsAdding(true)} />
-  );
+  const canAdd = order.finished_at === null && notes.length < MAX_NOTES;
+  const add = { icon: 'push-pin', isDisabled: isOffline, onPress: () => setIsAdding(true) } as const;
 
   return (
     <>
       {notes.length === 0 ? (
-        addButton
+        canAdd && (
+          <Panel isFlush>
+            <ListRow title={t('notes.add')} {...add} />
+          </Panel>
+        )
       ) : (
         <Panel title={t('notes.title')}>
           {notes.map(note => (
@@ -64,7 +68,7 @@ export function NotesPanel({ order }: { order: Order }): ReactElement | null {
               <NoteStatusLine status={noteStatusOf(order, note)} time={note.seen_at === null ? undefined : moment(note.seen_at, now)} />
             </View>
           ))}
-          {addButton}
+          {canAdd && <ActionButton kind="plain" label={t('notes.add')} {...add} />}
         </Panel>
       )}
       {isAdding && <NoteDialog orderId={order.id} onClose={() => setIsAdding(false)} />}

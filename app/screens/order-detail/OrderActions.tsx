@@ -1,6 +1,8 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
+import { isUnseenTooLong } from '@merchant-delivery/domain/delivery-flow';
 import { moveError } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
+import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
 import { useAction } from '../../hooks/forms/useAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
+import { useNow } from '../../hooks/device/useServerTime';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { space } from '../../utils/theme';
 import { OrderButtonsArea } from '../shared/OrderButtonsArea';
@@ -23,30 +26,45 @@ function StepButtons({ order, onAssign }: OrderActionsProps): ReactElement {
   const { navigate } = useNavigation();
   const move = useAction(useOrderMoves(order.id).transition);
   const isOffline = useIsOffline();
+  const now = useNow(2 * SECOND_MS);
 
+  if (order.finished_at !== null) {
+    const open = (): void => navigate('DeliveryRecord', { orderId: order.id });
+    return (
+      <ActionButton kind={order.assignment ? 'main' : 'outlined'} icon="fact-check" label={t('screens.DeliveryRecord')} onPress={open} />
+    );
+  }
   if (!moveError(order, 'accepted', 'shop')) return <DecisionButtons order={order} />;
 
-  const isPreparing = !moveError(order, 'ready', 'shop');
-  const riderStep: ActionButtonProps = isOpenAssignment(order.assignment)
-    ? { icon: 'my-location', label: t('screens.LiveTracking'), onPress: () => navigate('LiveTracking', { orderId: order.id }) }
-    : { icon: 'delivery-dining', label: t('delivery.assignRider'), isDisabled: isOffline, onPress: onAssign };
+  const track: ActionButtonProps = {
+    icon: 'my-location',
+    label: t('screens.LiveTracking'),
+    onPress: () => navigate('LiveTracking', { orderId: order.id }),
+  };
+  const assign: ActionButtonProps = { icon: 'delivery-dining', label: t('delivery.assignRider'), isDisabled: isOffline, onPress: onAssign };
+  const markReady: ActionButtonProps = {
+    label: t('orders.markReady'),
+    isDisabled: isOffline,
+    isLoading: move.isRunning,
+    onPress: () => move.run({ to: 'ready' }),
+  };
+  const riderStep = isOpenAssignment(order.assignment) ? track : assign;
+
+  function steps(): [main: ActionButtonProps, other?: ActionButtonProps] {
+    if (!moveError(order, 'ready', 'shop')) return [markReady, riderStep];
+    return isUnseenTooLong(order.assignment, now) ? [assign, track] : [riderStep];
+  }
+
+  const [main, other] = steps();
   return (
     <>
-      <ActionButton kind={isPreparing ? 'outlined' : 'main'} {...riderStep} />
-      {isPreparing && (
-        <ActionButton
-          kind="main"
-          label={t('orders.markReady')}
-          isDisabled={isOffline}
-          isLoading={move.isRunning}
-          onPress={() => move.run({ to: 'ready' })}
-        />
-      )}
+      {other && <ActionButton {...other} />}
+      <ActionButton kind="main" {...main} />
     </>
   );
 }
 
-/** The buttons that follow the state of an unfinished order, with its next step as the dominant one. */
+/** The buttons that follow the state of an order, with its next step as the dominant one. */
 export function OrderActions(props: OrderActionsProps): ReactElement {
   return (
     <OrderButtonsArea orderId={props.order.id} style={styles.buttons}>

@@ -37,12 +37,9 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
 
   // While the order is in the kitchen its items come first; afterwards, what has become of it.
   const isInKitchen = order.finished_at === null && (order.status === 'new' || order.status === 'accepted');
-  const status = (
-    <>
-      <StatusPanel order={order} />
-      <NotesPanel order={order} />
-    </>
-  );
+  const status = <StatusPanel order={order} />;
+  // It keeps one place in each layout, or a step by a colleague would close the note that is being typed.
+  const notes = <NotesPanel order={order} />;
   const timeline = <TimelinePanel order={order} />;
   const items = (
     <Panel title={t('orders.items')}>
@@ -56,7 +53,7 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
   const deliveryPanel = isUnderway(order) && <DeliveryPanel order={order} onAsk={ask} />;
 
   return (
-    <Page isBroad={hasTwoColumns} footer={order.finished_at === null && <OrderActions order={order} onAssign={() => ask('assign')} />}>
+    <Page isBroad={hasTwoColumns} footer={<OrderActions order={order} onAssign={() => ask('assign')} />}>
       {hasTwoColumns ? (
         <View style={styles.columns}>
           <View style={styles.column}>
@@ -66,6 +63,7 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
           </View>
           <View style={styles.column}>
             {isInKitchen && address}
+            {notes}
             {timeline}
             {deliveryPanel}
           </View>
@@ -73,8 +71,10 @@ export default function OrderPane({ orderId, hasTwoColumns }: OrderPaneProps): R
       ) : (
         <>
           {status}
+          {isInKitchen && items}
+          {notes}
           {!isInKitchen && timeline}
-          {items}
+          {!isInKitchen && items}
           {address}
           {isInKitchen && timeline}
           {deliveryPanel}

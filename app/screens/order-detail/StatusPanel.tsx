@@ -1,3 +1,4 @@
+import { isAtTheDoor } from '@merchant-delivery/domain/door';
 import { needsRider } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
@@ -12,60 +13,62 @@ import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { useFormats } from '../../hooks/display/useFormats';
 import { useNow } from '../../hooks/device/useServerTime';
-import { memberNameOf, releaseReasonText } from '../../utils/deliveryWords';
-import { deliveryFlagsOf } from '../../utils/evidenceWords';
+import { memberNameOf } from '../../utils/deliveryWords';
+import { deliveryFlagsOf, isStuckOnPin } from '../../utils/evidenceWords';
 import { dial } from '../../utils/links';
-import { orderStatusLook } from '../../utils/orderStatusLook';
+import { dueLook, orderStatusLook } from '../../utils/orderStatusLook';
 import { space } from '../../utils/theme';
 import { OrderChatButtons } from '../chat/OrderChatButtons';
+import { DoorWait } from '../delivery/DoorWait';
+import { DoorInstructions } from '../shared/DoorInstructions';
+import { DropoutBanner } from './DropoutBanner';
 import { TenMoreButton } from './TenMoreButton';
 import { UnseenJobBanner } from './UnseenJobBanner';
-import { DoorStatus } from './DoorStatus';
 
 /** What the counter must know before anything else: where the order stands, whose it is, and how to reach them. */
 export function StatusPanel({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { moment } = useFormats();
+  const formats = useFormats();
   const now = useNow(30 * SECOND_MS);
   const { status, finished_at, ready_at, assignment, customer_phone: phone } = order;
   const reason = order.reject_reason ?? order.close_reason;
   const rider = assignment?.status === 'assigned' ? assignment : null;
   const dropout = needsRider(order) && assignment?.status === 'released' ? assignment : null;
   const isPreparing = status === 'accepted' && finished_at === null;
-  const dueAt = isPreparing ? ready_at : null;
+  const readyAt = isPreparing ? ready_at : null;
+  const due = dueLook(order, now, formats);
 
   return (
     <Panel>
       <View style={styles.row}>
         <StatusPill {...orderStatusLook(order)} />
+        {due && <StatusPill {...due} />}
         {needsRider(order) && <StatusPill tone="warning" label={t('orders.needsRider')} />}
         {rider && <StatusPill tone="neutral" label={t('delivery.assignedTo', { name: memberNameOf(rider.rider_name) })} />}
         {deliveryFlagsOf(order).map(flag => (
           <StatusPill key={flag.label} {...flag} />
         ))}
-        <MutedText>
-          {dueAt === null ? t('orders.placedAt', { time: moment(order.created_at, now) }) : t('orders.dueAt', { time: moment(dueAt, now) })}
-        </MutedText>
-        {dueAt !== null && <TenMoreButton order={order} readyAt={dueAt} />}
+        {readyAt === null && <MutedText>{t('orders.placedAt', { time: formats.moment(order.created_at, now) })}</MutedText>}
       </View>
+      {readyAt !== null && (
+        <View style={styles.line}>
+          <MutedText style={styles.grow}>{t('orders.dueAt', { time: formats.moment(readyAt, now) })}</MutedText>
+          <TenMoreButton order={order} readyAt={readyAt} />
+        </View>
+      )}
       {reason !== null && <InlineBanner tone="neutral" text={t('orders.reasonGiven', { reason })} />}
       {rider?.seen_at === null && <UnseenJobBanner assignment={rider} />}
-      {dropout && (
-        <InlineBanner
-          tone="warning"
-          icon="undo"
-          text={`${t('delivery.releasedFrom', { name: memberNameOf(dropout.rider_name) })}. ${releaseReasonText(dropout)}`}
-        />
-      )}
-      <DoorStatus order={order} />
-      <View style={styles.customer}>
+      {dropout && <DropoutBanner order={order} released={dropout} />}
+      {isAtTheDoor(assignment) && <DoorWait since={assignment.arrived_at} />}
+      {isStuckOnPin(order) && <InlineBanner tone="danger" icon="pin" text={t('pin.lockedHint')} />}
+      <View style={styles.line}>
         <View style={styles.grow}>
           <Text variant="titleMedium">{order.customer_name}</Text>
           {phone !== null && <MutedText selectable>{phone}</MutedText>}
         </View>
         {phone !== null && <IconAction icon="call" label={t('orders.callCustomer')} onPress={() => dial(phone)} />}
       </View>
-      {order.instructions !== null && <InlineBanner tone="accent" icon="sticky-note-2" text={order.instructions} />}
+      <DoorInstructions order={order} />
       <OrderChatButtons order={order} />
     </Panel>
   );
@@ -73,6 +76,6 @@ export function StatusPanel({ order }: { order: Order }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  customer: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flex: 1 },
 });

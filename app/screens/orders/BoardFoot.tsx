@@ -11,14 +11,20 @@ import { space } from '../../utils/theme';
 export function BoardFoot({ hasTotals }: { hasTotals: boolean }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const label = t(useHasOrderDraft() ? 'counter.resume' : 'screens.OrderEditor');
+  const hasDraft = useHasOrderDraft();
   return (
     <PageFoot>
       <View style={styles.row}>
         {hasTotals && (
           <ActionButton icon="payments" label={t('screens.RiderTotals')} onPress={() => navigate('RiderTotals')} style={styles.button} />
         )}
-        <ActionButton kind="filled" icon="add-call" label={label} onPress={() => navigate('OrderEditor')} style={styles.button} />
+        <ActionButton
+          kind={hasDraft ? 'filled' : 'outlined'}
+          icon="add-call"
+          label={t(hasDraft ? 'counter.resume' : 'screens.OrderEditor')}
+          onPress={() => navigate('OrderEditor')}
+          style={styles.button}
+        />
       </View>
     </PageFoot>
   );

@@ -1,8 +1,7 @@
 import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import { isUnseenTooLong } from '@merchant-delivery/domain/delivery-flow';
-import { dueAt, needsRider, repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
+import { needsRider, repeatAlertsDue } from '@merchant-delivery/domain/order-flow';
 import type { Order } from '@merchant-delivery/domain/orders';
-import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,23 +18,10 @@ import { useFormats } from '../../hooks/display/useFormats';
 import { usePalette } from '../../hooks/display/usePalette';
 import type { BoardQuestion } from '../../hooks/orders/useBoardQuestion';
 import { useMoney } from '../../hooks/shop/useBusiness';
-import type { Formats } from '../../utils/formats';
 import { deliveryFlagsOf } from '../../utils/evidenceWords';
-import { itemCountOf, orderStatusLook } from '../../utils/orderStatusLook';
-import { size, space, type Tone } from '../../utils/theme';
+import { dueLook, itemCountOf, orderStatusLook } from '../../utils/orderStatusLook';
+import { size, space } from '../../utils/theme';
 import { TicketAction } from './TicketAction';
-
-const SOON_MS = 5 * MINUTE_MS;
-
-function dueLook(order: Order, now: number, { duration }: Formats): { label: string; tone: Tone } | null {
-  const due = dueAt(order);
-  if (due === null) return null;
-  const left = Date.parse(due) - now;
-  if (left <= -MINUTE_MS) return { tone: 'danger', label: t('board.late', { duration: duration(-left) }) };
-  if (left < MINUTE_MS / 2) return { tone: 'warning', label: t('board.dueNow') };
-  // To the nearest minute, so that an order just accepted for 15 does not read 14.
-  return { tone: left < SOON_MS ? 'warning' : 'neutral', label: t('board.left', { duration: duration(left + MINUTE_MS / 2) }) };
-}
 
 const hasNotes = (order: Order): boolean =>
   order.instructions !== null || order.notes.length > 0 || order.items.some(item => item.note !== null);

@@ -3,12 +3,14 @@ import type { Order } from '@merchant-delivery/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { ActionButton } from '../../components/ActionButton';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useAction } from '../../hooks/forms/useAction';
 import type { BoardQuestion } from '../../hooks/orders/useBoardQuestion';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
+import { space } from '../../utils/theme';
 import { OrderButtonsArea } from '../shared/OrderButtonsArea';
 
 const LOOKS = {
@@ -34,18 +36,25 @@ export function TicketAction({ order, onAsk }: { order: Order; onAsk: (question:
   }
 
   const label = t(LOOKS[step].label);
+  // A customer is waiting for this one, so it is the board's dominant action.
+  const isUrgent = step === 'accept';
   return (
     <OrderButtonsArea orderId={order.id}>
-      <Divider />
+      {!isUrgent && <Divider />}
       <ActionButton
-        kind="plain"
+        kind={isUrgent ? 'filled' : 'plain'}
         icon={LOOKS[step].icon}
         label={label}
         accessibilityLabel={t('board.actionFor', { action: label, number: order.number })}
         isDisabled={isOffline && step !== 'track'}
         isLoading={move.isRunning}
         onPress={take}
+        style={isUrgent && styles.urgent}
       />
     </OrderButtonsArea>
   );
 }
+
+const styles = StyleSheet.create({
+  urgent: { marginHorizontal: space.md, marginBottom: space.md - space.xs },
+});

@@ -73,8 +73,8 @@ test('while the list fails to load, a live order rings and a cached one does not
   const page = await open(shop.staff, { prepare: listenForAlerts });
   await expect(ticket(page, 1)).toBeVisible();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Carmen');
-  await page.route('**/orders?finished=false*', route => route.abort());
-  await Promise.all([page.waitForEvent('requestfailed', request => request.url().includes('finished=false')), page.reload()]);
+  await page.route('**/reads', route => route.abort());
+  await Promise.all([page.waitForEvent('requestfailed', request => request.url().endsWith('/reads')), page.reload()]);
   await tab(page, 'New').click();
 
   await placeOrder(shop);

@@ -99,7 +99,7 @@ test('the list stays at row 115 after a return to the app', async ({ shop, open 
   }).toPass({ intervals: [0] });
 
   await setInFront(page, false);
-  const refetched = page.waitForResponse(/\/threads\?limit=150/);
+  const refetched = page.waitForResponse(response => response.request().postData()?.includes('/threads?limit=150') === true);
   await setInFront(page, true);
   await refetched;
   await say(shop.staff, (await placeOrder(shop)).thread_id, 'Thank you');

@@ -118,7 +118,7 @@ test('an order cancelled while the socket was down leaves New on reconnect, and 
 
 test('a refetch that fails on a healthy socket is tried again', async ({ shop, open }) => {
   await placeOrder(shop);
-  const page = await open(shop.staff, { prepare: page => page.route('**/orders?finished=false*', route => route.abort(), { times: 1 }) });
+  const page = await open(shop.staff, { prepare: page => page.route('**/reads', route => route.abort(), { times: 1 }) });
   await expect(shown(page, 'This could not be loaded')).toBeVisible();
   await expect(ticket(page, 1)).toBeVisible();
 });

@@ -36,7 +36,9 @@ export function createWorkspace(device: Device, token: string, membership: Works
   const channel = new Channel(device, { token, membershipId: membership.id }, storage.ofMember(membership.id), () => session.recheck());
   const { parts } = channel;
   // The role may have changed while the socket was down.
-  parts.live.on('resync', () => void session.recheck());
+  const recheck = (): void =>
+    void session.recheckThrough(parts.api, token).catch(error => parts.live.refetchAfter(error, 'account', recheck));
+  parts.live.on('resync', recheck);
   parts.live.on('account.changed', () => void session.recheck());
   // A membership carries its role and its business's name.
   followChanges(parts.live, ['business', 'members'], () => session.recheck());

@@ -7,6 +7,8 @@ import { messageDraftSchema, readMarkSchema, type Message, type Side, type Threa
 
 /** The close code of a socket whose session or membership has ended. */
 export const CLOSE_SESSION_ENDED = 4401;
+/** The close code, before `ready`, of a server that has too many sockets waiting to connect. */
+export const CLOSE_TRY_LATER = 1013;
 
 export interface ReadReceipt {
   thread_id: string;

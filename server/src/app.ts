@@ -21,8 +21,10 @@ import { promotionRoutes } from './features/promotions/routes';
 import { reportRoutes } from './features/reports/routes';
 import { threadEvents, threadRoutes } from './features/threads/routes';
 import { uploadRoutes } from './features/uploads/routes';
+import { Admission } from './http/admission';
 import { reportError, sendError } from './http/error-handler';
 import { createHttpServer } from './http/http-server';
+import { readsRoute } from './http/reads';
 import type { Route } from './http/route';
 import { mountRoutes } from './http/router';
 import { serveSockets } from './http/socket-server';
@@ -54,6 +56,9 @@ export interface RunningServer {
   /** Finishes the work in hand, then lets go of everything. */
   close(): Promise<void>;
 }
+
+/** With Node's 511, the system would drop connections when all apps return at once, and each drop costs a second or more. */
+const MAX_WAITING_CONNECTIONS = 4096;
 
 const FEATURE_ROUTES = [
   accountRoutes,
@@ -92,13 +97,15 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
   };
 
   const authenticator = createAuthenticator(context);
-  const hub = serveSockets(app, context, authenticator, [...threadEvents, ...deliveryEvents]);
+  const admission = new Admission();
+  const hub = serveSockets(app, context, authenticator, admission, [...threadEvents, ...deliveryEvents]);
   await database.listen(hub);
   clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
 
   const routes = [
     ...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }),
     ...FEATURE_ROUTES,
+    readsRoute(FEATURE_ROUTES, admission),
     ...customerAppRoutes(hub.feedReaders),
     ...(demo?.routes ?? []),
   ];
@@ -122,7 +129,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
 
   await demo?.seed(context);
   await app.ready();
-  await app.listen({ host: settings.HOST, port }).catch(async (error: Error) => {
+  await app.listen({ host: settings.HOST, port, backlog: MAX_WAITING_CONNECTIONS }).catch(async (error: Error) => {
     await close();
     throw new StartupError(`Cannot listen on HOST ${settings.HOST} and PORT ${port}: ${error.message}`);
   });

@@ -13,6 +13,7 @@ const WHO_MAY = {
     GET /.well-known/apple-app-site-association, GET /.well-known/assetlinks.json, GET /uploads/:id`,
   [USERS]: `GET /me, DELETE /me, POST /auth/sign-out, POST /auth/passkey/register, POST /auth/passkey/register/options, POST /businesses,
     POST /invites/redeem, GET /auth/passkeys, DELETE /auth/passkeys/:id, POST /geocode`,
+  [`${USERS} customer`]: 'POST /reads',
   owner: `PATCH /business, DELETE /business, POST /business/transfer, PATCH /members/:id, GET /invites, POST /invites,
     DELETE /invites/:code, PUT /hours, POST /zones,
     PATCH /zones/:id, DELETE /zones/:id, POST /promotions, PATCH /promotions/:id, DELETE /promotions/:id, GET /reports,

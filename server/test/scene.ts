@@ -57,6 +57,7 @@ export async function setScene(target: Target) {
     'POST /auth/passkey': { ...credential, response: { clientDataJSON: 'e30', authenticatorData: 'abcd', signature: 'abcd' } },
     'POST /auth/passkey/register': { ...credential, response: { clientDataJSON: 'e30', attestationObject: 'abcd' } },
     'POST /diagnostics': { platform: 'web', screens: [{ screen: 'Orders', count: 1 }] },
+    'POST /reads': { paths: ['/me', `/threads?order_id=${delivery.id}`] },
     'POST /businesses': BUSINESS_DRAFT,
     'PATCH /business': { name: 'Sol', timezone: 'Europe/Lisbon', currency: 'EUR', ...STORE, is_closed: false },
     'POST /business/transfer': { membership_id: shop.staff.id },

@@ -8,7 +8,7 @@ import { errorText } from '../../utils/errors';
 interface OrderHistory {
   /** Oldest first. `null` until they have loaded once. */
   entries: HistoryEntry[] | null;
-  /** Why the entries are missing, or lack the order's latest steps. The next reconnect tries again. */
+  /** Why the entries are missing, or lack the order's latest steps. They are fetched again by themselves. */
   error: string | null;
 }
 
@@ -20,13 +20,21 @@ export function useHistoryEntries(order: Order | null | undefined): OrderHistory
 
   useEffect(() => {
     if (!order) return undefined;
+    let isShown = true;
     const load = (): void =>
       void history.load(order).then(
         () => setError(null),
-        error => setError(errorText(error))
+        error => {
+          setError(errorText(error));
+          live.refetchAfter(error, load, () => isShown && load());
+        }
       );
     load();
-    return live.on('resync', load);
+    const unsubscribe = live.on('resync', load);
+    return () => {
+      isShown = false;
+      unsubscribe();
+    };
   }, [history, live, order]);
 
   return { entries: held?.entries ?? null, error: held?.version === order?.version ? null : error };

@@ -1,10 +1,12 @@
 import { ERRORS, type ErrorBody } from '@merchant-delivery/domain/errors';
 import { MAX_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging';
+import type { ReadAnswer } from '@merchant-delivery/domain/reads';
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import i18next from 'i18next';
 import { RequestError } from '../../utils/errors';
 import { holdReloadDuring } from '../../utils/reloadHolds';
+import { ReadBatch } from './ReadBatch';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -24,11 +26,12 @@ export function requestErrorFrom(error: ErrorBody['error'] | undefined): Request
 export class ApiClient {
   /** For what loads a private file by itself, such as an image. */
   readonly headers: Record<string, string>;
+  private batch?: ReadBatch;
 
   constructor(
     private readonly baseUrl: string,
     credentials: Credentials | null,
-    private readonly onOutcome?: (requestError: RequestError | null, isRead: boolean) => void
+    private readonly onOutcome?: (requestError: RequestError | null) => void
   ) {
     this.headers = {
       ...(credentials && { Authorization: `Bearer ${credentials.token}` }),
@@ -42,6 +45,13 @@ export class ApiClient {
 
   get<Answer>(url: string, params?: Query): Promise<Answer> {
     return this.request({ method: 'GET', url, params });
+  }
+
+  /** The reads that are made from now until the running code waits go as one request. */
+  gatherReads(): void {
+    this.batch = new ReadBatch(async paths =>
+      paths.length === 0 ? [] : (await this.send<{ answers: ReadAnswer[] }>({ method: 'POST', url: '/reads', data: { paths } })).answers
+    );
   }
 
   /** Every page of a list, or those from `params.cursor` on. */
@@ -73,19 +83,30 @@ export class ApiClient {
   }
 
   async request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
-    const isRead = config.method === 'GET';
+    try {
+      const answer = await (config.method === 'GET' ? this.read<Answer>(config) : holdReloadDuring(this.send<Answer>(config)));
+      this.onOutcome?.(null);
+      return answer;
+    } catch (error) {
+      if (error instanceof RequestError) this.onOutcome?.(error);
+      throw error;
+    }
+  }
+
+  private async read<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+    if (!this.batch?.isOpen || config.responseType) return this.send(config);
+    const answer = await this.batch.add(axios.getUri(config));
+    if (answer && 'body' in answer) return answer.body as Answer;
+    throw requestErrorFrom(answer?.error);
+  }
+
+  private async send<Answer>(config: AxiosRequestConfig): Promise<Answer> {
     try {
       // The server writes its mail in this language.
       const headers = { 'Accept-Language': i18next.language, ...this.headers, ...config.headers };
-      const answer = axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers });
-      const { data } = await (isRead ? answer : holdReloadDuring(answer));
-      this.onOutcome?.(null, isRead);
-      return data;
+      return (await axios.request<Answer>({ baseURL: this.baseUrl, timeout: TIMEOUT_MS, ...config, headers })).data;
     } catch (error) {
-      if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) throw error;
-      const requestError = requestErrorFrom(error.response?.data?.error);
-      this.onOutcome?.(requestError, isRead);
-      throw requestError;
+      throw isAxiosError<Partial<ErrorBody> | undefined>(error) ? requestErrorFrom(error.response?.data?.error) : error;
     }
   }
 }

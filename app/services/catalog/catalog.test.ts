@@ -20,7 +20,7 @@ beforeEach(async () => {
   shop = await openShop(server);
   disk = new Disk();
   deliver = answer => answer;
-  live = { store: createStore(() => ({ status: 'online' })), on: () => () => {} };
+  live = { store: createStore(() => ({ status: 'online' })), on: () => () => {}, refetchAfter: () => {} };
   photos = { discard: jest.fn(async () => {}) };
   const api = new ApiClient(server.url, { token: shop.owner.token });
   const request = api.request.bind(api);

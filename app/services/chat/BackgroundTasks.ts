@@ -1,4 +1,4 @@
-import { mayWorkLater, logIfUnexpected } from '../../utils/errors';
+import { mayWorkLater } from '../../utils/errors';
 import type { LiveService } from '../live/Channel';
 import type { LiveSocket } from '../live/LiveSocket';
 
@@ -6,14 +6,14 @@ type Task = () => Promise<void>;
 
 /**
  * Background calls, one at a time for each name. One that is asked for while it runs goes again afterwards, as its answer
- * may predate the reason for asking. One that fails goes again at the next resync.
+ * may predate the reason for asking. One that fails goes again soon, or at the next resync.
  */
 export class BackgroundTasks implements LiveService {
   private readonly waiting = new Map<string, Task>();
   private readonly running = new Set<string>();
   private readonly failed = new Map<string, Task>();
 
-  constructor(private readonly live: Pick<LiveSocket, 'on' | 'resyncSoon'>) {}
+  constructor(private readonly live: Pick<LiveSocket, 'on' | 'refetchAfter'>) {}
 
   async start(): Promise<void> {
     this.live.on('resync', () => this.failed.forEach((task, name) => this.run(name, task)));
@@ -36,10 +36,8 @@ export class BackgroundTasks implements LiveService {
     try {
       await task();
     } catch (error) {
-      logIfUnexpected(error);
-      if (!mayWorkLater(error)) return;
-      this.failed.set(name, task);
-      this.live.resyncSoon();
+      if (mayWorkLater(error)) this.failed.set(name, task);
+      this.live.refetchAfter(error, `chat ${name}`, () => this.failed.get(name) === task && this.run(name, task));
     }
   }
 }

@@ -6,7 +6,7 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import { hasLowerVersion, isOvertaken } from '../../stores/mergeResponse';
-import { failedWith, logIfUnexpected } from '../../utils/errors';
+import { failedWith } from '../../utils/errors';
 import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
 
@@ -44,7 +44,7 @@ export class TrackedOrderService implements LiveService {
     try {
       await this.fetch();
     } catch (error) {
-      logIfUnexpected(error);
+      this.parts.live.refetchAfter(error, 'order', () => this.load());
       const isRefused = failedWith(error, 'unauthenticated', 'forbidden', 'not_found');
       this.store.setState(isRefused ? { order: null, error: 'refused' } : { error: 'unreachable' });
     }

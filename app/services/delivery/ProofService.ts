@@ -45,9 +45,11 @@ export class ProofService implements LiveService {
     const request = await unsent.read<PhotoRequest>(REQUEST);
     if (request) this.prepare(request).catch(error => toasts.show(errorText(error)));
     this.unsubscribe = this.rider.store.subscribe(() => this.advanceAll());
+    const lookUp = (orderId: string): void =>
+      void this.rider.lookUp(orderId).catch(error => live.refetchAfter(error, `jobs of ${orderId}`, () => lookUp(orderId)));
     live.on('resync', () => {
       // A photo may have outlived its day's list.
-      for (const proof of this.pending) this.rider.lookUp(proof.orderId).catch(logIfUnexpected);
+      for (const proof of this.pending) lookUp(proof.orderId);
       this.resume();
     });
   }

@@ -62,7 +62,7 @@ export class RiderService implements LiveService {
       }));
     } catch (error) {
       this.store.setState(({ load }) => ({ load: afterFailedLoad(load) }));
-      logIfUnexpected(error);
+      this.parts.live.refetchAfter(error, 'rider', () => this.refresh());
     }
   }
 

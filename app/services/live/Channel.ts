@@ -1,5 +1,5 @@
 import type { ChannelStorage } from '../../repositories/StorageLayout';
-import { failedWith, mayWorkLater, logIfUnexpected } from '../../utils/errors';
+import { failedWith, logIfUnexpected } from '../../utils/errors';
 import type { AlertService } from '../alerts/AlertService';
 import type { ToastService } from '../alerts/ToastService';
 import { ApiClient, type Credentials } from '../api/ApiClient';
@@ -47,10 +47,10 @@ export class Channel {
     const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
     live.on('refused', onRefused);
     live.on('resync', () => host.onResync?.());
-    const api = new ApiClient(serverUrl, credentials, (requestError, isRead) => {
+    const api = new ApiClient(serverUrl, credentials, requestError => {
       if (failedWith(requestError, 'unauthenticated', 'forbidden')) onRefused();
-      if (isRead && mayWorkLater(requestError)) live.resyncSoon();
     });
+    live.on('refetching', () => api.gatherReads());
     this.parts = { api, live, ...storage, foreground, clock, alerts, toasts };
   }
 

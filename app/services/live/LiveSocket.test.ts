@@ -1,3 +1,5 @@
+import { CLOSE_TRY_LATER } from '@merchant-delivery/domain/events';
+import { RequestError } from '../../utils/errors';
 import { LiveSocket } from './LiveSocket';
 import { ServerClock } from './ServerClock';
 
@@ -18,13 +20,23 @@ test('a socket that opens after it was given up, as on Android, is closed again'
 
 test('reads that keep failing do not put off the refetch', () => {
   sockets[0].onmessage({ data: JSON.stringify({ type: 'ready', data: { now: new Date() } }) });
-  const onResync = jest.fn();
-  live.on('resync', onResync);
+  const refetch = jest.fn();
   for (let second = 0; second < 6; second++) {
-    live.resyncSoon();
+    live.refetchAfter(new RequestError('no_answer'), 'orders', refetch);
     jest.advanceTimersByTime(1000);
   }
-  expect(onResync).toHaveBeenCalledTimes(2);
+  expect(refetch).toHaveBeenCalledTimes(2);
+});
+
+test('a busy server’s "later" is tried again at once, and does not put the session in doubt', () => {
+  const onRefused = jest.fn();
+  live.on('refused', onRefused);
+  for (let tries = 1; tries <= 5; tries++) {
+    sockets.at(-1).onclose({ code: CLOSE_TRY_LATER });
+    jest.advanceTimersByTime(500);
+  }
+  expect(sockets).toHaveLength(6);
+  expect(onRefused).not.toHaveBeenCalled();
 });
 
 describe('with timers paused, as on Android in the background', () => {

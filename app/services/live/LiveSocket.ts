@@ -1,5 +1,6 @@
 import {
   CLOSE_SESSION_ENDED,
+  CLOSE_TRY_LATER,
   type Acks,
   type ClientEvents,
   type FrameRef,
@@ -9,14 +10,14 @@ import {
 import { HOUR_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import { EventEmitter } from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
-import { RequestError } from '../../utils/errors';
+import { logIfUnexpected, mayWorkLater, RequestError } from '../../utils/errors';
 import { requestErrorFrom } from '../api/ApiClient';
 import { DueTimer } from './DueTimer';
 import type { ServerClock } from './ServerClock';
 
 const PING_EVERY_MS = 15 * SECOND_MS;
 const ANSWER_WITHIN_MS = 10 * SECOND_MS;
-const RESYNC_AFTER_MS = 3 * SECOND_MS;
+const REFETCH_AFTER_MS = 3 * SECOND_MS;
 /** A refetch also drops what is old, which at a counter that never loses its line would pile up for weeks. */
 const RESYNC_EVERY_MS = HOUR_MS;
 const FIRST_RETRY_MS = SECOND_MS / 2;
@@ -28,6 +29,8 @@ type LiveStatus = 'connecting' | 'online' | 'offline';
 interface LiveEvents extends ServerEvents {
   /** Events reach this socket from now on, and earlier ones may have been missed: refetch. */
   resync: undefined;
+  /** Many reads are about to start: those of a resync, or those that failed. */
+  refetching: undefined;
   /** The session or membership may have ended. A browser hides why a handshake failed, so any failed one counts. */
   refused: undefined;
 }
@@ -46,7 +49,9 @@ export class LiveSocket {
   private socket: WebSocket | null = null;
   /** The one thing that is due next: a retry, a ping, or giving up on an answer. */
   private readonly timer = new DueTimer();
-  private readonly resyncTimer = new DueTimer();
+  private readonly refetchTimer = new DueTimer();
+  /** By what they fetch. */
+  private readonly refetches = new Map<unknown, () => unknown>();
   private resyncedAt = 0;
   private lastRef = 0;
   private retries = 0;
@@ -102,12 +107,18 @@ export class LiveSocket {
   /** For a wake-up in the background, where Android pauses timers: pings, redials or gives up, whichever is due. */
   runOverdue(): void {
     const requestTimers = [...this.pending.values()].map(request => request.timer);
-    for (const timer of [this.timer, this.resyncTimer, ...requestTimers]) timer.runIfDue();
+    for (const timer of [this.timer, this.refetchTimer, ...requestTimers]) timer.runIfDue();
   }
 
-  /** For a fetch that failed while the socket stayed up, so that no reconnect will come to repeat it. */
-  resyncSoon(): void {
-    if (this.isOnline && !this.resyncTimer.isSet) this.resyncTimer.set(RESYNC_AFTER_MS, () => this.resync());
+  /**
+   * Takes the error of a background fetch. If a later try may work, `refetch` runs soon, once for each `subject`. It must not
+   * reject. A resync takes its place, so the caller must refetch then too.
+   */
+  refetchAfter(error: unknown, subject: unknown, refetch: () => unknown): void {
+    logIfUnexpected(error);
+    if (!this.isOnline || !mayWorkLater(error)) return;
+    this.refetches.set(subject, refetch);
+    if (!this.refetchTimer.isSet) this.refetchTimer.set(REFETCH_AFTER_MS, () => this.refetchFailed());
   }
 
   /** For a change of network, which a socket does not survive, though it may take long to notice. */
@@ -121,7 +132,9 @@ export class LiveSocket {
     const socket = this.open();
     socket.onmessage = ({ data }: MessageEvent<string>) => this.receive(JSON.parse(data) as ServerFrame);
     socket.onclose = ({ code }) => {
-      const mayBeRefused = code === CLOSE_SESSION_ENDED || !this.isOnline;
+      const mayBeRefused = code === CLOSE_SESSION_ENDED || (!this.isOnline && code !== CLOSE_TRY_LATER);
+      // A server that says "later" is up, and has made the app wait already.
+      if (code === CLOSE_TRY_LATER) this.retries = 0;
       this.retryLater();
       if (mayBeRefused) this.events.emit('refused');
     };
@@ -154,9 +167,22 @@ export class LiveSocket {
   }
 
   private resync(): void {
-    this.resyncTimer.clear();
+    this.forgetRefetches();
     this.resyncedAt = this.clock.now();
+    this.events.emit('refetching');
     this.events.emit('resync');
+  }
+
+  private refetchFailed(): void {
+    const refetches = [...this.refetches.values()];
+    this.forgetRefetches();
+    this.events.emit('refetching');
+    for (const refetch of refetches) refetch();
+  }
+
+  private forgetRefetches(): void {
+    this.refetchTimer.clear();
+    this.refetches.clear();
   }
 
   private heard(serverNow: string): void {
@@ -183,7 +209,7 @@ export class LiveSocket {
   }
 
   private hangUp(): void {
-    this.resyncTimer.clear();
+    this.forgetRefetches();
     this.timer.clear();
     if (this.socket) {
       this.socket.onmessage = null;

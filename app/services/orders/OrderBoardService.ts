@@ -3,7 +3,6 @@ import { DEFAULT_PAGE_LIMIT, type Page } from '@merchant-delivery/domain/paging'
 import { afterFailedLoad } from '../../stores/loadState';
 import { dropUnlisted, LatestRequest } from '../../stores/mergeResponse';
 import { latestFinishedFirst, withOrders, type OrdersById, type OrderStoreState, type OrderSearch } from '../../stores/orderStore';
-import { logIfUnexpected } from '../../utils/errors';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import { followChanges } from '../live/followChanges';
 import type { OrderService } from './OrderService';
@@ -47,7 +46,7 @@ export class OrderBoardService implements LiveService {
       );
     } catch (error) {
       this.store.setState(state => ({ load: afterFailedLoad(state.load) }));
-      logIfUnexpected(error);
+      this.parts.live.refetchAfter(error, 'board', () => this.refresh());
     }
   }
 
@@ -70,7 +69,7 @@ export class OrderBoardService implements LiveService {
   /** An order that has just finished is on the first page, so the later pages stay as they are. */
   private async refreshSearch(): Promise<void> {
     const query = this.store.getState().search?.query;
-    const page = query ? await this.finishedPage(null, query).catch(logIfUnexpected) : undefined;
+    const page = query ? await this.searchPage(null, query) : undefined;
     const { search, orders } = this.store.getState();
     if (!page || !search || search.query !== query) return;
     const ids = [...new Set([...page.items.map(order => order.id), ...search.ids])];
@@ -79,7 +78,7 @@ export class OrderBoardService implements LiveService {
   }
 
   private async continueSearch(search: OrderSearch): Promise<void> {
-    const page = await this.finishedPage(search.next, search.query).catch(logIfUnexpected);
+    const page = await this.searchPage(search.next, search.query);
     if (this.store.getState().search !== search) return;
     if (!page) return this.store.setState({ search: { ...search, load: afterFailedLoad(search.load) } });
     const ids = [...new Set([...search.ids, ...page.items.map(order => order.id)])];
@@ -87,6 +86,10 @@ export class OrderBoardService implements LiveService {
       orders: withOrders(state.orders, page.items),
       search: { ...search, ids, next: page.next, load: 'fresh' },
     }));
+  }
+
+  private searchPage(cursor: string | null, query: string): Promise<Page<Order> | void> {
+    return this.finishedPage(cursor, query).catch(error => this.parts.live.refetchAfter(error, 'search', () => this.refreshSearch()));
   }
 
   private finishedPage(cursor?: string | null, q?: string): Promise<Page<Order>> {

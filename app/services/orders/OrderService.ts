@@ -26,7 +26,7 @@ export class OrderService implements LiveService {
     live.on('order.new', order => this.merge([order]));
     live.on('order.updated', order => this.merge([order]));
     live.on('assignment.created', ({ order }) => this.merge([order]));
-    live.on('resync', () => new Set(this.watched).forEach(id => void this.load(id).catch(logIfUnexpected)));
+    live.on('resync', () => new Set(this.watched).forEach(id => this.reload(id)));
   }
 
   /** For a response to a read, pass the orders as they were `before` it was sent. */
@@ -59,6 +59,7 @@ export class OrderService implements LiveService {
       this.merge([order], before);
     } catch (error) {
       if (failedWith(error, 'not_found')) this.store.setState(({ orders: { [id]: _gone, ...orders } }) => ({ orders }));
+      this.parts.live.refetchAfter(error, `order ${id}`, () => this.isWatched(id) && this.reload(id));
       throw error;
     }
   }
@@ -129,6 +130,10 @@ export class OrderService implements LiveService {
 
   keepLink(id: string, link: string): void {
     this.links.set(id, link);
+  }
+
+  private reload(id: string): void {
+    this.load(id).catch(logIfUnexpected);
   }
 
   private find(id: string): Order | undefined {

@@ -66,6 +66,13 @@ export class SessionService {
     if (this.session) await this.loadAccount(this.session.token).catch(logIfUnexpected);
   }
 
+  /** Rechecks with a channel's client, so that it can be one request with that channel's other reads. */
+  async recheckThrough(api: ApiClient, token: string): Promise<void> {
+    if (token !== this.session?.token) return;
+    await this.loadAccount(token, api);
+    this.store.setState({ isUnreachable: false });
+  }
+
   /** Switches to a membership, which may be one that the user has just gained. */
   async enter(membership: Membership): Promise<void> {
     if (!this.session) return;
@@ -121,8 +128,8 @@ export class SessionService {
     else await Promise.all([this.parts.storage.remove('session'), this.parts.forgetCaches()]);
   }
 
-  private loadAccount(token: string): Promise<void> {
-    return this.accountRequest.run(this.apiFor(token).get<Me>('/me'), me => {
+  private loadAccount(token: string, api = this.apiFor(token)): Promise<void> {
+    return this.accountRequest.run(api.get<Me>('/me'), me => {
       this.parts.clock.sync(me.now);
       return this.confirm(token, me);
     });

@@ -1,7 +1,6 @@
 import { afterFailedLoad } from '../../stores/loadState';
 import { LatestRequest } from '../../stores/mergeResponse';
 import { createReplicaStore } from '../../stores/replicaStore';
-import { logIfUnexpected } from '../../utils/errors';
 import { settleWrite } from '../api/settleWrite';
 import type { ChannelParts, LiveService } from '../live/Channel';
 import { followChanges, type ChangeTopic } from '../live/followChanges';
@@ -62,7 +61,8 @@ export class Replica<Value> implements LiveService {
 
   async refresh(): Promise<void> {
     if (this.value === null) this.store.setState({ load: 'loading' });
-    await this.load().catch(logIfUnexpected);
+    // `load` has dealt with the error.
+    await this.load().catch(() => {});
   }
 
   /** Ends a write as done, not done or not known. If no reply comes, `isSaved` looks for its effect in a fresh copy. */
@@ -79,7 +79,7 @@ export class Replica<Value> implements LiveService {
   private async load(): Promise<Value> {
     const fetching = this.source.fetch();
     await this.request.run(
-      fetching.catch(() => undefined),
+      fetching.catch(error => this.parts.live.refetchAfter(error, this, () => this.watchers > 0 && this.refresh())),
       value => this.store.setState(({ load }) => (value === undefined ? { load: afterFailedLoad(load) } : { value, load: 'fresh' }))
     );
     return fetching;

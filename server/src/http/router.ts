@@ -19,12 +19,17 @@ function callerOf(authenticator: Authenticator, { headers }: FastifyRequest): Pr
   return authenticator.identify(bearerOf(headers), headers['x-membership-id']?.toString());
 }
 
-type QueryString = Record<string, string | string[]>;
+type QueryString = Record<string, string | string[] | undefined>;
 
 /** A blank parameter counts as left out, and a repeated one as a list with commas. */
 function filledIn(query: QueryString): QueryString {
   return Object.fromEntries(Object.entries(query).flatMap(([name, value]) => (value === '' ? [] : [[name, String(value)]])));
 }
+
+export const idAndQueryOf = (route: Route, id: string | undefined, query: QueryString): { id: string; query: unknown } => ({
+  id: id === undefined ? '' : found(idField.safeParse(id).data),
+  query: route.query && parse(route.query, filledIn(query)),
+});
 
 function mount(app: FastifyInstance, context: Context, authenticator: Authenticator, route: Route): void {
   const { method, url, allow } = route;
@@ -43,8 +48,7 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
       const result = await route.handle({
         context,
         caller: request.getDecorator<Callers[CallerKind]>('caller'),
-        id: request.params.id === undefined ? '' : found(idField.safeParse(request.params.id).data),
-        query: route.query && parse(route.query, filledIn(request.query)),
+        ...idAndQueryOf(route, request.params.id, request.query),
         body: route.body && (route.creates ? await parseCreate(context.reader, route.body, input) : parse(route.body, input)),
         request,
         reply,

@@ -3,10 +3,12 @@ import type { Duplex } from 'node:stream';
 import type { FastifyInstance } from 'fastify';
 import { WebSocketServer } from 'ws';
 import { ERRORS, ApiError } from '@merchant-delivery/domain/errors';
+import { CLOSE_TRY_LATER } from '@merchant-delivery/domain/events';
 import type { Authenticator, Participant } from '../callers';
 import type { Context } from '../context';
 import { FrameBudget } from '../live/frame-budget';
 import { Hub } from '../live/hub';
+import type { Admission } from './admission';
 import { reportError, errorBodyOf } from './error-handler';
 import type { SocketHandler } from './route';
 import { bearerOf } from './router';
@@ -15,6 +17,8 @@ import { SocketClient, type SocketHost } from './socket-client';
 const MAX_FRAME_BYTES = 16 * 1024;
 const HEARTBEAT_MS = 30_000;
 const CLOSE_TIMEOUT_MS = 2000;
+/** The apps give a handshake 10 seconds. */
+const MAX_WAIT_MS = 7000;
 
 function tokenOf({ headers }: IncomingMessage): string | undefined {
   const offered = headers['sec-websocket-protocol']?.split(',').map(protocol => protocol.trim()) ?? [];
@@ -37,6 +41,7 @@ export function serveSockets(
   app: FastifyInstance,
   context: Context,
   authenticator: Authenticator,
+  admission: Admission,
   handlers: SocketHandler[]
 ): Hub<SocketClient> {
   const hub = new Hub<SocketClient>();
@@ -69,9 +74,18 @@ export function serveSockets(
     server.handleUpgrade(request, stream.off('error', destroy), head, socket => new SocketClient(host, socket, stream, caller));
   }
 
+  /** A browser cannot read why a handshake was refused, but it can read a close code. */
+  function putOff(request: IncomingMessage, stream: Duplex, head: Buffer): void {
+    server.handleUpgrade(request, stream, head, socket => socket.on('error', () => {}).close(CLOSE_TRY_LATER));
+  }
+
   app.server.on('upgrade', (request, stream, head) => {
     stream.on('error', destroy);
-    upgrade(request, stream, head).catch(error => refuse(stream, reportError(error, app.log, 'socket handshake')));
+    const deadline = setTimeout(() => leaveQueue() && putOff(request, stream, head), MAX_WAIT_MS);
+    const leaveQueue = admission.add('handshake', () => {
+      clearTimeout(deadline);
+      return upgrade(request, stream, head).catch(error => refuse(stream, reportError(error, app.log, 'socket handshake')));
+    });
   });
 
   const heartbeat = setInterval(() => hub.clients().forEach(client => client.checkAlive()), HEARTBEAT_MS).unref();

@@ -1,0 +1,25 @@
+import { MAX_READS, type ReadAnswer } from '@merchant-delivery/domain/reads';
+
+/** Collects the reads that are made before the running code next waits, and sends them as one request. */
+export class ReadBatch {
+  private readonly paths: string[] = [];
+  private readonly answers: Promise<ReadAnswer[] | undefined>;
+  private isSent = false;
+
+  constructor(send: (paths: string[]) => Promise<ReadAnswer[] | undefined>) {
+    this.answers = Promise.resolve().then(() => {
+      this.isSent = true;
+      return send(this.paths);
+    });
+  }
+
+  get isOpen(): boolean {
+    return !this.isSent && this.paths.length < MAX_READS;
+  }
+
+  async add(path: string): Promise<ReadAnswer | undefined> {
+    const index = this.paths.push(path) - 1;
+    // A page that is not this API's, such as a Wi-Fi login, holds no answers.
+    return (await this.answers)?.[index];
+  }
+}

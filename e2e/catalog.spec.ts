@@ -88,7 +88,8 @@ test('a product renamed, repriced and deleted leaves past orders unchanged', asy
 
   await tab(page, 'Orders').click();
   await ticket(page, 1).click();
-  await expectText(page, 'Pan dulce');
+  await expectText(page, /^Pan dulce$/);
+  await expectText(page, 'Now sold out: Pan dulce');
   await expectText(page, '€5.00');
 });
 

@@ -30,7 +30,7 @@ test('each side reads the order’s steps between its messages, and only what it
     /Accepted · .*Ready by \d+:\d\d/,
     'Marked ready',
     'How long will it take?',
-    /Ready by \d+:\d\d/,
+    /Changed · .*Now ready by \d+:\d\d/,
     'Picked up',
     'Your rider is outside',
     'Delivered',

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppFrame } from './AppFrame';
 import { lazyScreen } from './components/lazyScreen';
 import { SessionGate } from './navigation/SessionGate';
+import { createDevice } from './services/createDevice';
 import { orderLinkToken } from './utils/host';
 
 // An order link usually loads orderPage.ts. It comes here from the development server, and from the service worker's offline copy.
@@ -11,5 +12,9 @@ const CustomerOrderScreen = lazyScreen(() => import('./screens/CustomerOrderScre
 
 export function App(): ReactElement {
   // An order link never touches the session, so it cannot disturb a shop signed in to the same browser.
-  return <AppFrame>{orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}</AppFrame>;
+  return (
+    <AppFrame createDevice={createDevice}>
+      {orderLinkToken === null ? <SessionGate /> : <CustomerOrderScreen token={orderLinkToken} />}
+    </AppFrame>
+  );
 }

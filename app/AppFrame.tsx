@@ -9,7 +9,7 @@ import { KeyboardRoot } from './components/keyboard/keyboardViews';
 import { TapArea } from './components/taps/TapArea';
 import { ServicesContext } from './contexts/ServicesContext';
 import { ToastLine } from './screens/shell/ToastLine';
-import { createDevice } from './services/createDevice';
+import type { BaseDevice } from './services/createBaseDevice';
 import { paperThemes } from './utils/theme';
 
 const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
@@ -20,7 +20,7 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
 const SIDE_EDGES = { left: 'additive', right: 'additive', top: 'off', bottom: 'off' } as const;
 
 /** What every screen stands in: the device's services, the theme and the toasts. */
-export function AppFrame({ children }: PropsWithChildren): ReactElement {
+export function AppFrame({ createDevice, children }: PropsWithChildren<{ createDevice: () => BaseDevice }>): ReactElement {
   const [services] = useState(() => ({ device: createDevice() }));
   const theme = paperThemes[useColorScheme() === 'dark' ? 'dark' : 'light'];
   useEffect(() => services.device.diagnostics.run(), [services]);

@@ -1,7 +1,9 @@
-// The entry of the customer's order page in the web build. It fetches the reader's language while the page's code is still loading.
+// The entry of the customer's order page in the web build. It fetches the order and the reader's language while the page's code is still loading.
 import type { Language } from '@merchant-delivery/domain/languages';
+import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { deviceLocale } from './locales/deviceLocale';
 import type { Words } from './locales/i18n';
+import { orderLinkToken, serverUrl } from './utils/host';
 
 const WORDS: Record<Language, () => Promise<{ default: Words }>> = {
   en: () => import('./locales/en/common.json'),
@@ -11,7 +13,14 @@ const WORDS: Record<Language, () => Promise<{ default: Words }>> = {
 };
 
 const { language } = deviceLocale(null);
+const token = orderLinkToken ?? '';
+
+// Nothing waits for this. When it is late or fails, the page asks for itself, and handles the errors.
+let earlyOrder: TrackedOrder | undefined;
+fetch(`${serverUrl}/customer/order`, { headers: { authorization: `Bearer ${token}` } })
+  .then(async response => response.ok && (earlyOrder = (await response.json()) as TrackedOrder))
+  .catch(() => {});
 
 void Promise.all([import('./showOrderPage'), WORDS[language]()]).then(([{ showOrderPage }, words]) =>
-  showOrderPage({ [language]: words.default })
+  showOrderPage({ [language]: words.default }, token, earlyOrder)
 );

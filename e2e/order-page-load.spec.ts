@@ -40,6 +40,24 @@ test('a spinner shows before any script has come', async ({ server, shop, open }
   await expect(page.locator('#starting')).toHaveCount(0);
 });
 
+test('the order is fetched while the code loads, and a change since then is caught up with', async ({ server, shop, open }) => {
+  const { id, link } = await placeOrder(shop);
+  const page = await open(server.anonymous, { path: 'about:blank' });
+  const rejected = page
+    .waitForEvent('requestfinished', request => request.url().endsWith('/customer/order'))
+    .then(() => shop.owner.post(`/orders/${id}/transition`, { to: 'rejected', reject_reason: 'No bread left' }));
+  await page.route('**/*.js', async route => {
+    const response = await route.fetch();
+    const isLarge = (await response.body()).length > 30_000;
+    if (isLarge) await rejected;
+    await route.continue();
+  });
+
+  await page.goto(link, { waitUntil: 'commit' });
+
+  await expect(page.getByRole('status').getByText('No bread left')).toBeVisible();
+});
+
 test("in a shop's browser the link opens, also from the app's offline copy", async ({ shop, open }) => {
   test.slow();
   const { link } = await placeOrder(shop);

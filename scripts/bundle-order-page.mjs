@@ -39,7 +39,11 @@ const unusedLibraryParts = {
   setup(build) {
     // `Animated` holds an animated form of each list. The page's one list is a FlashList.
     build.onLoad({ filter: /react-native-web.*Animated(Flat|Section)List\.js$/ }, () => ({ contents: 'export default undefined' }));
-    // Shared components read two of its contexts. Its other files go, once they count as free of effects.
+    // In a browser axios chooses its XMLHttpRequest adapter.
+    build.onLoad({ filter: /axios.lib.adapters.fetch\.js$/ }, () => ({
+      contents: 'export const getFetch = () => false, isFetchAdapter = () => false',
+    }));
+    // Shared components read two of React Navigation's contexts. Its other files go, once they count as free of effects.
     build.onResolve({ filter: /^\./ }, async ({ path, importer, resolveDir, kind, pluginData: isOwnCall }) => {
       if (isOwnCall || !/node_modules.@react-navigation/.test(importer)) return;
       return { ...(await build.resolve(path, { resolveDir, kind, pluginData: true })), sideEffects: false };

@@ -1,10 +1,16 @@
+import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { createContext, useContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { createOrderVisit, type OrderVisit } from '../services/customer/createOrderVisit';
 import { ServicesContext, useDevice } from './ServicesContext';
 
-export function OrderVisitProvider({ token, children }: PropsWithChildren<{ token: string }>): ReactElement {
+type OrderVisitProviderProps = PropsWithChildren<{ token: string; earlyOrder?: TrackedOrder }>;
+
+export function OrderVisitProvider({ token, earlyOrder, children }: OrderVisitProviderProps): ReactElement {
   const device = useDevice();
-  const services = useMemo(() => ({ device, channel: createOrderVisit(device, device.storage, token) }), [device, token]);
+  const services = useMemo(
+    () => ({ device, channel: createOrderVisit(device, device.storage, token, earlyOrder) }),
+    [device, token, earlyOrder]
+  );
 
   useEffect(() => services.channel.run(), [services]);
 

@@ -1,12 +1,13 @@
 import { createContext, useContext } from 'react';
 import type { ChatServices } from '../services/chat/createChatServices';
+import type { BaseDevice } from '../services/createBaseDevice';
 import type { Device } from '../services/createDevice';
 import type { Workspace } from '../services/createWorkspace';
 import type { ChannelParts } from '../services/live/Channel';
 import type { OrderHistoryService } from '../services/orders/OrderHistoryService';
 
 interface Services {
-  device: Device;
+  device: BaseDevice | Device;
   /** There for a member, and for a customer on the order page. */
   channel?: ChannelParts & { chat: ChatServices; history: OrderHistoryService };
   /** There for a member. */
@@ -21,6 +22,12 @@ function useProvided<Name extends keyof Services>(name: Name): NonNullable<Servi
   return provided as NonNullable<Services[Name]>;
 }
 
-export const useDevice = (): Device => useProvided('device');
+export const useDevice = (): BaseDevice => useProvided('device');
 export const useChannel = (): NonNullable<Services['channel']> => useProvided('channel');
 export const useWorkspace = (): Workspace => useProvided('workspace');
+
+export function useSessionDevice(): Device {
+  const device = useProvided('device');
+  if (!('session' in device)) throw new Error('No session is provided here');
+  return device;
+}

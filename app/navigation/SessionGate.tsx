@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useDevice } from '../contexts/ServicesContext';
+import { useSessionDevice } from '../contexts/ServicesContext';
 import { WorkspaceProvider } from '../contexts/WorkspaceProvider';
 import { useMembership, useSession } from '../hooks/account/useSession';
 import { viewerKey } from '../stores/sessionStore';
@@ -24,7 +24,7 @@ async function preloadFor(viewer: Viewer): Promise<void> {
 
 /** Leads to Sign-in, to the first steps, or to the membership in use. */
 export function SessionGate(): ReactElement | null {
-  const { session: sessions, preferences } = useDevice();
+  const { session: sessions, preferences } = useSessionDevice();
   const isRestoring = useStore(sessions.store, state => state.isRestoring);
   const key = useStore(sessions.store, viewerKey);
   const session = useSession();

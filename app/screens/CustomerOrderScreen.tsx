@@ -1,3 +1,4 @@
+import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,10 +26,10 @@ function LinkedOrder(): ReactElement {
   return error === 'refused' ? <DeadLink /> : <Pending error={error === 'unreachable'} onRetry={retry} />;
 }
 
-export default function CustomerOrderScreen({ token }: { token: string }): ReactElement {
+export default function CustomerOrderScreen({ token, earlyOrder }: { token: string; earlyOrder?: TrackedOrder }): ReactElement {
   if (!TOKEN_SHAPE.test(token)) return <DeadLink />;
   return (
-    <OrderVisitProvider token={token}>
+    <OrderVisitProvider token={token} earlyOrder={earlyOrder}>
       <LinkedOrder />
     </OrderVisitProvider>
   );

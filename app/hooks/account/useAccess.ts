@@ -2,20 +2,20 @@ import { SECOND_MS } from '@merchant-delivery/domain/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useDevice } from '../../contexts/ServicesContext';
+import { useSessionDevice } from '../../contexts/ServicesContext';
 import type { AccessChange } from '../../stores/accessChanges';
 import { useIsInFront } from '../device/useConnection';
 
 const CHECK_EVERY_MS = 3 * SECOND_MS;
 
 export function useAccessChanges(): { changes: AccessChange[]; dismiss: (membershipId: string) => void } {
-  const { session } = useDevice();
+  const { session } = useSessionDevice();
   return { changes: useStore(session.store, state => state.accessChanges), dismiss: id => session.dismissAccessChange(id) };
 }
 
 /** A user without a membership has no socket, so the screen in front asks whether they have been let in. */
 export function useCheckForAccess(): void {
-  const { session } = useDevice();
+  const { session } = useSessionDevice();
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
   useEffect(() => {

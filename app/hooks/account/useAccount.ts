@@ -1,6 +1,6 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import { useEffect, useState } from 'react';
-import { useDevice } from '../../contexts/ServicesContext';
+import { useSessionDevice } from '../../contexts/ServicesContext';
 import type { AccountService } from '../../services/session/AccountService';
 import { logIfUnexpected } from '../../utils/errors';
 
@@ -11,13 +11,13 @@ interface AccountControls {
 }
 
 export function useAccount(): AccountControls {
-  const { account, session } = useDevice();
+  const { account, session } = useSessionDevice();
   return { account, switchTo: membership => session.enter(membership), signOut: () => session.signOut() };
 }
 
 /** How many drafts, messages and photos signing out would delete, in all of the user's businesses. `null` while they are counted. */
 export function useUnsentCount(): number | null {
-  const { storage } = useDevice();
+  const { storage } = useSessionDevice();
   const [count, setCount] = useState<number | null>(null);
   useEffect(() => void storage.countUnsent().then(setCount, logIfUnexpected), [storage]);
   return count;

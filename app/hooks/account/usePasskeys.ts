@@ -1,6 +1,6 @@
 import type { Passkey } from '@merchant-delivery/domain/accounts';
 import { useCallback, useEffect, useState } from 'react';
-import { useDevice } from '../../contexts/ServicesContext';
+import { useSessionDevice } from '../../contexts/ServicesContext';
 import { LatestRequest } from '../../stores/mergeResponse';
 import { errorText } from '../../utils/errors';
 import { useIsInFront } from '../device/useConnection';
@@ -13,7 +13,7 @@ interface PasskeyList {
 
 /** The user's passkeys, fetched again whenever the app comes to the front. */
 export function usePasskeys(): PasskeyList & { reload: () => void } {
-  const { account } = useDevice();
+  const { account } = useSessionDevice();
   const isInFront = useIsInFront();
   const [request] = useState(() => new LatestRequest());
   const [list, setList] = useState<PasskeyList>({ passkeys: null, error: null });

@@ -1,14 +1,14 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import { useStore } from 'zustand';
-import { useDevice } from '../../contexts/ServicesContext';
+import { useSessionDevice } from '../../contexts/ServicesContext';
 import { membershipInUse, type Session } from '../../stores/sessionStore';
 
-export const useSession = (): Session | null => useStore(useDevice().session.store, state => state.session);
+export const useSession = (): Session | null => useStore(useSessionDevice().session.store, state => state.session);
 
-export const useMembership = (): Membership | null => useStore(useDevice().session.store, membershipInUse);
+export const useMembership = (): Membership | null => useStore(useSessionDevice().session.store, membershipInUse);
 
 /** A phone sends Mapbox no referrer, so a token that is restricted to a site fails there. A phone build can bring its own. */
 export const useMapboxToken = (): string | null =>
-  useStore(useDevice().session.store, state => process.env.EXPO_PUBLIC_MAPBOX_TOKEN || (state.config?.mapbox_token ?? null));
+  useStore(useSessionDevice().session.store, state => process.env.EXPO_PUBLIC_MAPBOX_TOKEN || (state.config?.mapbox_token ?? null));
 
-export const useIsDemo = (): boolean => useStore(useDevice().session.store, state => state.config?.demo ?? false);
+export const useIsDemo = (): boolean => useStore(useSessionDevice().session.store, state => state.config?.demo ?? false);

@@ -1,3 +1,4 @@
+import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { v5 as uuidOfName } from 'uuid';
 import type { StorageLayout } from '../../repositories/StorageLayout';
 import { logIfUnexpected } from '../../utils/errors';
@@ -15,12 +16,14 @@ export interface OrderVisit extends ChannelParts {
   run(): () => void;
 }
 
-export function createOrderVisit(host: ChannelHost, layout: StorageLayout, token: string): OrderVisit {
+/** `earlyOrder` was fetched while the page's code loaded. It shows until the visit has fetched its own. */
+export function createOrderVisit(host: ChannelHost, layout: StorageLayout, token: string, earlyOrder?: TrackedOrder): OrderVisit {
   // A hash, so that the device's storage does not give the link away.
   const storage = layout.ofOrderPage(uuidOfName(token, uuidOfName.URL));
   // A refused socket is followed up by the order's own service.
   const channel = new Channel(host, { token }, storage, () => {});
   const tracked = new TrackedOrderService(channel.parts);
+  if (earlyOrder) tracked.store.setState({ order: earlyOrder, eta: earlyOrder });
   const history = new OrderHistoryService(channel.parts, 'customer');
   const chat = createChatServices(channel.parts, { id: null, role: 'customer' });
 

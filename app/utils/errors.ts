@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@merchant-delivery/domain/errors';
+import { isLimitedList, LIST_LIMITS } from '@merchant-delivery/domain/list-limits';
 import { t } from 'i18next';
 import { log } from './log';
 
@@ -41,6 +42,8 @@ export const mayWorkLater = (error: unknown): boolean => failedWith(error, 'no_a
 export function errorText(error: unknown): string {
   if (error instanceof NotSavedError) return t('errors.notSaved');
   if (error instanceof UnknownOutcomeError) return t('errors.outcomeUnknown');
+  const list = failedWith(error, 'limit_reached') ? error.fields.limit : undefined;
+  if (isLimitedList(list)) return t(`limits.${list}`, { most: LIST_LIMITS[list].most });
   if (error instanceof RequestError) return t(`errors.${error.code}`);
   if (error instanceof TranslatedError) return error.message;
   log.error(error);

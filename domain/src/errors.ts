@@ -17,7 +17,6 @@ export const ERRORS = {
   pin_locked: { status: 409, message: 'Too many wrong PINs; only the shop can confirm now' },
   thread_read_only: { status: 409, message: 'This chat is read-only' },
   link_expired: { status: 409, message: 'The order finished too long ago to have a link' },
-  list_full: { status: 409, message: 'The list cannot hold more' },
   id_reused: { status: 409, message: 'That id belongs to another record' },
   price_changed: { status: 409, message: 'The total is not the expected one' },
   owner_must_transfer: { status: 409, message: 'Transfer or delete the business first' },

@@ -80,7 +80,7 @@ describe.each(ENGINES)('notes on %s', engine => {
     const order = await placeOrder(shop);
     const post = body => shop.staff.outcome('POST', `/orders/${order.id}/notes`, { body });
     expect([await post(' '), await post('x'.repeat(1001))]).toEqual(['400 invalid', '400 invalid']);
-    expect(tally(await times(MAX_NOTES + 1, () => post('x'.repeat(1000))))).toEqual({ 201: MAX_NOTES, '409 list_full': 1 });
+    expect(tally(await times(MAX_NOTES + 1, () => post('x'.repeat(1000))))).toEqual({ 201: MAX_NOTES, '409 limit_reached': 1 });
   });
 
   test('notes are erased with the business', async () => {

@@ -23,7 +23,7 @@ describe.each(ENGINES)('saved replies on %s', engine => {
     const draft = { id: randomUUID(), body: 'Thank you' };
     await owner.post('/saved-replies', draft);
     const outcomes = await times(33, index => staff.outcome('POST', '/saved-replies', { body: `Reply ${index}` }));
-    expect(tally(outcomes)).toEqual({ 201: 29, '409 list_full': 4 });
+    expect(tally(outcomes)).toEqual({ 201: 29, '409 limit_reached': 4 });
     expect(await owner.outcome('POST', '/saved-replies', draft)).toBe('200');
   });
 });

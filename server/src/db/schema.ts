@@ -73,7 +73,8 @@ export interface Tables {
   /** `revision` is that of its last change. */
   products: InCents<Product, 'price'> & Listed & { revision: number };
   catalog_revisions: { business_id: string; list: CatalogList; revision: number };
-  promotions: InCents<Promotion, 'value' | 'min_order'> & Listed;
+  /** `code_key` is the code, folded. It is empty without one. */
+  promotions: InCents<Promotion, 'value' | 'min_order'> & Listed & { code_key: string };
   uploads: {
     id: string;
     business_id: string;

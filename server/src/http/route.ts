@@ -40,6 +40,14 @@ interface Contract<Allowed extends CallerKind, Body, Query, Answer> {
   creates?: boolean;
 }
 
+/** An answer that is too large to serialise and hash for each request. `hash` is its ETag. */
+export class ReadyJson {
+  constructor(
+    readonly bytes: Buffer,
+    readonly hash: string
+  ) {}
+}
+
 export interface Route extends Contract<CallerKind, unknown, unknown, unknown> {
   method: Method;
   url: string;
@@ -50,7 +58,7 @@ export interface Route extends Contract<CallerKind, unknown, unknown, unknown> {
 export function route<Allowed extends CallerKind, Body = undefined, Query = undefined, Answer = void | Buffer | Readable>(
   endpoint: `${Method} /${string}`,
   contract: Contract<Allowed, Body, Query, Answer>,
-  handle: (call: Call<Allowed, Body, Query>) => Promise<Creation<NoInfer<Answer>>>
+  handle: (call: Call<Allowed, Body, Query>) => Promise<Creation<NoInfer<Answer>> | ReadyJson>
 ): Route {
   const [method, url] = endpoint.split(' ') as [Method, string];
   return { ...contract, method, url, handle: handle as Route['handle'] };

@@ -11,7 +11,7 @@ import { found, parse } from '../errors';
 import { KNOWN_CALLER } from './http-server';
 import { documentationOf, serveOpenApi } from './openapi';
 import { parseCreate } from './parse-create';
-import type { Route } from './route';
+import { ReadyJson, type Route } from './route';
 
 export const bearerOf = ({ authorization = '' }: IncomingHttpHeaders): string | undefined => /^bearer +(\S+)$/i.exec(authorization)?.[1];
 
@@ -55,6 +55,8 @@ function mount(app: FastifyInstance, context: Context, authenticator: Authentica
         identify: () => callerOf(authenticator, request),
       });
       if (route.file) return reply.type(route.file).send(result);
+      if (result instanceof ReadyJson)
+        return reply.header('etag', `"${result.hash}"`).type('application/json; charset=utf-8').send(result.bytes);
       if (!route.answer) return reply.code(204).send();
       return reply.code(route.creates && !(result instanceof Repeat) ? 201 : 200).send(recordOf(result));
     },

@@ -1,3 +1,4 @@
+import { promotionsToPrice } from '../../src/features/promotions/service';
 import { placeOrder, STORE } from '../shop';
 import { ENGINES } from '../suite';
 import { upgradedServerOn } from './upgraded';
@@ -31,6 +32,13 @@ describe.each(ENGINES)('a shop from 0.1.0 on %s', engine => {
     const { revision, items } = await server.as('sam').get(`/${list}/changes`);
     expect(items).toEqual(await server.as('sam').all(`/${list}`));
     expect(await server.as('sam').get(`/${list}/changes?since=${revision}`)).toMatchObject({ is_whole: false, items: [] });
+  });
+
+  test('finds a stored promotion by its code, however it is typed', async () => {
+    const olga = server.as('olga');
+    const promotion = (await olga.all('/promotions')).find(({ code }) => code === 'Café1');
+    const read = await promotionsToPrice(server.context.reader, promotion.business_id, 'CAFE1', server.clock.now());
+    expect(read.filter(({ code }) => code !== null)).toEqual([promotion]);
   });
 
   test('can correct a mistyped currency, and move categories that share a name', async () => {

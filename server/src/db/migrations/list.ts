@@ -12,6 +12,7 @@ import { addMessaging } from './011-messaging';
 import { WAITING_MAIL } from './012-waiting-mail';
 import { UPKEEP } from './013-upkeep';
 import { addCatalogRevisions } from './014-catalog-revisions';
+import { indexLargeLists } from './015-large-lists';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -31,4 +32,5 @@ export const MIGRATIONS: Migration[] = [
   WAITING_MAIL,
   UPKEEP,
   addCatalogRevisions,
+  indexLargeLists,
 ];

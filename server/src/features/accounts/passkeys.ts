@@ -13,6 +13,9 @@ import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { SignedInUser } from '../../callers';
 import type { Context } from '../../context';
+import { checkRoom } from '../../db/check-room';
+import type { Queries } from '../../db/database';
+import { lockUser } from '../../db/lock-user';
 import { nextPosition, pageBy } from '../../db/paging';
 import { found } from '../../errors';
 import { accountOf, openSession } from './service';
@@ -72,15 +75,19 @@ async function spendChallenge(context: Context, clientDataJSON: string, userId: 
 /** The library throws at most kinds of bad credential. */
 const attempt = <Result>(check: () => Promise<Result>): Promise<Result | undefined> => check().catch(() => undefined);
 
+const selectOwn = (queries: Queries, userId: string) => queries.selectFrom('passkeys').where('user_id', '=', userId);
+
 export async function registrationOptions(context: Context, { userId }: SignedInUser): Promise<PasskeyOptions> {
   const { user } = await accountOf(context.reader, userId);
+  // Already here, so that the device is not asked to make a passkey that would be refused.
+  await checkRoom('passkeys', selectOwn(context.reader, userId));
   const options = await generateRegistrationOptions({
     rpName: 'Local Merchant Delivery',
     rpID: relyingPartyId(context),
     userID: new TextEncoder().encode(userId),
     userName: user.email,
     userDisplayName: user.email,
-    excludeCredentials: await context.reader.selectFrom('passkeys').select('id').where('user_id', '=', userId).execute(),
+    excludeCredentials: await selectOwn(context.reader, userId).select('id').execute(),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
   return remember(context, options, userId);
@@ -94,8 +101,10 @@ export async function registerPasskey(context: Context, { userId }: SignedInUser
   const verdict = await attempt(() => verifyRegistrationResponse({ response, expectedChallenge, ...expectationsOf(context) }));
   if (!verdict?.verified) throw apiError;
   const { id, publicKey, counter } = verdict.registrationInfo.credential;
-  const stored = await context.write(({ tx, now }) =>
-    tx
+  const stored = await context.write(async ({ tx, now }) => {
+    await lockUser(tx, userId);
+    await checkRoom('passkeys', selectOwn(tx, userId));
+    return tx
       .insertInto('passkeys')
       .values({
         id,
@@ -108,13 +117,13 @@ export async function registerPasskey(context: Context, { userId }: SignedInUser
       })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
-      .executeTakeFirst()
-  );
+      .executeTakeFirst();
+  });
   if (!stored) throw new ApiError('id_reused');
 }
 
 export function listPasskeys({ reader }: Context, { userId }: SignedInUser, page: PageQuery): Promise<Page<Passkey>> {
-  const own = reader.selectFrom('passkeys').select(['record_id', 'position', 'created_at', 'last_used_at']).where('user_id', '=', userId);
+  const own = selectOwn(reader, userId).select(['record_id', 'position', 'created_at', 'last_used_at']);
   return pageBy(own, ['passkeys.position', 'asc'], page, ({ record_id, created_at, last_used_at }) => ({
     id: record_id,
     created_at,

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Point } from '@merchant-delivery/domain/fields';
+import { throwIfFull } from '@merchant-delivery/domain/list-limits';
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { zoneAt, type Zone, type ZoneChange, type ZoneDraft, type zoneTermsSchema } from '@merchant-delivery/domain/zones';
@@ -58,6 +59,7 @@ export function createZone(context: Context, { businessId, membershipId }: Membe
       draft,
       find: async id => zones.find(zone => zone.id === id),
       async create(id) {
+        throwIfFull('zones', zones.length);
         await checkAmounts(tx, businessId, { fee: draft.fee, min_order: draft.min_order });
         const sort = draft.sort ?? defaultSort(zones, draft.polygon);
         await makeRoom(tx, zones, sort);

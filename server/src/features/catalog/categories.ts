@@ -5,6 +5,7 @@ import { MAX_PAGE_LIMIT } from '@merchant-delivery/domain/paging';
 import { nameKeyOf } from '@merchant-delivery/domain/text';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
+import { checkRoom } from '../../db/check-room';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries } from '../../db/database';
 import { nextPosition, pageFrom } from '../../db/paging';
@@ -54,6 +55,7 @@ export function createCategory(
       find: id => findCategory(write.tx, businessId, id),
       async create(id) {
         await lockBusiness(write.tx, businessId);
+        await checkRoom('categories', selectCategories(write.tx, businessId));
         await checkNameIsFree(write.tx, businessId, draft.name);
         const last = await selectCategories(write.tx, businessId).orderBy('sort', 'desc').limit(1).executeTakeFirst();
         const category = {

@@ -4,6 +4,7 @@ import { MAX_PAGE_LIMIT, type Page, type PageQuery } from '@merchant-delivery/do
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
+import { checkRoom } from '../../db/check-room';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
@@ -33,6 +34,10 @@ const selectProducts = (queries: Queries, businessId: string) =>
 export async function availableProducts(queries: Queries, businessId: string, ids?: string[]): Promise<Product[]> {
   const available = selectProducts(queries, businessId).where('available', '=', true);
   return (await (ids ? available.where('id', 'in', ids) : available.orderBy('position')).execute()).map(toProduct);
+}
+
+export function pageOfAvailableProducts(queries: Queries, businessId: string, page: PageQuery): Promise<Page<Product>> {
+  return pageBy(selectProducts(queries, businessId).where('available', '=', true), ['products.position', 'asc'], page, toProduct);
 }
 
 export function listProducts({ reader }: Context, { businessId }: ShopMember, page: PageQuery): Promise<Page<Product>> {
@@ -73,6 +78,7 @@ export function createProduct(context: Context, { businessId, membershipId }: Sh
       find: async id => (await write.tx.selectFrom('products').selectAll().where('id', '=', id).execute()).map(toProduct)[0],
       async create(id) {
         await lockBusiness(write.tx, businessId);
+        await checkRoom('products', selectProducts(write.tx, businessId));
         await checkFields(write.tx, businessId, draft);
         const revision = await addRevision(write, businessId, 'products');
         const row = { ...columnsOf(draft), id, business_id: businessId, position: nextPosition(), revision };

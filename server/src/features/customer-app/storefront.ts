@@ -7,11 +7,13 @@ import type { ListedBusiness, Storefront } from '@merchant-delivery/domain/store
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
 import { pageBy } from '../../db/paging';
+import { ReadyJson } from '../../http/route';
+import { digest } from '../../secrets';
 import { hoursOf, selectBusinesses, toBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
 import { zonesOf } from '../business/zones';
 import { categoriesOf } from '../catalog/categories';
-import { availableProducts } from '../catalog/products';
+import { productsJsonOf } from './products-json';
 
 async function withHours(queries: Queries, business: Business, now: number): Promise<ListedBusiness> {
   const hours = await hoursOf(queries, business.id);
@@ -23,12 +25,14 @@ export async function listBusinesses({ reader, clock }: Context, page: PageQuery
   return { items: await Promise.all(items.map(business => withHours(reader, business, clock.now()))), next };
 }
 
-export async function storefrontOf(context: Context, businessId: string): Promise<Storefront> {
+export async function storefrontOf(context: Context, businessId: string): Promise<ReadyJson> {
   const { reader, clock } = context;
-  return {
+  const rest: Omit<Storefront, 'products'> = {
     ...(await withHours(reader, await businessOf(context, { businessId }), clock.now())),
     categories: await categoriesOf(reader, businessId),
-    products: await availableProducts(reader, businessId),
     zones: await zonesOf(reader, businessId),
   };
+  const products = await productsJsonOf(reader, businessId);
+  const start = `${JSON.stringify(rest).slice(0, -1)},"products":[`;
+  return new ReadyJson(Buffer.concat([Buffer.from(start), products.bytes, Buffer.from(']}')]), digest(start + products.hash));
 }

@@ -1,21 +1,19 @@
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { checkRoom } from '../../db/check-room';
 import type { Queries } from '../../db/database';
-import { found } from '../../errors';
+import { lockUser } from '../../db/lock-user';
 import type { Settings } from '../../settings';
-
-const MAX_OWNED_BUSINESSES = 20;
+import { checkRoomOfUser } from './queries';
 
 const isListed = (email: string, creators: string[]): boolean =>
   creators.some(creator => (creator.startsWith('@') ? email.endsWith(creator) : email === creator));
 
 /** Locks the user, so that two creates at once are counted in turn. */
 export async function checkMayCreateBusiness(tx: Queries, { BUSINESS_CREATORS }: Settings, userId: string): Promise<void> {
-  const { email } = found(await tx.selectFrom('users').select('email').where('id', '=', userId).forNoKeyUpdate().executeTakeFirst());
+  const { email } = await lockUser(tx, userId);
   if (BUSINESS_CREATORS.length > 0 && !isListed(email, BUSINESS_CREATORS)) {
     throw new ApiError('forbidden', { message: "This server's operator has not allowed you to create a business" });
   }
-  const owned = await tx.selectFrom('memberships').select('id').where('user_id', '=', userId).where('role', '=', 'owner').execute();
-  if (owned.length >= MAX_OWNED_BUSINESSES) {
-    throw new ApiError('limit_reached', { message: `A user owns at most ${MAX_OWNED_BUSINESSES} businesses` });
-  }
+  await checkRoom('businesses', tx.selectFrom('memberships').where('user_id', '=', userId).where('role', '=', 'owner'));
+  await checkRoomOfUser(tx, userId);
 }

@@ -11,8 +11,10 @@ import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, SignedInUser } from '../../callers';
 import type { Context, Write } from '../../context';
+import { checkRoom } from '../../db/check-room';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
+import { lockUser } from '../../db/lock-user';
 import { nextPosition, pageBy } from '../../db/paging';
 import type { Quota } from '../../limits';
 import { found, required } from '../../errors';
@@ -20,7 +22,7 @@ import { announceChange } from '../business/changes';
 import { lockBusiness } from '../business/queries';
 import { isBarred } from './barred-invites';
 import { announceMember } from './changes';
-import { findMembership, insertMembership } from './queries';
+import { checkRoomInTeam, checkRoomOfUser, findMembership, insertMembership } from './queries';
 
 /** Without 0, O, 1, I and L, which look alike. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -29,11 +31,20 @@ const randomCode = (): string => Array.from({ length: INVITE_CODE_LENGTH }, () =
 
 const toInvite = ({ position: _position, ...invite }: Row<'invites'>): Invite => invite;
 
+const selectOpen = (queries: Queries, businessId: string, now: number) =>
+  queries
+    .selectFrom('invites')
+    .selectAll()
+    .where('business_id', '=', businessId)
+    .where('used_by', 'is', null)
+    .where('expires_at', '>', isoTime(now));
+
 export function createInvite(context: Context, { businessId }: Member<'owner'>, role: Invite['role']): Promise<Invite> {
   return context.write(async write => {
     const { tx, now } = write;
     // An invite must not outlive a business that is being deleted.
     await lockBusiness(tx, businessId);
+    await checkRoom('invites', selectOpen(tx, businessId, now));
     await announceChange(write, businessId, 'members');
     for (;;) {
       const row = await tx
@@ -54,8 +65,7 @@ export function createInvite(context: Context, { businessId }: Member<'owner'>, 
 }
 
 export function openInvites({ reader, clock }: Context, { businessId }: Member<'owner'>, page: PageQuery): Promise<Page<Invite>> {
-  const open = reader.selectFrom('invites').selectAll().where('used_by', 'is', null).where('expires_at', '>', isoTime(clock.now()));
-  return pageBy(open.where('business_id', '=', businessId), ['invites.position', 'desc'], page, toInvite);
+  return pageBy(selectOpen(reader, businessId, clock.now()), ['invites.position', 'desc'], page, toInvite);
 }
 
 export function cancelInvite(context: Context, { businessId }: Member<'owner'>, code: string): Promise<void> {
@@ -91,10 +101,14 @@ function join(write: Write, invite: Invite, userId: string, draft: InviteRedempt
 
   async function create(id: string): Promise<Membership> {
     if (invite.used_by !== null) throw new ApiError('invite_invalid');
+    await lockUser(tx, userId);
+    await lockBusiness(tx, business_id);
     const held = await find();
     if (held?.active) throw new ApiError('invite_invalid', { message: 'You already have this role in that business' });
     // After the membership was read, so that a removal which commits in between is seen.
     if (await isBarred(tx, code, userId)) throw new ApiError('invite_invalid');
+    await checkRoomInTeam(tx, business_id);
+    await checkRoomOfUser(tx, userId);
     await tx.updateTable('invites').set({ used_by: userId }).where('code', '=', code).execute();
     if (held) await tx.updateTable('memberships').set({ active: true, display_name }).where('id', '=', held.id).execute();
     else await insertMembership(tx, { id, user_id: userId, business_id, role, display_name });

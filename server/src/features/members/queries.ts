@@ -1,5 +1,6 @@
 import type { Membership } from '@merchant-delivery/domain/members';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
+import { checkRoom } from '../../db/check-room';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
 
@@ -25,6 +26,16 @@ export async function findMembership(queries: Queries, businessId: string, id: s
   const row = await selectMemberships(queries).where('m.business_id', '=', businessId).where('m.id', '=', id).executeTakeFirst();
   return row && toMembership(row);
 }
+
+const selectActive = (queries: Queries) => queries.selectFrom('memberships').where('active', '=', true);
+
+/** Call it with the business locked. */
+export const checkRoomInTeam = (tx: Queries, businessId: string): Promise<void> =>
+  checkRoom('members', selectActive(tx).where('business_id', '=', businessId));
+
+/** Call it with the user locked. */
+export const checkRoomOfUser = (tx: Queries, userId: string): Promise<void> =>
+  checkRoom('memberships', selectActive(tx).where('user_id', '=', userId));
 
 export async function insertMembership(tx: Queries, fields: Omit<Row<'memberships'>, 'position' | 'active' | 'phone'>): Promise<void> {
   const { id, business_id, role } = fields;

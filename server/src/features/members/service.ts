@@ -18,7 +18,7 @@ import { barFromOpenInvites } from './barred-invites';
 import { announceAccount, announceMember } from './changes';
 import { checkMayCreateBusiness } from './creators';
 import { eraseBusiness, markDeleted } from './erase-business';
-import { activeMembershipsOf, findMembership, insertMembership } from './queries';
+import { activeMembershipsOf, checkRoomInTeam, findMembership, insertMembership } from './queries';
 
 export function createBusiness(context: Context, { userId }: SignedInUser, draft: BusinessDraft): Promise<Creation<FoundedBusiness>> {
   return context.write(({ tx, now }) => {
@@ -100,6 +100,7 @@ export function changeMember(context: Context, owner: Member<'owner'>, id: strin
     await lockAsOwner(tx, owner);
     const member = found(await findMembership(tx, owner.businessId, id));
     const { active = member.active, display_name = member.display_name, phone = member.phone } = change;
+    if (active && !member.active) await checkRoomInTeam(tx, owner.businessId);
     if (!active) await endAccess(write, member, owner);
     if (!active && member.active) await barFromOpenInvites(tx, member);
     if (active !== member.active) announceAccount(write, member.user_id);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import { ApiError } from '@merchant-delivery/domain/errors';
-import { MAX_NOTES, type Note, type NoteDraft } from '@merchant-delivery/domain/notes';
+import { throwIfFull } from '@merchant-delivery/domain/list-limits';
+import type { Note, NoteDraft } from '@merchant-delivery/domain/notes';
 import { noteFor, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { ShopMember } from '../../callers';
@@ -21,7 +22,7 @@ export function addNote(context: Context, { businessId }: ShopMember, orderId: s
     if (stored) return new Repeat(noteFor('shop', stored));
     if (await tx.selectFrom('order_notes').select('id').where('id', '=', id).executeTakeFirst()) throw new ApiError('id_reused');
     if (order.finished_at !== null) throw new ApiError('order_changed');
-    if (order.notes.length >= MAX_NOTES) throw new ApiError('list_full');
+    throwIfFull('notes', order.notes.length);
 
     const note = { id, body, created_at: isoTime(now), seen_at: null };
     await tx

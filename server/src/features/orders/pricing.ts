@@ -14,7 +14,7 @@ import { hoursOf } from '../business/queries';
 import { businessOf } from '../business/service';
 import { zonesOf } from '../business/zones';
 import { availableProducts } from '../catalog/products';
-import { unendedPromotions } from '../promotions/service';
+import { promotionsToPrice } from '../promotions/service';
 
 type Line = Omit<OrderItem, 'id' | 'order_id'>;
 type BasketLine = QuoteRequest['items'][number];
@@ -67,7 +67,7 @@ export async function priceBasket(
   if (!isOpenAt(business, await hoursOf(queries, business.id), now)) throw new ApiError('business_closed');
   const lines = basket.items.map(await linePricer(queries, business, basket.items));
   const zone = await zoneFor(queries, business.id, basket);
-  const promotions = await unendedPromotions(queries, business.id, now);
+  const promotions = await promotionsToPrice(queries, business.id, basket.promotion_code ?? null, now);
   const zoneTerms = placedBy === 'counter' ? { ...zone, min_order: amountOf(0) } : zone;
   const quote = priceOrder({ lines, currency: business.currency, zone: zoneTerms, promotions, code: basket.promotion_code, now });
   const applied = promotions.find(({ id }) => id === quote.promotion_id);

@@ -7,6 +7,7 @@ import type { OrderEta, TrackedOrder } from '@merchant-delivery/domain/storefron
 import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { Customer, Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
+import { checkRoom } from '../../db/check-room';
 import { found, required } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
@@ -54,6 +55,7 @@ export function linkToOrder(context: Context, { businessId }: ShopMember, id: st
     await lockBusiness(tx, businessId);
     const order = await lockOrder(tx, businessId, id);
     throwIfError(linkError(order, now));
+    await checkRoom('links', tx.selectFrom('order_tokens').where('order_id', '=', id));
     const { link } = await issueLink(context, tx, order);
     return { link };
   });

@@ -8,9 +8,11 @@ import {
   type PromotionChange,
   type PromotionDraft,
 } from '@merchant-delivery/domain/promotions';
+import { foldText } from '@merchant-delivery/domain/text';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member } from '../../callers';
 import type { Context, Write } from '../../context';
+import { checkRoom } from '../../db/check-room';
 import { createOnce, type Creation } from '../../db/claimed-ids';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
@@ -18,22 +20,32 @@ import { prepared, type Slots } from '../../db/prepared';
 import { found, parse } from '../../errors';
 import { announceChange } from '../business/changes';
 import { checkAmounts } from '../business/currency';
+import { lockBusiness } from '../business/queries';
 
-function toPromotion({ position: _position, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
+const keyOf = (code: string | null): string => foldText(code ?? '');
+
+function toPromotion({ position: _position, code_key: _key, value, min_order, ...promotion }: Row<'promotions'>): Promotion {
   return { ...promotion, value: amountOf(value), min_order: amountOf(min_order) };
 }
 
 function columnsOf({ id: _id, value, min_order, ...fields }: PromotionDraft) {
-  return { ...fields, value: centsOf(value), min_order: centsOf(min_order) };
+  return { ...fields, code_key: keyOf(fields.code), value: centsOf(value), min_order: centsOf(min_order) };
 }
 
-const selectUnended = prepared((queries, { businessId, now }: Slots<{ businessId: string; now: string }>) =>
-  queries.selectFrom('promotions').selectAll().where('business_id', '=', businessId).where('ends_at', '>', now).orderBy('position')
+const selectUnended = prepared((queries, { businessId, key, now }: Slots<{ businessId: string; key: string; now: string }>) =>
+  queries
+    .selectFrom('promotions')
+    .selectAll()
+    .where('business_id', '=', businessId)
+    .where('code_key', 'in', ['', key])
+    .where('ends_at', '>', now)
 );
 
-/** Oldest first. Which of them applies is for `priceOrder` to say. */
-export async function unendedPromotions(queries: Queries, businessId: string, now: number): Promise<Promotion[]> {
-  return (await selectUnended(queries, { businessId, now: isoTime(now) })).map(toPromotion);
+/** The automatic promotions and those of this code, oldest first. Which of them applies is for `priceOrder` to say. */
+export async function promotionsToPrice(queries: Queries, businessId: string, code: string | null, now: number): Promise<Promotion[]> {
+  const rows = await selectUnended(queries, { businessId, key: keyOf(code), now: isoTime(now) });
+  // Sorted here, or the database would prefer its index by position and read every code.
+  return rows.sort((a, b) => a.position - b.position).map(toPromotion);
 }
 
 export async function countUse(
@@ -58,6 +70,16 @@ async function lockPromotion(tx: Queries, businessId: string, id: string): Promi
   return row && toPromotion(row);
 }
 
+type Rival = Pick<Promotion, 'code' | 'ends_at'>;
+
+/** Every price compares the promotions of one code, and the automatic ones, so only so many may compete. */
+async function checkRivals({ tx, now }: Write, businessId: string, promotion: Rival, before?: Rival): Promise<void> {
+  const key = keyOf(promotion.code);
+  const competes = (rival?: Rival): boolean => rival !== undefined && keyOf(rival.code) === key && Date.parse(rival.ends_at) > now;
+  if (!competes(promotion) || competes(before)) return;
+  await checkRoom('rival_promotions', selectPromotions(tx, businessId).where('code_key', '=', key).where('ends_at', '>', isoTime(now)));
+}
+
 export function listPromotions({ reader }: Context, { businessId }: Member, page: PageQuery): Promise<Page<Promotion>> {
   return pageBy(selectPromotions(reader, businessId), ['promotions.position', 'desc'], page, toPromotion);
 }
@@ -70,6 +92,9 @@ export function createPromotion(context: Context, owner: Member<'owner'>, draft:
       draft,
       find: id => lockPromotion(write.tx, owner.businessId, id),
       async create(id) {
+        await lockBusiness(write.tx, owner.businessId);
+        await checkRoom('promotions', selectPromotions(write.tx, owner.businessId));
+        await checkRivals(write, owner.businessId, draft);
         await checkAmounts(write.tx, owner.businessId, amountsOfPromotion(draft));
         const row = { ...columnsOf(draft), id, business_id: owner.businessId, uses: 0, position: nextPosition() };
         await announceChange(write, owner.businessId, 'promotions');
@@ -87,7 +112,10 @@ export function changePromotion(
 ): Promise<Promotion> {
   return context.write(async write => {
     const { tx } = write;
-    const promotion = { ...found(await lockPromotion(tx, businessId, id)), ...change };
+    await lockBusiness(tx, businessId);
+    const stored = found(await lockPromotion(tx, businessId, id));
+    const promotion = { ...stored, ...change };
+    await checkRivals(write, businessId, promotion, stored);
     await checkAmounts(
       tx,
       businessId,

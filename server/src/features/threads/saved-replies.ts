@@ -1,6 +1,6 @@
-import { ApiError } from '@merchant-delivery/domain/errors';
+import { throwIfFull } from '@merchant-delivery/domain/list-limits';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
-import { MAX_SAVED_REPLIES, type SavedReply, type SavedReplyDraft } from '@merchant-delivery/domain/saved-replies';
+import type { SavedReply, SavedReplyDraft } from '@merchant-delivery/domain/saved-replies';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
 import { createOnce, type Creation } from '../../db/claimed-ids';
@@ -27,7 +27,7 @@ export function createSavedReply(context: Context, member: ShopMember, draft: Sa
     const held = await selectReplies(tx, businessId).execute();
 
     async function create(id: string): Promise<SavedReply> {
-      if (held.length >= MAX_SAVED_REPLIES) throw new ApiError('list_full');
+      throwIfFull('saved_replies', held.length);
       await tx.insertInto('saved_replies').values({ id, body: draft.body, business_id: businessId, position: nextPosition() }).execute();
       await announceChange(write, businessId, 'saved_replies');
       return { id, body: draft.body };

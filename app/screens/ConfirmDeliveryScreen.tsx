@@ -35,7 +35,7 @@ export default function ConfirmDeliveryScreen({ route, navigation }: ScreenProps
       <RiderNotes job={job} />
       <JobStop isNext={isOpen} icon="place" caption={order.customer_name} address={order.address} />
       {isOpen && <DoorInstructions order={order} asksForPin />}
-      <WhatToCollect order={order} />
+      {job.status !== 'released' && <WhatToCollect order={order} />}
     </Panel>
   );
 

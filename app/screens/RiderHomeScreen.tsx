@@ -31,7 +31,6 @@ export default function RiderHomeScreen(): ReactElement {
     <View style={styles.screen} onTouchStart={answerRing} onPointerDown={answerRing}>
       <AlertBanners />
       <Page footer={openJob && <NextStepButton key={openJob.id} job={openJob} />}>
-        {openJob ? <LocationBanner /> : <AvailabilityPanel isAvailable={isAvailable} />}
         {takenAway && (
           <InlineBanner
             tone="warning"
@@ -40,6 +39,7 @@ export default function RiderHomeScreen(): ReactElement {
             action={{ label: t('rider.gotIt'), onPress: acknowledgeRelease }}
           />
         )}
+        {openJob ? <LocationBanner /> : <AvailabilityPanel isAvailable={isAvailable} />}
         {waitingProofs.map(proof => (
           <WaitingProof key={proof.assignmentId} proof={proof} />
         ))}

@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { expect } from '@playwright/test';
-import { orderAt, placeOrder } from '../server/test/shop';
+import { assign, orderAt, placeOrder } from '../server/test/shop';
 import { button, field, shown, ticket } from './support/controls';
 import { COMPUTER } from './support/devices';
 import { test } from './support/fixtures';
-import { AT_THE_STORE, detailOf } from './support/riding';
+import { Line } from './support/line';
+import { loseReply } from './support/lost-writes';
+import { AT_THE_STORE, confirmationOf, detailOf } from './support/riding';
 
 test('from inside an order, the next new one is in sight and one tap away', async ({ shop, open }) => {
   const page = await open(shop.staff, detailOf(await placeOrder(shop)));
@@ -100,4 +102,40 @@ test('a reload asks before it drops a half-typed correction', async ({ shop, ope
   expect(question.type()).toBe('beforeunload');
   await question.dismiss();
   await expect(shown(page, 'New total')).toBeVisible();
+});
+
+test('a rider who is replaced at the door is no longer told to collect', async ({ shop, open }) => {
+  const delivery = await orderAt(shop, 'picked_up', { payment: 'cash' });
+  const page = await open(shop.rider, confirmationOf(delivery));
+  await expect(shown(page, 'Collect €5.00 in cash')).toBeVisible();
+  await assign(shop, delivery, shop.riders[1]);
+  await expect(button(page, 'Back to deliveries')).toBeVisible();
+  await expect(shown(page, 'Collect €5.00 in cash')).toBeHidden();
+});
+
+test('a note whose reply is lost is not known, then saved once', async ({ shop, open }) => {
+  const order = await orderAt(shop, 'accepted');
+  const line = new Line();
+  const page = await open(shop.staff, { ...detailOf(order), prepare: line.attach });
+  await loseReply(page, line, '/notes');
+  await button(page, 'Add a note for the rider').click();
+  await field(page, 'Note').fill('Mind the dog');
+  await button(page, 'Send to rider').click();
+  await expect(button(page, 'Send to rider')).toBeDisabled();
+  await expect(page.getByRole('dialog')).toContainText('it is not known');
+  line.mend();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await shop.owner.get(`/orders/${order.id}`)).notes).toHaveLength(1);
+});
+
+test('"not known" is taken back also when the step has removed its own button', async ({ shop, open }) => {
+  const { assignment } = await orderAt(shop, 'picked_up');
+  const line = new Line();
+  const page = await open(shop.rider, { ...AT_THE_STORE, prepare: line.attach });
+  await loseReply(page, line, `/assignments/${assignment.id}`);
+  await button(page, 'I’m outside').click();
+  await expect(shown(page, 'it is not known')).toBeVisible();
+  line.mend();
+  await expect(shown(page, 'it was saved')).toBeVisible();
+  await expect(page.getByRole('timer')).toBeVisible();
 });

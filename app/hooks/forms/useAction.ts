@@ -38,17 +38,18 @@ export function useAction<Args extends unknown[]>(
     setState({ isRunning: false, error });
   }
 
-  async function awaitOutcome({ checkAgain }: UnknownOutcomeError): Promise<void> {
+  async function awaitOutcome(unknown: UnknownOutcomeError): Promise<void> {
     const { runs } = self;
-    const isWanted = (): boolean => self.isMounted && self.runs === runs;
+    // A write that was done often removes its own button, and the toast would go on saying that it is not known.
+    const isWanted = (): boolean => self.runs === runs && (self.isMounted || toasts.isShowing(errorText(unknown)));
     await new Promise(resolve => setTimeout(resolve, CHECK_AGAIN_AFTER_MS));
     if (!isWanted()) return;
     try {
-      await checkAgain();
+      await unknown.checkAgain();
       if (!isWanted()) return;
       setState({ isRunning: false, error: null });
       toasts.show(t('common.savedAfterAll'));
-      onSavedLate?.();
+      if (self.isMounted) onSavedLate?.();
     } catch (thrown) {
       if (thrown instanceof UnknownOutcomeError) void awaitOutcome(thrown);
       else if (isWanted()) showError(thrown);

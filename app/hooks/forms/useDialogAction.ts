@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { failedWith, errorText } from '../../utils/errors';
 import { useAction, type Action } from './useAction';
+import { useIsOffline } from '../device/useConnection';
 import { useToast } from '../device/useToast';
 
 /** The work behind a dialog's answer. The dialog closes when it is done, and stays open with the `error` while another try can help. */
@@ -18,4 +20,11 @@ export function useDialogAction<Args extends unknown[]>(work: (...args: Args) =>
     'inline',
     onClose
   );
+}
+
+/** What a dialog that needs the server says. Its own error comes first: the answer may have been saved before the line was lost. */
+export function useDialogError({ error }: Pick<Action<[]>, 'error'>): string | null {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return error ?? (isOffline ? t('common.unreachable') : null);
 }

@@ -3,7 +3,7 @@ import { acceptanceSchema, type Order } from '@merchant-delivery/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useDialogAction, useDialogError } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useOrderMoves } from '../../hooks/orders/useOrder';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
@@ -14,12 +14,13 @@ export function AcceptDialog({ order, onClose }: { order: Order; onClose: () => 
   const form = useSchemaForm(acceptanceSchema, { prep_minutes: USUAL_PREP_MINUTES });
   const accept = useDialogAction(useOrderMoves(order.id).transition, onClose);
   const isOffline = useIsOffline();
+  const error = useDialogError(accept);
   const submit = form.handleSubmit(acceptance => accept.run({ to: 'accepted', ...acceptance }));
 
   return (
     <PromptDialog
       title={t('orders.acceptQuestion')}
-      error={isOffline ? t('common.unreachable') : accept.error}
+      error={error}
       onCancel={onClose}
       confirm={{ label: t('orders.acceptOrder'), isLoading: accept.isRunning, isDisabled: isOffline, onPress: submit }}
     >

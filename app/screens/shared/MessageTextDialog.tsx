@@ -1,10 +1,9 @@
 import { noteDraftSchema } from '@merchant-delivery/domain/notes';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
 import { useIsOffline } from '../../hooks/device/useConnection';
-import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useDialogAction, useDialogError } from '../../hooks/forms/useDialogAction';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
 const textSchema = noteDraftSchema.pick({ body: true });
@@ -21,15 +20,15 @@ interface MessageTextDialogProps {
 
 /** Asks for a text that may be as long as a message: a note, or a saved reply. */
 export function MessageTextDialog({ label, confirmLabel, body = '', onSave, onClose, ...dialog }: MessageTextDialogProps): ReactElement {
-  const { t } = useTranslation();
   const form = useSchemaForm(textSchema, { body });
   const action = useDialogAction(onSave, onClose);
   const isOffline = useIsOffline();
+  const error = useDialogError(action);
   const submit = form.handleSubmit(values => action.run(values.body));
   return (
     <PromptDialog
       {...dialog}
-      error={isOffline ? t('common.unreachable') : action.error}
+      error={error}
       onCancel={onClose}
       confirm={{ label: confirmLabel, isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
     >

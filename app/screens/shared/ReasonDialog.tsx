@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { useDialogAction } from '../../hooks/forms/useDialogAction';
+import { useDialogAction, useDialogError } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 
@@ -33,13 +33,14 @@ export function ReasonDialog({
   const form = useSchemaForm(closingSchema, { reason: '' });
   const action = useDialogAction(onConfirm, onClose);
   const isOffline = useIsOffline();
+  const error = useDialogError(action);
   const submit = form.handleSubmit(({ reason }) => action.run(reason));
 
   return (
     <PromptDialog
       title={title}
       text={text}
-      error={isOffline ? t('common.unreachable') : action.error}
+      error={error}
       onCancel={onClose}
       confirm={{ label: confirmLabel, isDestructive: true, isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
     >

@@ -14,7 +14,6 @@ export const AUTOMATIC_RELEASE_REASONS = ['reassigned', 'order_closed', 'rider_r
 export type AutomaticReleaseReason = (typeof AUTOMATIC_RELEASE_REASONS)[number];
 
 export const HANDOVERS = ['handed', 'left_at_door', 'other_person'] as const;
-export type Handover = (typeof HANDOVERS)[number];
 
 /** A member's id or name is `null` for a customer, and a name is `null` once its account is deleted. */
 export const assignmentSchema = z.object({

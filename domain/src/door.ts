@@ -1,6 +1,7 @@
 // What a rider shows at the door: how near they are, and the customer's PIN.
 import type { Assignment } from './assignments';
 import type { RuleError } from './errors';
+import { pointOf, type Order } from './orders';
 import { isAccurateEnough, metresBetween, type Fix } from './riders';
 import { MINUTE_MS } from './time';
 
@@ -13,9 +14,10 @@ export interface DoorDistance {
   accuracy_m: number | null;
 }
 
-export function distanceToDoor({ lat, lng }: { lat: number | null; lng: number | null }, fix: Fix | null | undefined): DoorDistance {
-  if (!fix || !isAccurateEnough(fix) || lat === null || lng === null) return { distance_m: null, accuracy_m: null };
-  return { distance_m: metresBetween(fix, { lat, lng }), accuracy_m: fix.accuracy_m };
+export function distanceToDoor(order: Pick<Order, 'lat' | 'lng'>, fix: Fix | null | undefined): DoorDistance {
+  const door = pointOf(order);
+  if (!door || !fix || !isAccurateEnough(fix)) return { distance_m: null, accuracy_m: null };
+  return { distance_m: metresBetween(fix, door), accuracy_m: fix.accuracy_m };
 }
 
 /** Only when the fix's own error cannot explain the distance. */
@@ -24,6 +26,14 @@ export const isFarFromDoor = ({ distance_m, accuracy_m }: DoorDistance): boolean
 
 export const isAtTheDoor = (assignment: Assignment | null | undefined): assignment is Assignment & { arrived_at: string } =>
   assignment?.status === 'picked_up' && assignment.arrived_at !== null;
+
+type Destination = Pick<Order, 'address' | 'lat' | 'lng'>;
+
+/** The points decide where there are two, since a corrected floor changes the address and not the door. */
+export function isAnotherDoor(before: Destination, after: Destination): boolean {
+  const [from, to] = [pointOf(before), pointOf(after)];
+  return from && to ? metresBetween(from, to) > NEAR_THE_DOOR_M : before.address !== after.address;
+}
 
 export const PIN_LENGTH = 4;
 export const MAX_WRONG_PIN_TRIES = 5;

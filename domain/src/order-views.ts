@@ -105,6 +105,9 @@ export const assignmentForRider = (assignment: Assignment): Assignment => assign
 export const currentAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignments'>): Assignment | null =>
   assignments.find(assignment => assignment.status === 'delivered') ?? assignments.at(-1) ?? null;
 
+export const openAssignmentOf = ({ assignments }: Pick<StoredOrder, 'assignments'>): Assignment | undefined =>
+  assignments.find(isOpenAssignment);
+
 function orderFor(audience: Audience, order: StoredOrder): Order {
   const current = currentAssignmentOf(order);
   const items = order.items.map(item => allowedFields(ITEM_FIELDS, audience, item));

@@ -46,6 +46,21 @@ describe.each(ENGINES)('at the door on %s', engine => {
     expect((await historyOf(delivery)).slice(-3).map(entry => entry.kind)).toEqual(['picked_up', 'arrived', 'delivered']);
   });
 
+  test('an arrival ends when the order is sent to another door, and not when its floor is corrected', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    async function arrivalAfter(change) {
+      await step(delivery, { arrived: true });
+      await shop.staff.patch(`/orders/${delivery.id}`, { version: (await stored(delivery)).version, ...change });
+      return (await delivery.customer.get('/customer/order')).assignment.arrived_at;
+    }
+    const { lat, lng } = delivery.order;
+    expect(await arrivalAfter({ address: 'Calle Luna 7, 3B', lat: lat + 0.0001, lng })).toBe(NOON);
+    expect(await arrivalAfter({ address: 'Calle Sol 1', lat: lat + 0.01, lng })).toBeNull();
+    expect(await arrivalAfter({ address: 'Calle Mar 2', lat: null, lng: null })).toBeNull();
+    expect(await arrivalAfter({ payment: 'cash' })).toBe(NOON);
+    expect((await historyOf(delivery)).filter(entry => entry.kind === 'arrived')).toHaveLength(3);
+  });
+
   test('the customer sees the handover and the note, and never the distance', async () => {
     const delivery = await orderAt(shop, 'picked_up');
     const said = { handover: 'left_at_door', note: '🌿'.repeat(300) };

@@ -1,6 +1,6 @@
 // Where a rider is: for the shop as a position, for the customer as an arrival time.
-import { isOpenAssignment } from '@merchant-delivery/domain/assignments';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { openAssignmentOf } from '@merchant-delivery/domain/order-views';
 import { pointOf, type Order } from '@merchant-delivery/domain/orders';
 import {
   etaAt,
@@ -85,7 +85,7 @@ export async function forgetFixes(tx: Queries, riderId: string): Promise<void> {
 }
 
 export async function locationOf({ reader }: Context, { businessId }: ShopMember, orderId: string): Promise<RiderLocation | null> {
-  const assignment = (await loadOrder(reader, businessId, orderId)).assignments.find(isOpenAssignment);
+  const assignment = openAssignmentOf(await loadOrder(reader, businessId, orderId));
   if (!assignment?.rider_id) return null;
   const fix = await lastFixOf(reader, assignment.rider_id, assignment.id);
   return fix && { ...fix, rider_id: assignment.rider_id, order_id: orderId };

@@ -8,7 +8,7 @@ import {
 } from '@merchant-delivery/domain/assignments';
 import { deliverError, lastPickupOf, markDeliveredError, pickUpError, releaseError } from '@merchant-delivery/domain/delivery-flow';
 import { ApiError, throwIfError } from '@merchant-delivery/domain/errors';
-import { currentAssignmentOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
+import { currentAssignmentOf, openAssignmentOf, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { isoTime } from '@merchant-delivery/domain/time';
 import type { Member, Rider, ShopMember } from '../../callers';
 import type { Write } from '../../context';
@@ -20,11 +20,6 @@ import { saveOrder, saveWithoutStep } from '../orders/save';
 import { measureDistance } from './door';
 import { storeProof } from './proof';
 import { updateAssignment } from './queries';
-
-export function openAssignmentOf(order: StoredOrder): Assignment | null {
-  const current = currentAssignmentOf(order);
-  return isOpenAssignment(current) ? current : null;
-}
 
 export async function markSeen(write: Write, order: StoredOrder, assignment: Assignment, noteId?: string): Promise<StoredOrder> {
   if (assignment.seen_at && !noteId) return order;

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { amendError, amendItemsError, changedDetails, changedLines } from '@merchant-delivery/domain/amendments';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { AmendedLine, Amendment } from '@merchant-delivery/domain/counter';
+import { isAnotherDoor } from '@merchant-delivery/domain/door';
 import { throwIfError } from '@merchant-delivery/domain/errors';
 import type { HistoryData, LineChange } from '@merchant-delivery/domain/history';
 import { amountOf, centsOf, type Amount } from '@merchant-delivery/domain/money';
-import { orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
+import { openAssignmentOf, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import { pointOf, type Order, type OrderItem, type Quote } from '@merchant-delivery/domain/orders';
 import { quoteWith } from '@merchant-delivery/domain/pricing';
 import type { ShopMember } from '../../callers';
@@ -121,6 +122,12 @@ export function amendOrder(context: Context, member: ShopMember, id: string, ame
       await countUse(write, order, -1);
       await countUse(write, { ...order, ...quote }, 1);
     }
+    const open = openAssignmentOf(order);
+    // A rider who waits at the old door is not outside the new one.
+    if (open?.arrived_at && isAnotherDoor(order, { ...order, ...details })) {
+      await tx.updateTable('assignments').set({ arrived_at: null }).where('id', '=', open.id).execute();
+    }
+
     const phoneKey = details.customer_phone ? { phone_key: phoneKeyOf(details.customer_phone) } : {};
     const change = { ...details, ...phoneKey, ...priceColumns(quote, fullFee) };
     return orderForShop(

@@ -1,8 +1,8 @@
 // Every change to a stored order or its assignments ends here. `before` is the order as it was locked.
 import type { Updateable } from 'kysely';
-import { isOpenAssignment, type Assignment } from '@merchant-delivery/domain/assignments';
+import type { Assignment } from '@merchant-delivery/domain/assignments';
 import { lastPickupOf } from '@merchant-delivery/domain/delivery-flow';
-import { orderForCustomer, orderForRider, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
+import { openAssignmentOf, orderForCustomer, orderForRider, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Write } from '../../context';
 import { storeCustomerEvent } from '../../db/customer-events';
 import type { Tables } from '../../db/schema';
@@ -25,8 +25,6 @@ function ridersToTell(before: StoredOrder, order: StoredOrder, changedIds: (stri
   ];
   return new Set(concerned.flatMap(assignment => assignment?.rider_id ?? []));
 }
-
-const busyRiderOf = ({ assignments }: StoredOrder): string | null | undefined => assignments.find(isOpenAssignment)?.rider_id;
 
 export async function tellCustomerApp(write: Write, { id, business_id, placed_by }: StoredOrder): Promise<void> {
   if (placed_by === 'customer_app') await storeCustomerEvent(write, { type: 'order.updated', business_id, order_id: id });
@@ -57,7 +55,7 @@ async function storeAndTell(
     await tellRidersOfClosing(write, id, replacedRiders);
   }
   await tellCustomerApp(write, order);
-  if (busyRiderOf(before) !== busyRiderOf(order)) await announceChange(write, business_id, 'riders');
+  if (openAssignmentOf(before)?.rider_id !== openAssignmentOf(order)?.rider_id) await announceChange(write, business_id, 'riders');
   return order;
 }
 

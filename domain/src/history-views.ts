@@ -66,10 +66,14 @@ const PHOTO_KINDS: HistoryKind[] = ['proof_attached', 'proof_removed'];
 
 /** A customer reads of no release, and so of no photo of a failed attempt. */
 export function historyForCustomer(entries: HistoryEntry[]): HistoryEntry[] {
-  const delivery = entries.find(entry => entry.kind === 'delivered');
-  const isAboutProof = (entry: HistoryEntry): boolean =>
-    PHOTO_KINDS.includes(entry.kind) && delivery !== undefined && assignmentIdOf(entry) === assignmentIdOf(delivery);
-  return entries.filter(entry => CUSTOMER_KINDS.includes(entry.kind) || isAboutProof(entry)).map(entry => entryFor('customer', entry));
+  const shown: HistoryEntry[] = [];
+  let deliveredId: string | null | undefined;
+  for (const entry of entries) {
+    if (entry.kind === 'delivered') deliveredId = assignmentIdOf(entry);
+    const isAboutProof = PHOTO_KINDS.includes(entry.kind) && assignmentIdOf(entry) === deliveredId;
+    if (CUSTOMER_KINDS.includes(entry.kind) || isAboutProof) shown.push(entry);
+  }
+  return shown.map(entry => entryFor('customer', entry));
 }
 
 /** A rider reads their own steps, what became of the order while they had it, and its closing if they had it or its goods last. */

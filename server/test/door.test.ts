@@ -143,6 +143,17 @@ describe.each(ENGINES)('at the door on %s', engine => {
     expect(await delivery.customer.outcome('GET', proof_photo_url)).toBe('200');
   });
 
+  test('confirming a failed attempt keeps its distance, and tells the customer nothing of a photo that was erased before', async () => {
+    const delivery = await orderAt(shop, 'picked_up');
+    await step(delivery, { ...RELEASE, fix: fixNear(delivery, 0.01) });
+    await step(delivery, { proof_photo_url: await uploadPhoto(shop.rider, 'proof') });
+    await shop.staff.delete(`/assignments/${delivery.assignment.id}/proof`);
+    await markDelivered(delivery);
+    expect((await stored(delivery)).assignment).toMatchObject({ status: 'delivered', distance_m: 1112, accuracy_m: 12 });
+    const { items } = await delivery.customer.get('/customer/order/history');
+    expect(items.slice(-2).map(entry => entry.kind)).toEqual(['picked_up', 'delivered']);
+  });
+
   describe('the PIN', () => {
     async function withPin() {
       const delivery = await orderAt(shop, 'picked_up', { require_pin: true });

@@ -9,8 +9,9 @@ import { required } from '../../errors';
 import { saveWithoutStep } from '../orders/save';
 import { lastFixOf } from './fixes';
 
-/** Only the distance is kept, never the point. */
+/** Only the distance is kept, never the point. A released assignment keeps the one of its release: no fix has come since. */
 export async function measureDistance({ tx, now }: Write, order: StoredOrder, assignment: Assignment, fix?: Fix): Promise<DoorDistance> {
+  if (assignment.status === 'released') return { distance_m: assignment.distance_m, accuracy_m: assignment.accuracy_m };
   if (fix) return distanceToDoor(order, fix);
   const last = await lastFixOf(tx, required(assignment.rider_id, "assignment's rider"), assignment.id);
   return distanceToDoor(order, last && now - Date.parse(last.recorded_at) < LAST_FIX_COUNTS_MS ? last : null);

@@ -3,6 +3,7 @@ import { withFieldError } from './field-errors';
 import { blankableText, draftIdField, idField, MAX_INTEGER, optionalField, reasonField, textField, timestampField } from './fields';
 import { PHOTO_SOURCES, uploadUrlField } from './photos';
 import { fixSchema } from './riders';
+import { plainDigits } from './text';
 
 export const ASSIGNMENT_STATUSES = ['assigned', 'picked_up', 'delivered', 'released'] as const;
 export type AssignmentStatus = (typeof ASSIGNMENT_STATUSES)[number];
@@ -66,7 +67,7 @@ const confirmationSchema = z.object({
   ...evidenceShape,
   handover: optionalField(z.enum(HANDOVERS)),
   note: handoverNoteField.optional(),
-  delivery_pin: optionalField(textField(20).overwrite(pin => pin.replace(/\s/g, ''))),
+  delivery_pin: optionalField(textField(20).overwrite(pin => plainDigits(pin).replace(/\s/g, ''))),
   photo_pending: optionalField(z.boolean()),
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;

@@ -199,6 +199,12 @@ describe.each(ENGINES)('at the door on %s', engine => {
       expect((await stored(delivery)).assignment.pin_verified).toBe(true);
     });
 
+    test('is taken in the digits of any keyboard', async () => {
+      const delivery = await withPin();
+      const inPersian = delivery.pin.replace(/\d/g, digit => '۰۱۲۳۴۵۶۷۸۹'[digit]);
+      expect(await confirm(delivery, inPersian)).toBe('200');
+    });
+
     test('locks after five wrong tries for the order, however fast and by whom, and the shop confirms without it', async () => {
       const delivery = await withPin();
       const socket = await shop.staff.socket();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalField, requiredText, timestampField } from './fields';
+import { instantField, optionalField, requiredText } from './fields';
 import { HOUR_MS } from './time';
 
 export const MAX_PHOTO_BYTES = 1_000_000;
@@ -13,7 +13,7 @@ export type PhotoSource = (typeof PHOTO_SOURCES)[number];
 export const uploadQuerySchema = z.object({
   purpose: z.enum(['proof', 'product']),
   source: optionalField(z.enum(PHOTO_SOURCES)),
-  taken_at: optionalField(timestampField),
+  taken_at: optionalField(instantField),
 });
 export type UploadQuery = z.infer<typeof uploadQuerySchema>;
 export type UploadPurpose = UploadQuery['purpose'];

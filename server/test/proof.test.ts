@@ -37,6 +37,11 @@ describe.each(ENGINES)('the proof on %s', engine => {
     expect((await historyOf(delivery)).at(-1).data).toMatchObject({ proof_photo_url: body.url, proof_source, proof_taken_at });
   });
 
+  test('a time that lies outside the calendar in UTC is refused', async () => {
+    const reply = await shop.rider.upload('proof&taken_at=0000-01-01T00:00:00%2B05:00', await plainPicture().jpeg().toBuffer());
+    expect(reply.body.error.fields).toHaveProperty('taken_at');
+  });
+
   test('a photo that was announced is taken for 7 days, and then no longer announced', async () => {
     const [inTime, late] = [await withPendingPhoto(), await withPendingPhoto()];
     server.clock.advance(7 * DAY_MS - 1);
@@ -118,8 +123,8 @@ describe.each(ENGINES)('the proof on %s', engine => {
     expect((await step(delivery, { status: 'delivered', proof_photo_url: await photo() })).proof_photo_url).toBeNull();
   });
 
-  test('erasing also stops a photo that is on its way', async () => {
-    const delivery = await withPendingPhoto();
+  test.each([true, false])('erasing also stops a photo that is on its way, with photo_pending %s', async photo_pending => {
+    const delivery = await ended({ status: 'delivered', photo_pending });
     await erase(delivery);
     expect((await stored(delivery)).photo_pending).toBe(false);
     expect(await attach(delivery)).toBe('409 proof_closed');

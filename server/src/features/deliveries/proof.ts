@@ -1,5 +1,5 @@
 // The photo of a delivery, or of a failed attempt.
-import type { Assignment } from '@merchant-delivery/domain/assignments';
+import { isOpenAssignment, type Assignment } from '@merchant-delivery/domain/assignments';
 import { PENDING_PHOTO_WINDOW_MS, proofError } from '@merchant-delivery/domain/delivery-flow';
 import { throwIfError } from '@merchant-delivery/domain/errors';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
@@ -42,12 +42,12 @@ export async function setPhotoPending(write: Write, order: StoredOrder, assignme
   return saveWithoutStep(write, order, assignment);
 }
 
-/** Erases the present photo and those that it replaced. Where there is none and none is on its way, nothing happens. */
+/** Erases the present photo and those that it replaced. One that is still being sent is shut out. An open assignment has none. */
 export function removeProof(context: Context, by: ShopMember, id: string): Promise<void> {
   return context.write(async write => {
     const { tx, now } = write;
     const { order, assignment } = await lockAssignment(tx, by, id);
-    if (assignment.proof_photo_url === null && !assignment.photo_pending) return;
+    if (isOpenAssignment(assignment) || assignment.proof_removed_at) return;
 
     const entries = tx.selectFrom('order_history').select(['seq', 'data']).where('order_id', '=', order.id).where('assignment_id', '=', id);
     const urls = [assignment.proof_photo_url];

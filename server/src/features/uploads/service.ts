@@ -34,7 +34,7 @@ export async function storeUpload(
   await context.write(async ({ tx, now }) => {
     // The business may have been deleted during the decoding, and its photos with it.
     await lockBusiness(tx, member.businessId);
-    const origin = { source, taken_at: taken_at && Date.parse(taken_at) <= now ? isoTime(Date.parse(taken_at)) : null };
+    const origin = { source, taken_at: taken_at && Date.parse(taken_at) <= now ? taken_at : null };
     await tx
       .insertInto('uploads')
       .values({ id, business_id: member.businessId, uploader_id: member.membershipId, purpose, ...origin, created_at: isoTime(now), jpeg })

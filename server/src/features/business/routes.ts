@@ -55,7 +55,7 @@ export const businessRoutes = [
 
   route(
     'GET /zones',
-    { summary: 'List the zones, oldest first', allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(zoneSchema) },
+    { summary: 'List the zones, by sort', allow: SHOP_ROLES, query: pageQuerySchema, answer: pageOf(zoneSchema) },
     ({ context, caller, query }) => listZones(context, caller, query)
   ),
   route(

@@ -9,7 +9,7 @@ import type { Queries } from '../../db/database';
 import { groupBy } from '../../db/group-by';
 import { pageBy } from '../../db/paging';
 import type { Tables } from '../../db/schema';
-import { searchFor } from '../orders/search';
+import { searchByNumberOrPhone } from '../orders/search';
 import { filterThreads } from '../threads/lists';
 import { selectMessages, selectThreads } from '../threads/queries';
 import { messageAs, threadAs, type MessageRow } from '../threads/views';
@@ -32,7 +32,7 @@ async function findCandidates(context: Context, caller: Participant, query: Thre
   const { businessId } = caller;
   const words = searchWordsOf(q);
   // Only the shop searches by phone: a rider may not know it after the delivery.
-  const orders = isShop(caller) ? await searchFor(reader, businessId, q) : undefined;
+  const orders = isShop(caller) ? await searchByNumberOrPhone(reader, businessId, q) : undefined;
   const riderIds = isShop(caller) ? await ridersNamed(reader, businessId, words) : [];
 
   let rows = reader.selectFrom('thread_words as w').where('w.business_id', '=', businessId);

@@ -6,8 +6,8 @@ import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { route } from '../../http/route';
 import { counterRoutes } from './counter-routes';
 import { customerHistory, shopHistory } from './history';
+import { listOrders } from './list';
 import { addNote } from './notes';
-import { listOrders } from './search';
 import { cancelOrder, linkToOrder, readOrder } from './service';
 
 export const orderRoutes = [

@@ -61,3 +61,8 @@ export type FoundedBusiness = z.infer<typeof foundedBusinessSchema>;
 /** What a new shop needs before it can take an order. */
 export const checklistSchema = z.object({ has_product: z.boolean(), has_hours: z.boolean(), has_zone: z.boolean() });
 export type Checklist = z.infer<typeof checklistSchema>;
+
+export const openNowSchema = z.object({ open_now: z.boolean() });
+
+/** The business's wall clock, for an app that does no time-zone arithmetic of its own. */
+export const businessDaySchema = z.object({ today: z.iso.date() });

@@ -12,8 +12,7 @@ interface Basket {
 }
 
 interface PricingFacts extends Basket {
-  /** The zone that holds the address, if any does. */
-  zone: Pick<Zone, 'fee' | 'min_order'> | undefined;
+  zone: Pick<Zone, 'fee' | 'min_order'>;
   /** Oldest first: of two that save the same, the older applies. */
   promotions: readonly Promotion[];
   code?: string | null;
@@ -61,7 +60,6 @@ function promotionsOnOffer({ promotions, code, now }: PricingFacts, subtotal: nu
 
 export function priceOrder(facts: PricingFacts): Quote {
   const { zone } = facts;
-  if (!zone) throw new ApiError('outside_coverage');
   const subtotal = subtotalOf(facts);
   if (subtotal < centsOf(zone.min_order)) throw new ApiError('below_minimum');
   // No promotion comes first, so that one which saves nothing keeps its use.

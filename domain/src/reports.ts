@@ -54,8 +54,3 @@ export const riderTotalSchema = z.object({
   card: amountSchema,
 });
 export type RiderTotal = z.infer<typeof riderTotalSchema>;
-
-export const openNowSchema = z.object({ open_now: z.boolean() });
-
-/** The business's wall clock, for an app that does no time-zone arithmetic of its own. */
-export const businessDaySchema = z.object({ today: z.iso.date() });

@@ -121,13 +121,8 @@ export function signOut(context: Context, { tokenHash, userId }: SignedInUser): 
     emit({ ended: 'tokenHash', id: tokenHash });
 
     const others = tx.selectFrom('sessions').select('token_hash').where('user_id', '=', userId);
-    if (
-      !(await others
-        .where('last_used_at', '>', isoTime(now - SESSION_IDLE_MS))
-        .limit(1)
-        .executeTakeFirst())
-    )
-      await takeOffDuty(write, userId);
+    const stillValid = others.where('last_used_at', '>', isoTime(now - SESSION_IDLE_MS));
+    if (!(await stillValid.limit(1).executeTakeFirst())) await takeOffDuty(write, userId);
   });
 }
 

@@ -1,10 +1,15 @@
-import { businessChangeSchema, businessSchema, checklistSchema } from '@merchant-delivery/domain/business';
+import {
+  businessChangeSchema,
+  businessDaySchema,
+  businessSchema,
+  checklistSchema,
+  openNowSchema,
+} from '@merchant-delivery/domain/business';
 import { businessFor } from '@merchant-delivery/domain/business-views';
 import { openingWindowSchema, weeklyHoursSchema } from '@merchant-delivery/domain/hours';
 import { ROLES, SHOP_ROLES } from '@merchant-delivery/domain/members';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
-import { businessDaySchema, openNowSchema } from '@merchant-delivery/domain/reports';
 import { zoneChangeSchema, zoneDraftSchema, zoneLookupSchema, zoneSchema, zoneTermsSchema } from '@merchant-delivery/domain/zones';
 import { route } from '../../http/route';
 import { hoursOf } from './queries';

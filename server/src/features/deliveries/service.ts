@@ -13,7 +13,7 @@ import { eventFor } from '../../live/broadcasts';
 import { required } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { todayAt } from '../business/service';
-import { completeOrders, lockOrder } from '../orders/queries';
+import { loadOrders, lockOrder } from '../orders/queries';
 import { saveOrder } from '../orders/save';
 import { moveOrder } from '../orders/service';
 import { countUse } from '../promotions/service';
@@ -89,10 +89,9 @@ export async function listAssignments(context: Context, rider: Rider, page: Page
   const own = reader.selectFrom('assignments').select(['id', 'order_id', 'position']).where('rider_id', '=', rider.membershipId);
   const current = own.where('ended_at', 'is', null).unionAll(own.where('ended_at', '>=', dayStart));
   const { items, next } = await pageBy(reader.selectFrom(current.as('a')).selectAll(), ['a.position', 'desc'], page, row => row);
-  if (items.length === 0) return { items: [], next };
 
   const orderIds = items.map(item => item.order_id);
-  const orders = await completeOrders(reader, await reader.selectFrom('orders').selectAll().where('id', 'in', orderIds).execute());
+  const orders = await loadOrders(reader, orderIds);
   const withOrder = ({ id, order_id }: (typeof items)[number]): AssignmentWithOrder => {
     const order = required(
       orders.find(candidate => candidate.id === order_id),

@@ -1,5 +1,5 @@
 import type { Thread } from '@merchant-delivery/domain/threads';
-import { SECOND_MS } from '@merchant-delivery/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineBanner } from '../../components/InlineBanner';
@@ -10,8 +10,10 @@ import { useFormats } from '../../hooks/display/useFormats';
 
 export function WaitingBanner({ thread, since }: { thread: Thread; since: string }): ReactElement {
   const { t } = useTranslation();
-  const time = useFormats().duration(useNow(10 * SECOND_MS) - Date.parse(since));
+  const waitedMs = useNow(10 * SECOND_MS) - Date.parse(since);
+  const time = useFormats().duration(waitedMs);
+  const text = waitedMs < MINUTE_MS ? t('chat.needsAnswer') : t('chat.waitsForAnswer', { time });
   const { run, isRunning } = useMarkDone(thread);
   const action = { label: t('chat.markDone'), onPress: run, isLoading: isRunning, isDisabled: useIsOffline() };
-  return <InlineBanner isFullWidth tone="accent" icon="hourglass-top" text={t('chat.waitsForAnswer', { time })} action={action} />;
+  return <InlineBanner isFullWidth tone="accent" icon="hourglass-top" text={text} action={action} />;
 }

@@ -141,6 +141,9 @@ test('a message that arrives under the delivery photo or a dialog stays unread u
     [waiting, 'Cancel order'],
   ]) {
     const page = await open(server.anonymous, { path: link, prepare: listenForAlerts });
+    // A message from before the page has caught up would make no sound.
+    await say(shop.staff, thread_id, 'Hello');
+    await expect.poll(() => unreadOf(customer, thread_id)).toBe(0);
     await button(page, opener).click();
     await expect(page.getByRole('dialog')).toBeVisible();
 

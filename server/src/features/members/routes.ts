@@ -15,8 +15,9 @@ import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { found } from '../../errors';
 import { route } from '../../http/route';
 import { cancelInvite, createInvite, openInvites, redeemInvite } from './invites';
+import { createBusiness, deleteBusiness, transferBusiness } from './ownership';
 import { membersOf } from './queries';
-import { changeMember, createBusiness, deleteBusiness, setOwnPhone, transferBusiness } from './service';
+import { changeMember, setOwnPhone } from './service';
 
 export const memberRoutes = [
   route(

@@ -10,6 +10,7 @@ import type { Invite, Role } from '@merchant-delivery/domain/members';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderItem } from '@merchant-delivery/domain/orders';
 import type { PhotoSource, UploadPurpose } from '@merchant-delivery/domain/photos';
+import type { PromotionTerms } from '@merchant-delivery/domain/pricing';
 import type { Promotion } from '@merchant-delivery/domain/promotions';
 import type { TimedFix } from '@merchant-delivery/domain/riders';
 import type { Side, Thread } from '@merchant-delivery/domain/threads';
@@ -98,7 +99,7 @@ export interface Tables {
     wrong_pin_tries: Generated<number>;
     placed_by: StoredOrder['placed_by'];
     /** The promotion as it was when the order was placed. It stays when an amendment makes the promotion lapse. */
-    promotion_terms: JSONColumnType<Pick<Promotion, 'id' | 'kind' | 'value' | 'min_order'> | null, string | null, string | null>;
+    promotion_terms: JSONColumnType<PromotionTerms | null, string | null, string | null>;
     /** The fee that free delivery took off. */
     waived_fee: Generated<number>;
     /** Sorts one customer's orders across businesses. Orders from 0.1.0 have none, and no `customer_ref`. */

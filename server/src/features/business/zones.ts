@@ -3,6 +3,7 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Point } from '@merchant-delivery/domain/fields';
 import { throwIfFull } from '@merchant-delivery/domain/list-limits';
 import { amountOf, centsOf } from '@merchant-delivery/domain/money';
+import { pointOf, type Order } from '@merchant-delivery/domain/orders';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { zoneAt, type Zone, type ZoneChange, type ZoneDraft, type zoneTermsSchema } from '@merchant-delivery/domain/zones';
 import type { Member } from '../../callers';
@@ -33,6 +34,22 @@ const selectAll = prepared((queries, { businessId }: Slots<{ businessId: string 
 export const zonesOf = async (queries: Queries, businessId: string): Promise<Zone[]> =>
   (await selectAll(queries, { businessId })).map(toZone);
 
+export type Place = Partial<Pick<Order, 'lat' | 'lng' | 'zone_id'>>;
+
+/** A point decides its zone. `zone_id` counts only without one. */
+export async function zoneFor(queries: Queries, businessId: string, place: Place): Promise<Zone> {
+  const zones = await zonesOf(queries, businessId);
+  const point = pointOf(place);
+  const zone = point
+    ? zoneAt(zones, point)
+    : found(
+        zones.find(({ id }) => id === place.zone_id),
+        'zone_id'
+      );
+  if (!zone) throw new ApiError('outside_coverage');
+  return zone;
+}
+
 /** Changes to zones take turns on the business, since one can move the others. */
 async function lockZones(tx: Queries, businessId: string): Promise<Zone[]> {
   await lockBusiness(tx, businessId);
@@ -44,8 +61,7 @@ export async function listZones({ reader }: Context, { businessId }: Member, pag
 }
 
 export async function lookUpZone({ reader }: Context, { businessId }: Member, point: Point): Promise<z.infer<typeof zoneTermsSchema>> {
-  const zone = zoneAt(await zonesOf(reader, businessId), point);
-  if (!zone) throw new ApiError('outside_coverage');
+  const zone = await zoneFor(reader, businessId, point);
   return { zone_id: zone.id, fee: zone.fee, min_order: zone.min_order };
 }
 

@@ -15,10 +15,11 @@ import type { Queries } from '../../db/database';
 import { invalidField } from '../../errors';
 import { lockBusiness } from '../business/queries';
 import { businessOf } from '../business/service';
+import { zoneFor } from '../business/zones';
 import { countUse } from '../promotions/service';
 import { insertItems } from './create';
 import { phoneKeyOf } from './phone-search';
-import { checkTotal, linePricer, priceColumns, zoneFor } from './pricing';
+import { checkTotal, linePricer, priceColumns } from './pricing';
 import { loadOrder, lockOrder } from './queries';
 import { saveOrder } from './save';
 

@@ -3,22 +3,20 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import { amountOf, centsOf, payableAmount, type Amount } from '@merchant-delivery/domain/money';
 import { isOpenAt } from '@merchant-delivery/domain/opening';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
-import { pointOf, type Order, type OrderItem, type Quote } from '@merchant-delivery/domain/orders';
+import type { OrderItem, Quote } from '@merchant-delivery/domain/orders';
 import { priceOrder, type PromotionTerms } from '@merchant-delivery/domain/pricing';
 import type { QuoteRequest } from '@merchant-delivery/domain/storefront';
-import { zoneAt, type Zone } from '@merchant-delivery/domain/zones';
+import type { Zone } from '@merchant-delivery/domain/zones';
 import type { Context } from '../../context';
 import type { Queries } from '../../db/database';
-import { found } from '../../errors';
 import { hoursOf } from '../business/queries';
 import { businessOf } from '../business/service';
-import { zonesOf } from '../business/zones';
+import { zoneFor, type Place } from '../business/zones';
 import { availableProducts } from '../catalog/products';
 import { promotionsToPrice } from '../promotions/service';
 
 type Line = Omit<OrderItem, 'id' | 'order_id'>;
 type BasketLine = QuoteRequest['items'][number];
-type Place = Partial<Pick<Order, 'lat' | 'lng' | 'zone_id'>>;
 
 export interface PricedBasket {
   quote: Quote;
@@ -40,20 +38,6 @@ export async function linePricer(
     if (!product) throw new ApiError('product_unavailable', { fields: { [`items.${index}.product_id`]: 'is not available' } });
     return { ...line, name_snapshot: product.name, unit_price: payableAmount(product.price, currency) };
   };
-}
-
-/** A point decides its zone. `zone_id` counts only without one. */
-export async function zoneFor(queries: Queries, businessId: string, place: Place): Promise<Zone> {
-  const zones = await zonesOf(queries, businessId);
-  const point = pointOf(place);
-  const zone = point
-    ? zoneAt(zones, point)
-    : found(
-        zones.find(({ id }) => id === place.zone_id),
-        'zone_id'
-      );
-  if (!zone) throw new ApiError('outside_coverage');
-  return zone;
 }
 
 /** A quote is refused for just the reasons that the order would be. The counter may go below the zone's minimum. */

@@ -7,18 +7,31 @@ beforeEach(() => {
   started = [];
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 const run = (kind, name = kind, work = async () => {}) => admission.run(kind, () => (started.push(name), work()));
 
-test('on an idle server a handshake starts at once, and a second one after other work has had its turn', async () => {
-  const both = Promise.all([run('handshake', 'first'), run('handshake', 'second')]);
-  expect(started).toEqual(['first']);
-  await both;
-  expect(started).toEqual(['first', 'second']);
+test('on an idle server a handshake starts in the same turn, and of a crowd only a few do', async () => {
+  const all = Promise.all(Array.from({ length: 20 }, () => run('handshake')));
+  await nextTurn();
+  expect(started).toHaveLength(8);
+  await all;
+});
+
+test('connections that wait to be accepted go first, but not for ever', async () => {
+  jest.spyOn(performance, 'now').mockReturnValue(1000);
+  await run('read');
+  void run('handshake');
+  for (let turn = 0; turn < 5; turn++) await nextTurn(admission.noteConnection());
+  expect(started).toEqual(['read']);
+  performance.now.mockReturnValue(1050);
+  await nextTurn(admission.noteConnection());
+  expect(started).toEqual(['read', 'handshake']);
 });
 
 test('apps that are in are served before more are let in', async () => {
   await Promise.all([run('handshake'), run('handshake'), run('read'), run('read')]);
-  expect(started).toEqual(['handshake', 'read', 'read', 'handshake']);
+  expect(started).toEqual(['read', 'read', 'handshake', 'handshake']);
 });
 
 test('a flood of reads does not keep handshakes out', async () => {

@@ -79,6 +79,7 @@ export function serveSockets(
     server.handleUpgrade(request, stream, head, socket => socket.on('error', () => {}).close(CLOSE_TRY_LATER));
   }
 
+  app.server.on('connection', () => admission.noteConnection());
   app.server.on('upgrade', (request, stream, head) => {
     stream.on('error', destroy);
     const deadline = setTimeout(() => leaveQueue() && putOff(request, stream, head), MAX_WAIT_MS);

@@ -1,6 +1,7 @@
 import type { IconName } from '../components/AppIcon';
 import { lazyScreen, type LazyScreen } from '../components/lazyScreen';
-import { LazyAssignRiderSheet, LazyOrderPane } from '../screens/order-detail/lazyParts';
+import { LazyAssignRiderSheet } from '../screens/order-detail/LazyAssignRiderSheet';
+import { LazyOrderPane } from '../screens/order-detail/LazyOrderPane';
 import type { ScreenProps, StackRoutes, TabRoutes } from './types';
 
 export type StackScreenName = Exclude<keyof StackRoutes, 'Tabs'>;

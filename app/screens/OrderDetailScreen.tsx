@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsWide } from '../hooks/display/useIsWide';
 import { useOrderNumber } from '../hooks/orders/useOrder';
 import type { ScreenProps } from '../navigation/types';
-import { LazyOrderPane } from './order-detail/lazyParts';
+import { LazyOrderPane } from './order-detail/LazyOrderPane';
 
 export default function OrderDetailScreen({ route, navigation }: ScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();

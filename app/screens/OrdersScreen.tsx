@@ -19,7 +19,7 @@ import type { TabRoutes } from '../navigation/types';
 import { size, space } from '../utils/theme';
 import { DraftsBanner } from './catalog/DraftsBanner';
 import { AcceptDialog } from './order-detail/AcceptDialog';
-import { LazyAssignRiderSheet } from './order-detail/lazyParts';
+import { LazyAssignRiderSheet } from './order-detail/LazyAssignRiderSheet';
 import { BoardFoot } from './orders/BoardFoot';
 import { BoardHeading } from './orders/BoardHeading';
 import { ClosedBanner } from './orders/ClosedBanner';

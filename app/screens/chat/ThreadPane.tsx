@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChatSide } from '../../hooks/chat/useTranscript';
 import { usePalette } from '../../hooks/display/usePalette';
 import { space } from '../../utils/theme';
-import { LazyOrderPane } from '../order-detail/lazyParts';
+import { LazyOrderPane } from '../order-detail/LazyOrderPane';
 import { JobPane } from './JobPane';
 import { OpenThreadContext } from './openThread';
 import { ShopThreadView } from './ShopThreadView';

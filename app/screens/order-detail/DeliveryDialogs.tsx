@@ -8,7 +8,7 @@ import { useHistoryEntries } from '../../hooks/orders/useHistoryEntries';
 import { memberNameOf } from '../../utils/deliveryWords';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
 import { ReasonDialog } from '../shared/ReasonDialog';
-import { LazyAssignRiderSheet } from './lazyParts';
+import { LazyAssignRiderSheet } from './LazyAssignRiderSheet';
 
 const RELEASE_REASONS = ['riderUnreachable', 'breakdown', 'wrongRider'] as const;
 const CLOSE_REASONS = ['nobodyHome', 'addressNotFound', 'calledOff', 'noRider'] as const;

@@ -6,7 +6,7 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { usePalette } from '../../hooks/display/usePalette';
 import { useOrderNumber } from '../../hooks/orders/useOrder';
 import { size, space } from '../../utils/theme';
-import { LazyOrderPane } from '../order-detail/lazyParts';
+import { LazyOrderPane } from '../order-detail/LazyOrderPane';
 
 /** The column beside the board. It keeps its place while empty, so that opening an order moves no card. */
 export function OrderBeside({ orderId }: { orderId?: string }): ReactElement {

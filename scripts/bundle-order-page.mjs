@@ -51,6 +51,17 @@ const unusedLibraryParts = {
   },
 };
 
+/** expo-av declares a class field for each method that it mixes in later. Metro drops empty fields; kept, they would hide the methods. */
+const emptyClassFields = {
+  name: 'empty-class-fields',
+  setup(build) {
+    build.onLoad({ filter: /expo-av.build.Audio.Sound\.js$/ }, async ({ path }) => {
+      const options = { loader: 'ts', tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } } };
+      return { contents: (await esbuild.transform(await readFile(path, 'utf8'), options)).code };
+    });
+  },
+};
+
 async function bundle(folder, scripts, iconFolder) {
   const { metafile } = await esbuild.build({
     absWorkingDir: inProject('app'),
@@ -79,7 +90,7 @@ async function bundle(folder, scripts, iconFolder) {
       'process.env.EXPO_OS': '"web"',
       'process.env': '{}',
     },
-    plugins: [generatedFiles(iconFolder), unusedSchemas, unusedLibraryParts],
+    plugins: [generatedFiles(iconFolder), unusedSchemas, unusedLibraryParts, emptyClassFields],
     metafile: true,
     logLevel: 'silent',
   });

@@ -21,7 +21,7 @@ export async function listenForAlerts(page: Page): Promise<void> {
 
 /** The sounds that have started, such as `order` and `message`, oldest first. */
 export const soundsPlayed = (page: Page): Promise<string[]> =>
-  page.evaluate(() => window.heard.sounds.map(sound => sound.src.split('/').at(-1).split('.')[0]));
+  page.evaluate(() => window.heard.sounds.map(sound => /(\w+)[.-]\w+\.wav$/.exec(sound.src)[1]));
 
 export const isRinging = (page: Page): Promise<boolean> =>
   page.evaluate(() => window.heard.sounds.some(sound => sound.loop && !sound.paused));

@@ -18,7 +18,11 @@ const token = orderLinkToken ?? '';
 // Nothing waits for this. When it is late or fails, the page asks for itself, and handles the errors.
 let earlyOrder: TrackedOrder | undefined;
 fetch(`${serverUrl}/customer/order`, { headers: { authorization: `Bearer ${token}` } })
-  .then(async response => response.ok && (earlyOrder = (await response.json()) as TrackedOrder))
+  .then(async response => {
+    // An error's body is read too, or the request would stay open.
+    const body: unknown = await response.json();
+    if (response.ok) earlyOrder = body as TrackedOrder;
+  })
   .catch(() => {});
 
 void Promise.all([import('./showOrderPage'), WORDS[language]()]).then(([{ showOrderPage }, words]) =>

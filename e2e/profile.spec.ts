@@ -32,7 +32,8 @@ test('the owner edits contact details, the pin, time zone and currency', async (
   expect(stored.lng).toBeGreaterThan(shop.business.lng);
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'More' }).click();
-  await expectText(page, 'Sol y Luna');
+  // The board's heading, on the tab behind, has the name too.
+  await expect(page.getByText('Sol y Luna').and(page.locator(':not(h1)')).visible()).toBeVisible();
 });
 
 test('hours of Friday 18:00–02:00 run into Saturday', async ({ server, shop, open }) => {

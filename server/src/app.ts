@@ -120,10 +120,7 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
 
   async function close(): Promise<void> {
     hub.feedReaders.close();
-    // A connection whose request ends during the shutdown would otherwise be kept alive, and hold it up.
-    const idleCloser = setInterval(() => app.server.closeIdleConnections(), 50);
     await Promise.all([app.close(), context.jobs.stop()]);
-    clearInterval(idleCloser);
     await database.close();
   }
 

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
+import { startTestServer } from './harness';
 import { plainPicture } from './pictures';
 import { freshEmail, openShop, orderRequest, placeOrder } from './shop';
 import { HAS_POSTGRES, serverOn, tally, times } from './suite';
@@ -78,6 +79,14 @@ describe('a noisy client', () => {
     expect(JSON.parse(String(gunzipSync(body)))).toEqual(await shop.owner.get('/orders'));
   });
 });
+
+test('a connection that never sent a request does not hold up a stop', async () => {
+  const server = await startTestServer();
+  const silent = connect(new URL(server.url).port, '127.0.0.1').resume();
+  await server.anonymous.get('/health');
+  await Promise.all([server.close(), once(silent, 'close')]);
+  expect(server.log).toEqual([]);
+}, 14_000);
 
 describe('a noisy socket, with a tenth of the usual budget', () => {
   const server = serverOn('SQLite', { env: { RATE_LIMIT_FACTOR: '0.1' } });

@@ -3,6 +3,7 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
 import { MINUTE_MS, SECOND_MS } from '@merchant-delivery/domain/time';
 import type { Settings } from '../settings';
 import { sendError } from './error-handler';
+import { closeConnectionsOnStop } from './stopping';
 
 /** A caller without a token may send little, and must be quick about it. */
 const STRANGER = { bodyBytes: 16 * 1024, timeoutMs: 10 * SECOND_MS };
@@ -40,5 +41,6 @@ export function createHttpServer({ TRUST_PROXY }: Settings, log?: { write(line: 
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  closeConnectionsOnStop(app);
   return app.decorateRequest('caller').addHook('onRequest', hurryStranger);
 }

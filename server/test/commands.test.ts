@@ -168,6 +168,5 @@ test("the demo does not read the real server's .env", async () => {
   const folder = tempFolder();
   writeFileSync(join(folder, '.env'), 'PUBLIC_URL=https://orders.example.com');
   const demo = runCommand(['demo'], {}, {}, folder);
-  await eventually(() => demo.output().includes('Listening'));
-  expect(demo.output()).not.toContain('orders.example.com');
+  expect(await demo.printed(/Listening/)).not.toContain('orders.example.com');
 });

@@ -1,5 +1,5 @@
 // The server behind and in front of the programs that docs/operations.md names. A test is skipped where its program is missing.
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
@@ -12,18 +12,14 @@ import { noisePicture } from './pictures';
 import { createDatabase, freePort, queryPostgres, startCluster } from './postgres';
 import { finishCommand, startProcess, stopProcesses } from './process';
 import { freshEmail, openShop, orderAt, say } from './shop';
-import { HAS_POSTGRES, tally, tempFolder, times } from './suite';
+import { HAS_POSTGRES, hasProgram, PROGRAM_ENV, tally, tempFolder, testIf, times } from './suite';
 import { eventually } from './wait';
 
 jest.setTimeout(90_000);
 
-const env = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` };
-const has = program => !spawnSync(program, ['--help'], { env }).error;
-const testIf = condition => (condition ? test : test.skip);
-
 const started = [];
 function start(program, args, extraEnv = {}) {
-  const child = spawn(program, args, { env: { ...env, ...extraEnv }, stdio: 'ignore' });
+  const child = spawn(program, args, { env: { ...PROGRAM_ENV, ...extraEnv }, stdio: 'ignore' });
   const exited = once(child, 'exit');
   started.push(() => child.kill('SIGKILL') && exited);
 }
@@ -45,7 +41,7 @@ async function expectMainJob(target) {
   return shop;
 }
 
-testIf(has('caddy') && has('openssl'))("behind Caddy, with the manual's configuration", async () => {
+testIf(hasProgram('caddy') && hasProgram('openssl'))("behind Caddy, with the manual's configuration", async () => {
   const folder = tempFolder();
   const { cert, certFile, keyFile } = makeCertificate(folder);
   const [plainPort, tlsPort] = [await freePort(), await freePort()];
@@ -76,7 +72,7 @@ testIf(has('caddy') && has('openssl'))("behind Caddy, with the manual's configur
   expect(tally(await times(6, ask))).toEqual({ 204: 5, '429 rate_limited': 1 });
 });
 
-testIf(HAS_POSTGRES && has('pgbouncer'))('through PgBouncer in session mode', async () => {
+testIf(HAS_POSTGRES && hasProgram('pgbouncer'))('through PgBouncer in session mode', async () => {
   const direct = new URL(await createDatabase());
   const [folder, port] = [tempFolder(), await freePort()];
   const settings = `[databases]\nshop = host=127.0.0.1 port=${direct.port} dbname=${direct.pathname.slice(1)} user=postgres
@@ -90,7 +86,7 @@ testIf(HAS_POSTGRES && has('pgbouncer'))('through PgBouncer in session mode', as
   await expectMainJob(await startProcess({ DATABASE_URL }));
 });
 
-testIf(HAS_POSTGRES && has('openssl'))('PostgreSQL with a private authority is trusted only once sslrootcert names it', async () => {
+testIf(HAS_POSTGRES && hasProgram('openssl'))('PostgreSQL with a private authority is trusted only once sslrootcert names it', async () => {
   const certificate = makeCertificate(tempFolder());
   const cluster = await startCluster({ certificate });
   started.push(() => cluster.remove());

@@ -83,7 +83,7 @@ test('a full disk gives a clear error, reads go on, and nothing acknowledged is 
   for (let count = 0; count < 12; count++) replies.push(await shop.rider.at(cramped.url).upload('proof', photo));
   expect([replies[0].outcome, replies.at(-1).outcome]).toEqual(['201', '503 unavailable']);
   expect(replies.at(-1).body.error.message).toMatch(/disk is full/);
-  expect(cramped.output()).toMatch(/disk is full/);
+  await cramped.printed(/disk is full/);
   expect(await shop.rider.at(cramped.url).outcome('GET', '/assignments')).toBe('200');
   await cramped.stop();
 

@@ -4,9 +4,11 @@ import { SMTPServer } from 'smtp-server';
 import { transportUrlOf } from '../src/mail/mailer';
 import { makeCertificate } from './certificate';
 import { startProcess, stopProcesses } from './process';
-import { tempFolder } from './suite';
+import { hasProgram, tempFolder, testIf } from './suite';
 
 jest.setTimeout(60_000);
+
+const test = testIf(hasProgram('openssl'));
 
 let certificate, smtp, mails, passwords;
 beforeAll(() => void (certificate = makeCertificate(tempFolder())));
@@ -34,7 +36,7 @@ async function mailingThrough(options, urlOf, env = { NODE_EXTRA_CA_CERTS: certi
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const server = await startProcess({ DATA_DIR: tempFolder(), SMTP_URL: urlOf(smtp.server.address().port), ...env });
   const ask = (email = 'ana@example.com', headers = {}) => server.anonymous.send('POST', '/auth/start', { email }, headers);
-  return { ask, log: server.output };
+  return { ask, printed: server.printed };
 }
 
 const on =
@@ -52,18 +54,17 @@ test.each([
 });
 
 test('a certificate that is not trusted gets no password, and the log says why', async () => {
-  const { ask, log } = await mailingThrough({ secure: true }, on('smtps'), {});
+  const { ask, printed } = await mailingThrough({ secure: true }, on('smtps'), {});
   expect([(await ask()).outcome, passwords]).toEqual(['503 unavailable', []]);
-  expect(log()).toMatch(/self-signed certificate/);
+  await printed(/self-signed certificate/);
 });
 
 test('off loopback, a server without STARTTLS gets no password', async () => {
   // The options that a distant server would be given, tried on the one that is here.
   const { search } = new URL(transportUrlOf('smtp://shop:s3cret@mail.example.com?ignoreTLS=true&requireTLS=false'));
-  const { ask, log } = await mailingThrough({ disabledCommands: ['STARTTLS'] }, on('smtp', search));
+  const { ask, printed } = await mailingThrough({ disabledCommands: ['STARTTLS'] }, on('smtp', search));
   expect([(await ask()).outcome, passwords]).toEqual(['503 unavailable', []]);
-  expect(log()).toMatch(/STARTTLS/);
-  expect(log()).not.toContain('s3cret');
+  expect(await printed(/STARTTLS/)).not.toContain('s3cret');
   expect(transportUrlOf('smtp://shop:s3cret@localhost')).not.toContain('requireTLS');
 });
 

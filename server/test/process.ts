@@ -11,6 +11,8 @@ export interface Command {
   child: ChildProcess;
   /** All that it has printed so far, on both streams. */
   output(): string;
+  /** Waits for a line, which can come through its pipe later than the answer that it is about. */
+  printed(pattern: RegExp): Promise<string>;
   /** The exit code, or the signal that ended it. */
   exited: Promise<number | string>;
 }
@@ -34,7 +36,9 @@ export function runCommand(args: string[], env: Environment = {}, { fileKb, heap
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', text => (output += text));
   const exited = new Promise<number | string>(resolve => child.on('close', (code, signal) => resolve(code ?? signal!)));
-  const command = { child, output: () => output, exited };
+  const printed = (pattern: RegExp) =>
+    eventually(() => pattern.test(output) && output, `the output to match ${pattern}`) as Promise<string>;
+  const command = { child, output: () => output, printed, exited };
   running.add(command);
   void exited.then(() => running.delete(command));
   return command;

@@ -4,7 +4,7 @@ import { createDatabase, queryPostgres, startCluster } from './postgres';
 import { finishCommand, startProcess, stopProcesses } from './process';
 import { relayTo } from './relay';
 import { freshEmail, openShop, orderAt, orderRequest, placeOrder, say } from './shop';
-import { HAS_POSTGRES, tally, tempFolder, times } from './suite';
+import { HAS_POSTGRES, tally, tempFolder, times, testIf } from './suite';
 import { eventually } from './wait';
 
 jest.setTimeout(90_000);
@@ -90,7 +90,7 @@ test('a second server on the same SQLite folder is refused', async () => {
   });
 });
 
-(HAS_POSTGRES ? test : test.skip)('PostgreSQL going away gives 503, and the server recovers by itself', async () => {
+testIf(HAS_POSTGRES)('PostgreSQL going away gives 503, and the server recovers by itself', async () => {
   const cluster = await startCluster();
   try {
     const server = await startProcess({ DATABASE_URL: cluster.url });
@@ -115,7 +115,7 @@ test('a second server on the same SQLite folder is refused', async () => {
   }
 });
 
-(HAS_POSTGRES ? test : test.skip)(
+testIf(HAS_POSTGRES)(
   'a PostgreSQL link that hangs without closing gives 503, and the server recovers by itself',
   async () => {
     const link = await relayTo(await createDatabase());

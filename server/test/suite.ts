@@ -1,4 +1,5 @@
 // For Jest alone.
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,6 +8,11 @@ import { createDatabase } from './postgres';
 
 export const HAS_POSTGRES = Boolean(process.env.TEST_POSTGRES_URL);
 export const ENGINES = HAS_POSTGRES ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
+
+/** Debian keeps PgBouncer outside a user's path. */
+export const PROGRAM_ENV = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` };
+export const hasProgram = (name: string): boolean => !spawnSync(name, ['--help'], { env: PROGRAM_ENV }).error;
+export const testIf = (condition: boolean) => (condition ? test : test.skip);
 
 /** A Wednesday, noon in Madrid. */
 export const NOON = '2027-03-10T11:00:00.000Z';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@merchant-delivery/domain/time';
 import { mailWaitingOrders } from '../src/features/orders/waiting-mail';
 import { startTestServer } from './harness';
 import { openShop, orderAt, placeOrder } from './shop';
-import { ENGINES, HAS_POSTGRES, serverOn, storageOn, times } from './suite';
+import { ENGINES, HAS_POSTGRES, serverOn, storageOn, times, testIf } from './suite';
 
 const rethrow = error => {
   throw error;
@@ -78,7 +78,7 @@ describe.each(ENGINES)('the mail about waiting orders on %s', engine => {
   });
 });
 
-(HAS_POSTGRES ? test : test.skip)('two servers on one database send one mail between them', async () => {
+testIf(HAS_POSTGRES)('two servers on one database send one mail between them', async () => {
   const env = await storageOn('PostgreSQL');
   const first = await startTestServer({ env });
   const servers = [first, await startTestServer({ env, clock: first.clock })];

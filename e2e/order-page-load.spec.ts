@@ -1,6 +1,6 @@
 // The order page has a bundle of its own: see docs/adr/008-order-page-bundle.md.
 import { expect } from '@playwright/test';
-import { placeOrder } from '../server/test/shop';
+import { placeOrder, say } from '../server/test/shop';
 import { composer } from './support/chat';
 import { button, field, shown } from './support/controls';
 import { test } from './support/fixtures';
@@ -56,6 +56,32 @@ test('the order is fetched while the code loads, and a change since then is caug
   await page.goto(link, { waitUntil: 'commit' });
 
   await expect(page.getByRole('status').getByText('No bread left')).toBeVisible();
+});
+
+test('the chat shows as it was fetched while the code loaded, and is then caught up with', async ({ server, shop, open }) => {
+  const { link, thread_id } = await placeOrder(shop);
+  await say(shop.staff, thread_id, 'It is in the oven');
+  const page = await open(server.anonymous, { path: 'about:blank' });
+  const previewed = Promise.all(
+    [thread_id, '/messages'].map(ending => page.waitForEvent('requestfinished', request => request.url().endsWith(ending)))
+  );
+  await page.route('**/*.js', async route => {
+    if ((await (await route.fetch()).body()).length > 100_000) await previewed;
+    await route.continue();
+  });
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  await page.route(/\/(threads|reads|customer)/, async route => {
+    if (route.request().resourceType() === 'xhr') await held;
+    await route.continue();
+  });
+
+  await page.goto(link, { waitUntil: 'commit' });
+  await expect(shown(page, 'It is in the oven')).toBeVisible();
+
+  await say(shop.staff, thread_id, 'It is out');
+  letThrough();
+  await expect(shown(page, 'It is out')).toBeVisible();
 });
 
 test("in a shop's browser the link opens, also from the app's offline copy", async ({ shop, open }) => {

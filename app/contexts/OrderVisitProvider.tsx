@@ -1,16 +1,13 @@
-import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { createContext, useContext, useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { createOrderVisit, type OrderVisit } from '../services/customer/createOrderVisit';
+import type { Preview } from '../services/customer/preview';
 import { ServicesContext, useDevice } from './ServicesContext';
 
-type OrderVisitProviderProps = PropsWithChildren<{ token: string; earlyOrder?: TrackedOrder }>;
+type OrderVisitProviderProps = PropsWithChildren<{ token: string; preview?: Preview }>;
 
-export function OrderVisitProvider({ token, earlyOrder, children }: OrderVisitProviderProps): ReactElement {
+export function OrderVisitProvider({ token, preview, children }: OrderVisitProviderProps): ReactElement {
   const device = useDevice();
-  const services = useMemo(
-    () => ({ device, channel: createOrderVisit(device, device.storage, token, earlyOrder) }),
-    [device, token, earlyOrder]
-  );
+  const services = useMemo(() => ({ device, channel: createOrderVisit(device, device.storage, token, preview) }), [device, token, preview]);
 
   useEffect(() => services.channel.run(), [services]);
 

@@ -1,4 +1,3 @@
-import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { EmptyNote } from '../components/EmptyNote';
 import { Pending } from '../components/Pending';
 import { OrderVisitProvider } from '../contexts/OrderVisitProvider';
 import { useTrackedOrder } from '../hooks/orders/useTrackedOrder';
+import type { Preview } from '../services/customer/preview';
 import { OrderPage } from './customer/OrderPage';
 
 /** Anything else could not even be put in a header. */
@@ -26,10 +26,10 @@ function LinkedOrder(): ReactElement {
   return error === 'refused' ? <DeadLink /> : <Pending error={error === 'unreachable'} onRetry={retry} />;
 }
 
-export default function CustomerOrderScreen({ token, earlyOrder }: { token: string; earlyOrder?: TrackedOrder }): ReactElement {
+export default function CustomerOrderScreen({ token, preview }: { token: string; preview?: Preview }): ReactElement {
   if (!TOKEN_SHAPE.test(token)) return <DeadLink />;
   return (
-    <OrderVisitProvider token={token} earlyOrder={earlyOrder}>
+    <OrderVisitProvider token={token} preview={preview}>
       <LinkedOrder />
     </OrderVisitProvider>
   );

@@ -54,7 +54,8 @@ export class ThreadListService implements LiveService {
       try {
         const [latest, unread, waiting] = await Promise.all([
           this.loadListed(),
-          this.loadAll({ unread: true }),
+          // A customer has one thread, which is listed once it holds a message.
+          this.threads.side === 'customer' ? [] : this.loadAll({ unread: true }),
           this.threads.side === 'merchant' ? this.loadAll({ waiting: true }) : [],
         ]);
         this.keepOnly(new Set([...latest.items, ...unread, ...waiting].map(thread => thread.id)), before, latest.next);

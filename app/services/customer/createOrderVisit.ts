@@ -1,10 +1,10 @@
-import type { TrackedOrder } from '@merchant-delivery/domain/storefront';
 import { v5 as uuidOfName } from 'uuid';
 import type { StorageLayout } from '../../repositories/StorageLayout';
 import { logIfUnexpected } from '../../utils/errors';
 import { createChatServices, type ChatServices } from '../chat/createChatServices';
 import { Channel, type ChannelHost, type ChannelParts } from '../live/Channel';
 import { OrderHistoryService } from '../orders/OrderHistoryService';
+import type { Preview } from './preview';
 import { TrackedOrderService } from './TrackedOrderService';
 
 /** The services of the order page. They know nothing of a session. */
@@ -16,16 +16,19 @@ export interface OrderVisit extends ChannelParts {
   run(): () => void;
 }
 
-/** `earlyOrder` was fetched while the page's code loaded. It shows until the visit has fetched its own. */
-export function createOrderVisit(host: ChannelHost, layout: StorageLayout, token: string, earlyOrder?: TrackedOrder): OrderVisit {
+export function createOrderVisit(host: ChannelHost, layout: StorageLayout, token: string, preview: Preview = {}): OrderVisit {
   // A hash, so that the device's storage does not give the link away.
   const storage = layout.ofOrderPage(uuidOfName(token, uuidOfName.URL));
   // A refused socket is followed up by the order's own service.
   const channel = new Channel(host, { token }, storage, () => {});
   const tracked = new TrackedOrderService(channel.parts);
-  if (earlyOrder) tracked.store.setState({ order: earlyOrder, eta: earlyOrder });
   const history = new OrderHistoryService(channel.parts, 'customer');
   const chat = createChatServices(channel.parts, { id: null, role: 'customer' });
+  if (preview.order) tracked.store.setState({ order: preview.order, eta: preview.order });
+  if (preview.chat) {
+    const { thread, messages } = preview.chat;
+    chat.threads.store.setState({ threads: { [thread.id]: thread }, logs: { [thread.id]: messages } });
+  }
 
   function run(): () => void {
     const end = channel.run([tracked, history, ...chat.running]);

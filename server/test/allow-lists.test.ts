@@ -6,11 +6,10 @@ describe.each(ENGINES)('allow-lists on %s', engine => {
   const server = serverOn(engine);
 
   test('a column that no list names reaches nobody, over HTTP or the socket', async () => {
-    await server.context.write(async ({ tx }) => {
-      for (const table of ['orders', 'order_items', 'assignments', 'businesses', 'order_history']) {
-        await sql`alter table ${sql.table(table)} add column unlisted text default 'unlisted'`.execute(tx);
-      }
-    });
+    // One table at a time, or this could deadlock with a job that the server starts with.
+    for (const table of ['orders', 'order_items', 'assignments', 'businesses', 'order_history']) {
+      await server.context.write(({ tx }) => sql`alter table ${sql.table(table)} add column unlisted text default 'unlisted'`.execute(tx));
+    }
     const shop = await openShop(server);
     const { owner, rider, business } = shop;
     const sockets = [await owner.socket(), await rider.socket()];

@@ -3,6 +3,7 @@ import { isOpenAssignment, type Assignment } from './assignments';
 import { allowedFields, EVERYONE, MEMBERS, type AllowList, type Audience } from './audiences';
 import type { Note } from './notes';
 import type { Order, OrderItem, OrderWithAssignments } from './orders';
+import { withFields } from './with-fields';
 
 /** All that the server knows of an order. It has no `assignment`, so it cannot be sent as an `Order` without a view. */
 export type StoredOrder = Omit<OrderWithAssignments, 'assignment'> & { placed_by: 'customer_app' | 'counter' };
@@ -112,7 +113,11 @@ function orderFor(audience: Audience, order: StoredOrder): Order {
   const current = currentAssignmentOf(order);
   const items = order.items.map(item => allowedFields(ITEM_FIELDS, audience, item));
   const notes = order.notes.map(note => noteFor(audience, note));
-  return allowedFields(ORDER_FIELDS, audience, { ...order, items, notes, assignment: current && assignmentFor(audience, current) });
+  return allowedFields(
+    ORDER_FIELDS,
+    audience,
+    withFields(order, { items, notes, assignment: current && assignmentFor(audience, current) })
+  );
 }
 
 function withAssignments(audience: Audience, order: StoredOrder): OrderWithAssignments {

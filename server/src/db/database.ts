@@ -3,8 +3,10 @@ import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import type { Tables } from './schema';
 
+export type Engine = 'sqlite' | 'postgres';
+
 /** PostgreSQL keeps the plan of a query that has a `name`. */
-export type Execute = (query: CompiledQuery & { name?: string }) => Promise<QueryResult<unknown>>;
+export type Execute = (query: Omit<CompiledQuery, 'queryId'> & { name?: string }) => Promise<QueryResult<unknown>>;
 
 function unsupported(): never {
   throw new Error('Use Database.write for transactions, and page rather than stream');
@@ -27,11 +29,14 @@ function driverOf(execute: Execute): Driver {
 
 /** Kysely builds and types the queries; connections and transactions stay with the engine. */
 export class Queries extends Kysely<Tables> {
+  readonly engine: Engine;
+
   constructor(
-    readonly dialect: Omit<Dialect, 'createDriver'>,
+    readonly dialect: Omit<Dialect, 'createDriver'> & { engine: Engine },
     readonly execute: Execute
   ) {
     super({ dialect: { ...dialect, createDriver: () => driverOf(execute) } });
+    this.engine = dialect.engine;
   }
 }
 

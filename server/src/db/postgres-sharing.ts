@@ -18,33 +18,46 @@ interface Batch {
 class BatchFailed extends Error {}
 
 /** A `with` clause may hold an insert, an update or a delete. */
-const onlyReads = ({ query }: CompiledQuery): boolean => query.kind === 'SelectQueryNode' && !query.with;
+const onlyReads = ({ query }: Pick<CompiledQuery, 'query'>): boolean => query.kind === 'SelectQueryNode' && !query.with;
 
 /** Works that run side by side cannot have a savepoint each, so each is watched for what it would leave behind. */
-async function runWatched(work: Work<unknown>, { tx, emit }: Transaction): Promise<unknown> {
-  const broadcasts: Broadcast[] = [];
-  let needsRollback = false;
-  const watched = new Queries(tx.dialect, query => {
-    needsRollback ||= !onlyReads(query);
-    return tx.execute(query).catch((error: unknown) => {
-      // PostgreSQL gives up the whole transaction when one statement fails.
-      needsRollback = true;
-      throw error;
+class Watcher {
+  private needsRollback = false;
+  private readonly watched: Queries;
+
+  constructor(tx: Queries) {
+    this.watched = new Queries(tx.dialect, query => {
+      this.needsRollback ||= !onlyReads(query);
+      return tx.execute(query).catch((error: unknown) => {
+        // PostgreSQL gives up the whole transaction when one statement fails.
+        this.needsRollback = true;
+        throw error;
+      });
     });
-  });
-  try {
-    const result = await work({ tx: watched, emit: broadcast => void broadcasts.push(broadcast) });
-    broadcasts.forEach(emit);
-    return result;
-  } catch (error) {
-    throw needsRollback ? new BatchFailed() : error;
+  }
+
+  async run(work: Work<unknown>, emit: Transaction['emit']): Promise<unknown> {
+    const broadcasts: Broadcast[] = [];
+    this.needsRollback = false;
+    try {
+      const result = await work({ tx: this.watched, emit: broadcast => void broadcasts.push(broadcast) });
+      broadcasts.forEach(emit);
+      return result;
+    } catch (error) {
+      throw this.needsRollback ? new BatchFailed() : error;
+    }
   }
 }
 
+/** A watcher is costly to make, so each connection keeps its own. */
+const watchersOf = new WeakMap<Queries, Watcher[]>();
+
 /** Side by side, so that their statements share round trips. They start in the order of their rows, so two batches cannot deadlock. */
-async function runTogether(works: Batch['works'], transaction: Transaction): Promise<Outcomes> {
+async function runTogether(works: Batch['works'], { tx, emit }: Transaction): Promise<Outcomes> {
+  const watchers = watchersOf.get(tx) ?? [];
+  watchersOf.set(tx, watchers);
   const rows = [...works.keys()].sort();
-  const outcomes = await Promise.allSettled(rows.map(row => runWatched(works.get(row)!, transaction)));
+  const outcomes = await Promise.allSettled(rows.map((row, index) => (watchers[index] ??= new Watcher(tx)).run(works.get(row)!, emit)));
   if (outcomes.some(outcome => outcome.status === 'rejected' && outcome.reason instanceof BatchFailed)) throw new BatchFailed();
   return new Map(rows.map((row, index) => [row, outcomes[index]!]));
 }

@@ -1,4 +1,4 @@
-import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kysely, type QueryResult } from 'kysely';
+import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler, type Kysely } from 'kysely';
 import pg from 'pg';
 import { gatherWrites } from '../live/gather-writes';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
@@ -6,9 +6,11 @@ import { StartupError } from '../startup-error';
 import { diskFull, Queries, unavailable, deletedMeanwhile, type Database, type Sharing, type Transaction, type Work } from './database';
 import { migrate } from './migrations/migrate';
 import { BroadcastFeed, notifyStatement } from './postgres-broadcasts';
+import { shareReads, type Lease } from './postgres-reads';
 import { SharedWrites } from './postgres-sharing';
 
 const POSTGRES_DIALECT = {
+  engine: 'postgres' as const,
   createAdapter: () => new PostgresAdapter(),
   createQueryCompiler: () => new PostgresQueryCompiler(),
   createIntrospector: (queries: Kysely<unknown>) => new PostgresIntrospector(queries),
@@ -34,6 +36,12 @@ const configOf = (url: string): pg.PoolConfig => ({
 });
 
 /**
+ * Every query here is short and has an index. By default PostgreSQL prices an index for a spinning disk, and then reads whole
+ * tables, with extra processes and compiled code that take longer to start than the query takes to run.
+ */
+const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set max_parallel_workers_per_gather = 0; set jit = off';
+
+/**
  * A process that freezes must not hold its row locks for good, and writes that wait for those locks must not fill a healthy
  * process's pool. These are set for each transaction, as PgBouncer refuses them when a connection starts.
  */
@@ -55,10 +63,24 @@ const rethrow = (error: unknown): never => {
   throw translate(error);
 };
 
-function queriesOn(client: pg.Pool | pg.ClientBase): Queries {
-  return new Queries(POSTGRES_DIALECT, async ({ sql, parameters, name }): Promise<QueryResult<unknown>> => {
-    if (client instanceof pg.Client) gatherWrites(client.connection.stream);
-    const { rows, rowCount } = await client.query({ text: sql, values: [...parameters], name }).catch(rethrow);
+function send(client: pg.Client, text: string, values: readonly unknown[], name?: string): Promise<pg.QueryResult> {
+  return new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values as unknown[], (error, result) => (error ? reject(translate(error)) : resolve(result)));
+    gatherWrites(client.connection.stream);
+    // Named afterwards: given an object of settings, pg copies it at a cost above that of sending the query.
+    client.query(Object.assign(query, { name }));
+  });
+}
+
+function queriesOn(client: pg.Client): Queries {
+  return new Queries(POSTGRES_DIALECT, async ({ sql, parameters, name, query }) => {
+    if (name && query.kind === 'SelectQueryNode') {
+      // As one JSON value, since pg reads the description of every column on every run, and then each field by itself.
+      // The rows keep their order, as nothing stands between the subquery and the aggregate.
+      const { rows } = await send(client, `select json_agg(found) as rows from (${sql}) found`, parameters, name);
+      return { rows: rows[0].rows ?? [] };
+    }
+    const { rows, rowCount } = await send(client, sql, parameters, name);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   });
 }
@@ -77,14 +99,16 @@ class PostgresDatabase implements Database {
     this.pool = new pg.Pool({ ...config, pipeline: true });
     // A broken connection also fails its next query, which is where it is reported.
     this.pool.on('error', () => {});
-    this.pool.on('connect', client =>
-      this.queriesByClient.set(
-        client.on('error', () => {}),
-        queriesOn(client)
-      )
-    );
+    this.pool.on('connect', client => {
+      client.on('error', () => {});
+      client.query(PLANNER_SETTINGS).catch(() => {});
+      this.queriesByClient.set(client, queriesOn(client));
+    });
     this.pool.on('remove', client => this.queriesByClient.delete(client));
-    this.reader = queriesOn(this.pool);
+    this.reader = new Queries(
+      POSTGRES_DIALECT,
+      shareReads(() => this.lease())
+    );
   }
 
   async write<Result>(work: Work<Result>, sharing?: Sharing): Promise<Result> {
@@ -105,6 +129,11 @@ class PostgresDatabase implements Database {
 
   async close(): Promise<void> {
     await Promise.all([this.feed?.close(), this.pool.end()]);
+  }
+
+  private async lease(): Promise<Lease> {
+    const client = await this.pool.connect().catch(rethrow);
+    return { execute: this.queriesByClient.get(client)!.execute, release: () => client.release(client.connection.stream.destroyed) };
   }
 
   private transact<Result>(work: Work<Result>): Promise<Result> {

@@ -109,6 +109,7 @@ export interface Tables {
   };
   order_items: Omit<InCents<OrderItem, 'unit_price'>, 'options'> & {
     line: number;
+    total: number;
     options: JSONColumnType<string[]>;
     /** The order's `quarter`, once it is delivered. */
     sold_quarter: number | null;
@@ -183,7 +184,6 @@ export interface Tables {
     business_id: string;
     thread_id: string;
     guest_id: string;
-    order_number: number;
     name: string;
     /** Empty if no message was recent enough to be searched. */
     last_sent_at: string;

@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type { Broadcast, BroadcastListener } from '../live/broadcasts';
 import { StartupError } from '../startup-error';
@@ -62,6 +63,9 @@ class SqliteDatabase implements Database {
 
   private commitSoon(): void {
     setImmediate(async () => {
+      // Writes that came while these were being read join them. A lone write loses one idle turn of the event loop.
+      for (let seen = 1; seen < this.waiting.length && this.waiting.length < MAX_WRITES_PER_COMMIT; await nextTurn())
+        seen = this.waiting.length;
       while (this.committing) await this.committing;
       const batch = this.waiting.splice(0, MAX_WRITES_PER_COMMIT);
       if (this.waiting.length > 0) this.commitSoon();

@@ -1,8 +1,8 @@
 import { extname } from 'node:path';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { ApiError } from '@merchant-delivery/domain/errors';
 import type { Settings } from '../settings';
 
@@ -13,7 +13,7 @@ const HASHED_NAME = /([.-][0-9a-f]{16,}[.@]|[/\\]js[/\\][0-9a-f]{12}[/\\])[^/\\]
 export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORIGINS }: Settings): Promise<void> {
   // Over plain HTTP, as on a shop's own network, browsers ignore these headers and complain of them.
   const isHttps = PUBLIC_URL?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -39,6 +39,7 @@ export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORI
     // A Mapbox token that is restricted to a site needs to be told the origin.
     referrerPolicy: { policy: 'strict-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   if (CORS_ORIGINS.length > 0) {
     await app.register(cors, { origin: CORS_ORIGINS, methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
   }

@@ -10,5 +10,5 @@ export async function addNameKeys(database: MigrationDatabase): Promise<void> {
     from: ['customer_name'],
     valueOf: order => foldText(order.customer_name),
   });
-  await database.run('create index orders_by_name on orders (business_id, name_key, number)');
+  await database.run('create index orders_by_name on orders (business_id, number, name_key, finished_at)');
 }

@@ -19,7 +19,7 @@ alter table threads add column is_indexed boolean not null default false;
 create index threads_not_indexed on threads (business_id, id) where not is_indexed;
 create table thread_words (
   business_id text not null, position bigint not null, thread_id text not null unique references threads on delete cascade,
-  guest_id text not null, order_number integer not null, name text not null, last_sent_at text not null, words text not null,
+  guest_id text not null, name text not null, last_sent_at text not null, words text not null,
   primary key (business_id, position, thread_id)
 )`;
 

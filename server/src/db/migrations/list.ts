@@ -13,6 +13,7 @@ import { WAITING_MAIL } from './012-waiting-mail';
 import { UPKEEP } from './013-upkeep';
 import { addCatalogRevisions } from './014-catalog-revisions';
 import { indexLargeLists } from './015-large-lists';
+import { LINE_TOTALS } from './016-line-totals';
 import type { Migration } from './migration';
 
 /** Append only: a database's version is the number of these that it has run. Never edit one that was released. */
@@ -33,4 +34,5 @@ export const MIGRATIONS: Migration[] = [
   UPKEEP,
   addCatalogRevisions,
   indexLargeLists,
+  LINE_TOTALS,
 ];

@@ -1,8 +1,9 @@
 import type { RawBuilder } from 'kysely';
+import type { Engine } from '../database';
 
 /** The database as a migration sees it: inside one transaction, which keeps other starting servers out. */
 export interface MigrationDatabase {
-  engine: 'sqlite' | 'postgres';
+  engine: Engine;
   /** Runs one or more statements without parameters. */
   run: (script: string) => Promise<unknown>;
   /** Runs one statement written with Kysely's `sql` tag. */

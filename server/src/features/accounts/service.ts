@@ -6,6 +6,7 @@ import { isoTime, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { SignedInUser } from '../../callers';
 import type { Context, Write } from '../../context';
 import type { Queries } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import type { Quota } from '../../limits';
 import { digest, newToken } from '../../secrets';
 import { takeOffDuty } from '../deliveries/riders';
@@ -83,10 +84,14 @@ export async function signInWithCode(context: Context, { email, code }: { email:
   return signedIn;
 }
 
+const selectUser = prepared((queries, { userId }: Slots<{ userId: string }>) =>
+  queries.selectFrom('users').select(['id', 'email', 'language']).where('id', '=', userId)
+);
+
 export async function accountOf(queries: Queries, userId: string): Promise<Account> {
-  const user = await queries.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
+  const [[user], memberships] = await Promise.all([selectUser(queries, { userId }), activeMembershipsOf(queries, userId)]);
   if (!user) throw new ApiError('unauthenticated');
-  return { user, memberships: await activeMembershipsOf(queries, userId) };
+  return { user: { id: user.id, email: user.email }, memberships };
 }
 
 export async function openSession({ tx, now }: Write, userId: string): Promise<SignedIn> {
@@ -99,7 +104,7 @@ export async function openSession({ tx, now }: Write, userId: string): Promise<S
 }
 
 async function rememberLanguage(context: Context, userId: string, language: Language): Promise<void> {
-  const stored = await context.reader.selectFrom('users').select('language').where('id', '=', userId).executeTakeFirst();
+  const [stored] = await selectUser(context.reader, { userId });
   if (stored?.language === language) return;
   // As a job, whose error is only logged: with a full disk, reading must go on working.
   await context.jobs.run('remember a language', () =>

@@ -1,5 +1,5 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Business } from '@merchant-delivery/domain/business';
+import type { Business, Checklist } from '@merchant-delivery/domain/business';
 import { businessFor } from '@merchant-delivery/domain/business-views';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Queries, Row } from '../../db/database';
@@ -31,6 +31,21 @@ const selectHours = prepared((queries, { businessId }: ByBusiness) =>
 );
 
 export const hoursOf = (queries: Queries, businessId: string): Promise<OpeningWindow[]> => selectHours(queries, { businessId });
+
+const selectSetUp = prepared((queries, { businessId }: ByBusiness) => {
+  const anyOf = (table: 'products' | 'opening_hours' | 'zones') =>
+    queries.selectFrom(table).select('position').where('business_id', '=', businessId).limit(1);
+  return queries.selectNoFrom([
+    anyOf('products').where('deleted_at', 'is', null).as('product'),
+    anyOf('opening_hours').as('hours'),
+    anyOf('zones').as('zone'),
+  ]);
+});
+
+export async function checklistOf(queries: Queries, businessId: string): Promise<Checklist> {
+  const { product, hours, zone } = found((await selectSetUp(queries, { businessId }))[0]);
+  return { has_product: product !== null, has_hours: hours !== null, has_zone: zone !== null };
+}
 
 /** For rows of a deleted business that are not erased yet: nobody may be given them. */
 export const businessExists = (idColumn: string): Expression<SqlBool> =>

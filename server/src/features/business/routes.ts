@@ -12,8 +12,8 @@ import { isOpenAt } from '@merchant-delivery/domain/opening';
 import { pageOf, pageQuerySchema } from '@merchant-delivery/domain/paging';
 import { zoneChangeSchema, zoneDraftSchema, zoneLookupSchema, zoneSchema, zoneTermsSchema } from '@merchant-delivery/domain/zones';
 import { route } from '../../http/route';
-import { hoursOf } from './queries';
-import { businessOf, changeBusiness, checklistOf, replaceHours, todayAt } from './service';
+import { checklistOf, hoursOf } from './queries';
+import { businessOf, changeBusiness, replaceHours, todayAt } from './service';
 import { changeZone, createZone, deleteZone, listZones, lookUpZone } from './zones';
 
 export const businessRoutes = [
@@ -28,7 +28,7 @@ export const businessRoutes = [
   route(
     'GET /business/checklist',
     { summary: 'What the shop has set up so far', allow: SHOP_ROLES, answer: checklistSchema },
-    ({ context, caller }) => checklistOf(context, caller)
+    ({ context, caller }) => checklistOf(context.reader, caller.businessId)
   ),
   route(
     'GET /business/day',

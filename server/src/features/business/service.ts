@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import type { Business, BusinessChange, Checklist } from '@merchant-delivery/domain/business';
+import type { Business, BusinessChange } from '@merchant-delivery/domain/business';
 import type { OpeningWindow } from '@merchant-delivery/domain/hours';
 import type { Member } from '../../callers';
 import type { Context } from '../../context';
@@ -43,14 +43,4 @@ export function replaceHours(context: Context, { businessId }: Member<'owner'>, 
     await announceChange(write, businessId, 'hours');
     return hours;
   });
-}
-
-export async function checklistOf({ reader }: Context, { businessId }: Member): Promise<Checklist> {
-  const rowsOf = (table: 'products' | 'opening_hours' | 'zones') =>
-    reader.selectFrom(table).select('position').where('business_id', '=', businessId).limit(1);
-  return {
-    has_product: (await rowsOf('products').where('deleted_at', 'is', null).execute()).length > 0,
-    has_hours: (await rowsOf('opening_hours').execute()).length > 0,
-    has_zone: (await rowsOf('zones').execute()).length > 0,
-  };
 }

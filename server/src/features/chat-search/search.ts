@@ -1,4 +1,3 @@
-import { expressionBuilder, sql } from 'kysely';
 import type { Page } from '@merchant-delivery/domain/paging';
 import { foldText, searchWordsOf } from '@merchant-delivery/domain/text';
 import type { ListedThread, ThreadQuery } from '@merchant-delivery/domain/threads';
@@ -7,13 +6,14 @@ import type { Context } from '../../context';
 import { containsWords } from '../../db/contains-words';
 import type { Queries } from '../../db/database';
 import { groupBy } from '../../db/group-by';
-import { pageBy } from '../../db/paging';
-import type { Tables } from '../../db/schema';
-import { searchByNumberOrPhone } from '../orders/search';
+import { pageBy, pageQuery } from '../../db/paging';
+import { searchByNumber, searchByNumberOrPhone } from '../orders/search';
 import { filterThreads } from '../threads/lists';
-import { selectMessages, selectThreads } from '../threads/queries';
+import { isAboveZero, loadThreads, selectMessages } from '../threads/queries';
 import { messageAs, threadAs, type MessageRow } from '../threads/views';
 import { indexShop, searchedSince } from './word-index';
+
+const LATEST_FIRST = ['w.position', 'desc'] as const;
 
 const wordsIn = (text: string, words: string[]): string[] => {
   const folded = foldText(text);
@@ -26,30 +26,45 @@ async function ridersNamed(queries: Queries, businessId: string, words: string[]
   return all.filter(rider => wordsIn(rider.display_name, words).length === words.length).map(rider => rider.id);
 }
 
-/** One walk through the shop's index, latest first. `is_listed` marks a thread that is found by its number, phone or rider. */
+/** A query for the ids of the threads that are found by their order's number or phone, or by their rider's name. */
+async function listedThreads(queries: Queries, caller: Participant, q: string) {
+  const { businessId } = caller;
+  // Only the shop searches by phone: a rider may not know it after the delivery.
+  const { numbers } = isShop(caller)
+    ? await searchByNumberOrPhone(queries, businessId, q)
+    : { numbers: searchByNumber(queries, businessId, q) };
+  const riderIds = isShop(caller) ? await ridersNamed(queries, businessId, searchWordsOf(q)) : [];
+  const threads = queries.selectFrom('threads as t').select('t.id');
+  const orderIds = queries.selectFrom('orders').select('id').where('business_id', '=', businessId).where('number', 'in', numbers);
+  const ofOrders = threads.where('t.order_id', 'in', orderIds);
+  return {
+    ids: riderIds.length > 0 ? ofOrders.unionAll(threads.where('t.guest_id', 'in', riderIds).where(isAboveZero('last_seq'))) : ofOrders,
+  };
+}
+
+/** A page of the listed threads and a page from one walk through the shop's words, merged. Latest first. */
 async function findCandidates(context: Context, caller: Participant, query: ThreadQuery, q: string) {
   const { reader, clock } = context;
-  const { businessId } = caller;
   const words = searchWordsOf(q);
-  // Only the shop searches by phone: a rider may not know it after the delivery.
-  const orders = isShop(caller) ? await searchByNumberOrPhone(reader, businessId, q) : undefined;
-  const riderIds = isShop(caller) ? await ridersNamed(reader, businessId, words) : [];
-
-  let rows = reader.selectFrom('thread_words as w').where('w.business_id', '=', businessId);
+  let rows = reader.selectFrom('thread_words as w').select(['w.thread_id', 'w.position']);
   if (!isShop(caller)) rows = rows.where('w.guest_id', '=', audienceOf(caller));
-  if (query.order_id || query.unread || query.waiting) {
-    rows = rows.where('w.thread_id', 'in', filterThreads(context, caller, query).clearSelect().select('t.id'));
-  }
-  const eb = expressionBuilder<{ w: Tables['thread_words'] }, 'w'>();
-  const isListed = eb.or([
-    orders ? eb('w.order_number', 'in', orders.numbers) : eb(sql`cast(w.order_number as text)`, '=', words.join('').replace('#', '')),
-    ...(riderIds.length > 0 ? [eb('w.guest_id', 'in', riderIds)] : []),
-  ]);
-  // `words` includes the name, so this one test rules out nearly every row.
-  const isRecentOrNamed = eb.or([eb('w.last_sent_at', '>=', searchedSince(clock.now())), containsWords('w.name', words)]);
-  const hasWords = eb.and([containsWords('w.words', words), isRecentOrNamed]);
-  const matches = rows.select(['w.thread_id', 'w.position', isListed.as('is_listed')]).where(eb.or([hasWords, isListed]));
-  return pageBy(matches, ['w.position', 'desc'], query, row => row);
+  if (query.order_id || query.unread || query.waiting) rows = rows.where('w.thread_id', 'in', filterThreads(context, caller, query));
+
+  const listed = rows.where('w.thread_id', 'in', (await listedThreads(reader, caller, q)).ids);
+  const worded = rows
+    .where('w.business_id', '=', caller.businessId)
+    // `words` includes the name, so this one test rules out nearly every row.
+    .where(containsWords('w.words', words))
+    .where(eb => eb.or([eb('w.last_sent_at', '>=', searchedSince(clock.now())), containsWords('w.name', words)]));
+  const pageOf = (matches: typeof rows, isListed: number) =>
+    reader
+      .selectFrom(pageQuery(matches, LATEST_FIRST, query).as('w'))
+      .select(eb => ['w.thread_id', 'w.position', eb.lit(isListed).as('is_listed')]);
+  const merged = reader
+    .selectFrom(pageOf(listed, 1).unionAll(pageOf(worded, 0)).as('w'))
+    .select(eb => ['w.thread_id', 'w.position', eb.fn.max('is_listed').as('is_listed')])
+    .groupBy(['w.thread_id', 'w.position']);
+  return pageBy(merged, LATEST_FIRST, query, row => row);
 }
 
 /** The latest of the messages that hold the most of the words, and the words that no message holds. */
@@ -74,7 +89,7 @@ export async function searchThreads(context: Context, caller: Participant, query
   if (candidates.length === 0) return { items: [], next };
 
   const ids = candidates.map(candidate => candidate.thread_id);
-  const threads = await selectThreads(reader).where('t.id', 'in', ids).orderBy('t.position', 'desc').execute();
+  const threads = await loadThreads(reader, ids);
   const recent = selectMessages(reader).where('m.thread_id', 'in', ids).where('m.sent_at', '>=', searchedSince(clock.now()));
   const messagesOf = groupBy('thread_id', await recent.orderBy('m.seq').execute());
   const items = threads.flatMap(thread => {

@@ -19,7 +19,7 @@ const selectNotIndexed = (queries: Queries) => queries.selectFrom('threads as t'
 async function indexThreads({ tx, now }: Write, businessId: string, wantedIds: string[]): Promise<void> {
   const threads = await selectNotIndexed(tx)
     .innerJoin('orders as o', 'o.id', 't.order_id')
-    .select(['t.id', 't.position', 't.guest_id', 't.last_seq', 'o.number', 'o.customer_name'])
+    .select(['t.id', 't.position', 't.guest_id', 't.last_seq', 'o.customer_name'])
     .where('t.id', 'in', wantedIds)
     // The order in which shared chat writes lock their threads.
     .orderBy('t.id')
@@ -32,7 +32,7 @@ async function indexThreads({ tx, now }: Write, businessId: string, wantedIds: s
   const messagesOf = groupBy('thread_id', await recent.where('thread_id', 'in', ids).execute());
   const rows = threads
     .filter(thread => thread.last_seq > 0)
-    .map(({ id, position, guest_id, number, customer_name }) => {
+    .map(({ id, position, guest_id, customer_name }) => {
       const messages = messagesOf(id);
       const words = new Set(searchWordsOf([customer_name, ...messages.map(message => message.body)].join(' ')));
       return {
@@ -40,7 +40,6 @@ async function indexThreads({ tx, now }: Write, businessId: string, wantedIds: s
         position,
         thread_id: id,
         guest_id,
-        order_number: number,
         name: foldText(customer_name),
         last_sent_at: messages.reduce((latest, { sent_at }) => (sent_at > latest ? sent_at : latest), ''),
         words: [...words].join(' '),

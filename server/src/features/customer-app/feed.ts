@@ -28,14 +28,20 @@ async function withData(queries: Queries, rows: EventRow[]): Promise<CustomerEve
   const idsIn = (column: 'order_id' | 'subject', type: EventRow['type']): string[] => [
     ...new Set(rows.flatMap(row => (row.type === type && row[column]) || [])),
   ];
-  const orders = byId((await loadOrders(queries, idsIn('order_id', 'order.updated'))).map(orderForCustomer));
-  const messages = byId(await messagesForCustomers(queries, idsIn('subject', 'message.new')));
+  const [orders, messages] = await Promise.all([
+    loadOrders(queries, idsIn('order_id', 'order.updated')).then(orders => byId(orders.map(orderForCustomer))),
+    messagesForCustomers(queries, idsIn('subject', 'message.new')).then(byId),
+  ]);
+  const dataOf: Record<EventRow['type'], (row: EventRow) => unknown> = {
+    'order.updated': row => orders.get(row.order_id),
+    'message.new': row => messages.get(row.subject),
+    'business.changed': row => ({ topic: storefrontTopicSchema.parse(row.subject) }),
+  };
 
-  return rows.flatMap(({ position, type, at, business_id, order_id, subject }): CustomerEvent | [] => {
-    const event = { id: String(position), type, at, business_id };
-    if (type === 'business.changed') return { ...event, type, order_id: null, data: { topic: storefrontTopicSchema.parse(subject) } };
-    const data = type === 'order.updated' ? orders.get(order_id) : messages.get(subject);
-    return data ? ({ ...event, order_id, data } as CustomerEvent) : [];
+  return rows.flatMap((row): CustomerEvent | [] => {
+    const { position, type, at, business_id, order_id } = row;
+    const data = dataOf[type](row);
+    return data ? ({ id: String(position), type, at, business_id, order_id, data } as CustomerEvent) : [];
   });
 }
 

@@ -91,16 +91,19 @@ export async function locationOf({ reader }: Context, { businessId }: ShopMember
   return fix && { ...fix, rider_id: assignment.rider_id, order_id: orderId };
 }
 
-export async function etaOf({ reader, clock }: Context, order: Pick<Order, 'id' | 'lat' | 'lng'>): Promise<OrderEta> {
-  const door = pointOf(order);
-  const fix = await reader
+const selectFixOnTheWay = prepared((queries, { orderId }: Slots<{ orderId: string }>) =>
+  queries
     .selectFrom('assignments as a')
     .innerJoin('rider_fixes as f', join => join.onRef('f.rider_id', '=', 'a.rider_id').onRef('f.assignment_id', '=', 'a.id'))
     .select(['f.lat', 'f.lng', 'f.accuracy_m', 'f.recorded_at'])
-    .where('a.order_id', '=', order.id)
+    .where('a.order_id', '=', orderId)
     .where('a.ended_at', 'is', null)
     .where('a.status', '=', 'picked_up')
-    .executeTakeFirst();
+);
+
+export async function etaOf({ reader, clock }: Context, order: Pick<Order, 'id' | 'lat' | 'lng'>): Promise<OrderEta> {
+  const door = pointOf(order);
+  const [fix] = await selectFixOnTheWay(reader, { orderId: order.id });
   if (!door || !fix || isLocationStale(fix.recorded_at, clock.now())) return { eta_at: null, eta_expires_at: null };
   return { eta_at: etaAt(fix, door), eta_expires_at: isoTime(Date.parse(fix.recorded_at) + FIX_STALE_AFTER_MS) };
 }

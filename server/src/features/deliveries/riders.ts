@@ -6,6 +6,7 @@ import { isoTime } from '@merchant-delivery/domain/time';
 import type { Rider, ShopMember } from '../../callers';
 import type { Context, Write } from '../../context';
 import type { Queries, Row } from '../../db/database';
+import { prepared, type Slots } from '../../db/prepared';
 import { found, required } from '../../errors';
 import { announceChange } from '../business/changes';
 import { businessOf } from '../business/service';
@@ -78,9 +79,13 @@ export async function assignableRiders(context: Context, member: ShopMember): Pr
     .sort((one, other) => (one.distance_m ?? far) - (other.distance_m ?? far));
 }
 
+const selectStatus = prepared((queries, { id }: Slots<{ id: string }>) =>
+  queries.selectFrom('riders').select(STATUS_COLUMNS).where('rider_id', '=', id)
+);
+
 export async function statusOf({ reader }: Context, { membershipId }: Rider): Promise<RiderStatus> {
   // The rider's account may have been deleted since the request was let in.
-  return found(await reader.selectFrom('riders').select(STATUS_COLUMNS).where('rider_id', '=', membershipId).executeTakeFirst());
+  return found((await selectStatus(reader, { id: membershipId }))[0]);
 }
 
 export function setAvailable(context: Context, { membershipId, businessId }: Rider, available: boolean): Promise<RiderStatus> {

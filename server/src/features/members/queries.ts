@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
 import { checkRoom } from '../../db/check-room';
 import type { Queries, Row } from '../../db/database';
 import { nextPosition, pageBy } from '../../db/paging';
+import { prepared, type Slots } from '../../db/prepared';
 
 const selectMemberships = (queries: Queries) =>
   queries
@@ -13,9 +14,12 @@ const selectMemberships = (queries: Queries) =>
 
 const toMembership = ({ position: _position, ...membership }: Membership & { position: number }): Membership => membership;
 
+const selectHeld = prepared((queries, { userId }: Slots<{ userId: string }>) =>
+  selectMemberships(queries).where('m.user_id', '=', userId).where('m.active', '=', true).orderBy('m.position')
+);
+
 export async function activeMembershipsOf(queries: Queries, userId: string): Promise<Membership[]> {
-  const query = selectMemberships(queries).where('m.user_id', '=', userId).where('m.active', '=', true);
-  return (await query.orderBy('m.position').execute()).map(toMembership);
+  return (await selectHeld(queries, { userId })).map(toMembership);
 }
 
 export function membersOf(queries: Queries, businessId: string, page: PageQuery): Promise<Page<Membership>> {

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { PIN_LENGTH } from '@merchant-delivery/domain/door';
 import type { Business } from '@merchant-delivery/domain/business';
 import type { CounterOrder } from '@merchant-delivery/domain/counter';
-import { centsOf } from '@merchant-delivery/domain/money';
+import { centsOf, lineCents } from '@merchant-delivery/domain/money';
 import { orderForCustomer, orderForShop, type StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { OrderItem } from '@merchant-delivery/domain/orders';
 import type { OrderRequest, PlacedOrder } from '@merchant-delivery/domain/storefront';
@@ -30,7 +30,13 @@ const newPin = (): string => Array.from({ length: PIN_LENGTH }, () => randomInt(
 type NewOrder = Omit<OrderRequest, 'lat' | 'lng'> & Pick<CounterOrder, 'lat' | 'lng' | 'zone_id'>;
 
 export async function insertItems(tx: Queries, items: readonly OrderItem[]): Promise<void> {
-  const rows = items.map((item, line) => ({ ...item, line, unit_price: centsOf(item.unit_price), options: JSON.stringify(item.options) }));
+  const rows = items.map((item, line) => ({
+    ...item,
+    line,
+    unit_price: centsOf(item.unit_price),
+    total: lineCents(item),
+    options: JSON.stringify(item.options),
+  }));
   await tx.insertInto('order_items').values(rows).execute();
 }
 

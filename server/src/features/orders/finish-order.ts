@@ -1,16 +1,16 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Page, PageQuery } from '@merchant-delivery/domain/paging';
-import type { Queries, Row } from '../../db/database';
+import type { Queries } from '../../db/database';
 import { cursorOf } from '../../db/paging';
 import type { Tables } from '../../db/schema';
 
-/** A page of one business's finished orders, with the last one finished first. The cursor is the number of the order before the page. */
+/** A page of the numbers of one business's finished orders, with the last one finished first. The cursor is the number of the order before the page. */
 export async function pageByFinishTime(
   queries: Queries,
   businessId: string,
-  orders: SelectQueryBuilder<Tables, 'orders', Row<'orders'>>,
+  orders: SelectQueryBuilder<Tables, 'orders', { number: number }>,
   page: PageQuery
-): Promise<Page<Row<'orders'>>> {
+): Promise<Page<number>> {
   const cursor = cursorOf(page);
   let rest = orders.where('finished_at', 'is not', null);
   if (cursor !== undefined) {
@@ -28,6 +28,6 @@ export async function pageByFinishTime(
     .orderBy('number', 'desc')
     .limit(page.limit + 1)
     .execute();
-  const items = rows.slice(0, page.limit);
-  return { items, next: rows.length > page.limit ? String(items.at(-1)?.number) : null };
+  const items = rows.slice(0, page.limit).map(row => row.number);
+  return { items, next: rows.length > page.limit ? String(items.at(-1)) : null };
 }

@@ -3,36 +3,44 @@ import { isFinalStatus } from '@merchant-delivery/domain/order-flow';
 import { orderForShop } from '@merchant-delivery/domain/order-views';
 import type { Order, OrderQuery, OrderStatus } from '@merchant-delivery/domain/orders';
 import type { Page } from '@merchant-delivery/domain/paging';
+import { searchWordsOf } from '@merchant-delivery/domain/text';
 import type { ShopMember } from '../../callers';
 import type { Context } from '../../context';
+import { containsWords } from '../../db/contains-words';
+import type { Queries } from '../../db/database';
 import { pageBy, pageQuery } from '../../db/paging';
 import { pageByFinishTime } from './finish-order';
-import { completeOrders } from './queries';
-import { isName, searchByName, searchByNumberOrPhone } from './search';
+import { loadNumbered } from './queries';
+import { isName, searchByNumberOrPhone } from './search';
 
 const NEWEST_FIRST = ['orders.number', 'desc'] as const;
 
-export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
+/** Only the numbers, so that a search by name walks an index and reads no order. */
+async function findNumbers(reader: Queries, businessId: string, query: OrderQuery): Promise<Page<number>> {
   const { status, finished, q, sort } = query;
-  let orders = reader.selectFrom('orders').selectAll().where('business_id', '=', businessId);
-  if (q && isName(q)) orders = orders.where('number', 'in', searchByName(reader, businessId, q));
-  else if (q) orders = orders.where('number', 'in', (await searchByNumberOrPhone(reader, businessId, q)).numbers);
-  // A number or phone finds few orders. The limit makes SQLite find those first, and not walk all finished ones in order.
-  if (sort && q && !isName(q)) orders = reader.selectFrom(orders.limit(MAX_INTEGER).as('orders')).selectAll();
+  let orders = reader.selectFrom('orders').select('number').where('business_id', '=', businessId);
   if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
-  if (status && sort) {
-    orders = orders.where('status', 'in', status);
-  } else if (status) {
+  if (q && isName(q)) orders = orders.where(containsWords('name_key', searchWordsOf(q)));
+  else if (q) orders = orders.where('number', 'in', (await searchByNumberOrPhone(reader, businessId, q)).numbers);
+  if (sort) {
+    if (status) orders = orders.where('status', 'in', status);
+    // A number or phone finds few orders. The limit makes SQLite find those first, and not walk all finished ones in order.
+    if (q && !isName(q)) orders = reader.selectFrom(orders.select('finished_at').limit(MAX_INTEGER).as('orders')).select('number');
+    return pageByFinishTime(reader, businessId, orders, query);
+  }
+  if (status) {
     const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
     // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.
     const pageOf = (one: OrderStatus) =>
-      reader.selectFrom(pageQuery(orders.where('status', '=', one), NEWEST_FIRST, query).as('orders')).selectAll();
+      reader.selectFrom(pageQuery(orders.where('status', '=', one), NEWEST_FIRST, query).as('orders')).select('number');
     const [first, ...others] = possible.map(pageOf);
     if (!first) return { items: [], next: null };
-    orders = reader.selectFrom(others.reduce((all, page) => all.unionAll(page), first).as('orders')).selectAll();
+    orders = reader.selectFrom(others.reduce((all, page) => all.unionAll(page), first).as('orders')).select('number');
   }
-  const { items, next } = await (sort
-    ? pageByFinishTime(reader, businessId, orders, query)
-    : pageBy(orders, NEWEST_FIRST, query, row => row));
-  return { items: (await completeOrders(reader, items)).map(orderForShop), next };
+  return pageBy(orders, NEWEST_FIRST, query, row => row.number);
+}
+
+export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
+  const { items: numbers, next } = await findNumbers(reader, businessId, query);
+  return { items: (await loadNumbered(reader, businessId, numbers)).map(orderForShop), next };
 }

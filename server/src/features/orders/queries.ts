@@ -1,43 +1,58 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Assignment } from '@merchant-delivery/domain/assignments';
 import { MAX_WRONG_PIN_TRIES } from '@merchant-delivery/domain/door';
 import { amountOf } from '@merchant-delivery/domain/money';
 import type { Note } from '@merchant-delivery/domain/notes';
 import type { StoredOrder } from '@merchant-delivery/domain/order-views';
 import type { OrderItem } from '@merchant-delivery/domain/orders';
+import { withFields } from '@merchant-delivery/domain/with-fields';
 import type { Queries, Row } from '../../db/database';
 import { groupBy } from '../../db/group-by';
-import { prepared, type Slots } from '../../db/prepared';
+import { isAmong, prepared, type Slots } from '../../db/prepared';
 import { found } from '../../errors';
 
-type OrderIds = readonly (string | Expression<string>)[];
+/** The three statements that find what belongs to some orders. `isWanted` tests a column that holds an order's id. */
+function partsOf<Args extends object>(isWanted: (queries: Queries, column: string, args: Slots<Args>) => Expression<SqlBool>) {
+  const items = prepared((queries, args: Slots<Args>) =>
+    queries
+      .selectFrom('order_items')
+      .selectAll()
+      .where(isWanted(queries, 'order_id', args))
+      .orderBy('order_id')
+      .orderBy('line')
+  );
+  const assignments = prepared((queries, args: Slots<Args>) =>
+    queries
+      .selectFrom('assignments as a')
+      .leftJoin('memberships as rider', 'rider.id', 'a.rider_id')
+      .leftJoin('memberships as confirmer', 'confirmer.id', 'a.confirmed_by')
+      .selectAll('a')
+      .select(['rider.display_name as rider_name', 'confirmer.display_name as confirmed_by_name'])
+      .where(isWanted(queries, 'a.order_id', args))
+      .orderBy('a.order_id')
+      .orderBy('a.order_version')
+  );
+  const notes = prepared((queries, args: Slots<Args>) =>
+    queries
+      .selectFrom('order_notes')
+      .selectAll()
+      .where(isWanted(queries, 'order_id', args))
+      .orderBy('order_id')
+      .orderBy('seq')
+  );
+  return (queries: Queries, args: Args) => Promise.all([items(queries, args), assignments(queries, args), notes(queries, args)]);
+}
 
-const selectItems = (queries: Queries, orderIds: OrderIds) =>
-  queries.selectFrom('order_items').selectAll().where('order_id', 'in', orderIds).orderBy('order_id').orderBy('line');
-
-const selectAssignments = (queries: Queries, orderIds: OrderIds) =>
-  queries
-    .selectFrom('assignments as a')
-    .leftJoin('memberships as rider', 'rider.id', 'a.rider_id')
-    .leftJoin('memberships as confirmer', 'confirmer.id', 'a.confirmed_by')
-    .selectAll('a')
-    .select(['rider.display_name as rider_name', 'confirmer.display_name as confirmed_by_name'])
-    .where('a.order_id', 'in', orderIds)
-    .orderBy('a.order_id')
-    .orderBy('a.order_version');
-
-const selectNotes = (queries: Queries, orderIds: OrderIds) =>
-  queries.selectFrom('order_notes').selectAll().where('order_id', 'in', orderIds).orderBy('order_id').orderBy('seq');
+const partsOfOne = partsOf<{ id: string }>((_queries, column, { id }) => sql`${sql.ref(column)} = ${id}`);
+const partsOfMany = partsOf<{ ids: string[] }>((queries, column, { ids }) => isAmong(queries, column, ids));
 
 type AssignmentRow = Row<'assignments'> & Pick<Assignment, 'rider_name' | 'confirmed_by_name'>;
 
-function toItem({ unit_price, ...item }: Row<'order_items'>): OrderItem {
-  return { ...item, unit_price: amountOf(unit_price) };
-}
+const toItem = (row: Row<'order_items'>): OrderItem => ({ ...row, unit_price: amountOf(row.unit_price) });
 
-function toAssignment({ ended_at, ...assignment }: AssignmentRow): Assignment {
-  const { status } = assignment;
-  return { ...assignment, delivered_at: status === 'delivered' ? ended_at : null, released_at: status === 'released' ? ended_at : null };
+function toAssignment(row: AssignmentRow): Assignment {
+  const { status, ended_at } = row;
+  return withFields(row, { delivered_at: status === 'delivered' ? ended_at : null, released_at: status === 'released' ? ended_at : null });
 }
 
 /** What an earlier rider saw does not count: the next one starts with every note unseen. */
@@ -52,48 +67,59 @@ function toOrder(
   assignmentRows: AssignmentRow[],
   notes: Row<'order_notes'>[]
 ): StoredOrder {
-  const { subtotal, discount, fee, total, ...order } = row;
-  const pin = { require_pin: row.delivery_pin !== null, pin_locked: row.wrong_pin_tries >= MAX_WRONG_PIN_TRIES };
-  const amounts = { subtotal: amountOf(subtotal), discount: amountOf(discount), fee: amountOf(fee), total: amountOf(total) };
-  return {
-    ...order,
-    ...amounts,
-    ...pin,
+  return withFields(row, {
+    require_pin: row.delivery_pin !== null,
+    pin_locked: row.wrong_pin_tries >= MAX_WRONG_PIN_TRIES,
     items: items.map(toItem),
     assignments: assignmentRows.map(toAssignment),
     notes: toNotes(notes, assignmentRows),
-  };
+    subtotal: amountOf(row.subtotal),
+    discount: amountOf(row.discount),
+    fee: amountOf(row.fee),
+    total: amountOf(row.total),
+  });
 }
 
 /** Adds the items, assignments and notes to a page of orders, in three statements. */
 export async function completeOrders(queries: Queries, rows: Row<'orders'>[]): Promise<StoredOrder[]> {
   if (rows.length === 0) return [];
-  const ids = rows.map(row => row.id);
-  const itemsOf = groupBy('order_id', await selectItems(queries, ids).execute());
-  const assignmentsOf = groupBy('order_id', await selectAssignments(queries, ids).execute());
-  const notesOf = groupBy('order_id', await selectNotes(queries, ids).execute());
+  const [items, assignments, notes] = await partsOfMany(queries, { ids: rows.map(row => row.id) });
+  const [itemsOf, assignmentsOf, notesOf] = [groupBy('order_id', items), groupBy('order_id', assignments), groupBy('order_id', notes)];
   return rows.map(row => toOrder(row, itemsOf(row.id), assignmentsOf(row.id), notesOf(row.id)));
 }
 
+const selectOrders = prepared((queries, { ids }: Slots<{ ids: string[] }>) =>
+  queries
+    .selectFrom('orders')
+    .selectAll()
+    .where(isAmong(queries, 'id', ids))
+);
+
 export async function loadOrders(queries: Queries, ids: string[]): Promise<StoredOrder[]> {
-  return ids.length > 0 ? completeOrders(queries, await queries.selectFrom('orders').selectAll().where('id', 'in', ids).execute()) : [];
+  return ids.length > 0 ? completeOrders(queries, await selectOrders(queries, { ids })) : [];
+}
+
+const selectNumbered = prepared((queries, { businessId, numbers }: Slots<{ businessId: string; numbers: number[] }>) =>
+  queries
+    .selectFrom('orders')
+    .selectAll()
+    .where('business_id', '=', businessId)
+    .where(isAmong(queries, 'number', numbers))
+);
+
+/** In the order of `numbers`. */
+export async function loadNumbered(queries: Queries, businessId: string, numbers: number[]): Promise<StoredOrder[]> {
+  const rowsOf = groupBy('number', numbers.length > 0 ? await selectNumbered(queries, { businessId, numbers }) : []);
+  return completeOrders(queries, numbers.flatMap(rowsOf));
 }
 
 type ById = Slots<{ id: string }>;
 const selectOrder = prepared((queries, { id }: ById) => queries.selectFrom('orders').selectAll().where('id', '=', id));
 const lockOrderRow = prepared((queries, { id }: ById) => queries.selectFrom('orders').selectAll().where('id', '=', id).forNoKeyUpdate());
-const selectItemsOfOrder = prepared((queries, { id }: ById) => selectItems(queries, [id]));
-const selectAssignmentsOfOrder = prepared((queries, { id }: ById) => selectAssignments(queries, [id]));
-const selectNotesOfOrder = prepared((queries, { id }: ById) => selectNotes(queries, [id]));
 
 async function completeOwn(queries: Queries, businessId: string, [row]: Row<'orders'>[]): Promise<StoredOrder> {
   const own = found(row?.business_id === businessId ? row : undefined);
-  return toOrder(
-    own,
-    await selectItemsOfOrder(queries, own),
-    await selectAssignmentsOfOrder(queries, own),
-    await selectNotesOfOrder(queries, own)
-  );
+  return toOrder(own, ...(await partsOfOne(queries, own)));
 }
 
 export async function loadOrder(queries: Queries, businessId: string, id: string): Promise<StoredOrder> {

@@ -1,22 +1,28 @@
 // Each search gives a query for the numbers of the orders that it finds.
 import { MAX_INTEGER } from '@merchant-delivery/domain/fields';
 import { phoneDigits, readPhone } from '@merchant-delivery/domain/phones';
-import { plainDigits, searchWordsOf } from '@merchant-delivery/domain/text';
-import { containsWords } from '../../db/contains-words';
+import { plainDigits } from '@merchant-delivery/domain/text';
 import type { Queries } from '../../db/database';
 import { keysOfSamePhone, phoneKeyOf } from './phone-search';
 
 const MIN_PHONE_PART = 4;
 const MIN_NATIONAL_NUMBER = 7;
 
+const selectNumbers = (queries: Queries, businessId: string) =>
+  queries.selectFrom('orders').select('number').where('business_id', '=', businessId);
+
+export function searchByNumber(queries: Queries, businessId: string, q: string) {
+  const number = Number(/^#?\s*(\d+)$/.exec(plainDigits(q).trim())?.[1] ?? 0);
+  return selectNumbers(queries, businessId).where('number', '=', number > MAX_INTEGER ? 0 : number);
+}
+
 /**
  * Finds orders by their own number, or by a phone that ends as `q` does or is the same in another form.
  * Any other part of a phone takes a walk through all of the shop's, so it is looked for only when those find nothing.
  */
 export async function searchByNumberOrPhone(queries: Queries, businessId: string, q: string) {
-  const orders = queries.selectFrom('orders').select('number').where('business_id', '=', businessId);
-  const number = Number(/^#?\s*(\d+)$/.exec(plainDigits(q).trim())?.[1] ?? 0);
-  const byNumber = orders.where('number', '=', number > MAX_INTEGER ? 0 : number);
+  const orders = selectNumbers(queries, businessId);
+  const byNumber = searchByNumber(queries, businessId, q);
   const phone = readPhone(q);
   const key = phone && phoneDigits(phone.number).length >= MIN_PHONE_PART ? phoneKeyOf(q) : '';
   // One of the digits typed may be a leading zero, which no key holds.
@@ -31,11 +37,3 @@ export async function searchByNumberOrPhone(queries: Queries, businessId: string
 }
 
 export const isName = (q: string): boolean => !readPhone(plainDigits(q).replace(/^#/, ''));
-
-/** Walks the shop's names in their index, without reading the orders. */
-export const searchByName = (queries: Queries, businessId: string, q: string) =>
-  queries
-    .selectFrom('orders')
-    .select('number')
-    .where('business_id', '=', businessId)
-    .where(containsWords('name_key', searchWordsOf(q)));

@@ -63,11 +63,12 @@ export function linkToOrder(context: Context, { businessId }: ShopMember, id: st
 
 export async function trackOrder(context: Context, customer: Customer): Promise<Omit<TrackedOrder, keyof OrderEta>> {
   const { businessId, orderId } = customer;
-  return {
-    ...orderForCustomer(await loadOrder(context.reader, businessId, orderId)),
-    thread_id: required(await customerThreadId(context.reader, orderId), "order's thread"),
-    business: businessFor('customer', await businessOf(context, customer)),
-  };
+  const [order, threadId, business] = await Promise.all([
+    loadOrder(context.reader, businessId, orderId),
+    customerThreadId(context.reader, orderId),
+    businessOf(context, customer),
+  ]);
+  return { thread_id: required(threadId, "order's thread"), business: businessFor('customer', business), ...orderForCustomer(order) };
 }
 
 export function cancelOrder(context: Context, customer: Customer): Promise<Order> {

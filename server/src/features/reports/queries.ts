@@ -22,11 +22,11 @@ export const tallyOrders = prepared((queries, { businessId, from, to }: Slots<Sp
 export const tallySales = prepared((queries, { businessId, from, to }: Slots<Span>) =>
   queries
     .selectFrom('order_items')
-    .select(eb => ['product_id', 'unit_price', eb.fn.sum<number>('qty').as('qty')])
+    .select(eb => ['product_id', eb.fn.sum<number>('qty').as('qty'), eb.fn.sum<number>('total').as('revenue')])
     .where('product_id', 'in', queries.selectFrom('products').select('id').where('business_id', '=', businessId))
     .where('sold_quarter', '>=', from)
     .where('sold_quarter', '<', to)
-    .groupBy(['product_id', 'unit_price'])
+    .groupBy('product_id')
 );
 
 /** Deleted products too. */

@@ -1,6 +1,5 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import type { IANAZone } from 'luxon';
-import { amountOf, lineCents } from '@merchant-delivery/domain/money';
 import type { OrderStatus } from '@merchant-delivery/domain/orders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-delivery/domain/time';
 import type { Queries } from '../../db/database';
@@ -55,8 +54,7 @@ export async function ordersOver(reader: Queries, span: Span, zone: IANAZone): P
 export async function salesOver(reader: Queries, span: Span): Promise<Map<string, { qty: number; revenue: number }>> {
   const sales = new Map<string, { qty: number; revenue: number }>();
   for await (const slice of slicesOf(span)) {
-    for (const { product_id, unit_price, qty } of await tallySales(reader, slice)) {
-      const revenue = lineCents({ unit_price: amountOf(unit_price), qty });
+    for (const { product_id, qty, revenue } of await tallySales(reader, slice)) {
       const before = sales.get(product_id) ?? { qty: 0, revenue: 0 };
       sales.set(product_id, { qty: before.qty + qty, revenue: before.revenue + revenue });
     }

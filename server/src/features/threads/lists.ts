@@ -4,12 +4,14 @@ import { WRITABLE_AFTER_FINISH_MS, type Thread, type ThreadQuery } from '@mercha
 import { isoTime } from '@merchant-delivery/domain/time';
 import { isShop, type Participant } from '../../callers';
 import type { Context } from '../../context';
+import type { Queries } from '../../db/database';
 import { pageBy } from '../../db/paging';
 import { found, invalidField } from '../../errors';
-import { endOf, isAboveZero, isThreadOf, selectThreads, type ThreadRow } from './queries';
+import { endOf, isAboveZero, isThreadOf, loadThreads } from './queries';
 import { threadAs } from './views';
 
-type Threads = ReturnType<typeof selectThreads>;
+const selectIds = (queries: Queries) => queries.selectFrom('threads as t').select('t.id');
+type Threads = ReturnType<typeof selectIds>;
 
 /** Starts from the few orders whose threads are still open, so that sending needs no index of waiting threads. */
 function onlyWaiting({ reader, clock }: Context, caller: Participant, threads: Threads): Threads {
@@ -18,15 +20,16 @@ function onlyWaiting({ reader, clock }: Context, caller: Participant, threads: T
   const justFinished = orders.where('finished_at', '>', isoTime(clock.now() - WRITABLE_AFTER_FINISH_MS));
   // Every number is above 0. Saying so makes SQLite choose the index of unfinished orders.
   const unfinished = orders.where('finished_at', 'is', null).where('number', '>', 0);
+  const isRiderActive = sql<boolean>`(select active from memberships where memberships.id = t.guest_id)`;
   return threads
     .where('t.order_id', 'in', unfinished.unionAll(justFinished))
     .whereRef('t.answered_seq', '<', 't.last_seq')
-    .where(eb => eb.or([eb('t.kind', '=', 'customer'), eb('rider.active', '=', true)]));
+    .where(eb => eb.or([eb('t.kind', '=', 'customer'), isRiderActive]));
 }
 
-/** The caller's threads that pass every filter but the search. */
+/** The ids of the caller's threads that pass every filter but the search. */
 export function filterThreads(context: Context, caller: Participant, { order_id, unread, waiting }: ThreadQuery): Threads {
-  let threads = selectThreads(context.reader).where(isThreadOf(caller));
+  let threads = selectIds(context.reader).where(isThreadOf(caller));
   if (order_id) threads = threads.where('t.order_id', '=', order_id);
   if (unread) threads = threads.where(isAboveZero(`${endOf(caller)}_unread`));
   if (waiting) threads = onlyWaiting(context, caller, threads);
@@ -34,24 +37,27 @@ export function filterThreads(context: Context, caller: Participant, { order_id,
 }
 
 /** The cursor names a place and not a count, because threads leave this list while it is being read. */
-async function longestWaitFirst(threads: Threads, { cursor, limit }: PageQuery): Promise<Page<ThreadRow>> {
+async function longestWaitFirst(threads: Threads, { cursor, limit }: PageQuery): Promise<Page<string>> {
   const [, since, position] = /^(\d{1,14})-(\d{1,16})$/.exec(cursor ?? '') ?? [];
   if (cursor && !since) throw invalidField('cursor', 'invalid');
-  const isAfter = sql<boolean>`(unanswered.sent_at, t.position) > (${since && isoTime(Number(since))}, cast(${position} as bigint))`;
+  const waitingSince = sql<string>`(select sent_at from messages where thread_id = t.id and seq = t.answered_seq + 1)`;
+  const isAfter = sql<boolean>`(${waitingSince}, t.position) > (${since && isoTime(Number(since))}, cast(${position} as bigint))`;
   const rows = await (cursor ? threads.where(isAfter) : threads)
-    .orderBy('unanswered.sent_at')
+    .select(['t.position', waitingSince.as('waiting_since')])
+    .orderBy('waiting_since')
     .orderBy('t.position')
     .limit(limit + 1)
     .execute();
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), next: last?.waiting_since ? `${Date.parse(last.waiting_since)}-${last.position}` : null };
+  return { items: rows.slice(0, limit).map(row => row.id), next: last ? `${Date.parse(last.waiting_since)}-${last.position}` : null };
 }
 
 export async function listThreads(context: Context, caller: Participant, query: ThreadQuery): Promise<Page<Thread>> {
   const threads = filterThreads(context, caller, query);
-  const { items, next } = await (query.waiting
+  const { items: ids, next } = await (query.waiting
     ? longestWaitFirst(threads, query)
-    : pageBy(threads, ['t.position', 'desc'], query, row => row));
+    : pageBy(threads.select('t.position'), ['t.position', 'desc'], query, row => row.id));
+  const items = await loadThreads(context.reader, ids);
   // Whoever has a part in an order has a thread in it.
   if (query.order_id && !query.unread && !query.waiting && !query.cursor) found(items[0]);
   return { items: items.map(row => threadAs(caller, row, context.clock.now())), next };

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { audienceOf, isShop, type Participant } from '../../callers';
 import type { Queries, Row } from '../../db/database';
+import { groupBy } from '../../db/group-by';
 import { nextPosition } from '../../db/paging';
-import { prepared, type Slots } from '../../db/prepared';
+import { isAmong, prepared, preparedPair, type Slots } from '../../db/prepared';
 
 /** The two ends of every thread: the shop, and its guest, a customer or a rider. */
 export type End = 'shop' | 'guest';
@@ -23,7 +24,7 @@ const threadsWithNames = (queries: Queries) =>
     .innerJoin('businesses as b', 'b.id', 't.business_id')
     .select(['t.id', 't.business_id', 't.kind', 't.guest_id', 't.last_seq', 'o.finished_at', 'o.customer_name', 'b.name as business_name']);
 
-export const selectThreads = (queries: Queries) =>
+const selectThreads = (queries: Queries) =>
   threadsWithNames(queries)
     .leftJoin('memberships as rider', 'rider.id', 't.guest_id')
     .leftJoin('messages as m', join => join.onRef('m.thread_id', '=', 't.id').onRef('m.seq', '=', 't.last_seq'))
@@ -32,13 +33,23 @@ export const selectThreads = (queries: Queries) =>
       join.onRef('unanswered.thread_id', '=', 't.id').on('unanswered.seq', '=', sql<number>`t.answered_seq + 1`)
     )
     .select(['t.answered_seq', 'unanswered.sent_at as waiting_since', 'rider.active as is_rider_active'])
-    .select(['t.position', 't.order_id', 't.shop_read_seq', 't.shop_unread', 't.guest_read_seq', 't.guest_unread'])
+    .select(['t.order_id', 't.shop_read_seq', 't.shop_unread', 't.guest_read_seq', 't.guest_unread'])
     .select(['o.number as order_number', 'rider.display_name as rider_name', 'sender.display_name as member_name'])
     .select(['m.id as message_id', 'm.sender_id', 'm.sender_side', 'm.body', 'm.sent_at', 'm.read_at']);
 
 export type ThreadRow = Awaited<ReturnType<ReturnType<typeof selectThreads>['execute']>>[number];
 
 export const selectThread = prepared((queries, { id }: Slots<{ id: string }>) => selectThreads(queries).where('t.id', '=', id));
+
+const selectSomeThreads = prepared((queries, { ids }: Slots<{ ids: string[] }>) =>
+  selectThreads(queries).where(isAmong(queries, 't.id', ids))
+);
+
+/** In the order of `ids`. A list finds its ids first, as a query with all these joins is slow to build and to plan. */
+export async function loadThreads(queries: Queries, ids: string[]): Promise<ThreadRow[]> {
+  const rowsOf = groupBy('id', ids.length > 0 ? await selectSomeThreads(queries, { ids }) : []);
+  return ids.flatMap(rowsOf);
+}
 
 const lockedThread = (queries: Queries, id: Expression<string>) => threadsWithNames(queries).where('t.id', '=', id).forNoKeyUpdate('t');
 
@@ -70,19 +81,18 @@ export const selectMessages = (queries: Queries) =>
     .selectAll('m')
     .select('sender.display_name as member_name');
 
-export const insertMessage = prepared((queries, { id, thread_id, seq, sender_id, sender_side, body, sent_at }: Slots<Row<'messages'>>) =>
-  queries.insertInto('messages').values({ id, thread_id, seq, sender_id, sender_side, body, sent_at })
-);
-
 const forEachEnd = <Query>(build: (end: End) => Query): Record<End, Query> => ({ shop: build('shop'), guest: build('guest') });
 
-export const noteMessageFor = forEachEnd(end =>
-  prepared((queries, { id, seq, position }: Slots<{ id: string; seq: number; position: number }>) =>
-    queries
-      .updateTable('threads')
-      .set({ last_seq: seq, position, ...(end === 'guest' && { answered_seq: seq }) })
-      .set(`${end}_unread`, eb => eb(`${end}_unread`, '+', 1))
-      .where('id', '=', id)
+export const storeMessageFor = forEachEnd(end =>
+  preparedPair<Row<'messages'> & { position: number }>(
+    (tx, { id, thread_id, seq, sender_id, sender_side, body, sent_at }) =>
+      tx.insertInto('messages').values({ id, thread_id, seq, sender_id, sender_side, body, sent_at }),
+    (tx, { thread_id, seq, position }) =>
+      tx
+        .updateTable('threads')
+        .set({ last_seq: seq, position, ...(end === 'guest' && { answered_seq: seq }) })
+        .set(`${end}_unread`, eb => eb(`${end}_unread`, '+', eb.lit(1)))
+        .where('id', '=', thread_id)
   )
 );
 

@@ -57,7 +57,7 @@ export function sendMessage(
   const send = async (write: Write): Promise<Creation<Message>> => {
     const { tx, emit, now } = write;
     const thread = ownThread(caller, await queries.lockThreadToSend(tx, { id: threadId, senderId, messageId: id }));
-    const row: MessageRow = {
+    const row = {
       id,
       thread_id: threadId,
       seq: thread.last_seq + 1,
@@ -67,14 +67,14 @@ export function sendMessage(
       body,
       sent_at: isoTime(now),
       read_at: null,
+      position: nextPosition(),
     };
     // First, so that a repeat is refused neither as too late nor for its rate.
     if (thread.stored_id) return new Repeat(messageAs(caller, await storedRepeat(tx, row), thread));
     if (isBlank(body)) throw invalidField('body', 'blank');
     if (isThreadClosed(closingOf(thread), now)) throw new ApiError('thread_read_only');
     context.limits.takeLocally(['messages', senderId], now);
-    await queries.insertMessage(tx, row);
-    await queries.noteMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, { id: threadId, seq: row.seq, position: nextPosition() });
+    await queries.storeMessageFor[isShop(caller) ? 'guest' : 'shop'](tx, row);
     if (thread.is_indexed) await queries.markNotIndexed(tx, { id: threadId });
 
     const whole = messageAs({ role: 'owner' }, row, thread);

@@ -1,6 +1,7 @@
 import { isThreadClosed, messageForCustomer, readOnlyAt, type Message, type Thread } from '@merchant-delivery/domain/threads';
 import type { Participant } from '../../callers';
 import type { Queries, Row } from '../../db/database';
+import { isAmong, prepared, type Slots } from '../../db/prepared';
 import { endOf, selectMessages, type ThreadRow } from './queries';
 
 type Names = Pick<ThreadRow, 'customer_name' | 'business_name'>;
@@ -14,17 +15,18 @@ export function messageAs(viewer: Pick<Participant, 'role'>, row: MessageRow, { 
   return viewer.role === 'customer' ? messageForCustomer(message, business_name) : message;
 }
 
-/** Messages of any threads, each as its thread's customer sees it. */
-export async function messagesForCustomers(queries: Queries, ids: string[]): Promise<Message[]> {
-  if (ids.length === 0) return [];
-  const rows = await selectMessages(queries)
+const selectWithNames = prepared((queries, { ids }: Slots<{ ids: string[] }>) =>
+  selectMessages(queries)
     .innerJoin('threads as t', 't.id', 'm.thread_id')
     .innerJoin('orders as o', 'o.id', 't.order_id')
     .innerJoin('businesses as b', 'b.id', 't.business_id')
     .select(['o.customer_name', 'b.name as business_name'])
-    .where('m.id', 'in', ids)
-    .execute();
-  return rows.map(row => messageAs({ role: 'customer' }, row, row));
+    .where(isAmong(queries, 'm.id', ids))
+);
+
+/** Messages of any threads, each as its thread's customer sees it. */
+export async function messagesForCustomers(queries: Queries, ids: string[]): Promise<Message[]> {
+  return ids.length > 0 ? (await selectWithNames(queries, { ids })).map(row => messageAs({ role: 'customer' }, row, row)) : [];
 }
 
 export function closingOf(row: Pick<ThreadRow, 'kind' | 'finished_at' | 'is_rider_active'>): Pick<Thread, 'read_only_at' | 'rider_left'> {

@@ -1,4 +1,6 @@
+import { LIST_LIMITS } from '@merchant-delivery/domain/list-limits';
 import { expect, type Page } from '@playwright/test';
+import { fillList } from '../server/test/full-lists';
 import { PROMOTION } from '../server/test/scene';
 import { orderRequest, placeOrder, type Shop } from '../server/test/shop';
 import { button, field, ticket } from './support/controls';
@@ -8,8 +10,9 @@ import { choice, deleteRecord, expectText, shownError, fillIn, pickDate, save, t
 test.beforeEach(({ server }) => server.clock.set(Date.parse('2030-06-04T12:00:00+02:00')));
 
 const quote = (shop: Shop, overrides = {}) => shop.target.customerApp.post('/customer/quotes', orderRequest(shop, overrides));
+/** A row whose nearest heading above it is that list's. */
 const listed = (page: Page, list: string, title: string) =>
-  button(page.getByRole('heading', { name: list, exact: true }).locator('..'), new RegExp(`^${title},`));
+  button(page, new RegExp(`^${title},`)).and(page.locator(`xpath=//*[preceding::*[@role="heading"][1][text()="${list}"]]`));
 
 test('a percentage applies from its minimum, until it is switched off', async ({ shop, open }) => {
   const page = await open(shop.owner, { path: 'promotions' });
@@ -84,4 +87,20 @@ test("from another country, a promotion ends by the shop's clock, and what is un
   expect((await shop.owner.all('/promotions'))[0]).toMatchObject({ ends_at: '2030-06-11T21:59:00.000Z', max_uses: 1000 });
   await listed(page, 'Active', 'Odd').click();
   await expect(field(page, 'Ends, Time')).toHaveValue('23:59');
+});
+
+test('a shop at the limit draws only the codes in view, and is told why no more can be added', async ({ server, shop, open }) => {
+  await server.context.write(({ tx }) => fillList(tx, shop.business, 'promotions', LIST_LIMITS.promotions.most));
+  const page = await open(shop.owner, { path: 'promotions' });
+  const rows = button(page, /CODE\d+/);
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+  await page.screenshot({ path: test.info().outputPath('list.png') });
+
+  await button(page, 'Add promotion').click();
+  await fillIn(page, { Title: 'One more', Discount: '5', Code: 'MORE' });
+  await button(page, 'Save').click();
+  await expectText(page, /10,000/);
+  await expect(field(page, 'Title')).toHaveValue('One more');
+  await page.screenshot({ path: test.info().outputPath('refused.png') });
 });

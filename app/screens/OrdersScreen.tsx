@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MutedText } from '../components/MutedText';
 import { PausedWhileHidden } from '../components/PausedWhileHidden';
-import { ReadingOrderCell } from '../components/ReadingOrderCell';
+import { TOP_DOWN_LIST } from '../components/topDownList';
 import { SearchField } from '../components/SearchField';
 import { SegmentTabs } from '../components/SegmentTabs';
 import { useNow } from '../hooks/device/useServerTime';
@@ -30,7 +30,6 @@ import { SetupChecklist } from './orders/SetupChecklist';
 import { AlertBanners } from './shell/AlertBanners';
 
 const TICKET_MIN_WIDTH = 380;
-const NO_ANCHOR = { disabled: true };
 
 export default function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
@@ -79,10 +78,9 @@ export default function OrdersScreen(): ReactElement {
             data={board.orders}
             numColumns={columns}
             keyExtractor={order => order.id}
-            CellRendererComponent={ReadingOrderCell}
             renderItem={({ item }) => <OrderTicket order={item} now={now} isOpen={item.id === openId} onOpen={open} onAsk={ask} />}
             onEndReached={board.loadMore}
-            maintainVisibleContentPosition={NO_ANCHOR}
+            {...TOP_DOWN_LIST}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
             ListEmptyComponent={<EmptyBoard tab={tab} board={board} />}

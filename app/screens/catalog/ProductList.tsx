@@ -3,9 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { GroupHeading } from '../../components/listGroups';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
-import { ReadingOrderCell } from '../../components/ReadingOrderCell';
+import { TOP_DOWN_LIST } from '../../components/topDownList';
 import { useWaitingDrafts } from '../../hooks/shop/useCatalog';
 import { groupCatalog, type Catalog } from '../../services/catalog/catalogGroups';
 import { space } from '../../utils/theme';
@@ -13,7 +13,6 @@ import { DraftsPanel } from './DraftsPanel';
 import { ProductRow, type ProductRowProps } from './ProductRow';
 
 const COLUMN_MIN_WIDTH = 400;
-const NO_ANCHOR = { disabled: true };
 
 type Line = { key: string } & ({ heading: string } | { row: Omit<ProductRowProps, 'isDraft'> });
 
@@ -43,20 +42,17 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
         numColumns={columns}
         overrideItemLayout={(layout, line) => (layout.span = 'heading' in line ? columns : 1)}
         keyExtractor={line => line.key}
-        CellRendererComponent={ReadingOrderCell}
         getItemType={line => ('heading' in line ? 'heading' : 'row')}
         renderItem={({ item }) =>
           'heading' in item ? (
-            <Text variant="titleMedium" role="heading" aria-level={2} style={styles.heading}>
-              {item.heading}
-            </Text>
+            <GroupHeading title={item.heading} />
           ) : (
             <View style={columns > 1 && styles.cell}>
               <ProductRow {...item.row} isDraft={drafts.some(draft => draft.id === item.key)} />
             </View>
           )
         }
-        maintainVisibleContentPosition={NO_ANCHOR}
+        {...TOP_DOWN_LIST}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListFooterComponent={DraftsPanel}
@@ -69,5 +65,4 @@ export function ProductList({ catalog, query, empty }: { catalog: Catalog; query
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.md, paddingBottom: space.md },
   cell: { padding: space.xs },
-  heading: { padding: space.sm, paddingTop: space.md },
 });

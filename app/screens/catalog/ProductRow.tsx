@@ -3,31 +3,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
+import { GroupRow, type PlaceInGroup } from '../../components/listGroups';
 import { MutedText } from '../../components/MutedText';
 import { StatusPill } from '../../components/StatusPill';
 import { SwitchButton } from '../../components/Switches';
 import { useTapGuard } from '../../components/taps/useTapGuard';
 import { useMoney } from '../../hooks/shop/useBusiness';
 import { useProductWrites } from '../../hooks/shop/useCatalog';
-import { usePalette } from '../../hooks/display/usePalette';
 import { useToast } from '../../hooks/device/useToast';
 import type { EditedProduct } from '../../services/catalog/catalogDrafts';
 import { errorText } from '../../utils/errors';
-import { radius, size, space } from '../../utils/theme';
+import { size, space } from '../../utils/theme';
 import { ProductPicture } from './ProductPicture';
 
-export interface ProductRowProps {
+export interface ProductRowProps extends PlaceInGroup {
   product: EditedProduct;
   isDraft: boolean;
-  /** The rows of a group make one card. */
-  isFirst: boolean;
-  isLast: boolean;
 }
 
-export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProps): ReactElement {
+export function ProductRow({ product, isDraft, ...place }: ProductRowProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { surface } = usePalette();
   const toast = useToast();
   const { save } = useProductWrites(product);
   const { id, name, available } = product;
@@ -35,7 +31,7 @@ export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProp
   const press = useTapGuard(() => navigate('ProductEditor', { productId: id }));
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, { backgroundColor: surface }]}>
+    <GroupRow {...place} style={styles.row}>
       <List.Item
         role="button"
         aria-label={[name, price, ...(isDraft ? [t('catalog.draft')] : [])].join(', ')}
@@ -58,14 +54,12 @@ export function ProductRow({ product, isDraft, isFirst, isLast }: ProductRowProp
         isOn={available}
         onChange={isOn => void save(product, { available: isOn }).catch(error => toast(errorText(error)))}
       />
-    </View>
+    </GroupRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md, overflow: 'hidden' },
-  first: { borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
   item: { flex: 1, paddingLeft: space.sm, paddingRight: space.sm },
   content: { alignItems: 'center', marginVertical: 0 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },

@@ -9,7 +9,7 @@ import { EmptyNote } from '../../components/EmptyNote';
 import { InlineBanner } from '../../components/InlineBanner';
 import { PausedWhileHidden } from '../../components/PausedWhileHidden';
 import { Pending } from '../../components/Pending';
-import { ReadingOrderCell } from '../../components/ReadingOrderCell';
+import { TOP_DOWN_LIST } from '../../components/topDownList';
 import { SearchField } from '../../components/SearchField';
 import { SegmentTabs } from '../../components/SegmentTabs';
 import { useThreadList } from '../../hooks/chat/useThreadList';
@@ -18,9 +18,6 @@ import { useChatSide } from '../../hooks/chat/useTranscript';
 import { useNow } from '../../hooks/device/useServerTime';
 import { space } from '../../utils/theme';
 import { ThreadRow, type ThreadRowProps } from './ThreadRow';
-
-// A thread that moves to the top must not take the view with it.
-const NO_ANCHOR = { disabled: true };
 
 interface ThreadListProps extends Pick<ThreadRowProps, 'onOpen'> {
   isShown: boolean;
@@ -40,11 +37,10 @@ function Rows({ threads, isShown, selectedId, onEndReached, ...row }: RowsProps)
       <FlashList
         data={threads}
         keyExtractor={thread => thread.id}
-        CellRendererComponent={ReadingOrderCell}
         renderItem={({ item }) => <ThreadRow {...row} thread={item} isSelected={item.id === selectedId} />}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        maintainVisibleContentPosition={NO_ANCHOR}
+        {...TOP_DOWN_LIST}
         keyboardShouldPersistTaps="handled"
       />
     </PausedWhileHidden>

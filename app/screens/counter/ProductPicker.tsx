@@ -9,7 +9,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { EmptyNote } from '../../components/EmptyNote';
 import { MutedText } from '../../components/MutedText';
 import { Panel } from '../../components/Panel';
-import { ReadingOrderCell } from '../../components/ReadingOrderCell';
+import { TOP_DOWN_LIST } from '../../components/topDownList';
 import { SearchField } from '../../components/SearchField';
 import { StatusPill } from '../../components/StatusPill';
 import { useProductsOnSale } from '../../hooks/counter/useProductsOnSale';
@@ -22,7 +22,6 @@ import { space } from '../../utils/theme';
 import { Loaded } from '../shared/Loaded';
 
 const TILE_MIN_WIDTH = 170;
-const NO_ANCHOR = { disabled: true };
 
 function ProductTile({ product, count, onAdd }: { product: EditedProduct; count: number; onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +72,6 @@ function ProductGrid({ catalog, query, columns }: { catalog: Catalog; query: str
       extraData={items}
       numColumns={columns}
       keyExtractor={product => product.id}
-      CellRendererComponent={ReadingOrderCell}
       renderItem={({ item }) => (
         <ProductTile
           product={item}
@@ -81,7 +79,7 @@ function ProductGrid({ catalog, query, columns }: { catalog: Catalog; query: str
           onAdd={() => add(item)}
         />
       )}
-      maintainVisibleContentPosition={NO_ANCHOR}
+      {...TOP_DOWN_LIST}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grid}
       ListHeaderComponent={catalog.categories.length > 0 && query === '' ? categories : null}

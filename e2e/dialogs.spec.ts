@@ -55,3 +55,15 @@ test('with the keyboard taking half the screen, a dialog keeps its buttons in si
   await field(page, 'Reason').fill('The oven is down');
   for (const part of [field(page, 'Reason'), dialogButton(page, 'Reject order')]) await expect(part).toBeInViewport();
 });
+
+test('a reload asks first while a dialog holds typed text', async ({ shop, open }) => {
+  const page = await open(shop.staff, detailOf(await placeOrder(shop)));
+  await button(page, 'Reject').click();
+  await field(page, 'Reason').fill('The oven is down');
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('void setTimeout(() => location.reload())');
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+  await expect(field(page, 'Reason')).toHaveValue('The oven is down');
+});

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
-import { placeOrder, signIn } from '../server/test/shop';
+import { orderAt, placeOrder, signIn } from '../server/test/shop';
 import { button, field, shown } from './support/controls';
 import { test } from './support/fixtures';
 import { Line } from './support/line';
 import { holdWrites, loseReply } from './support/lost-writes';
+import { AT_THE_STORE, confirmationOf, recordedTime } from './support/riding';
 import { dialogButton, expectText, fillIn, save, storefront, toggle } from './support/shop-screens';
 
 const NOT_KNOWN = /not known whether/;
@@ -74,4 +75,27 @@ test('the Closed switch corrects itself after a lost reply', async ({ shop, open
   line.mend();
   await expect(toggle(page, /^Mark as Closed/)).toBeChecked();
   await expectText(page, 'it was saved');
+});
+
+test('a rider whose Available got no reply sees the switch as the server has it', async ({ shop, open }) => {
+  await shop.rider.put('/rider/status', { available: false });
+  const page = await open(shop.rider, { ...AT_THE_STORE, prepare: line.attach });
+  await loseReply(page, line, '/rider/status');
+  await toggle(page, /^Available/).click();
+  await expectText(page, NOT_KNOWN);
+
+  line.mend();
+  await expect(toggle(page, /^Available/)).toBeChecked();
+});
+
+test('a confirmation that got no reply says one thing above its button, and then shows the receipt', async ({ shop, open }) => {
+  const page = await open(shop.rider, { ...confirmationOf(await orderAt(shop, 'picked_up')), prepare: line.attach });
+  await loseReply(page, line, '/assignments/*');
+  await button(page, /^Confirm/).click();
+  await expectText(page, NOT_KNOWN);
+  await expect(shown(page, /This step needs a connection/)).toBeHidden();
+  await page.screenshot({ path: test.info().outputPath('not-known.png') });
+
+  line.mend();
+  await expect(recordedTime(page)).toBeVisible();
 });

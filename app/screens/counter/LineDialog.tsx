@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
-import { translateFieldError, useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useDialogForm } from '../../hooks/forms/useDialogForm';
+import { translateFieldError } from '../../hooks/forms/useSchemaForm';
 import type { DraftLine } from '../../services/counter/orderDraft';
 
 const { note, options } = basketLineSchema.shape;
@@ -28,7 +29,7 @@ interface LineDialogProps {
 
 export function LineDialog({ line, onSave, onClose }: LineDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(lineFormSchema, { qty: line.qty, options: line.options.join('\n'), note: line.note });
+  const { control, handleSubmit } = useDialogForm(lineFormSchema, { qty: line.qty, options: line.options.join('\n'), note: line.note });
   const save = handleSubmit(fields => {
     onSave(fields);
     onClose();

@@ -21,7 +21,7 @@ export function ConfirmationPage({ job, children }: PropsWithChildren<{ job: Job
   const { t } = useTranslation();
   const { distance } = useFormats();
   const { form, confirm, farQuestion } = useConfirmation(job);
-  const guard = useLeaveGuard(Boolean(form.watch('note')), confirm.isRunning);
+  const guard = useLeaveGuard(form.watch('note') !== '' || form.watch('handover') !== 'handed', confirm.isRunning);
   const { order } = job;
   const ruleError = deliverError(order, job) ?? (order.pin_locked ? 'pin_locked' : null);
 

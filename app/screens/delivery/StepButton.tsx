@@ -24,7 +24,7 @@ export function StepButton({ icon, label, ruleError, step }: StepButtonProps): R
     <>
       {ruleError && <InlineBanner icon="hourglass-empty" text={t(`errors.${ruleError}`)} />}
       {!ruleError && error !== null && <InlineBanner tone="danger" text={error} />}
-      {!ruleError && isOffline && <InlineBanner tone="warning" icon="cloud-off" text={t('rider.needsSignal')} />}
+      {!ruleError && error === null && isOffline && <InlineBanner tone="warning" icon="cloud-off" text={t('rider.needsSignal')} />}
       <ActionButton
         kind="main"
         icon={icon}

@@ -6,7 +6,7 @@ import { FormField } from '../../components/FormField';
 import { PromptDialog } from '../../components/PromptDialog';
 import { useDialogAction, useDialogError } from '../../hooks/forms/useDialogAction';
 import { useIsOffline } from '../../hooks/device/useConnection';
-import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useDialogForm } from '../../hooks/forms/useDialogForm';
 
 interface ReasonDialogProps {
   title: string;
@@ -30,7 +30,7 @@ export function ReasonDialog({
   children,
 }: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
-  const form = useSchemaForm(closingSchema, { reason: '' });
+  const form = useDialogForm(closingSchema, { reason: '' });
   const action = useDialogAction(onConfirm, onClose);
   const isOffline = useIsOffline();
   const error = useDialogError(action);

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { placeOrder } from '../server/test/shop';
+import { orderAt, placeOrder } from '../server/test/shop';
 import { isRinging, listenForAlerts, notificationsShown, soundsPlayed } from './support/alerts';
 import { button, shown, tab, ticket } from './support/controls';
 import { setInFront } from './support/devices';
 import { test } from './support/fixtures';
+import { AT_THE_STORE } from './support/riding';
 import { expectWorker } from './support/upgrade';
 
 /** Stands in for the browser's wake lock, so that a test can count the locks, refuse them and take them back. */
@@ -152,4 +153,30 @@ test("the app can be put on a home screen, and an order's page stays that order'
 
   await page.goto((await placeOrder(shop)).link);
   await expect(page.locator('link[rel=manifest]')).toHaveCount(0);
+});
+
+test('a correction, an arrival and a locked PIN each chime for whoever must act', async ({ server, shop, open }) => {
+  const { id, link, customer, assignment } = await orderAt(shop, 'picked_up', { require_pin: true });
+  const listening = { prepare: listenForAlerts };
+  const [counter, phone, orderPage] = [
+    await open(shop.staff, listening),
+    await open(shop.rider, { ...AT_THE_STORE, ...listening }),
+    await open(server.anonymous, { path: link, ...listening }),
+  ];
+  await tab(counter, 'Active').click();
+  await expect(ticket(counter, 1)).toBeVisible();
+  await shown(phone, 'Carmen Díaz').click();
+  await tab(orderPage, 'Your order').click();
+  const lastAlertOn = (page: Page) => expect.poll(async () => (await notificationsShown(page)).at(-1)?.title);
+
+  await shop.owner.patch(`/orders/${id}`, { version: (await shop.owner.get(`/orders/${id}`)).version, address: 'Calle Sol 2' });
+  await lastAlertOn(phone).toBe('Order #1 was changed');
+
+  await shop.rider.patch(`/assignments/${assignment.id}`, { arrived: true });
+  await expect.poll(() => soundsPlayed(orderPage)).toEqual(['message']);
+
+  const delivery_pin = (await customer.get('/customer/order')).delivery_pin === '0000' ? '0001' : '0000';
+  for (let tries = 0; tries < 5; tries++)
+    await shop.rider.send('PATCH', `/assignments/${assignment.id}`, { status: 'delivered', delivery_pin });
+  await lastAlertOn(counter).toBe('Order #1 · PIN locked');
 });

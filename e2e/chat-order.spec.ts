@@ -108,3 +108,19 @@ test('a note typed in Order Detail alerts the rider, and is seen only once they 
   await setInFront(phone, true);
   await expect(shown(counter, /^Seen by the rider \d+:\d\d/)).toBeVisible();
 });
+
+test('the thread of an order that was rejected, cancelled or closed says so, with the reason', async ({ server, shop, open }) => {
+  const [rejected, cancelled, closed] = [await placeOrder(shop), await placeOrder(shop), await orderAt(shop, 'picked_up')];
+  await shop.owner.post(`/orders/${rejected.id}/transition`, { to: 'rejected', reject_reason: 'No rye left' });
+  await cancelled.customer.post('/customer/order/cancel');
+  await shop.owner.post(`/orders/${closed.id}/close`, { reason: 'Nobody home' });
+
+  for (const [order, forShop, forCustomer] of [
+    [rejected, /Rejected by Olga · .*No rye left/, /Rejected · .*No rye left/],
+    [cancelled, /Cancelled by the customer/, /Cancelled · /],
+    [closed, /Closed as not delivered by Olga · .*Nobody home/, /Closed as not delivered · .*Nobody home/],
+  ]) {
+    await expect(rowsOf(await open(shop.staff, { path: threadPath(order.thread_id) })).last()).toContainText(forShop);
+    await expect(rowsOf(await open(server.anonymous, { path: order.link })).last()).toContainText(forCustomer);
+  }
+});

@@ -84,3 +84,14 @@ test('staff have nothing to edit in the profile, promotions or staff list, and t
     expect(await shop.staff.outcome('PATCH', path, change)).toBe('403 forbidden');
   }
 });
+
+test("the shop's pin can be pasted, and the mail about unanswered orders switched off", async ({ shop, open }) => {
+  const page = await open(shop.owner, { path: 'business' });
+  await toggle(page, /^E-mail me about unanswered orders/).click();
+  await expect(toggle(page, /^E-mail me about unanswered orders/)).not.toBeChecked();
+  await button(page, 'Edit contact details').click();
+  await field(page, 'Coordinates or maps link').fill('https://www.google.com/maps/@40.42,-3.71,17z');
+  await save(page);
+
+  expect(await shop.owner.get('/business')).toMatchObject({ mail_waiting_orders: false, lat: 40.42, lng: -3.71 });
+});

@@ -36,7 +36,8 @@ async function rewrite(file: Buffer): Promise<Photo> {
       .rotate()
       .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality })
+      // Optimised coding saves 1 or 2 percent, but holds the whole picture in memory that no worker thread gives back.
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer({ resolveWithObject: true })
       .catch(unsupported);
     if (data.length <= MAX_PHOTO_BYTES) return { jpeg: data, width: info.width, height: info.height };

@@ -10,5 +10,9 @@ export async function addNameKeys(database: MigrationDatabase): Promise<void> {
     from: ['customer_name'],
     valueOf: order => foldText(order.customer_name),
   });
-  await database.run('create index orders_by_name on orders (business_id, number, name_key, finished_at)');
+  // The index of unfinished orders must hold `finished_at` too, or SQLite would prefer the new one and walk every order.
+  await database.run(`
+create index orders_by_name on orders (business_id, number, name_key, finished_at);
+drop index orders_unfinished;
+create index orders_unfinished on orders (business_id, number, finished_at) where finished_at is null`);
 }

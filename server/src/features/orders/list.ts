@@ -19,15 +19,15 @@ const NEWEST_FIRST = ['orders.number', 'desc'] as const;
 async function findNumbers(reader: Queries, businessId: string, query: OrderQuery): Promise<Page<number>> {
   const { status, finished, q, sort } = query;
   let orders = reader.selectFrom('orders').select('number').where('business_id', '=', businessId);
-  if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
   if (q && isName(q)) orders = orders.where(containsWords('name_key', searchWordsOf(q)));
-  else if (q) orders = orders.where('number', 'in', (await searchByNumberOrPhone(reader, businessId, q)).numbers);
-  if (sort) {
-    if (status) orders = orders.where('status', 'in', status);
-    // A number or phone finds few orders. The limit makes SQLite find those first, and not walk all finished ones in order.
-    if (q && !isName(q)) orders = reader.selectFrom(orders.select('finished_at').limit(MAX_INTEGER).as('orders')).select('number');
-    return pageByFinishTime(reader, businessId, orders, query);
+  else if (q) {
+    const { numbers } = await searchByNumberOrPhone(reader, businessId, q);
+    // A number or phone finds few orders. The limit makes SQLite find those first, and not walk all the others in order.
+    const found = orders.select(['status', 'finished_at']).where('number', 'in', numbers).limit(MAX_INTEGER);
+    orders = reader.selectFrom(found.as('orders')).select('number');
   }
+  if (finished !== undefined) orders = orders.where('finished_at', finished ? 'is not' : 'is', null);
+  if (sort) return pageByFinishTime(reader, businessId, status ? orders.where('status', 'in', status) : orders, query);
   if (status) {
     const possible = [...new Set(status)].filter(one => finished !== false || !isFinalStatus(one));
     // A page of each status, then a page of those: given `status in (…)`, SQLite walks the shop's whole history.

@@ -14,6 +14,8 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant
 const MAX_WRITES_PER_COMMIT = 256;
 /** At SQLite's 1,000, a busy chat has the same pages copied from the log into the database every few commits. */
 const CHECKPOINT_PAGES = 4000;
+/** Writes of this many rows, such as a sweep's, touch new pages every time. Copying 4,000 of those at once would stall the server. */
+const BULK = { rowsPerWrite: 100, checkpointPages: 500 };
 
 interface Write {
   work: Work<unknown>;
@@ -29,12 +31,15 @@ class SqliteDatabase implements Database {
   private readonly waiting: Write[] = [];
   private committing: Promise<void> | null = null;
   private listener: BroadcastListener | null = null;
+  private readonly totalChanges: Sqlite.Statement<[], number>;
+  private lastCommit = { totalChanges: 0, pages: 0 };
 
   constructor(
     private readonly connection: Sqlite.Database,
     private readonly lock?: Sqlite.Database
   ) {
     const execute = sqliteExecutor(connection);
+    this.totalChanges = connection.prepare<[], number>('select total_changes()').pluck();
     this.run = sql => execute({ sql, parameters: [] });
     this.tx = new Queries(SQLITE_DIALECT, async query => execute(query));
     this.reader = new Queries(SQLITE_DIALECT, async query => {
@@ -61,11 +66,17 @@ class SqliteDatabase implements Database {
     this.lock?.close();
   }
 
+  /** While writes keep coming, those that arrived as the last were being read get to join. A lone write does not wait. */
+  private async gather(): Promise<void> {
+    for (let seen = 1; seen < this.waiting.length && this.waiting.length < MAX_WRITES_PER_COMMIT; ) {
+      seen = this.waiting.length;
+      await nextTurn();
+    }
+  }
+
   private commitSoon(): void {
     setImmediate(async () => {
-      // Writes that came while these were being read join them. A lone write loses one idle turn of the event loop.
-      for (let seen = 1; seen < this.waiting.length && this.waiting.length < MAX_WRITES_PER_COMMIT; await nextTurn())
-        seen = this.waiting.length;
+      await this.gather();
       while (this.committing) await this.committing;
       const batch = this.waiting.splice(0, MAX_WRITES_PER_COMMIT);
       if (this.waiting.length > 0) this.commitSoon();
@@ -94,6 +105,7 @@ class SqliteDatabase implements Database {
         }
         this.run('release work');
       }
+      this.chooseCheckpointSize(batch.length);
       this.run('commit');
     } catch (error) {
       if (this.connection.inTransaction) this.run('rollback');
@@ -102,6 +114,13 @@ class SqliteDatabase implements Database {
     }
     this.listener?.receive(broadcasts);
     for (const answer of answers) answer();
+  }
+
+  private chooseCheckpointSize(writes: number): void {
+    const totalChanges = this.totalChanges.get()!;
+    const pages = totalChanges - this.lastCommit.totalChanges >= writes * BULK.rowsPerWrite ? BULK.checkpointPages : CHECKPOINT_PAGES;
+    if (pages !== this.lastCommit.pages) this.connection.pragma(`wal_autocheckpoint = ${pages}`);
+    this.lastCommit = { totalChanges, pages };
   }
 }
 
@@ -145,7 +164,7 @@ export async function openSqlite(dataDir?: string): Promise<Database> {
     const opened = (connection = new Sqlite(dataDir ? sqliteFileIn(dataDir) : ':memory:'));
     opened.exec('pragma synchronous = full; pragma temp_store = memory; pragma secure_delete = fast');
     await migrateSqlite(opened);
-    opened.exec(`pragma journal_mode = wal; pragma synchronous = full; pragma wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+    opened.exec('pragma journal_mode = wal; pragma synchronous = full');
     return new SqliteDatabase(opened, lock);
   } catch (error) {
     connection?.close();

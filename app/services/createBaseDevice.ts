@@ -72,7 +72,7 @@ export function createBaseDevice(): BaseDevice {
     screenAwake,
     updates,
     // A server that was upgraded has restarted, and so every socket has connected anew.
-    onResync: () => void updates.check(),
+    onWebBuild: build => void updates.checkIfNew(build),
     diagnostics,
     storage: storageLayout,
   };

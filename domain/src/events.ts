@@ -20,7 +20,8 @@ export interface ReadReceipt {
 export type ShopTopic = 'business' | 'hours' | 'zones' | 'catalog' | 'promotions' | 'members' | 'riders' | 'saved_replies';
 
 export interface ServerEvents {
-  ready: { now: string };
+  /** `web_build` changes with the web app that the server serves. */
+  ready: { now: string; web_build?: string };
   pong: { now: string };
   'order.new': Order;
   'order.updated': Order;

@@ -28,7 +28,7 @@ import { readsRoute } from './http/reads';
 import type { Route } from './http/route';
 import { mountRoutes } from './http/router';
 import { serveSockets } from './http/socket-server';
-import { secureHeaders, serveFolder } from './http/web';
+import { buildIn, secureHeaders, serveFolder } from './http/web';
 import { Jobs } from './jobs';
 import { Limits } from './limits';
 import type { Mailer } from './mail/mailer';
@@ -98,9 +98,10 @@ export async function startServer({ settings, database, clock, mailer, webDir, l
 
   const authenticator = createAuthenticator(context);
   const admission = new Admission();
-  const hub = serveSockets(app, context, authenticator, admission, [...threadEvents, ...deliveryEvents]);
+  const webBuild = webDir && (await buildIn(webDir));
+  const hub = serveSockets(app, context, authenticator, admission, [...threadEvents, ...deliveryEvents], webBuild);
   await database.listen(hub);
-  clock.onMove?.(() => hub.clients().forEach(client => client.tellTime('pong')));
+  clock.onMove?.(() => hub.clients().forEach(client => client.tellTime()));
 
   const routes = [
     ...platformRoutes({ isDemo: Boolean(demo), isLive: () => hub.isLive }),

@@ -23,7 +23,7 @@ export interface ChannelHost {
   clock: ServerClock;
   alerts: AlertService;
   toasts: ToastService;
-  onResync?: () => void;
+  onWebBuild?: (build: string | undefined) => void;
 }
 
 /** What a service takes from its channel. */
@@ -46,7 +46,7 @@ export class Channel {
     const socketUrl = `${serverUrl.replace(/^http/, 'ws')}/ws${credentials.membershipId ? `?membership_id=${credentials.membershipId}` : ''}`;
     const live = new LiveSocket(() => openSocket(socketUrl, credentials.token), clock);
     live.on('refused', onRefused);
-    live.on('resync', () => host.onResync?.());
+    live.on('ready', ({ web_build }) => host.onWebBuild?.(web_build));
     const api = new ApiClient(serverUrl, credentials, requestError => {
       if (failedWith(requestError, 'unauthenticated', 'forbidden')) onRefused();
     });

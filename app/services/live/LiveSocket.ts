@@ -156,6 +156,7 @@ export class LiveSocket {
         this.heard(frame.data.now);
         this.retries = 0;
         this.store.setState({ status: 'online' });
+        this.events.emit('ready', frame.data);
         return this.resync();
       case 'pong':
         this.heard(frame.data.now);

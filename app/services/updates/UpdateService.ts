@@ -17,6 +17,8 @@ export class UpdateService {
   private isBusy = false;
   /** Whether a reload would leave the device unable to ring until someone taps it. */
   private wouldMute?: boolean;
+  /** The server's build when this tab was last found to be up to date. */
+  private checkedBuild?: string;
 
   constructor(
     private readonly tab: BrowserTab | null,
@@ -29,11 +31,17 @@ export class UpdateService {
   }
 
   /** Asks the server for its version. One that cannot be reached is asked at the next check. */
-  async check(): Promise<boolean> {
+  async check(build = this.checkedBuild): Promise<boolean> {
     const isOutdated = await this.tab?.isOutdated().catch(() => undefined);
+    this.checkedBuild = isOutdated === false ? build : undefined;
     if (isOutdated) this.waiting ??= setInterval(() => void this.reloadIf(() => this.isIdle()), SECOND_MS);
     else this.stopWaiting();
     return isOutdated === true;
+  }
+
+  /** For a socket that has connected. After a restart with the same build, thousands of tabs are spared the question. */
+  async checkIfNew(build: string | undefined): Promise<void> {
+    if (build === undefined || build !== this.checkedBuild) await this.check(build);
   }
 
   /** For a screen that failed, which it does when its code has left the server. */

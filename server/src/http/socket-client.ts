@@ -29,6 +29,7 @@ export interface SocketHost {
   budget: FrameBudget;
   log: FastifyBaseLogger;
   handlers: Map<unknown, SocketHandler>;
+  webBuild?: string;
 }
 
 function readFrame(raw: RawData): Frame {
@@ -66,13 +67,13 @@ export class SocketClient {
       host.hub.leave(this);
     });
     host.hub.join(this);
-    this.tellTime('ready');
+    sendFrame(this, eventFrame('ready', { now: isoTime(this.checkedAt), web_build: host.webBuild }));
     // A new socket does not escape what the token's earlier ones owe.
     this.keepToBudget(0);
   }
 
-  tellTime(type: 'ready' | 'pong'): void {
-    sendFrame(this, eventFrame(type, { now: isoTime(this.host.context.clock.now()) }));
+  tellTime(): void {
+    sendFrame(this, eventFrame('pong', { now: isoTime(this.host.context.clock.now()) }));
   }
 
   checkAlive(): void {
@@ -146,7 +147,7 @@ export class SocketClient {
     if (handler) {
       const caller = authorize(this.caller, handler.allow);
       result = recordOf(await handler.handle({ context, caller, data: parse(clientEventSchemas[handler.type], data) }));
-    } else if (type === 'ping') this.tellTime('pong');
+    } else if (type === 'ping') this.tellTime();
     else throw invalidField('type', 'invalid');
     if (ref !== undefined && ref !== null) sendFrame(this, JSON.stringify({ type: 'ack', ref, data: result }));
   }

@@ -42,7 +42,8 @@ export function serveSockets(
   context: Context,
   authenticator: Authenticator,
   admission: Admission,
-  handlers: SocketHandler[]
+  handlers: SocketHandler[],
+  webBuild?: string
 ): Hub<SocketClient> {
   const hub = new Hub<SocketClient>();
   const budget = new FrameBudget(context.settings.RATE_LIMIT_FACTOR);
@@ -51,6 +52,7 @@ export function serveSockets(
     authenticator,
     hub,
     budget,
+    webBuild,
     log: app.log,
     handlers: new Map(handlers.map(handler => [handler.type, handler])),
   };

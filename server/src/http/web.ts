@@ -1,9 +1,11 @@
-import { extname } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { extname, join } from 'node:path';
 import cors from '@fastify/cors';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import { ApiError } from '@merchant-delivery/domain/errors';
+import { digest } from '../secrets';
 import type { Settings } from '../settings';
 
 const MAPBOX = 'https://api.mapbox.com';
@@ -44,6 +46,10 @@ export async function secureHeaders(app: FastifyInstance, { PUBLIC_URL, CORS_ORI
     await app.register(cors, { origin: CORS_ORIGINS, methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
   }
 }
+
+/** The page names its scripts after their content, so it differs for every build. `undefined` where none was made. */
+export const buildIn = (folder: string): Promise<string | undefined> =>
+  readFile(join(folder, 'index.html'), 'utf8').then(digest, () => undefined);
 
 /** Serves a folder under `prefix`. A path without an extension is a screen: it gets the file that `pages` names for it, or index.html. */
 export async function serveFolder(app: FastifyInstance, prefix: string, root: string, pages: Record<string, string> = {}): Promise<void> {

@@ -52,9 +52,10 @@ function CategoryPage({ categories, products }: Catalog): ReactElement {
       ) : (
         <EmptyNote icon="category" title={t('catalog.noCategories')} hint={t('catalog.noCategoriesHint')} />
       )}
-      {question?.about === 'add' && <NameDialog title={t('catalog.newCategory')} onSave={add} onClose={close} />}
+      {question?.about === 'add' && <NameDialog worksOffline title={t('catalog.newCategory')} onSave={add} onClose={close} />}
       {question?.about === 'rename' && (
         <NameDialog
+          worksOffline
           title={t('editor.rename', { name: question.category.name })}
           name={question.category.name}
           onSave={name => rename(question.category, name)}

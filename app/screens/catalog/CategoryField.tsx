@@ -26,7 +26,7 @@ export function CategoryField({ categories, selected, onSelect }: CategoryFieldP
     <Panel title={t('catalog.category')}>
       <ChoiceChips label={t('catalog.category')} choices={choices} selected={selected} onSelect={onSelect} />
       <ActionButton kind="plain" icon="add" label={t('catalog.newCategory')} onPress={() => setIsAdding(true)} />
-      {isAdding && <NameDialog title={t('catalog.newCategory')} onSave={addOrSelect} onClose={() => setIsAdding(false)} />}
+      {isAdding && <NameDialog worksOffline title={t('catalog.newCategory')} onSave={addOrSelect} onClose={() => setIsAdding(false)} />}
     </Panel>
   );
 }

@@ -11,6 +11,8 @@ export interface FieldQuestion<Value> {
   title: string;
   text?: string;
   confirmLabel?: string;
+  /** For a value that the device keeps as a draft. */
+  worksOffline?: boolean;
   onSave: (value: Value) => Promise<unknown>;
   onClose: () => void;
 }
@@ -21,11 +23,12 @@ interface FieldDialogProps<Value> extends FieldQuestion<Value> {
   input: Pick<ComponentProps<typeof FormField>, 'label' | 'hint' | 'inputMode' | 'multiline' | 'numberOfLines'>;
 }
 
-/** Asks for one value, and saves it on the server. */
+/** Asks for one value, and saves it. */
 export function FieldDialog<Value>({
   rule,
   typed,
   input,
+  worksOffline,
   confirmLabel,
   onSave,
   onClose,
@@ -34,20 +37,21 @@ export function FieldDialog<Value>({
   const { t } = useTranslation();
   const form = useDialogForm(z.object({ value: rule as z.ZodType }), { value: typed });
   const action = useDialogAction(onSave, onClose);
-  const isOffline = useIsOffline();
+  const isBlocked = useIsOffline() && !worksOffline;
+  const error = useDialogError(action);
   const submit = form.handleSubmit(({ value }) => action.run(value as Value));
   return (
     <PromptDialog
       {...dialog}
-      error={useDialogError(action)}
+      error={worksOffline ? action.error : error}
       onCancel={onClose}
-      confirm={{ label: confirmLabel ?? t('common.save'), isLoading: action.isRunning, isDisabled: isOffline, onPress: submit }}
+      confirm={{ label: confirmLabel ?? t('common.save'), isLoading: action.isRunning, isDisabled: isBlocked, onPress: submit }}
     >
       <FormField
         control={form.control}
         name="value"
         autoFocus
-        onSubmitEditing={input.multiline ? undefined : () => void submit()}
+        onSubmitEditing={input.multiline || isBlocked ? undefined : () => void submit()}
         {...input}
       />
     </PromptDialog>

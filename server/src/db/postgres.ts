@@ -133,7 +133,7 @@ class PostgresDatabase implements Database {
 
   private async lease(): Promise<Lease> {
     const client = await this.pool.connect().catch(rethrow);
-    return { execute: this.queriesByClient.get(client)!.execute, release: () => client.release(client.connection.stream.destroyed) };
+    return { execute: this.queriesByClient.get(client)!.execute, release: client.release };
   }
 
   private transact<Result>(work: Work<Result>): Promise<Result> {

@@ -11,7 +11,10 @@ class Slot {
 const slots = new Proxy({}, { get: (_target, name: string) => sql.val(new Slot(name)) });
 let count = 0;
 
-/** Builds a query's SQL once rather than on every call, which would cost more than running it. */
+/**
+ * Builds a query's SQL once rather than on every call, which would cost more than running it. Use it for short queries, and select
+ * no bytes: on PostgreSQL prepared reads share a connection, and their rows travel as JSON.
+ */
 export function prepared<Args extends object, Output>(
   build: Build<Args, Compilable<Output>>
 ): (queries: Queries, args: Args) => Promise<Output[]> {

@@ -12,6 +12,7 @@ export const sqliteFileIn = (dataDir: string): string => join(dataDir, 'merchant
 
 /** Bounds how long one commit keeps the thread from the sockets. */
 const MAX_WRITES_PER_COMMIT = 256;
+const MAX_GATHERING_MS = 3;
 /** At SQLite's 1,000, a busy chat has the same pages copied from the log into the database every few commits. */
 const CHECKPOINT_PAGES = 4000;
 /** Writes of this many rows, such as a sweep's, touch new pages every time. Copying 4,000 of those at once would stall the server. */
@@ -68,7 +69,8 @@ class SqliteDatabase implements Database {
 
   /** While writes keep coming, those that arrived as the last were being read get to join. A lone write does not wait. */
   private async gather(): Promise<void> {
-    for (let seen = 1; seen < this.waiting.length && this.waiting.length < MAX_WRITES_PER_COMMIT; ) {
+    const deadline = performance.now() + MAX_GATHERING_MS;
+    for (let seen = 1; seen < this.waiting.length && performance.now() < deadline;) {
       seen = this.waiting.length;
       await nextTurn();
     }

@@ -26,7 +26,10 @@ async function ridersNamed(queries: Queries, businessId: string, words: string[]
   return all.filter(rider => wordsIn(rider.display_name, words).length === words.length).map(rider => rider.id);
 }
 
-/** A query for the ids of the threads that are found by their order's number or phone, or by their rider's name. */
+/**
+ * A query for the ids of the shop's threads that are found by their order's number or phone, or by their rider's name.
+ * It is wrapped, as a query builder cannot be the value of a promise.
+ */
 async function listedThreads(queries: Queries, caller: Participant, q: string) {
   const { businessId } = caller;
   // Only the shop searches by phone: a rider may not know it after the delivery.
@@ -50,6 +53,7 @@ async function findCandidates(context: Context, caller: Participant, query: Thre
   if (!isShop(caller)) rows = rows.where('w.guest_id', '=', audienceOf(caller));
   if (query.order_id || query.unread || query.waiting) rows = rows.where('w.thread_id', 'in', filterThreads(context, caller, query));
 
+  // These ids are the shop's own. Naming the shop here too would make the database walk all its rows.
   const listed = rows.where('w.thread_id', 'in', (await listedThreads(reader, caller, q)).ids);
   const worded = rows
     .where('w.business_id', '=', caller.businessId)

@@ -42,5 +42,9 @@ async function findNumbers(reader: Queries, businessId: string, query: OrderQuer
 
 export async function listOrders({ reader }: Context, { businessId }: ShopMember, query: OrderQuery): Promise<Page<Order>> {
   const { items: numbers, next } = await findNumbers(reader, businessId, query);
-  return { items: (await loadNumbered(reader, businessId, numbers)).map(orderForShop), next };
+  const { status, finished } = query;
+  // An order may have moved on between the two reads.
+  const stillFits = (order: Order): boolean =>
+    (!status || status.includes(order.status)) && (finished !== false || order.finished_at === null);
+  return { items: (await loadNumbered(reader, businessId, numbers)).map(orderForShop).filter(stillFits), next };
 }

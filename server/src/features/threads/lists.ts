@@ -60,7 +60,9 @@ export async function listThreads(context: Context, caller: Participant, query: 
   const items = await loadThreads(context.reader, ids);
   // Whoever has a part in an order has a thread in it.
   if (query.order_id && !query.unread && !query.waiting && !query.cursor) found(items[0]);
-  return { items: items.map(row => threadAs(caller, row, context.clock.now())), next };
+  // A thread may have been read or answered between the two reads.
+  const stillFits = (thread: Thread): boolean => (!query.unread || thread.unread > 0) && (!query.waiting || thread.waiting_since !== null);
+  return { items: items.map(row => threadAs(caller, row, context.clock.now())).filter(stillFits), next };
 }
 
 export async function countUnread({ reader }: Context, caller: Participant): Promise<{ unread: number }> {
